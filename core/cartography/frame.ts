@@ -1,0 +1,73 @@
+import type { Part, TileFeature, TileLayer } from "../cells/vectorTile";
+import { TILE_POINTS } from "../geo/camera";
+import type { Tile } from "../geo/tiles";
+import type { Canvas, Ink, Placement, Surface } from "./canvas";
+import type { Look, Rule } from "./rules";
+
+export type Box = Omit<Part, "points">;
+
+export interface Shown {
+  feature: TileFeature;
+  look: Look;
+  parts: Part[];
+}
+
+export function boxesMeet(a: Box, b: Box): boolean {
+  return a.left < b.right && a.right > b.left && a.top < b.bottom && a.bottom > b.top;
+}
+
+/** One tile while it is being painted. */
+export class Frame {
+  /** Pixels to a screen point. */
+  readonly ratio: number;
+
+  constructor(
+    readonly tile: Tile,
+    readonly pixels: number,
+    readonly canvas: Canvas,
+    readonly surface: Surface,
+  ) {
+    this.ratio = pixels / TILE_POINTS;
+  }
+
+  /** Places coordinates that count from 0 to `extent` across this tile or one above it. */
+  placementOf({ tile: source, extent }: Pick<TileLayer, "tile" | "extent">): Placement {
+    const { tile, pixels } = this;
+    const span = 2 ** (tile.z - source.z);
+    return {
+      x: (source.x * span - tile.x) * pixels,
+      y: (source.y * span - tile.y) * pixels,
+      scale: (span * pixels) / extent,
+    };
+  }
+
+  /** What a rule draws of a layer within `marginPoints` of the tile. */
+  shown(layer: TileLayer, rule: Rule, marginPoints: number): Shown[] {
+    const { x, y, scale } = this.placementOf(layer);
+    const margin = marginPoints * this.ratio;
+    const left = (-margin - x) / scale;
+    const top = (-margin - y) / scale;
+    const right = (this.pixels + margin - x) / scale;
+    const bottom = (this.pixels + margin - y) / scale;
+    const inView = (part: Part): boolean =>
+      part.left <= right && part.right >= left && part.top <= bottom && part.bottom >= top;
+    const shown: Shown[] = [];
+    for (const feature of layer.features) {
+      const parts = feature.parts.filter(inView);
+      const look = parts.length > 0 && rule.lookOf(this.tile.z, feature);
+      if (look) shown.push({ feature, look, parts });
+    }
+    return shown;
+  }
+
+  inkOf(look: Look): Ink {
+    const font = look["text-font"]?.[0] ?? "";
+    return {
+      size: (look["text-size"] ?? 16) * this.ratio,
+      face: font.includes("Bold") ? "bold" : font.includes("Italic") ? "italic" : "regular",
+      color: look["text-color"] ?? "black",
+      haloColor: look["text-halo-color"] ?? "white",
+      haloWidth: (look["text-halo-width"] ?? 0) * this.ratio,
+    };
+  }
+}

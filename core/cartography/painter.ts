@@ -1,0 +1,85 @@
+import type { MapReader } from "../cells/reader";
+import { SHADE_PIXELS, sheetOf } from "../cells/sheets";
+import type { TileLayer } from "../cells/vectorTile";
+import type { Tile, Xy } from "../geo/tiles";
+import { getOrMake } from "../work/collections";
+import { loadOnce } from "../work/loadOnce";
+import type { Pace } from "../work/pace";
+import type { Canvas, Picture, Surface } from "./canvas";
+import { contourLayer, FIRST_CONTOUR_ZOOM } from "./contours";
+import { Frame } from "./frame";
+import { drawLineLabels } from "./lineLabels";
+import { drawPointLabels, type PointLabel, pointLabelsOf } from "./pointLabels";
+import { type Look, type Rule, rulesOf } from "./rules";
+import { type MapOptions, mapStyle } from "./style";
+
+/** Half the widest line, which shows on a tile though its middle lies outside. */
+const LINE_REACH_POINTS = 14;
+
+function drawShapes(frame: Frame, layer: TileLayer, rule: Rule): void {
+  const paths = new Map<Look, Xy[][]>();
+  for (const { look, parts } of frame.shown(layer, rule, rule.type === "line" ? LINE_REACH_POINTS : 0)) {
+    const path = getOrMake(paths, look, () => []);
+    for (const part of parts) path.push(part.points);
+  }
+  const placement = frame.placementOf(layer);
+  for (const [look, path] of [...paths].sort(([a], [b]) => (a["line-sort-key"] ?? 0) - (b["line-sort-key"] ?? 0))) {
+    if (look["fill-color"]) frame.surface.fill(path, placement, look["fill-color"]);
+    const width = (look["line-width"] ?? 1) * frame.ratio;
+    if (!look["line-color"] || width <= 0) continue;
+    const dash = look["line-dasharray"]?.map((widths) => widths * width);
+    frame.surface.stroke(path, placement, { color: look["line-color"], width, dash, cap: look["line-cap"] ?? "butt" });
+  }
+}
+
+/** Draws raster tiles from the cells, in one style. */
+export class Painter {
+  private readonly rules: Rule[];
+  private readonly pictures = loadOnce<Picture>(4);
+
+  constructor(
+    private readonly reader: MapReader,
+    private readonly canvas: Canvas,
+    private readonly options: MapOptions,
+  ) {
+    this.rules = rulesOf(mapStyle(options));
+  }
+
+  /** Null where there is no map. */
+  async paint(tile: Tile, pixels: number, pace: Pace): Promise<Surface | null> {
+    const rules = this.rules.filter((rule) => rule.showsAt(tile.z));
+    const wantsContours = tile.z >= FIRST_CONTOUR_ZOOM && rules.some((rule) => rule.sourceLayer === "contour");
+    const [vectors, shade, heights] = await Promise.all([
+      this.reader.vectorTile(tile),
+      rules.some((rule) => rule.type === "hillshade") ? this.reader.shade(tile) : null,
+      wantsContours ? this.reader.heights(sheetOf(tile)) : null,
+    ]);
+    if (!vectors) return null;
+    const picture = shade && (await this.pictures(shade.key, () => this.canvas.picture(shade.image)));
+    await pace();
+    const contours = heights && contourLayer(heights, tile, this.options.units);
+
+    const frame = new Frame(tile, pixels, this.canvas, await this.canvas.surface(pixels, pixels));
+    let pointLabels: PointLabel[] = [];
+    const lineLabels: [TileLayer, Rule][] = [];
+    for (const [order, rule] of rules.entries()) {
+      await pace();
+      const layer = rule.sourceLayer === "contour" ? contours : vectors.layer(rule.sourceLayer);
+      if (rule.type === "background") {
+        frame.surface.flood(rule.lookOf(tile.z)?.["background-color"] ?? "white");
+      } else if (rule.type === "hillshade" && shade && picture) {
+        const { x, y, scale: step } = frame.placementOf({ tile: shade.tile, extent: SHADE_PIXELS - 1 });
+        const strength = rule.lookOf(tile.z)?.["hillshade-exaggeration"] ?? 0.5;
+        frame.surface.shade(picture, { x: x - step / 2, y: y - step / 2, scale: step * SHADE_PIXELS }, strength);
+      } else if (layer?.features.length) {
+        if (rule.type !== "symbol") drawShapes(frame, layer, rule);
+        else if (layer.features[0].type === 1)
+          pointLabels = pointLabels.concat(pointLabelsOf(frame, layer, rule, order));
+        else lineLabels.unshift([layer, rule]);
+      }
+    }
+    const taken = drawPointLabels(frame, pointLabels);
+    for (const [layer, rule] of lineLabels) drawLineLabels(frame, layer, rule, taken);
+    return frame.surface;
+  }
+}

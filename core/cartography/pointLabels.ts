@@ -1,0 +1,87 @@
+import type { TileLayer } from "../cells/vectorTile";
+import type { Xy } from "../geo/tiles";
+import type { Ink } from "./canvas";
+import { type Box, boxesMeet, type Frame } from "./frame";
+import { type Icon, MAP_ICONS } from "./icons";
+import type { Rule } from "./rules";
+
+export interface PointLabel extends Box, Xy {
+  layerOrder: number;
+  rank: number;
+  lines: string[];
+  ink: Ink;
+  icon?: Icon;
+  firstBaseline: number;
+}
+
+const WIDEST_POINTS = 150;
+/** A label on this tile can be crowded out by one whose anchor lies this far outside it. */
+const RIVAL_REACH_POINTS = 1.5 * WIDEST_POINTS + 20;
+const PADDING_POINTS = 4;
+const LINE_LETTERS = 15;
+const MAX_LINES = 4;
+const LEADING = 1.15;
+
+function wrapped(text: string): string[] {
+  const lines: string[] = [];
+  for (const paragraph of text.split("\n")) {
+    const target = paragraph.length / Math.ceil(paragraph.length / LINE_LETTERS);
+    let line = "";
+    for (const word of paragraph.split(" ")) {
+      if (line && line.length + word.length / 2 > target) {
+        lines.push(line);
+        line = "";
+      }
+      line += line ? ` ${word}` : word;
+    }
+    if (line) lines.push(line);
+  }
+  return lines.slice(0, MAX_LINES);
+}
+
+export function pointLabelsOf(frame: Frame, layer: TileLayer, rule: Rule, layerOrder: number): PointLabel[] {
+  const { ratio, canvas, tile } = frame;
+  const placement = frame.placementOf(layer);
+  const padding = PADDING_POINTS * ratio;
+  return frame.shown(layer, rule, RIVAL_REACH_POINTS).flatMap(({ feature, look, parts }) => {
+    const ink = frame.inkOf(look);
+    const lines = wrapped(rule.textOf(tile.z, feature));
+    const natural = Math.max(0, ...lines.map((line) => canvas.textWidth(line, ink)));
+    const width = Math.min(natural, WIDEST_POINTS * ratio);
+    if (width < natural) ink.size *= width / natural;
+    const icon = MAP_ICONS[look["icon-image"] ?? ""];
+    const radius = (icon?.radius ?? 0) * ratio;
+    const height = lines.length * ink.size * LEADING;
+    const halfWidth = Math.max(width / 2, radius) + padding;
+    const rank = rule.rankOf(tile.z, feature);
+    return parts.map(({ points: [point] }) => {
+      const x = point.x * placement.scale + placement.x;
+      const y = point.y * placement.scale + placement.y;
+      const textTop = icon ? y + radius : y - height / 2;
+      const box = {
+        left: x - halfWidth,
+        right: x + halfWidth,
+        top: Math.min(textTop, y - radius) - padding,
+        bottom: textTop + height + padding,
+      };
+      return { ...box, x, y, layerOrder, rank, lines, ink, icon, firstBaseline: textTop + 0.95 * ink.size };
+    });
+  });
+}
+
+/**
+ * A label gives way to any more important one that it touches, shown or not. That looks no further than its neighbours,
+ * so the tiles on both sides of a seam decide alike and no label is cut. Returns the space taken.
+ */
+export function drawPointLabels({ surface, pixels, ratio }: Frame, labels: PointLabel[]): Box[] {
+  const tile: Box = { left: 0, top: 0, right: pixels, bottom: pixels };
+  labels.sort((a, b) => b.layerOrder - a.layerOrder || a.rank - b.rank || a.y - b.y || a.x - b.x);
+  const drawn = labels.filter(
+    (label) => boxesMeet(label, tile) && labels.find((rival) => boxesMeet(rival, label)) === label,
+  );
+  for (const { x, y, icon, lines, ink, firstBaseline } of drawn) {
+    for (const { path, color } of icon?.shapes ?? []) surface.shape(path, { x, y, scale: ratio }, 0, color);
+    lines.forEach((line, row) => surface.text(line, { x, y: firstBaseline + row * ink.size * LEADING }, 0, ink));
+  }
+  return drawn;
+}

@@ -1,0 +1,13 @@
+import { z } from "zod";
+
+export const MAX_NAME_LENGTH = 120;
+
+export const latSchema = z.number().min(-90).max(90);
+export const lonSchema = z.number().min(-180).max(180);
+export const latLonSchema = z.object({ lat: latSchema, lon: lonSchema });
+export const linePointSchema = latLonSchema.extend({ ele: z.number().optional() });
+/** North, south, east, west. */
+export const bboxSchema = z.tuple([latSchema, latSchema, lonSchema, lonSchema]);
+/** Milliseconds since 1970. */
+export const instantSchema = z.number().nonnegative();
+export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);

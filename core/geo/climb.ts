@@ -1,0 +1,37 @@
+import type { MeasuredLine } from "./line";
+import type { LinePoint } from "./point";
+
+export interface Climb {
+  ascentM: number;
+  descentM: number;
+}
+
+/** A change of direction smaller than this is noise in the heights. */
+const REVERSAL_M = 10;
+
+export function climbOf(points: readonly LinePoint[]): Climb {
+  const climb: Climb = { ascentM: 0, descentM: 0 };
+  let level: number | undefined;
+  let direction = 0;
+  for (const { ele } of points) {
+    if (ele === undefined) continue;
+    level ??= ele;
+    const rise = ele - level;
+    if (rise * direction <= 0 && Math.abs(rise) < REVERSAL_M) continue;
+    if (rise > 0) climb.ascentM += rise;
+    else climb.descentM -= rise;
+    direction = Math.sign(rise);
+    level = ele;
+  }
+  return climb;
+}
+
+/** Heights at even steps along the line, for a chart. Empty when the line has none. */
+export function heightProfile(line: MeasuredLine, samples: number): number[] {
+  let height = line.points.find(({ ele }) => ele !== undefined)?.ele ?? NaN;
+  if (Number.isNaN(height)) return [];
+  return Array.from({ length: samples }, (_, index) => {
+    height = line.pointAt((line.lengthM * index) / (samples - 1)).ele ?? height;
+    return height;
+  });
+}

@@ -1,0 +1,88 @@
+import { between, clamp, distanceM, type LatLon, type LinePoint, METRES_PER_DEGREE, RADIANS } from "./point";
+
+/** Where a place falls on a line. */
+export interface LineMatch {
+  alongM: number;
+  offM: number;
+}
+
+/** The last index whose value is at most `value`, or 0. */
+export function lastAtMost(ascending: ArrayLike<number>, value: number): number {
+  let low = 0;
+  let high = ascending.length - 1;
+  while (low < high) {
+    const middle = (low + high + 1) >>> 1;
+    if (ascending[middle] <= value) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+/** A line of at least one point that knows how far along each of its points lies. */
+export class MeasuredLine {
+  readonly alongM: Float64Array;
+  readonly lengthM: number;
+
+  constructor(readonly points: readonly LinePoint[]) {
+    const alongM = new Float64Array(points.length);
+    for (let i = 1; i < points.length; i++) alongM[i] = alongM[i - 1] + distanceM(points[i - 1], points[i]);
+    this.alongM = alongM;
+    this.lengthM = alongM[points.length - 1] ?? 0;
+  }
+
+  pointAt(metres: number): LinePoint {
+    const { points, alongM } = this;
+    const index = lastAtMost(alongM, metres);
+    if (index === points.length - 1 || metres <= alongM[index]) return points[index];
+    return between(points[index], points[index + 1], (metres - alongM[index]) / (alongM[index + 1] - alongM[index]));
+  }
+
+  /** Runs backwards when `toM` is the smaller. */
+  slice(fromM: number, toM: number): LinePoint[] {
+    if (toM < fromM) return this.slice(toM, fromM).reverse();
+    const last = lastAtMost(this.alongM, toM);
+    const endsOnPoint = this.alongM[last] === Math.min(toM, this.lengthM);
+    const inner = this.points.slice(lastAtMost(this.alongM, fromM) + 1, endsOnPoint ? last : last + 1);
+    return [this.pointAt(fromM)].concat(inner, this.pointAt(toM));
+  }
+
+  /** The nearest place on the segment that starts at point `index`. */
+  matchSegment(place: LatLon, index: number, lonScale: number = Math.cos(place.lat * RADIANS)): LineMatch {
+    const { points, alongM } = this;
+    const next = index + 1 < points.length ? index + 1 : index;
+    const from = points[index];
+    const east = (place.lon - from.lon) * lonScale;
+    const north = place.lat - from.lat;
+    const runEast = (points[next].lon - from.lon) * lonScale;
+    const runNorth = points[next].lat - from.lat;
+    const share = clamp((east * runEast + north * runNorth) / (runEast * runEast + runNorth * runNorth || 1), 0, 1);
+    const offEast = east - runEast * share;
+    const offNorth = north - runNorth * share;
+    return {
+      alongM: alongM[index] + (alongM[next] - alongM[index]) * share,
+      offM: Math.sqrt(offEast * offEast + offNorth * offNorth) * METRES_PER_DEGREE,
+    };
+  }
+
+  /** Tries every segment: for short lines. */
+  match(place: LatLon): LineMatch {
+    const lonScale = Math.cos(place.lat * RADIANS);
+    let best = this.matchSegment(place, 0, lonScale);
+    for (let index = 1; index < this.points.length - 1; index++) {
+      const match = this.matchSegment(place, index, lonScale);
+      if (match.offM < best.offM) best = match;
+    }
+    return best;
+  }
+}
+
+/** Adds points so that none is further than `stepM` from the next. */
+export function densified(points: readonly LinePoint[], stepM: number): LinePoint[] {
+  const dense = points.slice(0, 1);
+  for (let i = 1; i < points.length; i++) {
+    const steps = Math.ceil(distanceM(points[i - 1], points[i]) / stepM);
+    for (let step = 1; step < steps; step++) dense.push(between(points[i - 1], points[i], step / steps));
+    dense.push(points[i]);
+  }
+  return dense;
+}

@@ -1,0 +1,54 @@
+import type { Manoeuvre } from "../contract/route";
+import { clamp } from "../geo/point";
+
+/** The last thing said: about which manoeuvre, and whether it was the call to act. */
+export interface Said {
+  atM: number;
+  final: boolean;
+}
+
+export interface Prompt extends Said {
+  manoeuvre: Manoeuvre;
+  inM: number;
+  /** One that follows too closely to be announced by itself. */
+  then?: Manoeuvre;
+}
+
+/** The index of the first manoeuvre still ahead. */
+export function nextManoeuvreIndex(manoeuvres: readonly Manoeuvre[], alongM: number): number {
+  let low = 0;
+  let high = manoeuvres.length - 1;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (manoeuvres[middle].atM > alongM) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+/** Each manoeuvre is announced about 30 s ahead and again about 6 s ahead. */
+export function duePrompt(
+  manoeuvres: readonly Manoeuvre[],
+  alongM: number,
+  speed: number,
+  said: Said | null,
+): Prompt | null {
+  const index = nextManoeuvreIndex(manoeuvres, alongM);
+  const manoeuvre = manoeuvres.at(index);
+  if (!manoeuvre) return null;
+  const { atM } = manoeuvre;
+  const inM = atM - alongM;
+  const actM = clamp(speed * 6, 35, 200);
+  const final = inM <= actM;
+  if (inM > clamp(speed * 30, 200, 1000) || (final && manoeuvre.kind === "arrive")) return null;
+  if (said?.atM === atM && (said.final || !final)) return null;
+  if (!final && inM < 2 * actM) return null;
+  const following = manoeuvres.at(index + 1);
+  return {
+    atM,
+    final,
+    manoeuvre,
+    inM,
+    then: final && following && following.atM - atM < 2 * actM ? following : undefined,
+  };
+}

@@ -1,0 +1,118 @@
+import type { Tags } from "../cells/graphFormat";
+import type { VehicleBuild, VehicleKind } from "../contract/vehicle";
+import { lookUp } from "../work/collections";
+import { conditionalValues } from "./conditions";
+import { metresOf, tonnesOf } from "./measures";
+import type { Trip } from "./profile";
+import { isRoundabout, wayClassOf } from "./ways";
+
+/** `destination` is open only to reach a waypoint there. */
+export type Access = "open" | "destination" | "unknown" | "closed";
+
+/** From the most specific key to the least. */
+export const ACCESS_KEYS: Record<VehicleKind, string[]> = {
+  "4x4": ["motorcar", "motor_vehicle", "vehicle", "access"],
+  truck: ["hgv", "motorcar", "motor_vehicle", "vehicle", "access"],
+  atv: ["atv", "motor_vehicle", "vehicle", "access"],
+  enduro: ["motorcycle", "motor_vehicle", "vehicle", "access"],
+};
+
+const OPEN_VALUES = ["yes", "permissive", "designated", "official", "public", "discouraged"];
+const DESTINATION_VALUES = ["destination", "customers", "permit"];
+const CLOSED_VALUES =
+  "no private agricultural forestry delivery military emergency residents restricted psv bus dismount".split(" ");
+
+/** These can be opened or driven over, whoever may do so. */
+const GATES = "gate lift_gate swing_gate sliding_gate bump_gate hampshire_gate sliding_beam yes".split(" ");
+const NO_OBSTACLE = "no cattle_grid toll_booth border_control entrance height_restrictor kerb sally_port arch".split(
+  " ",
+);
+/** The gap that a barrier leaves when the map gives none. Every barrier not listed leaves no gap. */
+const USUAL_GAP_M: Record<string, number> = { bollard: 1.2 };
+
+function accessOfValue(value: string): Access {
+  const values = value.toLowerCase().split(/\s*[;,]\s*/);
+  if (values.some((one) => OPEN_VALUES.includes(one))) return "open";
+  if (values.some((one) => DESTINATION_VALUES.includes(one))) return "destination";
+  return values.some((one) => CLOSED_VALUES.includes(one)) ? "closed" : "unknown";
+}
+
+function taggedAccess(tags: Tags, trip: Trip, untagged: Access): Access {
+  return ACCESS_KEYS[trip.vehicle.kind].reduceRight<Access>((general, key) => {
+    const plain = tags[key];
+    const conditional = tags[`${key}:conditional`];
+    let access = plain === undefined ? general : accessOfValue(plain);
+    for (const { value, applies } of conditional ? conditionalValues(conditional, trip) : []) {
+      if (applies) access = accessOfValue(value);
+      else if (applies === undefined && accessOfValue(value) !== access) access = "unknown";
+    }
+    return access;
+  }, untagged);
+}
+
+export type SizeLimits = Pick<VehicleBuild, "widthM" | "heightM" | "weightT">;
+
+/** Infinity where there is no limit. */
+export function sizeLimitsOf(tags: Tags): SizeLimits {
+  const least = (a: number, b: number): number => Math.min(a || Infinity, b || Infinity);
+  return {
+    widthM: least(metresOf(tags.maxwidth), metresOf(tags["maxwidth:physical"])),
+    heightM: least(metresOf(tags.maxheight), metresOf(tags["maxheight:physical"])),
+    weightT: least(tonnesOf(tags.maxweight), tonnesOf(tags.maxweightrating)),
+  };
+}
+
+function tooLarge(tags: Tags, vehicle: VehicleBuild): boolean {
+  const limits = sizeLimitsOf(tags);
+  return vehicle.widthM > limits.widthM || vehicle.heightM > limits.heightM || vehicle.weightT > limits.weightT;
+}
+
+/** On a footpath or at a bollard, `access=yes` speaks to those who could pass anyway. */
+function withoutGeneralLeave(tags: Tags): Tags {
+  return { ...tags, access: undefined, "access:conditional": undefined };
+}
+
+export function wayAccess(way: Tags, trip: Trip): Access {
+  if (way.smoothness === "impassable" || way.highway === "steps" || tooLarge(way, trip.vehicle)) return "closed";
+  const wayClass = wayClassOf(way);
+  if (wayClass === "path") return taggedAccess(withoutGeneralLeave(way), trip, "closed");
+  return taggedAccess(way, trip, wayClass === "track" ? "unknown" : "open");
+}
+
+export function nodeAccess(node: Tags, trip: Trip): Access {
+  const { barrier = "no" } = node;
+  if (node.locked === "yes" || tooLarge(node, trip.vehicle)) return "closed";
+  if (NO_OBSTACLE.includes(barrier)) return taggedAccess(node, trip, "open");
+  if (GATES.includes(barrier)) return taggedAccess(node, trip, "unknown");
+  const { widthM } = sizeLimitsOf(node);
+  const gapM = Number.isFinite(widthM) ? widthM : (lookUp(USUAL_GAP_M, barrier) ?? 0);
+  return gapM >= trip.vehicle.widthM
+    ? taggedAccess(node, trip, "unknown")
+    : taggedAccess(withoutGeneralLeave(node), trip, "closed");
+}
+
+/** The value of `key:motorcar` and the like, or else of `key`. */
+function forVehicle(tags: Tags, key: string, kind: VehicleKind): string | undefined {
+  for (const mode of ACCESS_KEYS[kind]) if (tags[`${key}:${mode}`]) return tags[`${key}:${mode}`];
+  return tags[key];
+}
+
+export function isWrongWay(way: Tags, backward: boolean, kind: VehicleKind): boolean {
+  const oneway = forVehicle(way, "oneway", kind) ?? (isRoundabout(way) || way.highway === "motorway" ? "yes" : "no");
+  return (backward ? ["yes", "true", "1"] : ["-1", "reverse"]).includes(oneway);
+}
+
+/** `turn` has a key for each restriction on the turn: the mode that it names, or `vehicle`, then its exceptions. */
+export function isTurnForbidden(turn: Tags, trip: Trip): boolean {
+  const modes = ACCESS_KEYS[trip.vehicle.kind];
+  return Object.entries(turn).some(([scope, value = ""]) => {
+    const [mode, ...exceptions] = scope.split(";");
+    if (!modes.includes(mode) || exceptions.some((exception) => modes.includes(exception))) return false;
+    return !value.includes("@") || conditionalValues(value, trip).some(({ applies }) => applies !== false);
+  });
+}
+
+/** A gate, or anything else that stops at least some vehicles. */
+export function isObstacle({ barrier = "no" }: Tags): boolean {
+  return !NO_OBSTACLE.includes(barrier);
+}

@@ -1,0 +1,39 @@
+import { lookUp } from "../work/collections";
+
+const METRES_IN: Record<string, number> = {
+  "": 1,
+  m: 1,
+  metres: 1,
+  meters: 1,
+  cm: 0.01,
+  ft: 0.3048,
+  feet: 0.3048,
+  in: 0.0254,
+  '"': 0.0254,
+};
+const TONNES_IN: Record<string, number> = {
+  "": 1,
+  t: 1,
+  tonnes: 1,
+  tons: 1,
+  kg: 0.001,
+  st: 0.90718,
+  lt: 1.01605,
+  lbs: 0.00045359,
+};
+
+function measure(text: string, units: Record<string, number>): number {
+  const [, amount, unit] = /^\s*(\d+(?:[.,]\d+)?)\s*([a-z"]*)\s*$/.exec(text.toLowerCase()) ?? [];
+  return Number(amount?.replace(",", ".")) * (lookUp(units, unit) ?? NaN);
+}
+
+/** A width or height as mappers write it. NaN when there is none, so that every comparison with it is false. */
+export function metresOf(text: string | undefined): number {
+  if (text === undefined) return NaN;
+  const [, feet, inches = "0"] = /^\s*(\d+)\s*'\s*(?:(\d+(?:\.\d+)?)\s*(?:"|'')?)?\s*$/.exec(text) ?? [];
+  return feet ? Number(feet) * METRES_IN.ft + Number(inches) * METRES_IN.in : measure(text, METRES_IN);
+}
+
+export function tonnesOf(text: string | undefined): number {
+  return text === undefined ? NaN : measure(text, TONNES_IN);
+}

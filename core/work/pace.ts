@@ -1,0 +1,8 @@
+/**
+ * Long work awaits this every few milliseconds. It lets the screen draw when a slice of time is used up, and throws
+ * `common.cancelled` once the work is no longer wanted.
+ */
+export type Pace = () => Promise<void> | void;
+
+/** For work that shares its thread with no screen. */
+export const flatOut: Pace = () => undefined;
