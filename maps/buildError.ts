@@ -1,0 +1,2 @@
+/** A fault in what the operator gave, told in one line. */
+export class BuildError extends Error {}

@@ -1,0 +1,36 @@
+import { KIND_PROTECTED, KIND_STEEP } from "@twotrack/core/cells/graphFormat";
+import type { HeightGrid } from "@twotrack/core/cells/heights";
+import type { ProtectedArea } from "@twotrack/core/contract/places";
+import { bboxHolds, bboxOf } from "@twotrack/core/geo/bbox";
+import type { MeasuredLine } from "@twotrack/core/geo/line";
+import type { LatLon } from "@twotrack/core/geo/point";
+import { ringsHold } from "@twotrack/core/geo/polygon";
+import { leavesTheGround } from "@twotrack/core/routing/ways";
+import type { Surroundings } from "./build";
+
+const STEEP_GRADIENT = 0.25;
+/** Over less than this, the heights of a hillside say little about a track cut into it. */
+const GRADIENT_RUN_M = 300;
+const PROBE_STEP_M = 50;
+
+function isSteep(line: MeasuredLine, heights: HeightGrid): boolean {
+  for (let fromM = 0; fromM + GRADIENT_RUN_M <= line.lengthM; fromM += PROBE_STEP_M) {
+    const rise = heights.heightAt(line.pointAt(fromM + GRADIENT_RUN_M)) - heights.heightAt(line.pointAt(fromM));
+    if (Math.abs(rise) >= STEEP_GRADIENT * GRADIENT_RUN_M) return true;
+  }
+  return false;
+}
+
+export function surroundingsOf(heights: HeightGrid, protectedAreas: ProtectedArea[]): Surroundings {
+  const areas = protectedAreas.map(({ rings }) => ({ rings, bbox: bboxOf(rings.flat()) }));
+  const isProtected = (place: LatLon): boolean =>
+    areas.some(({ rings, bbox }) => bboxHolds(bbox, place) && ringsHold(rings, place));
+  return (line, way) => {
+    const count = Math.ceil(line.lengthM / PROBE_STEP_M);
+    const probes = Array.from({ length: count }, (_, i) => line.pointAt(((i + 0.5) * line.lengthM) / count));
+    return (
+      (!leavesTheGround(way) && isSteep(line, heights) ? KIND_STEEP : 0) |
+      (probes.some(isProtected) ? KIND_PROTECTED : 0)
+    );
+  };
+}
