@@ -1,0 +1,20 @@
+import { config } from "dotenv";
+import { openPool } from "./src/config/database";
+import { consoleLogger } from "./src/config/logger";
+import { readEnvironment } from "./src/config/settings";
+import { startServer } from "./src/start";
+
+async function main(): Promise<void> {
+  config({ quiet: true });
+  const environment = readEnvironment(process.env);
+  const logger = consoleLogger("http");
+  const pool = openPool({ connectionString: environment.DATABASE_URL }, logger);
+  const server = await startServer({ pool, logger, mapsDir: environment.MAPS_DIR }, environment.PORT);
+  logger.info(`Listening on port ${server.port}`);
+  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void server.stop().then(() => pool.end()));
+}
+
+main().catch((error: Error) => {
+  console.error(error.message || error);
+  process.exit(1);
+});

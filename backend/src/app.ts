@@ -1,0 +1,26 @@
+import compression from "compression";
+import cors from "cors";
+import express, { type Express } from "express";
+import helmet from "helmet";
+import morgan from "morgan";
+import type { Context } from "./context";
+import { health } from "./controllers/health";
+import { errorReplies, unknownPath } from "./middlewares/errors";
+import { mapRoutes } from "./routes/maps";
+
+export function createApp(context: Context): Express {
+  // No address is logged: even a map file's name tells where someone is.
+  const requestLog = morgan(":method :status :response-time ms", {
+    stream: { write: (line) => context.logger.http(line.trim()) },
+  });
+  return express()
+    .use(
+      helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }),
+      cors({ maxAge: 7200 }),
+      compression(),
+      requestLog,
+    )
+    .get("/health", health(context))
+    .use("/maps", mapRoutes(context))
+    .use(unknownPath, errorReplies(context));
+}

@@ -1,0 +1,36 @@
+import { fileURLToPath } from "node:url";
+import { runner } from "node-pg-migrate";
+import pg from "pg";
+import type { Logger } from "winston";
+
+const MIGRATION_LOCK = 20_270_107;
+
+export function openPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({ connectionTimeoutMillis: 5000, ...config });
+  // Without listeners, a connection that PostgreSQL drops would end the process.
+  pool.on("connect", (client) =>
+    client.on("error", ({ message }) => logger.warn(`Database connection lost: ${message}`)),
+  );
+  pool.on("error", () => undefined);
+  return pool;
+}
+
+/** A second node waits for the first, where the library's own lock would make it fail. */
+export async function migrate(pool: pg.Pool): Promise<void> {
+  const dbClient = await pool.connect();
+  try {
+    await dbClient.query("SELECT pg_advisory_lock($1)", [MIGRATION_LOCK]);
+    const dir = fileURLToPath(new URL("../../migrations", import.meta.url));
+    await runner({
+      dbClient,
+      dir,
+      direction: "up",
+      migrationsTable: "migrations",
+      noLock: true,
+      checkOrder: false,
+      log: () => undefined,
+    });
+  } finally {
+    dbClient.release(true);
+  }
+}

@@ -1,0 +1,9 @@
+import { join } from "node:path";
+import express, { Router } from "express";
+import type { Context } from "../context";
+
+export function mapRoutes({ mapsDir }: Context): Router {
+  return Router()
+    .use("/catalogue", express.static(join(mapsDir, "catalogue")))
+    .use("/files", express.static(join(mapsDir, "files"), { immutable: true, maxAge: "365d" }));
+}

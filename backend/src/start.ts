@@ -1,0 +1,30 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
+import express, { type Express } from "express";
+import { createApp } from "./app";
+import { migrate } from "./config/database";
+import type { Context } from "./context";
+
+export interface RunningServer {
+  port: number;
+  /** Lets the requests under way finish. The pool stays open. */
+  stop(): Promise<void>;
+}
+
+const GRACE_MS = 5000;
+
+/** Whatever is mounted on `host` already comes before the app's own routes. */
+export async function startServer(context: Context, port: number, host: Express = express()): Promise<RunningServer> {
+  await migrate(context.pool);
+  const server = createServer(host.use(createApp(context)));
+  await once(server.listen(port), "listening");
+  return {
+    port: (server.address() as AddressInfo).port,
+    async stop() {
+      const cutOff = setTimeout(() => server.closeAllConnections(), GRACE_MS);
+      await once(server.close(), "close");
+      clearTimeout(cutOff);
+    },
+  };
+}
