@@ -1,0 +1,24 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { AreaCard } from "../../components/areas/AreaCard";
+import { Button, EmptyState, List, Page } from "../../components/ui";
+import { useServices } from "../../contexts/ServicesContext";
+import { useWatch } from "../../hooks/useWatch";
+import { useWords } from "../../hooks/useWords";
+
+export function OfflineAreasScreen(): ReactNode {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const { areas } = useWatch(useServices().areas);
+  return (
+    <Page list title={t("areas.title")} subtitle={t("areas.subtitle")}>
+      <List
+        items={areas}
+        keyOf={({ id }) => id}
+        show={(area) => <AreaCard area={area} />}
+        above={<Button icon="crop" label={t("areas.draw")} onPress={() => navigation.navigate("DrawArea")} />}
+        empty={<EmptyState icon="cloud-download" title={t("areas.empty")} hint={t("areas.emptyHint")} />}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,2 @@
+export { DrawAreaScreen as DrawArea } from "./DrawAreaScreen";
+export { OfflineAreasScreen as OfflineAreas } from "./OfflineAreasScreen";

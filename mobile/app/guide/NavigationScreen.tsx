@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useEffect, useMemo } from "react";
+import { NextStepCard } from "../../components/guide/NextStepCard";
+import { TripCard } from "../../components/guide/TripCard";
+import { LocationPrompt } from "../../components/map/LocationPrompt";
+import { MapStage } from "../../components/map/MapStage";
+import { TouchLock } from "../../components/map/TouchLock";
+import { courseLines } from "../../components/routes/courseLines";
+import { RoundButton } from "../../components/ui";
+import { useServices } from "../../contexts/ServicesContext";
+import { useViewpoint } from "../../hooks/useViewpoint";
+import { useWatch } from "../../hooks/useWatch";
+import { useWords } from "../../hooks/useWords";
+import { type Guidance, GUIDE_ZOOM } from "../../services/guide/guide";
+
+/** Keeps what changes with every fix from rendering the whole screen. */
+function Live({ show }: { show: (guidance: Guidance) => ReactNode }): ReactNode {
+  const { guidance } = useWatch(useServices().guide);
+  return guidance && show(guidance);
+}
+
+export function NavigationScreen(): ReactNode {
+  const { guide } = useServices();
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const viewpoint = useViewpoint(GUIDE_ZOOM);
+  const course = useWatch(guide, ({ guidance }) => guidance?.course);
+  const muted = useWatch(guide, (state) => state.muted);
+  useEffect(() => {
+    if (!course && navigation.isFocused()) navigation.goBack();
+  }, [course, navigation]);
+
+  return (
+    <MapStage
+      driving
+      viewpoint={viewpoint}
+      lines={useMemo(() => course && courseLines(course), [course])}
+      top={
+        <>
+          <Live show={(guidance) => <NextStepCard guidance={guidance} viewpoint={viewpoint} />} />
+          <LocationPrompt />
+        </>
+      }
+      bottom={<Live show={(guidance) => <TripCard guidance={guidance} />} />}
+      leftButtons={
+        <>
+          <RoundButton
+            icon={muted ? "volume-mute" : "volume-high"}
+            label={t(muted ? "guide.unmute" : "guide.mute")}
+            active={muted}
+            onPress={() => guide.mute(!muted)}
+          />
+          <TouchLock />
+          <RoundButton
+            icon="map-outline"
+            label={t("map.title")}
+            onPress={() => navigation.navigate("Tabs", { screen: "Map" }, { pop: true })}
+          />
+        </>
+      }
+    />
+  );
+}

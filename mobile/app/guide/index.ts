@@ -1,0 +1,1 @@
+export { NavigationScreen as Navigation } from "./NavigationScreen";

@@ -1,0 +1,54 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { useColorScheme } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { EmptyState, layout, Toasts } from "../components/ui";
+import { AskProvider } from "../contexts/AskContext";
+import { ServicesContext } from "../contexts/ServicesContext";
+import { ThemeContext } from "../contexts/ThemeContext";
+import type { Device } from "../device/device";
+import { useWatch } from "../hooks/useWatch";
+import { createServices, type Services } from "../services";
+import { preferredLanguage, wordingFor } from "../services/base/words";
+import { Navigator } from "./Navigator";
+
+function Running({ services }: { services: Services }): ReactNode {
+  const chosen = useWatch(services.settings, ({ theme }) => theme);
+  const system = useColorScheme() === "dark" ? "dark" : "light";
+  return (
+    <ServicesContext value={services}>
+      <ThemeContext value={chosen === "system" ? system : chosen}>
+        <AskProvider>
+          <Navigator>
+            <Toasts />
+          </Navigator>
+        </AskProvider>
+      </ThemeContext>
+    </ServicesContext>
+  );
+}
+
+function NotStarted({ device }: { device: Device }): ReactNode {
+  const { t } = wordingFor(preferredLanguage(device.system.languages()), "metric");
+  return <EmptyState icon="alert" title={t("common.notStarted")} hint={t("common.notStartedHint")} />;
+}
+
+/** The services start at once, because a launch in the background never mounts `App`. */
+export function launch(device: Device): { App: () => ReactNode; services: Promise<Services> } {
+  const services = createServices(device);
+  function App(): ReactNode {
+    const [content, setContent] = useState<ReactNode>(null);
+    useEffect(() => {
+      services.then(
+        (ready) => setContent(<Running services={ready} />),
+        () => setContent(<NotStarted device={device} />),
+      );
+    }, []);
+    return (
+      <GestureHandlerRootView style={layout.fill}>
+        <SafeAreaProvider>{content}</SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  }
+  return { App, services };
+}

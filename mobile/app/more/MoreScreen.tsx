@@ -1,0 +1,31 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { Card, FadeIn, Page, Row } from "../../components/ui";
+import { useWords } from "../../hooks/useWords";
+
+const ENTRIES = [
+  { screen: "OfflineAreas", words: "areas", icon: "cloud-download", tone: "primary" },
+  { screen: "Settings", words: "settings", icon: "settings", tone: "muted" },
+] as const;
+
+export function MoreScreen(): ReactNode {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  return (
+    <Page title={t("more.title")} subtitle={t("more.subtitle")}>
+      {ENTRIES.map(({ screen, words, icon, tone }, order) => (
+        <FadeIn key={screen} order={order}>
+          <Card>
+            <Row
+              icon={icon}
+              tone={tone}
+              title={t(`${words}.title`)}
+              description={t(`${words}.subtitle`)}
+              onPress={() => navigation.navigate(screen)}
+            />
+          </Card>
+        </FadeIn>
+      ))}
+    </Page>
+  );
+}

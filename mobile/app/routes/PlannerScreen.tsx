@@ -1,0 +1,45 @@
+import { bboxOf } from "@twotrack/core/geo/bbox";
+import { type ReactNode, useEffect, useMemo } from "react";
+import { MapStage } from "../../components/map/MapStage";
+import { MapTitle } from "../../components/map/MapTitle";
+import { planScene } from "../../components/planner/planScene";
+import { PlanSummary } from "../../components/planner/PlanSummary";
+import { WaypointList } from "../../components/planner/WaypointList";
+import { RoundButton } from "../../components/ui";
+import { useServices } from "../../contexts/ServicesContext";
+import { useViewpoint } from "../../hooks/useViewpoint";
+import { useWatch } from "../../hooks/useWatch";
+import { useWords } from "../../hooks/useWords";
+
+export function PlannerScreen(): ReactNode {
+  const { planner } = useServices();
+  const { t } = useWords();
+  const viewpoint = useViewpoint();
+  const { waypoints, legs, history } = useWatch(planner);
+  useEffect(() => {
+    if (planner.state.waypoints.length > 1) viewpoint.fit(bboxOf(planner.state.waypoints));
+    void planner.route();
+    // Once the driver edits, the map must hold still under their finger.
+    return planner.store.subscribe((plan, before) => plan.waypoints !== before.waypoints && viewpoint.letGo());
+  }, [planner, viewpoint]);
+
+  return (
+    <MapStage
+      {...useMemo(() => planScene({ waypoints, legs }, t), [waypoints, legs, t])}
+      viewpoint={viewpoint}
+      onTap={(place) => planner.add(place)}
+      onMarkerDrop={(id, place) => planner.change(Number(id), place)}
+      top={
+        <MapTitle title={t("planner.title")}>
+          <RoundButton
+            icon="arrow-undo"
+            label={t("common.undo")}
+            disabled={history.length === 0}
+            onPress={() => planner.undo()}
+          />
+        </MapTitle>
+      }
+      sheet={{ summary: <PlanSummary />, details: waypoints.length > 0 && <WaypointList /> }}
+    />
+  );
+}

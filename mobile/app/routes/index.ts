@@ -1,0 +1,2 @@
+export { PlannerScreen as Planner } from "./PlannerScreen";
+export { RouteScreen as Route } from "./RouteScreen";

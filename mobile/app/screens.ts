@@ -1,0 +1,5 @@
+// Each export is a screen of the stack, under the name that `navigate` takes.
+export * from "./areas";
+export * from "./guide";
+export * from "./routes";
+export * from "./settings";

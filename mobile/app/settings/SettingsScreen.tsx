@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { ChoiceCard } from "../../components/settings/ChoiceCard";
+import { Card, Page, ToggleRow } from "../../components/ui";
+import { useServices } from "../../contexts/ServicesContext";
+import { useWatch } from "../../hooks/useWatch";
+import { useWords } from "../../hooks/useWords";
+
+export function SettingsScreen(): ReactNode {
+  const { settings } = useServices();
+  const { t } = useWords();
+  const chosen = useWatch(settings);
+  return (
+    <Page title={t("settings.title")} subtitle={t("settings.subtitle")}>
+      <ChoiceCard
+        icon="language"
+        label={t("settings.language")}
+        options={{ system: t("settings.system"), en: "English", de: "Deutsch" }}
+        value={chosen.language}
+        onChange={(language) => settings.change({ language })}
+      />
+      <ChoiceCard
+        icon="speedometer"
+        tone="success"
+        label={t("settings.units")}
+        options={{ metric: t("settings.metric"), imperial: t("settings.imperial") }}
+        value={chosen.units}
+        onChange={(units) => settings.change({ units })}
+      />
+      <ChoiceCard
+        icon="contrast"
+        tone="secondary"
+        label={t("settings.theme")}
+        options={{ system: t("settings.system"), light: t("settings.light"), dark: t("settings.dark") }}
+        value={chosen.theme}
+        onChange={(theme) => settings.change({ theme })}
+      />
+      <Card>
+        <ToggleRow
+          icon="volume-high"
+          tone="warning"
+          title={t("settings.voice")}
+          description={t("settings.voiceHint")}
+          value={chosen.voice}
+          onChange={(voice) => settings.change({ voice })}
+        />
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,34 @@
+import { sheetOf } from "@twotrack/core/cells/sheets";
+import { tileAt, tileFromKey, tileKey } from "@twotrack/core/geo/tiles";
+import { type ReactNode, useCallback } from "react";
+import { SOLID } from "../../constants/theme";
+import { useServices } from "../../contexts/ServicesContext";
+import { useLoaded } from "../../hooks/useLoaded";
+import { useWatch } from "../../hooks/useWatch";
+import { useWords } from "../../hooks/useWords";
+import type { Viewpoint } from "../../services/maps/viewpoint";
+import { Banner, SignalBanner } from "../ui";
+
+export function MapBanners({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
+  const { reader, mapServer, areas, locator } = useServices();
+  const { t } = useWords();
+  const sheet = useWatch(viewpoint, ({ view }) => tileKey(sheetOf(tileAt(view.center, Math.round(view.zoom)))));
+  const downloaded = useWatch(areas, ({ sheets }) => sheet in sheets);
+  const { reachable } = useWatch(mapServer);
+  const version = useLoaded(
+    useCallback(() => reader.dataVersion(tileFromKey(sheet)), [reader, sheet]),
+    reachable || downloaded,
+  );
+  const gps = useWatch(
+    locator,
+    ({ gpsLost, fix, foreground }) =>
+      gpsLost && foreground === "granted" && (fix ? "map.gpsLost" : "map.waitingForGps"),
+  );
+  return (
+    <>
+      <SignalBanner />
+      {version.value === null && <Banner icon="map" text={t(reachable ? "map.noMap" : "map.noOfflineMap")} />}
+      {gps && <Banner icon="locate" text={t(gps)} color={SOLID.amber} />}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { metresPerPoint } from "@twotrack/core/geo/camera";
+import { METRES_PER_FOOT, METRES_PER_MILE } from "@twotrack/core/geo/units";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useColors } from "../../contexts/ThemeContext";
+import { useWatch } from "../../hooks/useWatch";
+import { useWords } from "../../hooks/useWords";
+import type { Viewpoint } from "../../services/maps/viewpoint";
+import { Label } from "../ui";
+
+const LONGEST_BAR = 96;
+const UNITS = {
+  metric: [
+    { name: "km", metres: 1000 },
+    { name: "m", metres: 1 },
+  ],
+  imperial: [
+    { name: "mi", metres: METRES_PER_MILE },
+    { name: "ft", metres: METRES_PER_FOOT },
+  ],
+};
+
+/** The scale bar, and the credit that the map's licence asks for. */
+export function MapScale({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
+  const { t, format } = useWords();
+  const { text, card } = useColors();
+  const mostM = LONGEST_BAR * useWatch(viewpoint, ({ view }) => Number(metresPerPoint(view).toPrecision(3)));
+  const [long, short] = UNITS[format.units];
+  const unit = mostM >= long.metres ? long : short;
+  const most = mostM / unit.metres;
+  const power = 10 ** Math.floor(Math.log10(most));
+  const amount = power * ([5, 2].find((step) => step * power <= most) ?? 1);
+  const length = format.withUnit(amount, 0, unit.name);
+  return (
+    <View style={[styles.plate, { backgroundColor: `${card}D9` }]}>
+      <View accessible role="img" aria-label={t("map.scale", { length })} style={styles.scale}>
+        <View style={[styles.bar, { width: (LONGEST_BAR * amount) / most, borderColor: text }]} />
+        <Label kind="tiny">{length}</Label>
+      </View>
+      <Label kind="tiny">{t("map.attribution")}</Label>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: {
+    alignSelf: "flex-start",
+    gap: 2,
+    paddingHorizontal: 7,
+    paddingVertical: 4,
+    borderRadius: 8,
+    pointerEvents: "none",
+  },
+  scale: { flexDirection: "row", alignItems: "center", gap: 6 },
+  bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0 },
+});

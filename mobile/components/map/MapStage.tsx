@@ -1,0 +1,133 @@
+import type { Size } from "@twotrack/core/geo/camera";
+import { setStatusBarStyle } from "expo-status-bar";
+import { type ReactNode, useEffect, useState } from "react";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { TOUCH } from "../../constants/theme";
+import { useIsDark } from "../../contexts/ThemeContext";
+import { useWhileFocused } from "../../hooks/useWhileFocused";
+import { layout } from "../ui";
+import { MapBanners } from "./MapBanners";
+import { MapControls } from "./MapControls";
+import { MapScale } from "./MapScale";
+import { MapSheet, type SheetContent } from "./MapSheet";
+import { SceneView, type SceneViewProps } from "./SceneView";
+
+interface MapStageProps extends SceneViewProps {
+  /** Cards above the map, or in landscape at its upper left. */
+  top?: ReactNode;
+  /** A card below the map, or in landscape at its lower left. */
+  bottom?: ReactNode;
+  /** A panel in place of `bottom`. */
+  sheet?: SheetContent;
+  /** Round buttons above the map's own, and on the opposite side. */
+  rightButtons?: ReactNode;
+  leftButtons?: ReactNode;
+  /** A tab bar already keeps the home bar clear. */
+  aboveTabs?: boolean;
+}
+
+const GAP = 12;
+const SIDE_COLUMN = 340;
+
+/** A screen that is hidden measures as nothing, which is no news. */
+function onMeasured(take: (size: Size) => void): (event: LayoutChangeEvent) => void {
+  return ({
+    nativeEvent: {
+      layout: { width, height },
+    },
+  }) => width > 0 && take({ width, height });
+}
+
+/** A full-bleed map with floating cards and controls, which every map screen is. */
+export function MapStage({
+  top,
+  bottom,
+  sheet,
+  rightButtons,
+  leftButtons,
+  aboveTabs,
+  ...scene
+}: MapStageProps): ReactNode {
+  const { viewpoint } = scene;
+  const safe = useSafeAreaInsets();
+  const dark = useIsDark();
+  const [size, setSize] = useState<Size>();
+  const [topHeight, setTopHeight] = useState(0);
+  const [bottomHeight, setBottomHeight] = useState(0);
+  useWhileFocused(() => setStatusBarStyle(dark ? "light" : "dark"));
+
+  const safeBottom = aboveTabs ? 0 : safe.bottom;
+  const beside = size !== undefined && size.width > size.height;
+  const covered = {
+    top: beside || !top ? safe.top : topHeight,
+    right: safe.right,
+    bottom: beside || !(bottom || sheet) ? safeBottom : bottomHeight,
+    left: safe.left + (beside && (top || bottom || sheet) ? SIDE_COLUMN : 0),
+  };
+  useEffect(() => {
+    if (size)
+      viewpoint.laidOut(size, {
+        top: covered.top,
+        right: covered.right + TOUCH.glove,
+        bottom: covered.bottom,
+        left: covered.left,
+      });
+  }, [viewpoint, size, covered.top, covered.right, covered.bottom, covered.left]);
+
+  return (
+    <View style={styles.stage} onLayout={onMeasured(setSize)}>
+      {size && <SceneView {...scene} size={size} />}
+      <View style={[styles.over, layout.seeThrough, covered]}>
+        <View style={[styles.banners, layout.seeThrough]}>
+          <MapBanners viewpoint={viewpoint} />
+        </View>
+        <View style={[styles.buttons, styles.left, layout.seeThrough]}>
+          <MapScale viewpoint={viewpoint} />
+          {leftButtons}
+        </View>
+        <View style={[styles.buttons, styles.right, layout.seeThrough]}>
+          <MapControls viewpoint={viewpoint} />
+          {rightButtons}
+        </View>
+      </View>
+      <View
+        style={[styles.cards, layout.seeThrough, beside ? { left: safe.left, width: SIDE_COLUMN } : styles.fullWidth]}
+      >
+        <View
+          style={[styles.slot, layout.seeThrough, { paddingTop: safe.top + GAP }]}
+          onLayout={onMeasured(({ height }) => setTopHeight(height))}
+        >
+          {top}
+        </View>
+        {bottom ? (
+          <View
+            style={[styles.slot, layout.seeThrough, { paddingBottom: safeBottom + GAP }]}
+            onLayout={onMeasured(({ height }) => setBottomHeight(height))}
+          >
+            {bottom}
+          </View>
+        ) : null}
+        {size && sheet && (
+          <MapSheet
+            {...sheet}
+            tallest={Math.round(beside ? size.height - topHeight - GAP : size.height * 0.74)}
+            onRest={setBottomHeight}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: "hidden" },
+  over: { position: "absolute" },
+  banners: { gap: 6, padding: GAP },
+  buttons: { position: "absolute", inset: GAP, flexDirection: "column-reverse", alignContent: "flex-start", gap: 8 },
+  left: { flexWrap: "wrap" },
+  right: { flexWrap: "wrap-reverse" },
+  cards: { position: "absolute", top: 0, bottom: 0, justifyContent: "space-between" },
+  fullWidth: { left: 0, right: 0 },
+  slot: { gap: 8, paddingHorizontal: GAP },
+});

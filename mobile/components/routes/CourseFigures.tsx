@@ -1,0 +1,23 @@
+import { climbOf } from "@twotrack/core/geo/climb";
+import type { LinePoint } from "@twotrack/core/geo/point";
+import { type ReactNode, useMemo } from "react";
+import { useWords } from "../../hooks/useWords";
+import { Stats } from "../ui";
+import { HeightChart } from "./HeightChart";
+
+export function CourseFigures({ geometry, distanceM }: { geometry: LinePoint[]; distanceM: number }): ReactNode {
+  const { t, format } = useWords();
+  const { ascentM, descentM } = useMemo(() => climbOf(geometry), [geometry]);
+  return (
+    <>
+      <Stats
+        stats={[
+          { icon: "swap-horizontal", label: t("route.distance"), value: format.distance(distanceM) },
+          { icon: "trending-up", tone: "success", label: t("route.ascent"), value: format.height(ascentM) },
+          { icon: "trending-down", tone: "warning", label: t("route.descent"), value: format.height(descentM) },
+        ]}
+      />
+      <HeightChart geometry={geometry} />
+    </>
+  );
+}

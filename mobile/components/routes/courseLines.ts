@@ -1,0 +1,32 @@
+import type { RouteCourse } from "@twotrack/core/contract/route";
+import { MeasuredLine } from "@twotrack/core/geo/line";
+import type { LatLon } from "@twotrack/core/geo/point";
+import { SOLID, WHITE } from "../../constants/theme";
+import type { MapLine } from "../../device/types/flatMap";
+
+export interface Piece {
+  points: readonly LatLon[];
+  straight: boolean;
+}
+
+export function pieceLines(pieces: Piece[]): MapLine[] {
+  const casings = pieces.map(({ points }, i) => ({ id: `casing-${i}`, points, color: WHITE, width: 10 }));
+  return [
+    ...casings,
+    ...pieces.map(({ points, straight }, i) => ({
+      id: `route-${i}`,
+      points,
+      color: SOLID.violet,
+      width: 6,
+      dashed: straight,
+    })),
+  ];
+}
+
+/** A route's line, dashed where it follows no trail. */
+export function courseLines({ geometry, straightSpans }: Pick<RouteCourse, "geometry" | "straightSpans">): MapLine[] {
+  if (straightSpans.length === 0) return pieceLines([{ points: geometry, straight: false }]);
+  const line = new MeasuredLine(geometry);
+  const cuts = [0, ...straightSpans.flatMap(({ fromM, toM }) => [fromM, toM]), line.lengthM];
+  return pieceLines(cuts.slice(1).map((toM, i) => ({ points: line.slice(cuts[i], toM), straight: i % 2 === 1 })));
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import { Text, type TextProps } from "react-native";
+import { type Tone, TYPE, WHITE } from "../../constants/theme";
+import { useColors } from "../../contexts/ThemeContext";
+
+interface LabelProps extends TextProps {
+  kind?: keyof typeof TYPE;
+  tone?: Tone | "white";
+  centred?: boolean;
+}
+
+export function Label({ kind = "body", tone = "text", centred, style, ...text }: LabelProps): ReactNode {
+  const colors = useColors();
+  const color = tone === "white" ? WHITE : colors[tone];
+  return (
+    <Text
+      maxFontSizeMultiplier={kind === "figure" ? 1.2 : 2}
+      {...text}
+      style={[TYPE[kind], { color }, centred && { textAlign: "center" }, style]}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { FadeIn } from "./FadeIn";
+
+interface ListProps<Item> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  show: (item: Item, index: number) => ReactNode;
+  above?: ReactNode;
+  empty?: ReactElement;
+}
+
+export function List<Item>({ items, keyOf, show, above, empty }: ListProps<Item>): ReactNode {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => (
+        <FadeIn order={index}>
+          <View style={styles.item}>{show(item, index)}</View>
+        </FadeIn>
+      )}
+      ListHeaderComponent={above ? <View style={styles.item}>{above}</View> : null}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: 10 },
+  item: { paddingHorizontal: 16, paddingVertical: 6, gap: 12 },
+});

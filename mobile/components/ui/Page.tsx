@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+import { setStatusBarStyle } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { PAGE_WIDTH, RADIUS } from "../../constants/theme";
+import { useWhileFocused } from "../../hooks/useWhileFocused";
+import { useWords } from "../../hooks/useWords";
+import { Gradient } from "./Gradient";
+import { Label } from "./Label";
+import { layout } from "./layout";
+import { RoundButton } from "./RoundButton";
+import { SignalBanner } from "./SignalBanner";
+
+interface PageProps {
+  title: string;
+  subtitle?: string;
+  /** Glass buttons at the header's right. */
+  actions?: ReactNode;
+  /** The content is a `List`, which scrolls by itself. */
+  list?: boolean;
+  children: ReactNode;
+}
+
+/** Every screen that is not a map: a gradient header over scrolling cards. */
+export function Page({ title, subtitle, actions, list, children }: PageProps): ReactNode {
+  const navigation = useNavigation();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const { t } = useWords();
+  const isTab = navigation.getState()?.type === "tab";
+  useWhileFocused(() => setStatusBarStyle("light"));
+  return (
+    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <Gradient style={[styles.header, { paddingTop: top + 16, paddingLeft: left + 20, paddingRight: right + 20 }]}>
+        <View style={layout.row}>
+          {isTab ? null : (
+            <RoundButton kind="glass" icon="arrow-back" label={t("common.back")} onPress={navigation.goBack} />
+          )}
+          <View style={layout.fill}>
+            <Label kind="title" tone="white" role="heading" numberOfLines={2}>
+              {title}
+            </Label>
+            {subtitle ? (
+              <Label kind="small" tone="white">
+                {subtitle}
+              </Label>
+            ) : null}
+          </View>
+          {actions}
+        </View>
+        <SignalBanner />
+      </Gradient>
+      <View style={[layout.fill, { paddingLeft: left, paddingRight: right, paddingBottom: isTab ? 0 : bottom }]}>
+        {list ? (
+          <View style={[layout.fill, styles.column]}>{children}</View>
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.content]}>
+            {children}
+          </ScrollView>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 10, paddingBottom: 20, borderBottomLeftRadius: RADIUS.header, borderBottomRightRadius: RADIUS.header },
+  column: { width: "100%", maxWidth: PAGE_WIDTH, alignSelf: "center" },
+  content: { flexGrow: 1, padding: 16, gap: 14 },
+});

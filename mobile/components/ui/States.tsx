@@ -1,0 +1,60 @@
+import type { Problem } from "@twotrack/core/contract/error";
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useColors } from "../../contexts/ThemeContext";
+import { useWords } from "../../hooks/useWords";
+import { Button } from "./Button";
+import { IconBadge, type IconName } from "./Icon";
+import { Label } from "./Label";
+import { layout } from "./layout";
+import { Notice } from "./Notice";
+
+/** `children` are what to do next. */
+export function EmptyState({
+  icon,
+  title,
+  hint,
+  children,
+}: {
+  icon: IconName;
+  title: string;
+  hint: string;
+  children?: ReactNode;
+}): ReactNode {
+  return (
+    <View style={styles.empty}>
+      <IconBadge name={icon} size={96} />
+      <Label kind="heading" centred>
+        {title}
+      </Label>
+      <Label tone="muted" centred>
+        {hint}
+      </Label>
+      {children}
+    </View>
+  );
+}
+
+export function Loading({ label }: { label?: string }): ReactNode {
+  const { t } = useWords();
+  return (
+    <View role="status" style={[layout.row, styles.loading]}>
+      <ActivityIndicator color={useColors().primary} aria-hidden />
+      <Label tone="muted">{label ?? t("common.loading")}</Label>
+    </View>
+  );
+}
+
+export function Failure({ problem, retry }: { problem: Problem; retry?: () => unknown }): ReactNode {
+  const { t, explain } = useWords();
+  return (
+    <Notice icon="alert-circle" tone="danger" text={explain(problem)}>
+      {retry && <Button kind="quiet" icon="refresh" label={t("common.retry")} onPress={retry} />}
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { alignItems: "center", gap: 12, paddingHorizontal: 28, paddingVertical: 48 },
+  loading: { justifyContent: "center", minHeight: 59 },
+});

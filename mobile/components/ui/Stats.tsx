@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Tone } from "../../constants/theme";
+import { useColors } from "../../contexts/ThemeContext";
+import { Icon, type IconName } from "./Icon";
+import { Label } from "./Label";
+
+export interface Stat {
+  icon: IconName;
+  tone?: Tone;
+  label: string;
+  value: string;
+}
+
+export function Stats({ stats }: { stats: Stat[] }): ReactNode {
+  const { inset } = useColors();
+  return (
+    <View style={styles.row}>
+      {stats.map(({ icon, tone = "primary", label, value }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[styles.card, { backgroundColor: inset }]}
+        >
+          <Label kind="heading">{value}</Label>
+          <View style={styles.caption}>
+            <Icon name={icon} size={14} tone={tone} />
+            <Label kind="small" tone="muted">
+              {label}
+            </Label>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  card: {
+    flexGrow: 1,
+    minWidth: "28%",
+    alignItems: "center",
+    paddingVertical: 8,
+    paddingHorizontal: 6,
+    borderRadius: 16,
+  },
+  caption: { flexDirection: "row", alignItems: "center", gap: 4 },
+});

@@ -1,0 +1,77 @@
+import type { TextStyle } from "react-native";
+
+const LIGHT = {
+  background: "#F9FAFB",
+  card: "#FFFFFF",
+  inset: "#F1F3F7",
+  border: "#E5E7EB",
+  text: "#111827",
+  muted: "#59616F",
+  primary: "#1D56D8",
+  secondary: "#6D28D9",
+  success: "#13733A",
+  warning: "#9A4A08",
+  danger: "#C01C1C",
+};
+
+export type Colors = typeof LIGHT;
+
+const DARK: Colors = {
+  background: "#0F172A",
+  card: "#1E293B",
+  inset: "#2A374D",
+  border: "#334155",
+  text: "#F8FAFC",
+  muted: "#A9B6C9",
+  primary: "#86B4FF",
+  secondary: "#BFA6FF",
+  success: "#4ADE80",
+  warning: "#FBBF24",
+  danger: "#FC9191",
+};
+
+export const COLORS = { light: LIGHT, dark: DARK };
+
+/** The colours that text and icons may take. Each is readable on the three grounds and on its own tint. */
+export const TONES = ["text", "muted", "primary", "secondary", "success", "warning", "danger"] as const;
+export type Tone = (typeof TONES)[number];
+
+export function tinted(color: string): string {
+  return `${color}1C`;
+}
+
+/** Grounds for white text, and colours on the map. The same in both themes. */
+export const SOLID = {
+  blue: "#2563EB",
+  violet: "#7C3AED",
+  green: "#15803D",
+  amber: "#B45309",
+  red: "#DC2626",
+  slate: "#334155",
+};
+export const WHITE = "#FFFFFF";
+export const GRADIENTS = {
+  brand: [SOLID.blue, SOLID.violet],
+  danger: [SOLID.red, "#991B1B"],
+  success: [SOLID.green, "#0F766E"],
+} as const;
+export const GLASS = "rgba(255, 255, 255, 0.18)";
+export const SCRIM = "rgba(15, 23, 42, 0.6)";
+
+export const RADIUS = { field: 14, card: 22, header: 30, pill: 999 };
+export const TOUCH = { thumb: 48, glove: 64 };
+export const SHADOW = {
+  card: "0 2px 10px rgba(15, 23, 42, 0.07)",
+  floating: "0 4px 16px rgba(15, 23, 42, 0.24), 0 0 0 1px rgba(148, 163, 184, 0.3)",
+};
+export const PAGE_WIDTH = 680;
+
+export const TYPE = {
+  figure: { fontSize: 42, lineHeight: 48, fontWeight: "800", fontVariant: ["tabular-nums"] },
+  title: { fontSize: 24, lineHeight: 30, fontWeight: "700" },
+  heading: { fontSize: 19, lineHeight: 25, fontWeight: "700" },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: "600" },
+  body: { fontSize: 15, lineHeight: 21 },
+  small: { fontSize: 13, lineHeight: 18 },
+  tiny: { fontSize: 10, lineHeight: 13 },
+} satisfies Record<string, TextStyle>;

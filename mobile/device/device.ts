@@ -1,0 +1,25 @@
+import type { Canvas } from "@twotrack/core/cartography/canvas";
+import type { AxiosAdapter } from "axios";
+import type { ComponentType } from "react";
+import type { Speaker } from "./types/audio";
+import type { FlatMapProps } from "./types/flatMap";
+import type { Receiver } from "./types/location";
+import type { Files, KeyValueStore } from "./types/storage";
+import type { Clock, Crypto, System, Watched } from "./types/system";
+
+/** All that the app takes from the phone. The entry point builds one and hands it in. */
+export interface Device {
+  serverUrl: string;
+  clock: Clock;
+  crypto: Crypto;
+  system: System;
+  keyValues: KeyValueStore;
+  files: Files;
+  connected: Watched<boolean>;
+  onScreen: Watched<boolean>;
+  http: AxiosAdapter;
+  receiver: Receiver;
+  speaker: Speaker;
+  canvas: Canvas;
+  FlatMap: ComponentType<FlatMapProps>;
+}

@@ -1,0 +1,127 @@
+import { type Camera, MAX_ZOOM, MIN_ZOOM, metresPerPoint, type Size } from "@twotrack/core/geo/camera";
+import { type LatLon, RADIANS } from "@twotrack/core/geo/point";
+import { memo, type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
+import { Platform } from "react-native";
+import MapView, {
+  type LatLng,
+  Marker,
+  type Camera as NativeCamera,
+  Polygon,
+  Polyline,
+  UrlTile,
+} from "react-native-maps";
+import type { FlatMapProps, MapLine } from "../types/flatMap";
+
+/** Apple Maps takes an altitude in place of a zoom, and sees 30° from the top of the view to the bottom. */
+const VIEW_PER_ALTITUDE = 2 * Math.tan(15 * RADIANS);
+const MIDDLE = { x: 0.5, y: 0.5 };
+const MOVE_MS = 300;
+
+function toNative({ lat, lon }: LatLon): LatLng {
+  return { latitude: lat, longitude: lon };
+}
+
+function fromNative({ latitude, longitude }: LatLng): LatLon {
+  return { lat: latitude, lon: longitude };
+}
+
+function altitudeOf(center: LatLon, zoom: number, size: Size): number {
+  return (size.height * metresPerPoint({ center, zoom })) / VIEW_PER_ALTITUDE;
+}
+
+function nativeCamera({ center, zoom, heading }: Camera, size: Size): NativeCamera {
+  return { center: toNative(center), zoom, heading, pitch: 0, altitude: altitudeOf(center, zoom, size) };
+}
+
+function ownCamera({ center, heading, zoom = MIN_ZOOM, altitude = 1 }: NativeCamera, size: Size): Camera {
+  const place = fromNative(center);
+  return {
+    center: place,
+    heading,
+    zoom: Platform.OS === "ios" ? Math.log2(altitudeOf(place, 0, size) / altitude) : zoom,
+  };
+}
+
+const Line = memo(function Line({ points, color, width, dashed, order }: MapLine & { order: number }): ReactNode {
+  const dash = dashed ? [width, 2 * width] : undefined;
+  return (
+    <Polyline
+      coordinates={points.map(toNative)}
+      strokeColor={color}
+      strokeWidth={width}
+      lineDashPattern={dash}
+      zIndex={order}
+    />
+  );
+});
+
+export function FlatMap({ size, camera, tiles, background, lines, polygons, markers, ...on }: FlatMapProps): ReactNode {
+  const map = useRef<MapView>(null);
+  const [firstCamera] = useState(() => nativeCamera(camera, size));
+  const [ready, setReady] = useState(false);
+
+  const moveTo = useEffectEvent((target: Camera) =>
+    map.current?.animateCamera(nativeCamera(target, size), { duration: MOVE_MS }),
+  );
+  useEffect(() => {
+    if (ready) moveTo(camera);
+  }, [camera, ready]);
+
+  function reportView(): void {
+    if (ready) void map.current?.getCamera().then((shown) => on.onView(ownCamera(shown, size)));
+  }
+
+  return (
+    <MapView
+      ref={map}
+      style={{ ...size, backgroundColor: background }}
+      initialCamera={firstCamera}
+      mapType={Platform.OS === "android" ? "none" : "standard"}
+      {...(Platform.OS === "android" && { minZoomLevel: MIN_ZOOM, maxZoomLevel: MAX_ZOOM })}
+      pitchEnabled={false}
+      showsCompass={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setReady(true)}
+      onRegionChange={reportView}
+      onRegionChangeComplete={reportView}
+      onPanDrag={on.onPan}
+      onPress={({ nativeEvent }) =>
+        nativeEvent.action !== "marker-press" && on.onTap?.(fromNative(nativeEvent.coordinate))
+      }
+      onLongPress={({ nativeEvent }) => on.onLongPress?.(fromNative(nativeEvent.coordinate))}
+    >
+      {/* Offline, the template is never fetched. Changing it is what makes the layer read the folder again. */}
+      <UrlTile
+        urlTemplate={`https://tiles.invalid/${tiles.revision}/{z}/{x}/{y}`}
+        tileCachePath={decodeURI(tiles.folderUri.replace("file://", ""))}
+        tileSize={tiles.pixels}
+        maximumNativeZ={tiles.maxZoom}
+        offlineMode
+        shouldReplaceMapContent
+        zIndex={-1}
+      />
+      {polygons.map(({ id, points, fill, outline }) => (
+        <Polygon key={id} coordinates={points.map(toNative)} fillColor={fill} strokeColor={outline} strokeWidth={2} />
+      ))}
+      {lines.map((line, index) => (
+        <Line key={line.id} {...line} order={index + 1} />
+      ))}
+      {markers.map(({ id, position, label, draggable, imageUri }, index) => (
+        <Marker
+          key={id}
+          coordinate={toNative(position)}
+          image={{ uri: imageUri }}
+          anchor={MIDDLE}
+          zIndex={index}
+          accessibilityLabel={label}
+          draggable={draggable}
+          tracksViewChanges={false}
+          stopPropagation
+          onPress={() => on.onMarkerTap?.(id)}
+          onDragEnd={({ nativeEvent }) => on.onMarkerDrop?.(id, fromNative(nativeEvent.coordinate))}
+        />
+      ))}
+    </MapView>
+  );
+}

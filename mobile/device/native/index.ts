@@ -1,0 +1,27 @@
+import { getAdapter } from "axios";
+import { SERVER_URL } from "../../config/server";
+import type { Device } from "../device";
+import { createCanvas } from "./canvas";
+import { FlatMap } from "./FlatMap";
+import { receiver } from "./receiver";
+import { createSpeaker } from "./speaker";
+import { files, keyValues } from "./storage";
+import { clock, crypto, onScreen, system, watchConnection } from "./system";
+
+export function createPhone(): Device {
+  return {
+    serverUrl: SERVER_URL,
+    clock,
+    crypto,
+    system,
+    keyValues,
+    files,
+    connected: watchConnection(),
+    onScreen,
+    http: getAdapter("xhr"),
+    receiver,
+    speaker: createSpeaker(),
+    canvas: createCanvas(),
+    FlatMap,
+  };
+}

@@ -1,0 +1,48 @@
+import type { Camera, Size } from "@twotrack/core/geo/camera";
+import type { LatLon } from "@twotrack/core/geo/point";
+
+export interface MapLine {
+  id: string;
+  points: readonly LatLon[];
+  color: string;
+  width: number;
+  dashed?: boolean;
+}
+
+export interface MapPolygon {
+  id: string;
+  points: readonly LatLon[];
+  fill: string;
+  outline: string;
+}
+
+export interface MapPin {
+  id: string;
+  position: LatLon;
+  /** For screen readers. */
+  label: string;
+  draggable?: boolean;
+}
+
+export interface MapGestures {
+  onTap?: (place: LatLon) => void;
+  onLongPress?: (place: LatLon) => void;
+  onMarkerTap?: (id: string) => void;
+  onMarkerDrop?: (id: string, place: LatLon) => void;
+  /** The driver has begun to drag the map. */
+  onPan?: () => void;
+}
+
+export interface FlatMapProps extends MapGestures {
+  size: Size;
+  /** The map moves there whenever this is a new object. */
+  camera: Camera;
+  /** The folder holds `z/x/y` files. `revision` rises when more have been written. */
+  tiles: { folderUri: string; revision: number; pixels: number; maxZoom: number };
+  background: string;
+  lines: MapLine[];
+  polygons: MapPolygon[];
+  markers: (MapPin & { imageUri: string })[];
+  /** What the map shows, during a move and after it. */
+  onView: (camera: Camera) => void;
+}

@@ -1,0 +1,58 @@
+import type * as en from "../en";
+
+export const guide: typeof en.guide = {
+  remaining: "Verbleibend",
+  speed: "Tempo",
+  height: "Höhe",
+  offTrack: "Abseits der Route",
+  wayBack: "Die Route liegt {{distance}} Richtung {{direction}}",
+  backOnTrack: "Wieder auf der Route",
+  arrived: "Du bist am Ziel",
+  mute: "Stummschalten",
+  unmute: "Ton einschalten",
+  end: "Navigation beenden",
+  endQuestion: "Navigation beenden?",
+  resume: "Zurück zur Navigation",
+  joinRoute: "Fahre zur Route",
+  compass: {
+    n: "Norden",
+    ne: "Nordosten",
+    e: "Osten",
+    se: "Südosten",
+    s: "Süden",
+    sw: "Südwesten",
+    w: "Westen",
+    nw: "Nordwesten",
+  },
+  actions: {
+    keep: {
+      left: "links halten",
+      right: "rechts halten",
+    },
+    turn: {
+      left: "links abbiegen",
+      right: "rechts abbiegen",
+    },
+    sharp: {
+      left: "scharf links abbiegen",
+      right: "scharf rechts abbiegen",
+    },
+    straight: "geradeaus weiterfahren",
+    uturn: "wenden",
+    roundabout: "im Kreisverkehr Ausfahrt {{exit}} nehmen",
+    arrive: "Ankunft am Ziel",
+  },
+  spoken: {
+    ahead: "In {{distance}} {{action}}",
+    then: "{{first}}, dann {{second}}",
+    offTrack: "Abseits der Route. Sie liegt in {{distance}} Richtung {{direction}}.",
+    m_one: "einem Meter",
+    m_other: "{{amount}} Metern",
+    km_one: "einem Kilometer",
+    km_other: "{{amount}} Kilometern",
+    ft_one: "einem Fuß",
+    ft_other: "{{amount}} Fuß",
+    mi_one: "einer Meile",
+    mi_other: "{{amount}} Meilen",
+  },
+};

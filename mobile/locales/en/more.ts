@@ -1,0 +1,4 @@
+export const more = {
+  title: "More",
+  subtitle: "Maps, tools and settings",
+};

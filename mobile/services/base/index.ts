@@ -1,0 +1,34 @@
+import { type Settings, settingsSchema } from "@twotrack/core/contract/settings";
+import type { Device } from "../../device/device";
+import { Locator } from "../location/locator";
+import { Records } from "../storage/records";
+import { StoredValue } from "../storage/storedValue";
+import { Api } from "./api";
+import { Connection } from "./connection";
+import { Faults } from "./faults";
+import { Schedule } from "./schedule";
+import { Words } from "./words";
+
+/** What every feature builds on. */
+export interface BaseServices {
+  device: Device;
+  faults: Faults;
+  schedule: Schedule;
+  records: Records;
+  settings: StoredValue<Settings>;
+  words: Words;
+  connection: Connection;
+  api: Api;
+  locator: Locator;
+}
+
+export async function createBaseServices(device: Device): Promise<BaseServices> {
+  const faults = new Faults();
+  const schedule = new Schedule(device.clock, faults);
+  const records = new Records(device);
+  const settings = await StoredValue.open(records, { name: "settings", schema: settingsSchema });
+  const words = new Words(settings, device.system);
+  const connection = new Connection(device.connected, schedule);
+  const locator = new Locator({ device, schedule, faults, words });
+  return { device, faults, schedule, records, settings, words, connection, api: new Api(device), locator };
+}

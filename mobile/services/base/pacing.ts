@@ -1,0 +1,19 @@
+import { AppError } from "@twotrack/core/contract/error";
+import type { Pace } from "@twotrack/core/work/pace";
+import type { Clock } from "../../device/types/system";
+
+const SLICE_MS = 20;
+
+export function paceOn(clock: Clock, signal?: AbortSignal): Pace {
+  let sliceBegan = Date.now();
+  function goOn(): void {
+    if (signal?.aborted) throw new AppError("common.cancelled");
+  }
+  return () => {
+    if (Math.abs(Date.now() - sliceBegan) < SLICE_MS) return goOn();
+    return clock.breathe().then(() => {
+      sliceBegan = Date.now();
+      goOn();
+    });
+  };
+}

@@ -1,0 +1,23 @@
+import type { Device } from "../device/device";
+import { type BaseServices, createBaseServices } from "./base";
+import { createGuideServices, type GuideServices } from "./guide";
+import { createMapServices, type MapServices } from "./maps";
+import { createRouteServices, type RouteServices } from "./routes";
+
+export type Services = BaseServices & MapServices & RouteServices & GuideServices;
+
+function adding<Needed, Added>(
+  create: (given: Needed) => Promise<Added>,
+): <Given extends Needed>(given: Given) => Promise<Given & Added> {
+  return async (given) => ({ ...given, ...(await create(given)) });
+}
+
+/** All of one phone's services, each feature built on those before it. */
+export async function createServices(device: Device): Promise<Services> {
+  const services = await createBaseServices(device)
+    .then(adding(createMapServices))
+    .then(adding(createRouteServices))
+    .then(adding(createGuideServices));
+  await services.locator.start();
+  return services;
+}

@@ -1,0 +1,36 @@
+import { type MarkerLook, paintMarker } from "@twotrack/core/cartography/markers";
+import type { BaseServices } from "../base";
+import { Observable } from "../base/observable";
+
+const FOLDER = "cache/markers";
+
+/** Marker pictures as files, each painted once. */
+export class MarkerImages extends Observable<{ revision: number }> {
+  private readonly uris = new Map<string, string | null>();
+  private readonly emptied: Promise<void>;
+
+  constructor(private readonly base: Pick<BaseServices, "device" | "faults" | "records">) {
+    super({ revision: 0 });
+    this.emptied = base.device.files.remove(FOLDER).catch(base.faults.report);
+  }
+
+  /** Null while it is being painted. The revision rises when it is there. */
+  uriOf(look: MarkerLook, pixelRatio: number): string | null {
+    const key = JSON.stringify([look, pixelRatio]);
+    if (!this.uris.has(key)) {
+      this.uris.set(key, null);
+      this.paint(key, look, pixelRatio).catch(this.base.faults.report);
+    }
+    return this.uris.get(key) ?? null;
+  }
+
+  private async paint(key: string, look: MarkerLook, pixelRatio: number): Promise<void> {
+    const { files, canvas, crypto } = this.base.device;
+    // iOS reads a picture's scale from its name.
+    const path = `${FOLDER}/${crypto.uuid()}@${Math.round(pixelRatio)}x.png`;
+    const [bytes] = await Promise.all([paintMarker(canvas, look, pixelRatio), this.emptied]);
+    await this.base.records.writing(() => files.write(path, bytes));
+    this.uris.set(key, files.uri(path));
+    this.set({ revision: this.state.revision + 1 });
+  }
+}

@@ -1,0 +1,82 @@
+import { filesOf } from "@twotrack/core/cells/sheets";
+import type { MapFile, Sheets } from "@twotrack/core/contract/catalogue";
+import { AppError } from "@twotrack/core/contract/error";
+import { sumOf } from "@twotrack/core/work/collections";
+import type { BaseServices } from "../base";
+import type { MapServer } from "./mapServer";
+
+const FOLDER = "maps";
+/** All that a lost signal or a kill can cost. */
+const CHUNK_BYTES = 256 * 1024;
+const CHUNK_TIMEOUT_MS = 60_000;
+/** Maps never take the last of the disk, which recordings and routes need. */
+const RESERVE_BYTES = 50e6;
+
+export function shelfPath({ hash }: MapFile): string {
+  return `${FOLDER}/${hash}`;
+}
+
+export function sizeOf(sheets: Sheets): number {
+  return sumOf(filesOf(sheets), ({ bytes }) => bytes);
+}
+
+/** The downloaded map files, which areas share. A file gets its name only when it is whole and checked. */
+export class Shelf {
+  constructor(
+    private readonly base: Pick<BaseServices, "device" | "records">,
+    private readonly server: MapServer,
+  ) {}
+
+  /** Fetches what is missing, and reports how many of all the bytes are there. */
+  async fetch(wanted: MapFile[], signal: AbortSignal, report: (bytes: number) => void): Promise<void> {
+    const { files } = this.base.device;
+    const present = new Set(await files.list(FOLDER));
+    const missing: { file: MapFile; had: number }[] = [];
+    for (const file of wanted.filter(({ hash }) => !present.has(hash))) {
+      missing.push({
+        file,
+        had: present.has(`${file.hash}.part`) ? ((await files.size(`${shelfPath(file)}.part`)) ?? 0) : 0,
+      });
+    }
+    const needed = sumOf(missing, ({ file, had }) => file.bytes - had);
+    const short = needed + RESERVE_BYTES - (await files.freeBytes());
+    if (needed > 0 && short > 0) throw new AppError("areas.noRoom", { short });
+
+    let done = sumOf(wanted, ({ bytes }) => bytes) - needed;
+    report(done);
+    for (const { file, had } of missing) await this.fetchFile(file, had, signal, (more) => report((done += more)));
+  }
+
+  async remove(unwanted: MapFile[]): Promise<void> {
+    for (const path of unwanted.map(shelfPath)) {
+      await this.base.device.files.remove(path);
+      await this.base.device.files.remove(`${path}.part`);
+    }
+  }
+
+  private async fetchFile(
+    file: MapFile,
+    had: number,
+    signal: AbortSignal,
+    count: (bytes: number) => void,
+  ): Promise<void> {
+    const { files, crypto } = this.base.device;
+    const part = `${shelfPath(file)}.part`;
+    for (let offset = had; offset < file.bytes; offset += CHUNK_BYTES) {
+      const chunk = await this.server.range(file, offset, Math.min(CHUNK_BYTES, file.bytes - offset), {
+        signal,
+        timeout: CHUNK_TIMEOUT_MS,
+      });
+      await this.base.records.writing(() => files.append(part, chunk));
+      count(chunk.length);
+    }
+    const digest = new Uint8Array(await crypto.sha256(await files.read(part)));
+    if (Array.from(digest, (byte) => byte.toString(16).padStart(2, "0")).join("") === file.hash)
+      return files.move(part, shelfPath(file));
+    await files.remove(part);
+    count(-file.bytes);
+    // A kill in the middle of a write can spoil what was kept, so that much earns a second try.
+    if (had === 0) throw new AppError("areas.damaged");
+    return this.fetchFile(file, 0, signal, count);
+  }
+}

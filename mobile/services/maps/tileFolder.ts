@@ -1,0 +1,122 @@
+import { Painter } from "@twotrack/core/cartography/painter";
+import type { MapOptions } from "@twotrack/core/cartography/style";
+import type { MapReader } from "@twotrack/core/cells/reader";
+import { type Tile, tileKey } from "@twotrack/core/geo/tiles";
+import type { BaseServices } from "../base";
+import { Observable } from "../base/observable";
+import { paceOn } from "../base/pacing";
+
+export const TILE_PIXELS = 512;
+export const DEEPEST_TILE_ZOOM = 17;
+const ROOT = "cache/tiles";
+/** About 100 MB. */
+const MAX_TILES = 1200;
+const SHOW_EVERY_MS = 300;
+
+interface Styled {
+  key: string;
+  folder: string;
+  painter: Painter;
+}
+
+/** The folder of painted tiles that the flat map shows. Those who show it say which tiles they want. */
+export class TileFolder extends Observable<{ folder: string; revision: number }> {
+  private readonly wishes = new Map<string, { tiles: Tile[]; urgent: boolean }>();
+  /** The data version of each file, the least recently wanted first. */
+  private readonly painted = new Map<string, string>();
+  /** Paths that have been seen to since the wishes or the maps last changed. */
+  private seenTo = new Set<string>();
+  private readonly folders = new Map<string, string>();
+  private readonly emptied: Promise<void>;
+  private styled?: Styled;
+  private working?: Promise<void>;
+
+  constructor(
+    private readonly base: Pick<BaseServices, "device" | "faults" | "records">,
+    private readonly reader: MapReader,
+  ) {
+    super({ folder: `${ROOT}/none`, revision: 0 });
+    this.emptied = base.device.files.remove(ROOT).catch(base.faults.report);
+  }
+
+  restyle(options: MapOptions): void {
+    const key = JSON.stringify(options);
+    if (key === this.styled?.key) return;
+    const folder = this.folders.get(key) ?? `${ROOT}/${this.base.device.crypto.uuid()}`;
+    this.folders.set(key, folder);
+    this.styled = { key, folder, painter: new Painter(this.reader, this.base.device.canvas, options) };
+    this.set({ folder, revision: this.state.revision + 1 });
+    void this.review();
+  }
+
+  /** Replaces that owner's wish. Tiles are painted in the order given, and urgent wishes first. */
+  want(owner: string, tiles: Tile[], urgent: boolean = true): Promise<void> {
+    if (tiles.length > 0) this.wishes.set(owner, { tiles, urgent });
+    else this.wishes.delete(owner);
+    return this.review();
+  }
+
+  /** Paints every wanted tile that is missing or whose data has changed. */
+  review(): Promise<void> {
+    this.seenTo = new Set();
+    return (this.working ??= this.work());
+  }
+
+  private next({ folder }: Styled): Tile | undefined {
+    const wishes = [...this.wishes.values()].sort((a, b) => Number(b.urgent) - Number(a.urgent));
+    return wishes.flatMap(({ tiles }) => tiles).find((tile) => !this.seenTo.has(`${folder}/${tileKey(tile)}`));
+  }
+
+  private async work(): Promise<void> {
+    await this.emptied;
+    let shownAt = 0;
+    let unshown = false;
+    for (;;) {
+      const tile = this.styled && this.next(this.styled);
+      if (!tile) this.working = undefined;
+      if (unshown && (!tile || Date.now() - shownAt > SHOW_EVERY_MS)) {
+        this.set({ revision: this.state.revision + 1 });
+        shownAt = Date.now();
+        unshown = false;
+      }
+      if (!tile || !this.styled) return;
+      if (await this.seeTo(tile, this.styled).catch(this.base.faults.report)) unshown = true;
+    }
+  }
+
+  /** True when a file was written. */
+  private async seeTo(tile: Tile, { folder, painter }: Styled): Promise<boolean> {
+    const { clock } = this.base.device;
+    const path = `${folder}/${tileKey(tile)}`;
+    this.seenTo.add(path);
+    const version = await this.reader.dataVersion(tile);
+    if (version === null) return false;
+    const outdated = this.painted.get(path) !== version;
+    if (outdated) {
+      await clock.breathe();
+      const surface = await painter.paint(tile, TILE_PIXELS, paceOn(clock));
+      const bytes = await surface?.encode("jpeg");
+      // The signal may have gone while it was painted, and taken some of its data.
+      if (!bytes || (await this.reader.dataVersion(tile)) !== version) return false;
+      await this.keep(path, bytes);
+    }
+    this.painted.delete(path);
+    this.painted.set(path, version);
+    await this.shrinkTo(MAX_TILES);
+    return outdated;
+  }
+
+  /** On a full disk the map goes on in the room that older tiles give up. */
+  private async keep(path: string, bytes: Uint8Array): Promise<void> {
+    const write = (): Promise<void> => this.base.device.files.write(path, bytes);
+    await write().catch(() => this.shrinkTo(this.painted.size / 2).then(() => this.base.records.writing(write)));
+  }
+
+  private async shrinkTo(count: number): Promise<void> {
+    for (const path of this.painted.keys()) {
+      if (this.painted.size <= count) return;
+      this.painted.delete(path);
+      await this.base.device.files.remove(path);
+    }
+  }
+}

@@ -1,0 +1,129 @@
+import type { Fix } from "@twotrack/core/fixes/fix";
+import type { Bbox } from "@twotrack/core/geo/bbox";
+import {
+  type Camera,
+  cameraFitting,
+  clearOf,
+  type Insets,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  placeAtOffset,
+  type Size,
+} from "@twotrack/core/geo/camera";
+import { clamp, type LatLon } from "@twotrack/core/geo/point";
+import { Observable } from "../base/observable";
+
+export const EUROPE: Camera = { center: { lat: 48, lon: 10 }, zoom: 4, heading: 0 };
+const FIT_MARGIN = 28;
+
+export interface ViewpointState {
+  /** Where the map was last sent. */
+  camera: Camera;
+  /** What it shows now. */
+  view: Camera;
+  /** Null until the screen is laid out. `covered` is what cards hide of the map. */
+  frame: { size: Size; covered: Insets } | null;
+  following: boolean;
+  headingUp: boolean;
+}
+
+/** One screen's camera. */
+export class Viewpoint extends Observable<ViewpointState> {
+  /** Whether the driver has dragged the map. */
+  panned = false;
+  private fix: Fix | null = null;
+  /** Kept in view as cards come and go, until the driver moves the map. */
+  private fitted: Bbox | null = null;
+
+  constructor(camera: Camera, following: boolean) {
+    super({ camera, view: camera, frame: null, following, headingUp: following });
+  }
+
+  readonly showed = (view: Camera): void => this.set({ view });
+
+  readonly dragged = (): void => {
+    this.panned = true;
+    this.letGo();
+  };
+
+  readonly letGo = (): void => {
+    this.fitted = null;
+    if (this.state.following) this.set({ following: false });
+  };
+
+  laidOut(size: Size, covered: Insets): void {
+    this.set({ frame: { size, covered } });
+    if (this.fitted) this.fit(this.fitted);
+    else if (this.state.following) this.aim({ zoom: this.state.camera.zoom });
+  }
+
+  track(fix: Fix | null): void {
+    this.fix = fix;
+    if (fix && this.state.following) this.aim({});
+  }
+
+  follow(zoom: number = Math.max(this.state.view.zoom, 14)): void {
+    this.fitted = null;
+    this.set({ following: true });
+    if (this.fix) this.aim({ zoom });
+  }
+
+  zoomBy(steps: number): void {
+    this.fitted = null;
+    this.aim({ zoom: clamp(Math.round(this.state.view.zoom + steps), MIN_ZOOM, MAX_ZOOM) });
+  }
+
+  setHeadingUp(headingUp: boolean): void {
+    this.set({ headingUp });
+    if (headingUp) this.follow();
+    else this.aim({ heading: 0 });
+  }
+
+  goTo(center: LatLon, zoom: number = Math.max(this.state.view.zoom, 14)): void {
+    this.letGo();
+    this.aim({ center, zoom });
+  }
+
+  fit(bbox: Bbox): void {
+    this.letGo();
+    this.fitted = bbox;
+    if (!this.state.frame) return;
+    const { size, covered } = this.state.frame;
+    const [top, right, bottom, left] = [covered.top, covered.right, covered.bottom, covered.left].map(
+      (inset) => inset + FIT_MARGIN,
+    );
+    this.send(cameraFitting(bbox, size, { top, right, bottom, left }));
+  }
+
+  /** The place at the given shares of the uncovered map's width and height. */
+  placeAt(right: number, down: number): LatLon {
+    const { view, frame } = this.state;
+    if (!frame) return view.center;
+    const { size, covered } = frame;
+    return placeAtOffset(view, {
+      x: covered.left + right * (size.width - covered.left - covered.right) - size.width / 2,
+      y: covered.top + down * (size.height - covered.top - covered.bottom) - size.height / 2,
+    });
+  }
+
+  private aim(change: Partial<Camera>): void {
+    const { view, frame, following, headingUp } = this.state;
+    const vehicle = following ? this.fix : null;
+    const center = vehicle ? { lat: vehicle.lat, lon: vehicle.lon } : this.placeAt(0.5, 0.5);
+    const camera = {
+      center,
+      zoom: view.zoom,
+      heading: (headingUp ? vehicle?.heading : null) ?? view.heading,
+      ...change,
+    };
+    if (!frame) return this.send(camera);
+    const { size, covered } = frame;
+    // Heading up, the vehicle sits low, to leave more room for the way ahead.
+    const lead = vehicle && headingUp ? 0.4 * (size.height - covered.top - covered.bottom) : 0;
+    this.send(clearOf(camera, { ...covered, top: covered.top + lead, right: vehicle ? 0 : covered.right }));
+  }
+
+  private send(camera: Camera): void {
+    this.set({ camera, view: camera });
+  }
+}

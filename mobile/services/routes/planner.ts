@@ -1,0 +1,170 @@
+import type { MapReader } from "@twotrack/core/cells/reader";
+import { AppError, hasCode, type Problem, problemOf } from "@twotrack/core/contract/error";
+import { type Route, type Waypoint, waypointSchema } from "@twotrack/core/contract/route";
+import { VEHICLE_PRESETS } from "@twotrack/core/contract/vehicle";
+import type { LatLon } from "@twotrack/core/geo/point";
+import { courseOf, type PlannedCourse } from "@twotrack/core/routing/course";
+import { type Leg, straightLeg } from "@twotrack/core/routing/leg";
+import { AVOID_NOTHING, type Profile } from "@twotrack/core/routing/profile";
+import { Router } from "@twotrack/core/routing/router";
+import type { Pace } from "@twotrack/core/work/pace";
+import { lightFormat } from "date-fns/lightFormat";
+import { z } from "zod";
+import type { BaseServices } from "../base";
+import { Observable } from "../base/observable";
+import { paceOn } from "../base/pacing";
+
+export const MAX_WAYPOINTS = 500;
+const UNDO_STEPS = 100;
+
+const PLAN = {
+  name: "plan",
+  schema: z.object({
+    waypoints: z.array(waypointSchema),
+    editing: z.object({ id: z.string(), name: z.string() }).nullable(),
+    edited: z.boolean(),
+  }),
+};
+
+type Plan = z.infer<typeof PLAN.schema>;
+
+/** Neither while the leg is being routed. */
+export interface LegResult {
+  leg?: Leg;
+  problem?: Problem;
+}
+
+export interface PlannerState extends Plan {
+  /** One fewer than the waypoints. */
+  legs: LegResult[];
+  /** Null until every leg is routed. */
+  course: PlannedCourse | null;
+  routing: boolean;
+  history: Waypoint[][];
+}
+
+const EMPTY: PlannerState = {
+  waypoints: [],
+  editing: null,
+  edited: false,
+  legs: [],
+  course: null,
+  routing: false,
+  history: [],
+};
+
+function legKey(from: Waypoint, to: Waypoint): string {
+  return [from.lat, from.lon, to.lat, to.lon, to.straight ?? false].join();
+}
+
+/** The route being planned. It outlives the screen, and a kill. */
+export class Planner extends Observable<PlannerState> {
+  private routed = new Map<string, Leg>();
+  private abort = new AbortController();
+
+  private constructor(
+    private readonly base: BaseServices,
+    private readonly reader: MapReader,
+    plan: Plan | undefined,
+  ) {
+    super({ ...EMPTY, ...plan });
+  }
+
+  static async open(base: BaseServices, reader: MapReader): Promise<Planner> {
+    return new Planner(base, reader, await base.records.get(PLAN));
+  }
+
+  get hasUnsavedWork(): boolean {
+    return this.state.edited && this.state.waypoints.length > 1;
+  }
+
+  /** Drops the plan for a new one, or for a saved route's. */
+  begin(waypoints: Waypoint[], editing: Pick<Route, "id" | "name"> | null = null): void {
+    this.set({ ...EMPTY, editing: editing && { id: editing.id, name: editing.name } });
+    this.adopt(waypoints);
+  }
+
+  add({ lat, lon }: LatLon): void {
+    if (this.state.waypoints.length < MAX_WAYPOINTS) this.edit([...this.state.waypoints, { lat, lon }]);
+    else this.base.faults.report(new AppError("planner.tooManyWaypoints", { limit: MAX_WAYPOINTS }));
+  }
+
+  change(index: number, change: Partial<Waypoint>): void {
+    this.edit(this.state.waypoints.map((waypoint, at) => (at === index ? { ...waypoint, ...change } : waypoint)));
+  }
+
+  reorder(from: number, to: number): void {
+    const waypoints = [...this.state.waypoints];
+    waypoints.splice(to, 0, ...waypoints.splice(from, 1));
+    this.edit(waypoints);
+  }
+
+  remove(index: number): void {
+    this.edit(this.state.waypoints.filter((_, at) => at !== index));
+  }
+
+  clear(): void {
+    this.edit([]);
+  }
+
+  undo(): void {
+    const previous = this.state.history.at(-1);
+    if (!previous) return;
+    this.set({ history: this.state.history.slice(0, -1) });
+    this.adopt(previous);
+  }
+
+  /** Routes the legs that are not routed yet, and tries the failed ones again. */
+  async route(): Promise<void> {
+    this.abort.abort();
+    const { signal } = (this.abort = new AbortController());
+    await this.routeLegs(paceOn(this.base.device.clock, signal)).catch(this.base.faults.report);
+    if (!signal.aborted) this.set({ routing: false });
+  }
+
+  private edit(waypoints: Waypoint[]): void {
+    this.set({ edited: true, history: [...this.state.history, this.state.waypoints].slice(-UNDO_STEPS) });
+    this.adopt(waypoints);
+  }
+
+  private adopt(waypoints: Waypoint[]): void {
+    this.set({ waypoints, legs: [], course: null });
+    this.base.records.put(PLAN, this.state).catch(this.base.faults.report);
+    void this.route();
+  }
+
+  private profile(): Profile {
+    const date = lightFormat(this.base.device.clock.now(), "yyyy-MM-dd");
+    return { ...AVOID_NOTHING, vehicle: VEHICLE_PRESETS["4x4"], prefer: "offroad", date };
+  }
+
+  private async routeLegs(pace: Pace): Promise<void> {
+    const { waypoints } = this.state;
+    const keys = waypoints.slice(1).map((to, index) => legKey(waypoints[index], to));
+    this.routed = new Map([...this.routed].filter(([key]) => keys.includes(key)));
+    const results: LegResult[] = keys.map((key) => ({ leg: this.routed.get(key) }));
+    this.set({ legs: [...results], course: null, routing: keys.length > 0 });
+
+    const router = new Router(this.reader, this.profile());
+    for (const [index, key] of keys.entries()) {
+      if (results[index].leg) continue;
+      const [from, to] = [waypoints[index], waypoints[index + 1]];
+      try {
+        const leg = await (to.straight ? straightLeg(this.reader, from, to, pace) : router.leg(from, to, pace));
+        this.routed.set(key, leg);
+        results[index] = { leg };
+      } catch (error) {
+        if (hasCode(error, "common.cancelled")) throw error;
+        results[index] = { problem: problemOf(error) };
+      }
+      await pace();
+      this.set({ legs: [...results] });
+    }
+
+    const legs = results.flatMap(({ leg }) => leg ?? []);
+    if (legs.length === 0 || legs.length < keys.length) return;
+    const course = await courseOf(waypoints, legs, router.profile, pace);
+    await pace();
+    this.set({ course });
+  }
+}
