@@ -1,0 +1,211 @@
+import { MARKER_POINTS } from "@twotrack/core/cartography/markers";
+import { type Camera, MAX_ZOOM, MIN_ZOOM } from "@twotrack/core/geo/camera";
+import { type LatLon, RADIANS } from "@twotrack/core/geo/point";
+import { getOrMake } from "@twotrack/core/work/collections";
+import type { FlatMapProps } from "@twotrack/mobile/device/types/flatMap";
+import Feature from "ol/Feature";
+import LineString from "ol/geom/LineString";
+import Polygon from "ol/geom/Polygon";
+import { defaults as usualInteractions } from "ol/interaction/defaults";
+import VectorLayer from "ol/layer/Vector";
+import OpenLayersMap from "ol/Map";
+import Overlay from "ol/Overlay";
+import { fromLonLat, toLonLat } from "ol/proj";
+import VectorSource from "ol/source/Vector";
+import { Fill, Stroke, Style } from "ol/style";
+import View from "ol/View";
+import type { Disk } from "../../standins/disk";
+import { folderLayer } from "./folderLayer";
+
+const LONG_PRESS_MS = 550;
+const SLOP = 6;
+
+function project({ lat, lon }: LatLon): number[] {
+  return fromLonLat([lon, lat]);
+}
+
+function unproject(coordinate: number[]): LatLon {
+  const [lon, lat] = toLonLat(coordinate);
+  return { lat, lon };
+}
+
+function viewOptions({ center, zoom, heading }: Camera): { center: number[]; zoom: number; rotation: number } {
+  return { center: project(center), zoom, rotation: -heading * RADIANS };
+}
+
+/** OpenLayers, doing what react-native-maps does on a phone. `props` is always the latest. */
+export class OlMap {
+  private readonly map: OpenLayersMap;
+  private readonly shapes = new VectorSource();
+  private readonly overlays = new Map<string, Overlay>();
+  private readonly imageUrls = new Map<string, string>();
+
+  constructor(
+    target: HTMLElement,
+    private readonly disk: Disk,
+    private props: FlatMapProps,
+  ) {
+    const view = new View({
+      ...viewOptions(props.camera),
+      minZoom: MIN_ZOOM,
+      maxZoom: MAX_ZOOM,
+      constrainRotation: false,
+    });
+    const shapes = new VectorLayer({
+      className: "shapes",
+      source: this.shapes,
+      updateWhileAnimating: true,
+      updateWhileInteracting: true,
+    });
+    const interactions = usualInteractions({ doubleClickZoom: false });
+    this.map = new OpenLayersMap({
+      target,
+      view,
+      controls: [],
+      interactions,
+      moveTolerance: SLOP,
+      layers: [folderLayer(disk, () => this.props.tiles), shapes],
+    });
+    this.map.on("moveend", () => this.reportView());
+    this.listenForPresses(target);
+    this.showShapes();
+    this.showMarkers();
+  }
+
+  update(props: FlatMapProps): void {
+    const before = this.props;
+    this.props = props;
+    if (props.camera !== before.camera) {
+      this.map.getView().cancelAnimations();
+      this.map
+        .getView()
+        .animate({ ...viewOptions(props.camera), duration: 250, easing: (share) => 1 - (1 - share) ** 3 });
+    }
+    if (props.tiles.revision !== before.tiles.revision) this.map.render();
+    if (props.lines !== before.lines || props.polygons !== before.polygons) this.showShapes();
+    this.showMarkers();
+  }
+
+  dispose(): void {
+    this.map.setTarget(undefined);
+    this.imageUrls.forEach((url) => URL.revokeObjectURL(url));
+  }
+
+  private reportView(): void {
+    const view = this.map.getView();
+    if (view.getAnimating() && !view.getInteracting()) return;
+    this.props.onView({
+      center: unproject(view.getCenter() ?? []),
+      zoom: view.getZoom() ?? 0,
+      heading: (720 - view.getRotation() / RADIANS) % 360,
+    });
+  }
+
+  private listenForPresses(viewport: HTMLElement): void {
+    let timer: number | undefined;
+    let held = false;
+    viewport.addEventListener("pointerdown", (event) => {
+      held = false;
+      if (event.target instanceof HTMLImageElement) return;
+      clearTimeout(timer);
+      timer = window.setTimeout(() => {
+        held = true;
+        this.props.onLongPress?.(unproject(this.map.getEventCoordinate(event)));
+      }, LONG_PRESS_MS);
+    });
+    viewport.addEventListener("pointerup", () => clearTimeout(timer));
+    this.map.on(
+      "click",
+      ({ coordinate }) => void ((held && this.props.onLongPress) || this.props.onTap?.(unproject(coordinate))),
+    );
+    this.map.on("pointerdrag", () => {
+      clearTimeout(timer);
+      this.props.onPan?.();
+      this.reportView();
+    });
+  }
+
+  private showShapes(): void {
+    const shape = (geometry: Polygon | LineString, style: Style): Feature => {
+      const feature = new Feature(geometry);
+      feature.setStyle(style);
+      return feature;
+    };
+    this.shapes.clear();
+    this.shapes.addFeatures([
+      ...this.props.polygons.map(({ points, fill, outline }) =>
+        shape(
+          new Polygon([[...points, points[0]].map(project)]),
+          new Style({ fill: new Fill({ color: fill }), stroke: new Stroke({ color: outline, width: 2 }) }),
+        ),
+      ),
+      ...this.props.lines.map(({ points, color, width, dashed }, index) =>
+        shape(
+          new LineString(points.map(project)),
+          new Style({
+            zIndex: index + 1,
+            stroke: new Stroke({ color, width, lineDash: dashed ? [width, 2 * width] : undefined }),
+          }),
+        ),
+      ),
+    ]);
+  }
+
+  private showMarkers(): void {
+    const gone = new Map(this.overlays);
+    this.props.markers.forEach(({ id, position, label, imageUri, draggable }, index) => {
+      gone.delete(id);
+      const overlay = getOrMake(this.overlays, id, () => this.addMarker(id));
+      const image = overlay.getElement() as HTMLImageElement;
+      const url = getOrMake(this.imageUrls, imageUri, () =>
+        URL.createObjectURL(new Blob([new Uint8Array(this.disk.bytesOf(imageUri) ?? [])])),
+      );
+      if (image.src !== url) image.src = url;
+      image.alt = label;
+      Object.assign(image.parentElement?.style ?? {}, {
+        zIndex: index,
+        pointerEvents: draggable || (this.props.onMarkerTap && id !== "vehicle") ? "auto" : "none",
+      });
+      if (!image.dataset.dragged) overlay.setPosition(project(position));
+    });
+    for (const [id, overlay] of gone) {
+      this.map.removeOverlay(overlay);
+      this.overlays.delete(id);
+    }
+  }
+
+  private addMarker(id: string): Overlay {
+    const image = Object.assign(new Image(), { height: MARKER_POINTS, draggable: false });
+    const overlay = new Overlay({ element: image, positioning: "center-center" });
+    image.style.display = "block";
+    image.onpointerdown = (down) => {
+      image.setPointerCapture(down.pointerId);
+      image.onpointermove = (move) => {
+        const draggable = this.props.markers.find((marker) => marker.id === id)?.draggable;
+        if (draggable && Math.hypot(move.x - down.x, move.y - down.y) > SLOP) image.dataset.dragged = "yes";
+        if (image.dataset.dragged) overlay.setPosition(this.map.getEventCoordinate(move));
+      };
+      image.onpointerup = (up) => {
+        image.onpointermove = image.onpointerup = null;
+        if (!image.dataset.dragged) return this.props.onMarkerTap?.(id);
+        delete image.dataset.dragged;
+        this.props.onMarkerDrop?.(id, unproject(this.map.getEventCoordinate(up)));
+      };
+    };
+    this.map.addOverlay(overlay);
+    return overlay;
+  }
+
+  /** For browser tests: where a place is on the page, and a way to pan there as a finger would. */
+  pixelOf(place: LatLon): number[] | null {
+    return this.map.getView().getAnimating() ? null : this.map.getPixelFromCoordinate(project(place));
+  }
+
+  panTo(center: LatLon, zoom: number): void {
+    this.props.onPan?.();
+    this.map.getView().cancelAnimations();
+    this.map.getView().animate({ ...viewOptions({ center, zoom, heading: 0 }), duration: 0 });
+    this.map.renderSync();
+    this.reportView();
+  }
+}

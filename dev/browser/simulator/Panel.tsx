@@ -1,0 +1,26 @@
+import { type ReactNode, useEffect } from "react";
+import { Section, useSwitch } from "./controls";
+import { PhoneSection } from "./PhoneSection";
+import type { Simulator } from "./simulator";
+import { VehicleSection } from "./VehicleSection";
+
+const SECTIONS = [VehicleSection, PhoneSection];
+
+export function Panel(simulator: Simulator): ReactNode {
+  const onScreen = useSwitch(simulator.phone.onScreen);
+  const log = useSwitch(simulator.phone.log);
+  useEffect(() => void document.body.classList.toggle("screen-off", !onScreen), [onScreen]);
+  return (
+    <details open={window.parent !== window}>
+      <summary>Simulator</summary>
+      <div>
+        {SECTIONS.map((Part, index) => (
+          <Part key={index} {...simulator} />
+        ))}
+        <Section title="Heard on the phone">
+          <pre>{log.slice(-8).join("\n") || "Nothing yet"}</pre>
+        </Section>
+      </div>
+    </details>
+  );
+}

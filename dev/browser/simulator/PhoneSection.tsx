@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { Allow, Section, Toggle, useSwitch } from "./controls";
+import type { Simulator } from "./simulator";
+
+const CLOCK_STEPS = { "−1 h": -3_600_000, "+2 min": 120_000, "+1 h": 3_600_000, "+1 day": 86_400_000 };
+
+export function PhoneSection({ phone, number }: Simulator): ReactNode {
+  const { clock, receiver } = phone;
+  useSwitch(clock.offsetMs);
+  const another = new URL(location.href);
+  another.searchParams.set("phone", String(number + 1));
+  return (
+    <Section title={`Phone ${number}`}>
+      <Toggle label="Signal" setting={phone.signal} />
+      <Toggle label="Screen on" setting={phone.onScreen} />
+      <Allow label="Location" phone={phone} permission={receiver.permissions.foreground} />
+      <Allow label="Background location" phone={phone} permission={receiver.permissions.background} />
+      <button onClick={() => location.reload()}>Kill and relaunch</button>
+      {window.frameElement && (
+        <button onClick={() => window.frameElement?.classList.toggle("landscape")}>Rotate</button>
+      )}
+      <button onClick={() => window.open(another, "_blank", "noopener")}>Open another phone</button>
+      <p>Clock: {new Date(clock.now()).toLocaleString()}</p>
+      {Object.entries(CLOCK_STEPS).map(([label, ms]) => (
+        <button key={label} onClick={() => clock.move(ms)}>
+          {label}
+        </button>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,69 @@
+import { launch } from "@twotrack/mobile/app/launch";
+import { getAdapter } from "axios";
+import { registerRootComponent } from "expo";
+import { createRoot } from "react-dom/client";
+import { enableScreens } from "react-native-screens";
+import type { Samples } from "../samples";
+import { SimulatedPhone } from "../standins/phone";
+import { Switch } from "../standins/switch";
+import { createBrowserCanvas } from "./device/canvas";
+import { openDisk } from "./device/disk";
+import { flatMapOn } from "./device/FlatMap";
+import { browserSpeaker } from "./device/speaker";
+import { Panel } from "./simulator/Panel";
+import { addSampleRoute } from "./simulator/sampleRoute";
+import { keepTime, remember, type Simulator } from "./simulator/simulator";
+
+const query = new URLSearchParams(location.search);
+const serverUrl = query.get("server") ?? `http://${location.hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT}`;
+
+async function fetchSamples(): Promise<Samples | null> {
+  const samples = new Switch<Samples | null>(null);
+  remember("server", { samples });
+  await fetch(`${serverUrl}/dev/samples`).then(
+    async (reply) => samples.set((await reply.json()) as Samples),
+    () => undefined,
+  );
+  return samples.current();
+}
+
+function showPanel(simulator: Simulator): void {
+  const { document: outer } = window.parent;
+  outer.getElementById("simulator")?.remove();
+  const aside = outer.body.appendChild(Object.assign(outer.createElement("aside"), { id: "simulator" }));
+  createRoot(aside).render(<Panel {...simulator} />);
+  if (simulator.samples?.label) document.body.dataset.mapLabel = simulator.samples.label;
+}
+
+export async function startPhone(): Promise<void> {
+  const samples = await fetchSamples();
+  const number = Number(query.get("phone") ?? 1);
+  // Each map has its own phones: one left on the island would be lost on another.
+  const name = `phone ${number} at ${samples?.start.lat.toFixed(2)},${samples?.start.lon.toFixed(2)}`;
+  const disk = await openDisk(name);
+  const host = {
+    disk,
+    serverUrl,
+    http: getAdapter("xhr"),
+    canvas: createBrowserCanvas(),
+    FlatMap: flatMapOn(disk),
+    speaker: browserSpeaker,
+  };
+  const phone = new SimulatedPhone({ ...host, languages: navigator.languages.map((tag) => tag.split("-")[0]) });
+  const { signal, clock, vehicle, receiver } = phone;
+  const isNew = new Switch(true);
+  remember(name, { isNew, signal, clock: clock.offsetMs, position: vehicle.position, ...receiver.permissions });
+
+  // As on a phone, where the screens that are not in front are detached.
+  enableScreens();
+  const { App, services } = launch(phone.device);
+  registerRootComponent(App);
+  const simulator: Simulator = { phone, number, samples, services: await services, pace: new Switch(1) };
+  const position = vehicle.position.current() ?? samples?.start;
+  if (position) await vehicle.place(position);
+  keepTime(simulator);
+  if (!query.has("bare")) showPanel(simulator);
+  if (isNew.current() && !query.has("bare")) await addSampleRoute(simulator);
+  isNew.set(false);
+  window.simulator = simulator;
+}

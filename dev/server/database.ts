@@ -1,0 +1,69 @@
+import { existsSync } from "node:fs";
+import { userInfo } from "node:os";
+import pg from "pg";
+
+/** A fault in the machine's set-up, told in one line with its remedy. */
+export class SetupError extends Error {}
+
+const SOCKET_FOLDERS = ["/var/run/postgresql", "/tmp"];
+const ON_MAC = process.platform === "darwin";
+const AS_ADMIN = ON_MAC ? "" : "sudo -u postgres ";
+
+/** The server at `DATABASE_URL`, or else the one that `psql` would use. */
+export function databaseUrl(name?: string): string {
+  const { DATABASE_URL, PGHOST, PGPORT = "5432", PGUSER = userInfo().username } = process.env;
+  const host = PGHOST ?? SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${PGPORT}`)) ?? "localhost";
+  const address = DATABASE_URL || `postgres://${encodeURIComponent(PGUSER)}@${encodeURIComponent(host)}:${PGPORT}`;
+  if (!URL.canParse(address))
+    throw new SetupError(
+      "DATABASE_URL is not an address. Run: export DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/twotrack_dev",
+    );
+  const url = new URL(address);
+  url.pathname = name ?? (url.pathname.slice(1) || "twotrack_dev");
+  return url.href;
+}
+
+function explained({ code, message }: Error & { code?: string }, { user = "", host, port }: pg.Client): SetupError {
+  if (code === "28000" && message.includes("does not exist"))
+    return new SetupError(`PostgreSQL has no role "${user}". Run: ${AS_ADMIN}createuser --createdb ${user}`);
+  if (code === "42501")
+    return new SetupError(
+      `The role "${user}" may not create databases. Run: ${AS_ADMIN}psql -d postgres -c 'ALTER ROLE "${user}" CREATEDB'`,
+    );
+  if (code?.startsWith("28") || message.includes("password")) {
+    return new SetupError(
+      `PostgreSQL refused "${user}". Run: export DATABASE_URL=postgres://USER:PASSWORD@localhost:${port}/twotrack_dev`,
+    );
+  }
+  return new SetupError(
+    `PostgreSQL does not answer at ${host}:${port}. Run: ${ON_MAC ? "brew services start postgresql" : "sudo service postgresql start"}`,
+  );
+}
+
+async function administer(work: (client: pg.Client) => Promise<unknown>): Promise<void> {
+  const client = new pg.Client({ connectionString: databaseUrl("postgres"), connectionTimeoutMillis: 10_000 });
+  try {
+    await client.connect();
+    await work(client);
+  } catch (error) {
+    throw explained(error as Error, client);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Returns its address. */
+export async function ensureDatabase(name?: string): Promise<string> {
+  const url = databaseUrl(name);
+  const database = decodeURIComponent(new URL(url).pathname.slice(1));
+  await administer(async (client) => {
+    const { rowCount } = await client.query("SELECT 1 FROM pg_database WHERE datname = $1", [database]);
+    if (!rowCount)
+      await client.query(`CREATE DATABASE ${pg.escapeIdentifier(database)} ENCODING 'UTF8' TEMPLATE template0`);
+  });
+  return url;
+}
+
+export function dropDatabase(name: string): Promise<void> {
+  return administer((client) => client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`));
+}

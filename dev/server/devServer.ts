@@ -1,0 +1,22 @@
+import { openPool } from "@twotrack/backend/config/database";
+import { consoleLogger } from "@twotrack/backend/config/logger";
+import { type RunningServer, startServer } from "@twotrack/backend/start";
+import cors from "cors";
+import express from "express";
+import type { DevMaps } from "./devMaps";
+
+export interface DevServerOptions {
+  databaseUrl: string;
+  maps: DevMaps;
+  port: number;
+}
+
+/** The real server, with stand-ins handed in and the simulator's routes under `/dev`. */
+export async function startDevServer({ databaseUrl, maps, port }: DevServerOptions): Promise<RunningServer> {
+  const logger = consoleLogger("warn");
+  const pool = openPool({ connectionString: databaseUrl }, logger);
+  const host = express().use("/dev", cors());
+  host.get("/dev/samples", (_request, response) => void response.json(maps.samples));
+  const server = await startServer({ pool, logger, mapsDir: maps.folder }, port, host);
+  return { port: server.port, stop: () => server.stop().then(() => pool.end()) };
+}

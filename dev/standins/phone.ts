@@ -1,0 +1,75 @@
+import type { Device } from "@twotrack/mobile/device/device";
+import type { Speaker } from "@twotrack/mobile/device/types/audio";
+import { MovableClock } from "./clock";
+import type { Disk } from "./disk";
+import { httpWhile } from "./network";
+import { SimulatedReceiver } from "./receiver";
+import { Switch } from "./switch";
+import { SimulatedVehicle } from "./vehicle";
+
+/** What differs between a phone simulated in a browser and one in a test's process. */
+export interface Host extends Pick<Device, "serverUrl" | "http" | "canvas" | "FlatMap"> {
+  disk: Disk;
+  languages: string[];
+  speaker?: Speaker;
+}
+
+/** A device whose signal, screen, clock, permissions and position can be set from outside. */
+export class SimulatedPhone {
+  readonly signal = new Switch(true);
+  readonly onScreen = new Switch(true);
+  /** Sounds, speech and whatever else the phone did for its driver to notice, the latest last. */
+  readonly log = new Switch<string[]>([]);
+  readonly clock = new MovableClock(this.onScreen);
+  readonly receiver = new SimulatedReceiver(this.onScreen);
+  readonly vehicle = new SimulatedVehicle(this.clock, this.receiver);
+  readonly disk: Disk;
+  readonly device: Device;
+
+  constructor({ disk, languages, speaker, http, ...host }: Host) {
+    this.disk = disk;
+    this.device = {
+      ...host,
+      clock: this.clock,
+      keyValues: disk.keyValues,
+      files: disk.files,
+      connected: this.signal,
+      onScreen: this.onScreen,
+      http: httpWhile(this.signal, http),
+      receiver: this.receiver,
+      crypto: {
+        uuid: () => crypto.randomUUID(),
+        sha256: (bytes) => crypto.subtle.digest("SHA-256", new Uint8Array(bytes)),
+      },
+      system: {
+        languages: () => languages,
+        openSettings: async () => this.note("opened: Settings"),
+        keepAwake: () => () => undefined,
+        haptic: () => undefined,
+      },
+      speaker: {
+        play: async (sound) => {
+          this.note(`sound: ${sound}`);
+          await speaker?.play(sound);
+        },
+        say: (text, language) => {
+          this.note(`said: ${text}`);
+          speaker?.say(text, language);
+        },
+        hush: () => speaker?.hush(),
+      },
+    };
+  }
+
+  note(line: string): void {
+    this.log.set([...this.log.current().slice(-199), line]);
+  }
+
+  /** Permissions change in the phone's Settings, so the app leaves the screen and comes back. */
+  inSettings(change: () => void): void {
+    const wasOnScreen = this.onScreen.current();
+    this.onScreen.set(false);
+    change();
+    this.onScreen.set(wasOnScreen);
+  }
+}
