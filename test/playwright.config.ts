@@ -1,0 +1,27 @@
+import { defineConfig } from "@playwright/test";
+import which from "which";
+
+const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+const executablePath =
+  process.env.CHROMIUM_PATH ?? NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+if (!executablePath) throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
+
+export default defineConfig({
+  testDir: "e2e",
+  testIgnore: process.env.ANDORRA_DIR ? [] : "**/andorra*",
+  outputDir: "test-results",
+  globalSetup: "./e2e/support/setup.ts",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: process.env.APP_URL ? 1 : 2,
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
+  reporter: "list",
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    actionTimeout: 30_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath },
+  },
+});
