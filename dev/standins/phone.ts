@@ -4,6 +4,7 @@ import { MovableClock } from "./clock";
 import type { Disk } from "./disk";
 import { httpWhile } from "./network";
 import { SimulatedReceiver } from "./receiver";
+import { socketWhile } from "./socket";
 import { Switch } from "./switch";
 import { SimulatedVehicle } from "./vehicle";
 
@@ -12,6 +13,7 @@ export interface Host extends Pick<Device, "serverUrl" | "http" | "canvas" | "Fl
   disk: Disk;
   languages: string[];
   speaker?: Speaker;
+  socket?: Device["socket"];
 }
 
 /** A device whose signal, screen, clock, permissions and position can be set from outside. */
@@ -36,6 +38,7 @@ export class SimulatedPhone {
       connected: this.signal,
       onScreen: this.onScreen,
       http: httpWhile(this.signal, http),
+      socket: socketWhile(this.signal, host.socket),
       receiver: this.receiver,
       crypto: {
         uuid: () => crypto.randomUUID(),

@@ -4,6 +4,7 @@ import type { ComponentType } from "react";
 import type { Speaker } from "./types/audio";
 import type { FlatMapProps } from "./types/flatMap";
 import type { Receiver } from "./types/location";
+import type { OpenSocket } from "./types/socket";
 import type { Files, KeyValueStore } from "./types/storage";
 import type { Clock, Crypto, System, Watched } from "./types/system";
 
@@ -18,6 +19,7 @@ export interface Device {
   connected: Watched<boolean>;
   onScreen: Watched<boolean>;
   http: AxiosAdapter;
+  socket: OpenSocket;
   receiver: Receiver;
   speaker: Speaker;
   canvas: Canvas;

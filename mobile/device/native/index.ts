@@ -4,6 +4,7 @@ import type { Device } from "../device";
 import { createCanvas } from "./canvas";
 import { FlatMap } from "./FlatMap";
 import { receiver } from "./receiver";
+import { openSocket } from "./socket";
 import { createSpeaker } from "./speaker";
 import { files, keyValues } from "./storage";
 import { clock, crypto, onScreen, system, watchConnection } from "./system";
@@ -19,6 +20,7 @@ export function createPhone(): Device {
     connected: watchConnection(),
     onScreen,
     http: getAdapter("xhr"),
+    socket: openSocket,
     receiver,
     speaker: createSpeaker(),
     canvas: createCanvas(),
