@@ -48,7 +48,8 @@ export function isOffTrack(state: GuideState): boolean {
   return state.alertedAt !== null;
 }
 
-export function guideStep(line: RouteLine, before: GuideState, fix: Fix): GuideStep {
+/** The end of a line that is still `growing` is no destination. */
+export function guideStep(line: RouteLine, before: GuideState, fix: Fix, growing: boolean = false): GuideStep {
   if (before.arrived) return { state: before, events: [] };
   const events: GuideEvent[] = [];
   const passes = line.passesNear(fix, OFF_TRACK_M);
@@ -74,7 +75,7 @@ export function guideStep(line: RouteLine, before: GuideState, fix: Fix): GuideS
     progress = advance(progress, passes, fix);
     joinedAtM = Math.min(joinedAtM ?? Infinity, progress.alongM);
   }
-  let arrived = joinedAtM !== null && line.lengthM - progress.alongM <= ARRIVAL_M;
+  let arrived = !growing && joinedAtM !== null && line.lengthM - progress.alongM <= ARRIVAL_M;
   if (arrived && line.isLoop && line.lengthM - (joinedAtM ?? 0) < Math.min(LOOP_APPROACH_M, line.lengthM / 4)) {
     progress = progressAt(0, line.points[0]);
     arrived = false;

@@ -7,6 +7,7 @@ import type { Samples } from "../samples";
 import { SimulatedPhone } from "../standins/phone";
 import { Switch } from "../standins/switch";
 import { createBrowserCanvas } from "./device/canvas";
+import { desktop } from "./device/desktop";
 import { openDisk } from "./device/disk";
 import { flatMapOn } from "./device/FlatMap";
 import { browserSpeaker } from "./device/speaker";
@@ -51,6 +52,7 @@ export async function startPhone(): Promise<void> {
   };
   const phone = new SimulatedPhone({ ...host, languages: navigator.languages.map((tag) => tag.split("-")[0]) });
   const { signal, clock, vehicle, receiver } = phone;
+  phone.otherApps.desktop = desktop;
   const isNew = new Switch(true);
   remember(name, { isNew, signal, clock: clock.offsetMs, position: vehicle.position, ...receiver.permissions });
 

@@ -1,3 +1,4 @@
 // Each export answers the questions whose "do" is its name.
+export { gpx } from "./gpx";
 export { guide } from "./guide";
 export { route } from "./route";

@@ -2,6 +2,7 @@ import type { Device } from "@twotrack/mobile/device/device";
 import type { Speaker } from "@twotrack/mobile/device/types/audio";
 import { MovableClock } from "./clock";
 import type { Disk } from "./disk";
+import { OtherApps } from "./exchange";
 import { httpWhile } from "./network";
 import { SimulatedReceiver } from "./receiver";
 import { socketWhile } from "./socket";
@@ -25,6 +26,7 @@ export class SimulatedPhone {
   readonly clock = new MovableClock(this.onScreen);
   readonly receiver = new SimulatedReceiver(this.onScreen);
   readonly vehicle = new SimulatedVehicle(this.clock, this.receiver);
+  readonly otherApps: OtherApps = new OtherApps(this);
   readonly disk: Disk;
   readonly device: Device;
 
@@ -32,6 +34,7 @@ export class SimulatedPhone {
     this.disk = disk;
     this.device = {
       ...host,
+      ...this.otherApps.abilities,
       clock: this.clock,
       keyValues: disk.keyValues,
       files: disk.files,
@@ -62,6 +65,10 @@ export class SimulatedPhone {
         hush: () => speaker?.hush(),
       },
     };
+  }
+
+  openLink(url: string): void {
+    this.otherApps.openLink(url);
   }
 
   note(line: string): void {

@@ -2,6 +2,7 @@ import type { Canvas } from "@twotrack/core/cartography/canvas";
 import type { AxiosAdapter } from "axios";
 import type { ComponentType } from "react";
 import type { Speaker } from "./types/audio";
+import type { Links, Picker, Sharing } from "./types/exchange";
 import type { FlatMapProps } from "./types/flatMap";
 import type { Receiver } from "./types/location";
 import type { OpenSocket } from "./types/socket";
@@ -16,6 +17,9 @@ export interface Device {
   system: System;
   keyValues: KeyValueStore;
   files: Files;
+  picker: Picker;
+  sharing: Sharing;
+  links: Links;
   connected: Watched<boolean>;
   onScreen: Watched<boolean>;
   http: AxiosAdapter;

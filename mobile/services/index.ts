@@ -1,10 +1,11 @@
 import type { Device } from "../device/device";
 import { type BaseServices, createBaseServices } from "./base";
+import { createGpxServices, type GpxServices } from "./gpx";
 import { createGuideServices, type GuideServices } from "./guide";
 import { createMapServices, type MapServices } from "./maps";
 import { createRouteServices, type RouteServices } from "./routes";
 
-export type Services = BaseServices & MapServices & RouteServices & GuideServices;
+export type Services = BaseServices & MapServices & RouteServices & GuideServices & GpxServices;
 
 function adding<Needed, Added>(
   create: (given: Needed) => Promise<Added>,
@@ -17,7 +18,8 @@ export async function createServices(device: Device): Promise<Services> {
   const services = await createBaseServices(device)
     .then(adding(createMapServices))
     .then(adding(createRouteServices))
-    .then(adding(createGuideServices));
+    .then(adding(createGuideServices))
+    .then(adding(createGpxServices));
   await services.locator.start();
   return services;
 }

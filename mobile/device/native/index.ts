@@ -2,6 +2,7 @@ import { getAdapter } from "axios";
 import { SERVER_URL } from "../../config/server";
 import type { Device } from "../device";
 import { createCanvas } from "./canvas";
+import { links, picker, sharing } from "./exchange";
 import { FlatMap } from "./FlatMap";
 import { receiver } from "./receiver";
 import { openSocket } from "./socket";
@@ -17,6 +18,9 @@ export function createPhone(): Device {
     system,
     keyValues,
     files,
+    picker,
+    sharing,
+    links,
     connected: watchConnection(),
     onScreen,
     http: getAdapter("xhr"),

@@ -1,5 +1,6 @@
 export { areas } from "./areas";
 export { common } from "./common";
+export { gpx } from "./gpx";
 export { guide } from "./guide";
 export { map } from "./map";
 export { more } from "./more";

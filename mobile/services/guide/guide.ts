@@ -1,7 +1,7 @@
 import { routeCourseSchema } from "@twotrack/core/contract/route";
 import type { Fix } from "@twotrack/core/fixes/fix";
 import { bboxAround } from "@twotrack/core/geo/bbox";
-import { bearing } from "@twotrack/core/geo/point";
+import { bearing, type LinePoint } from "@twotrack/core/geo/point";
 import { distinctTiles, tilesIn } from "@twotrack/core/geo/tiles";
 import { progressAt } from "@twotrack/core/guidance/progress";
 import { duePrompt, type Said } from "@twotrack/core/guidance/prompts";
@@ -19,7 +19,10 @@ export const GUIDE_ZOOM = 16;
 const NOTE_PLACE_EVERY_M = 100;
 const PAINT_AHEAD_M = [300, 600, 900, 1200];
 
-const COURSE = { name: "guide", schema: routeCourseSchema.extend({ name: z.string() }) };
+const COURSE = {
+  name: "guide",
+  schema: routeCourseSchema.extend({ name: z.string(), growing: z.boolean().optional() }),
+};
 const PLACE = {
   name: "guide",
   schema: z.object({ file: z.string(), alongM: z.number(), joinedAtM: z.number().nullable() }),
@@ -72,6 +75,15 @@ export class Guide extends Observable<{ guidance: Guidance | null; muted: boolea
     await this.finish();
   }
 
+  /** For a course started as `growing`. `geometry` is the whole line: what it was, and more at its end. */
+  lengthen(geometry: LinePoint[]): void {
+    const { guidance } = this.state;
+    if (!guidance?.course.growing) return;
+    const line = new RouteLine(geometry);
+    const state = { ...guidance.state, remainingM: line.lengthM - guidance.state.progress.alongM };
+    this.set({ guidance: { course: { ...guidance.course, geometry }, line, state } });
+  }
+
   mute(muted: boolean): void {
     if (muted) this.given.device.speaker.hush();
     this.set({ muted });
@@ -105,7 +117,7 @@ export class Guide extends Observable<{ guidance: Guidance | null; muted: boolea
   private async step(fix: Fix): Promise<void> {
     const before = this.state.guidance;
     if (!before || before.state.arrived) return;
-    const { state, events } = guideStep(before.line, before.state, fix);
+    const { state, events } = guideStep(before.line, before.state, fix, before.course.growing);
     const guidance = { ...before, state };
     this.set({ guidance });
     for (const event of events) this.announceEvent(event, guidance, fix);

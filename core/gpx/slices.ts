@@ -1,0 +1,122 @@
+import { EntityDecoder } from "@nodable/entities";
+import { XMLParser, XMLValidator } from "fast-xml-parser";
+import { AppError } from "../contract/error";
+
+export type Attributes = Record<string, string | undefined>;
+
+/** Told of each element in the document's order. `text` is what the element itself holds. */
+export interface XmlListener {
+  open(tag: string, attributes: Attributes | undefined): void;
+  close(text: string): void;
+}
+
+/** As fast-xml-parser gives it: the first key is the tag, and holds the children. */
+type XmlNode = Record<string, XmlNode[]> & { ":@"?: Attributes; "#text"?: string };
+
+const MAX_DEPTH = 40;
+const CUT = "twotrack-cut";
+
+const parser = new XMLParser({
+  preserveOrder: true,
+  ignoreAttributes: false,
+  attributeNamePrefix: "",
+  cdataPropName: "#cdata",
+  ignorePiTags: true,
+  parseTagValue: false,
+  trimValues: false,
+  // So a file's own entities are never expanded.
+  processEntities: false,
+  jPath: false,
+  maxNestedTags: MAX_DEPTH,
+});
+const entities = new EntityDecoder();
+
+function tagOf(node: XmlNode): string {
+  for (const tag in node) return tag;
+  return "";
+}
+
+function parsed(xml: string): XmlNode[] | null {
+  try {
+    return parser.parse(xml) as XmlNode[];
+  } catch {
+    return null;
+  }
+}
+
+/** The elements around the marker that ends a slice. Null when the parser did not take it for an element. */
+function openAtCut(nodes: XmlNode[]): string[] | null {
+  const tags: string[] = [];
+  for (let last = nodes.at(-1); last && last["#text"] === undefined; last = last[tagOf(last)].at(-1)) {
+    if (tagOf(last) === CUT) return tags;
+    tags.push(tagOf(last));
+  }
+  return null;
+}
+
+/**
+ * fast-xml-parser reads only whole documents. So each slice is made one: the elements that the slice before left open
+ * are opened again in front of it, and those that it leaves open are closed behind it.
+ */
+export class SlicedXml {
+  private pending = "";
+  private retryAt = 0;
+  private open: string[] = [];
+  private readonly texts: string[] = [];
+  private linesRead = 0;
+
+  constructor(private readonly listener: XmlListener) {}
+
+  write(text: string): void {
+    this.pending = this.pending ? this.pending + text : text.trimStart();
+    if (this.pending.length < this.retryAt) return;
+    const slice = this.pending.slice(0, Math.max(0, this.pending.lastIndexOf("<")));
+    const nodes = parsed(`${this.reopened(slice)}<${CUT}/>`);
+    const open = nodes && openAtCut(nodes);
+    // A cut inside a comment, CDATA or the prolog waits for twice the text, which keeps the work linear.
+    this.retryAt = open?.length ? 0 : 2 * this.pending.length;
+    if (open?.length) this.take(slice, nodes, open);
+  }
+
+  end(): void {
+    this.take(this.pending, parsed(this.reopened(this.pending)), []);
+  }
+
+  private reopened(slice: string): string {
+    return this.open.map((tag) => `<${tag}>`).join("") + slice;
+  }
+
+  private take(slice: string, nodes: XmlNode[] | null, open: string[]): void {
+    const verdict = XMLValidator.validate(open.reduceRight((xml, tag) => `${xml}</${tag}>`, this.reopened(slice)));
+    if (verdict !== true || !nodes)
+      throw new AppError("gpx.malformed", { line: this.linesRead + (verdict === true ? 1 : verdict.err.line) });
+    this.tell(nodes, 0, this.open.length, open.length);
+    this.open = open;
+    this.pending = this.pending.slice(slice.length);
+    this.linesRead += slice.split("\n").length - 1;
+  }
+
+  /** `begun` levels of first children were opened by an earlier slice, and `unended` levels of last children go on. */
+  private tell(nodes: XmlNode[], depth: number, begun: number, unended: number): string {
+    let text = "";
+    for (let index = 0, last = nodes.length - 1; index <= last; index++) {
+      const node = nodes[index];
+      const characters = node["#text"];
+      if (characters !== undefined) {
+        text += characters.includes("&") ? entities.decode(characters) : characters;
+        continue;
+      }
+      const tag = tagOf(node);
+      if (tag === "#cdata") text += node[tag][0]["#text"];
+      if (tag === "#cdata" || tag === CUT) continue;
+      const resumes = index === 0 && depth < begun;
+      const goesOn = index === last && depth < unended;
+      if (!resumes) this.listener.open(tag, node[":@"]);
+      const earlier = resumes ? this.texts[depth] : "";
+      const inner = earlier + this.tell(node[tag], depth + 1, resumes ? begun : 0, goesOn ? unended : 0);
+      if (goesOn) this.texts[depth] = inner.trimStart();
+      else this.listener.close(inner);
+    }
+    return text;
+  }
+}
