@@ -18,14 +18,22 @@ export default function appConfig(): ExpoConfig {
     orientation: "default",
     userInterfaceStyle: "automatic",
     icon: `${__dirname}/assets/icon.png`,
-    ios: { bundleIdentifier: "app.twotrack", supportsTablet: true },
+    ios: {
+      bundleIdentifier: "app.twotrack",
+      supportsTablet: true,
+      entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+    },
     android: {
       package: "app.twotrack",
       adaptiveIcon: { foregroundImage: `${__dirname}/assets/mark.png`, backgroundColor: "#4F4FEC" },
-      permissions: ["RECEIVE_BOOT_COMPLETED"],
+      permissions: ["RECEIVE_BOOT_COMPLETED", "HIGH_SAMPLING_RATE_SENSORS"],
     },
     plugins: [
       ["expo-splash-screen", { image: `${__dirname}/assets/mark.png`, imageWidth: 220, backgroundColor: "#4F4FEC" }],
+      ["expo-notifications", { sounds: [`${__dirname}/assets/sounds/alarm.wav`] }],
+      ["expo-camera", { cameraPermission: "Twotrack scans invites and names the peaks that you see." }],
+      ["expo-sensors", { motionPermission: "Twotrack names the peaks that you point the phone at." }],
+      ["react-native-ble-plx", { modes: ["central"], bluetoothAlwaysPermission: "Twotrack reads your OBD adapter." }],
       ["expo-localization", { supportedLocales: ["en", "de"] }],
       ["expo-audio", { enableBackgroundPlayback: true }],
       [

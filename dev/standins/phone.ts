@@ -1,9 +1,11 @@
 import type { Device } from "@twotrack/mobile/device/device";
 import type { Speaker } from "@twotrack/mobile/device/types/audio";
+import { SimulatedCamera } from "./camera";
 import { MovableClock } from "./clock";
 import type { Disk } from "./disk";
 import { OtherApps } from "./exchange";
 import { httpWhile } from "./network";
+import { SimulatedNotifications } from "./notifications";
 import { SimulatedReceiver } from "./receiver";
 import { socketWhile } from "./socket";
 import { Switch } from "./switch";
@@ -25,6 +27,8 @@ export class SimulatedPhone {
   readonly log = new Switch<string[]>([]);
   readonly clock = new MovableClock(this.onScreen);
   readonly receiver = new SimulatedReceiver(this.onScreen);
+  readonly notifications = new SimulatedNotifications(this.clock, (line) => this.note(line));
+  readonly camera = new SimulatedCamera();
   readonly vehicle = new SimulatedVehicle(this.clock, this.receiver);
   readonly otherApps: OtherApps = new OtherApps(this);
   readonly disk: Disk;
@@ -43,6 +47,8 @@ export class SimulatedPhone {
       http: httpWhile(this.signal, http),
       socket: socketWhile(this.signal, host.socket),
       receiver: this.receiver,
+      notifications: this.notifications,
+      camera: this.camera,
       crypto: {
         uuid: () => crypto.randomUUID(),
         sha256: (bytes) => crypto.subtle.digest("SHA-256", new Uint8Array(bytes)),

@@ -3,9 +3,11 @@ import type { AxiosAdapter } from "axios";
 import type { ComponentType } from "react";
 import type { Speaker } from "./types/audio";
 import type { Links, Picker, Sharing } from "./types/exchange";
+import type { PhoneCamera } from "./types/camera";
 import type { FlatMapProps } from "./types/flatMap";
 import type { Receiver } from "./types/location";
 import type { OpenSocket } from "./types/socket";
+import type { Notifications } from "./types/notifications";
 import type { Files, KeyValueStore } from "./types/storage";
 import type { Clock, Crypto, System, Watched } from "./types/system";
 
@@ -25,6 +27,8 @@ export interface Device {
   http: AxiosAdapter;
   socket: OpenSocket;
   receiver: Receiver;
+  notifications: Notifications;
+  camera: PhoneCamera;
   speaker: Speaker;
   canvas: Canvas;
   FlatMap: ComponentType<FlatMapProps>;

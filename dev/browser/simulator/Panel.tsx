@@ -1,10 +1,11 @@
 import { type ReactNode, useEffect } from "react";
+import { CameraSection } from "./CameraSection";
 import { Section, useSwitch } from "./controls";
 import { PhoneSection } from "./PhoneSection";
 import type { Simulator } from "./simulator";
 import { VehicleSection } from "./VehicleSection";
 
-const SECTIONS = [VehicleSection, PhoneSection];
+const SECTIONS = [VehicleSection, PhoneSection, CameraSection];
 
 export function Panel(simulator: Simulator): ReactNode {
   const onScreen = useSwitch(simulator.phone.onScreen);

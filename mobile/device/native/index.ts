@@ -1,9 +1,11 @@
 import { getAdapter } from "axios";
 import { SERVER_URL } from "../../config/server";
 import type { Device } from "../device";
+import { camera } from "./camera";
 import { createCanvas } from "./canvas";
 import { links, picker, sharing } from "./exchange";
 import { FlatMap } from "./FlatMap";
+import { createNotifications } from "./notifications";
 import { receiver } from "./receiver";
 import { openSocket } from "./socket";
 import { createSpeaker } from "./speaker";
@@ -26,6 +28,8 @@ export function createPhone(): Device {
     http: getAdapter("xhr"),
     socket: openSocket,
     receiver,
+    notifications: createNotifications(),
+    camera,
     speaker: createSpeaker(),
     canvas: createCanvas(),
     FlatMap,

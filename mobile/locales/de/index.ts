@@ -4,6 +4,7 @@ export { gpx } from "./gpx";
 export { guide } from "./guide";
 export { map } from "./map";
 export { more } from "./more";
+export { phone } from "./phone";
 export { planner } from "./planner";
 export { route } from "./route";
 export { settings } from "./settings";

@@ -1,0 +1,6 @@
+export const phone = {
+  cameraRefused: "The camera is turned off for Twotrack",
+  scannerRefused: "Allow the camera in Settings to scan a QR code.",
+  scanner: "Camera. Point it at the QR code.",
+  channels: { alarm: "SOS and alarms", notice: "Reminders and notices" },
+};
