@@ -11,6 +11,8 @@ export const offlineAreaSchema = z.object({
   status: z.enum(["queued", "downloading", "ready", "failed", "paused"]),
   progress: z.number().min(0).max(1),
   createdAt: instantSchema,
+  /** An event's map does not count against a free user's one area before this. */
+  freeUntil: instantSchema.optional(),
   /** Why it failed, or why it waits. */
   problem: problemSchema.nullable(),
 });

@@ -1,4 +1,3 @@
-import { MARKER_POINTS } from "@twotrack/core/cartography/markers";
 import { type Camera, MAX_ZOOM, MIN_ZOOM } from "@twotrack/core/geo/camera";
 import { type LatLon, RADIANS } from "@twotrack/core/geo/point";
 import { getOrMake } from "@twotrack/core/work/collections";
@@ -16,6 +15,7 @@ import { Fill, Stroke, Style } from "ol/style";
 import View from "ol/View";
 import type { Disk } from "../../standins/disk";
 import { folderLayer } from "./folderLayer";
+import { ImageLayers } from "./imageLayers";
 
 const LONG_PRESS_MS = 550;
 const SLOP = 6;
@@ -37,6 +37,7 @@ function viewOptions({ center, zoom, heading }: Camera): { center: number[]; zoo
 export class OlMap {
   private readonly map: OpenLayersMap;
   private readonly shapes = new VectorSource();
+  private readonly images: ImageLayers;
   private readonly overlays = new Map<string, Overlay>();
   private readonly imageUrls = new Map<string, string>();
 
@@ -57,6 +58,7 @@ export class OlMap {
       updateWhileAnimating: true,
       updateWhileInteracting: true,
     });
+    this.images = new ImageLayers(disk);
     const interactions = usualInteractions({ doubleClickZoom: false });
     this.map = new OpenLayersMap({
       target,
@@ -64,10 +66,11 @@ export class OlMap {
       controls: [],
       interactions,
       moveTolerance: SLOP,
-      layers: [folderLayer(disk, () => this.props.tiles), shapes],
+      layers: [folderLayer(disk, () => this.props.tiles), this.images.group, shapes],
     });
     this.map.on("moveend", () => this.reportView());
     this.listenForPresses(target);
+    this.images.show(props.images);
     this.showShapes();
     this.showMarkers();
   }
@@ -82,6 +85,7 @@ export class OlMap {
         .animate({ ...viewOptions(props.camera), duration: 250, easing: (share) => 1 - (1 - share) ** 3 });
     }
     if (props.tiles.revision !== before.tiles.revision) this.map.render();
+    if (props.images !== before.images) this.images.show(props.images);
     if (props.lines !== before.lines || props.polygons !== before.polygons) this.showShapes();
     this.showMarkers();
   }
@@ -153,7 +157,7 @@ export class OlMap {
 
   private showMarkers(): void {
     const gone = new Map(this.overlays);
-    this.props.markers.forEach(({ id, position, label, imageUri, draggable }, index) => {
+    this.props.markers.forEach(({ id, position, label, imageUri, size, draggable }, index) => {
       gone.delete(id);
       const overlay = getOrMake(this.overlays, id, () => this.addMarker(id));
       const image = overlay.getElement() as HTMLImageElement;
@@ -161,7 +165,7 @@ export class OlMap {
         URL.createObjectURL(new Blob([new Uint8Array(this.disk.bytesOf(imageUri) ?? [])])),
       );
       if (image.src !== url) image.src = url;
-      image.alt = label;
+      Object.assign(image, { alt: label, ...size });
       Object.assign(image.parentElement?.style ?? {}, {
         zIndex: index,
         pointerEvents: draggable || (this.props.onMarkerTap && id !== "vehicle") ? "auto" : "none",
@@ -175,7 +179,7 @@ export class OlMap {
   }
 
   private addMarker(id: string): Overlay {
-    const image = Object.assign(new Image(), { height: MARKER_POINTS, draggable: false });
+    const image = Object.assign(new Image(), { draggable: false });
     const overlay = new Overlay({ element: image, positioning: "center-center" });
     image.style.display = "block";
     image.onpointerdown = (down) => {

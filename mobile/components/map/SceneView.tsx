@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { MarkerLook } from "@twotrack/core/cartography/markers";
+import { type MarkerLook, markerSize } from "@twotrack/core/cartography/markers";
 import { paletteOf } from "@twotrack/core/cartography/style";
 import { type Size, tilesInView } from "@twotrack/core/geo/camera";
 import { tileKey } from "@twotrack/core/geo/tiles";
@@ -74,6 +74,7 @@ export function SceneView({
   viewpoint,
   size,
   driving = false,
+  images = NONE,
   lines = NONE,
   polygons = NONE,
   markers = NONE,
@@ -90,7 +91,7 @@ export function SceneView({
 
   const pictured = [...markers, ...useVehicle(viewpoint, driving)].flatMap(({ look, ...pin }) => {
     const imageUri = markerImages.uriOf(onScreen(look, heading), PixelRatio.get());
-    return imageUri ? [{ ...pin, imageUri }] : [];
+    return imageUri ? [{ ...pin, imageUri, size: markerSize(look) }] : [];
   });
   return (
     <device.FlatMap
@@ -99,6 +100,7 @@ export function SceneView({
       camera={camera}
       tiles={{ folderUri: device.files.uri(folder), revision, pixels: TILE_PIXELS, maxZoom: DEEPEST_TILE_ZOOM }}
       background={paletteOf(options).blank}
+      images={images}
       lines={lines}
       polygons={polygons}
       markers={pictured}

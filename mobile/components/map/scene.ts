@@ -1,5 +1,5 @@
 import type { MarkerLook } from "@twotrack/core/cartography/markers";
-import type { MapLine, MapPin, MapPolygon } from "../../device/types/flatMap";
+import type { MapImage, MapLine, MapPin, MapPolygon } from "../../device/types/flatMap";
 
 /** A look's heading is in degrees true. */
 export interface MapMarker extends MapPin {
@@ -8,6 +8,7 @@ export interface MapMarker extends MapPin {
 
 /** All that a screen says about its map. Later items lie on top. */
 export interface Scene {
+  images?: MapImage[];
   lines?: MapLine[];
   polygons?: MapPolygon[];
   markers?: MapMarker[];

@@ -6,6 +6,7 @@ import MapView, {
   type LatLng,
   Marker,
   type Camera as NativeCamera,
+  Overlay,
   Polygon,
   Polyline,
   UrlTile,
@@ -55,7 +56,17 @@ const Line = memo(function Line({ points, color, width, dashed, order }: MapLine
   );
 });
 
-export function FlatMap({ size, camera, tiles, background, lines, polygons, markers, ...on }: FlatMapProps): ReactNode {
+export function FlatMap({
+  size,
+  camera,
+  tiles,
+  background,
+  images,
+  lines,
+  polygons,
+  markers,
+  ...on
+}: FlatMapProps): ReactNode {
   const map = useRef<MapView>(null);
   const [firstCamera] = useState(() => nativeCamera(camera, size));
   const [ready, setReady] = useState(false);
@@ -101,6 +112,17 @@ export function FlatMap({ size, camera, tiles, background, lines, polygons, mark
         shouldReplaceMapContent
         zIndex={-1}
       />
+      {images.map(({ id, uri, bbox: [north, south, east, west], opacity }) => (
+        <Overlay
+          key={id}
+          image={{ uri }}
+          bounds={[
+            [south, west],
+            [north, east],
+          ]}
+          opacity={opacity}
+        />
+      ))}
       {polygons.map(({ id, points, fill, outline }) => (
         <Polygon key={id} coordinates={points.map(toNative)} fillColor={fill} strokeColor={outline} strokeWidth={2} />
       ))}

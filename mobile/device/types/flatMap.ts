@@ -1,3 +1,4 @@
+import type { Bbox } from "@twotrack/core/geo/bbox";
 import type { Camera, Size } from "@twotrack/core/geo/camera";
 import type { LatLon } from "@twotrack/core/geo/point";
 
@@ -14,6 +15,15 @@ export interface MapPolygon {
   points: readonly LatLon[];
   fill: string;
   outline: string;
+}
+
+/** A picture in Web Mercator, stretched over a box. It lies above the tiles and below all else. */
+export interface MapImage {
+  id: string;
+  /** From `files.uri`. */
+  uri: string;
+  bbox: Bbox;
+  opacity: number;
 }
 
 export interface MapPin {
@@ -40,9 +50,10 @@ export interface FlatMapProps extends MapGestures {
   /** The folder holds `z/x/y` files. `revision` rises when more have been written. */
   tiles: { folderUri: string; revision: number; pixels: number; maxZoom: number };
   background: string;
+  images: MapImage[];
   lines: MapLine[];
   polygons: MapPolygon[];
-  markers: (MapPin & { imageUri: string })[];
+  markers: (MapPin & { imageUri: string; size: Size })[];
   /** What the map shows, during a move and after it. */
   onView: (camera: Camera) => void;
 }

@@ -10,6 +10,7 @@ export const areas: typeof en.areas = {
   size: "Downloadgröße",
   covers: "Du erhältst alles Eingefärbte, mit Gelände und Wegen.",
   download: "Herunterladen",
+  alongRoute: "Karte entlang der Route laden",
   nameIt: "Gebiet benennen",
   defaultName: "Mein Gebiet",
   around: "Rund um {{place}}",

@@ -8,6 +8,7 @@ export const areas = {
   size: "Download size",
   covers: "You get all that is tinted, with terrain and trails.",
   download: "Download",
+  alongRoute: "Download along this route",
   nameIt: "Name this area",
   defaultName: "My area",
   around: "Around {{place}}",

@@ -55,7 +55,7 @@ export class Areas extends Observable<AreasState> {
     return service;
   }
 
-  async add(area: Pick<OfflineArea, "name" | "bbox" | "kind">, sheets: Sheets): Promise<string> {
+  async add(area: Pick<OfflineArea, "name" | "bbox" | "kind" | "freeUntil">, sheets: Sheets): Promise<string> {
     const { device, records } = this.base;
     if (sizeOf(sheets) === 0) throw new AppError("areas.nothingThere");
     const id = device.crypto.uuid();
