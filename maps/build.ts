@@ -1,105 +1,129 @@
+import { readFile, rm } from "node:fs/promises";
 import { availableParallelism } from "node:os";
+import { basename, join } from "node:path";
 import { MapReader } from "@twotrack/core/cells/reader";
-import { CELL_ZOOM, OVERVIEW_ZOOM, WORLD } from "@twotrack/core/cells/sheets";
-import { bboxesMeet, bboxHolds, widened } from "@twotrack/core/geo/bbox";
-import { ancestorOf, distinctTiles, type Tile, tileBbox, tileKey, tilesIn } from "@twotrack/core/geo/tiles";
-import { getOrMake } from "@twotrack/core/work/collections";
+import { CELL_ZOOM, cellFromNumber, OVERVIEW_ZOOM, WORLD } from "@twotrack/core/cells/sheets";
+import type { Sheet } from "@twotrack/core/contract/catalogue";
+import { ancestorOf, distinctTiles, type Tile, tileKey } from "@twotrack/core/geo/tiles";
 import { Piscina } from "piscina";
 import { BuildError } from "./buildError";
-import type { CellSource } from "./cell";
-import { ElevationFolder, squareName } from "./elevation/hgt";
-import { type Extract, readExtract } from "./osm/extract";
-import { featuresOf } from "./osm/features";
-import { trailsOf } from "./osm/trails";
-import { MapStore, type SheetContent } from "./store";
+import type { CellResult, CellTask } from "./cell";
+import { ElevationFolder } from "./elevation/hgt";
+import { readNote, writeWhole } from "./files";
+import { fetchElevation } from "./sources/remote";
+import { seaOf } from "./sources/sea";
+import {
+  DEFAULT_SPLIT_ABOVE_BYTES,
+  type ExtractFile,
+  keepSource,
+  sliceExtract,
+  slicePath,
+  type Source,
+  withKeptSources,
+} from "./sources/source";
+import { MapStore } from "./store";
 import { buildOverview } from "./tiles/overview";
 
 export interface BuildOptions {
-  osm: string;
+  /** One file, or several extracts. */
+  osm: string | ExtractFile[];
   dem: string;
   out: string;
+  /** An address template from which `dem` is filled. */
+  demUrl?: string;
+  /** A shapefile of water polygons. */
+  sea?: string;
+  splitAboveBytes?: number;
   report?: (line: string) => void;
 }
 
-type CellShare = Omit<CellSource, "elevation">;
+type Workers = Piscina<CellTask, CellResult>;
 
-/** Labels up to a cell's width outside can reach into its widest tile. */
-const LABEL_REACH_M = 40_000;
-/** An extract that ends on a cell's border does not cover the cell beyond. */
-const EDGE_SLACK_M = -50;
-
-async function shareOut(extract: Extract, elevation: ElevationFolder): Promise<CellShare[]> {
-  const features = [...featuresOf(extract)];
-  const covered = extract.bbox && widened(extract.bbox, EDGE_SLACK_M);
-  const shares = new Map<string, CellShare>();
-  for (const { bbox, properties } of features) {
-    if (properties.class === "peak") properties.ele ??= await elevation.heightAt({ lat: bbox[0], lon: bbox[2] });
-    for (const cell of tilesIn(bbox, CELL_ZOOM)) {
-      if (!covered || bboxesMeet(covered, tileBbox(cell)))
-        getOrMake(shares, tileKey(cell), () => ({ cell, features: [], trails: [] }));
-    }
-  }
-  for (const feature of features) {
-    const reach = widened(feature.bbox, feature.layer === "point" ? LABEL_REACH_M : 500);
-    for (const cell of tilesIn(reach, CELL_ZOOM)) shares.get(tileKey(cell))?.features.push(feature);
-  }
-  for (const trail of trailsOf(extract)) {
-    for (const cell of tilesIn(trail.bbox, CELL_ZOOM)) shares.get(tileKey(cell))?.trails.push(trail);
-  }
-  return [...shares.values()].sort((a, b) => a.cell.y - b.cell.y || a.cell.x - b.cell.x);
+/** What an unfinished build has done so far. */
+export function workFolder(out: string): string {
+  return join(out, "work");
 }
 
-function requireElevation(shares: CellShare[], elevation: ElevationFolder, folder: string): void {
-  const missing = new Set<string>();
-  for (const { cell, trails } of shares) {
-    const bbox = tileBbox(cell);
-    for (const { nodes } of trails) {
-      const ends = [nodes[0], nodes[nodes.length - 1]];
-      if (ends.every((end) => bboxHolds(bbox, end) && !elevation.covers(end)))
-        missing.add(`${squareName(ends[0])}.hgt`);
-    }
-  }
-  if (missing.size > 0)
-    throw new BuildError(`${folder} lacks the elevation of trails in ${[...missing].sort().join(", ")}.`);
+/** `andorra-250119.osm.pbf` and `andorra-latest.osm.pbf` are two issues of one extract. */
+function extractAt(file: string): ExtractFile {
+  return { file, name: `file-${basename(file).replace(/(-(latest|\d{6,8}))?(\.osm)?\.pbf$/, "")}` };
 }
 
-/** Builds an extract's cells into a folder, beside any that are there. Nothing changes for readers until the end. */
-export async function buildMaps({ osm, dem, out, report }: BuildOptions): Promise<Tile[]> {
+async function buildCells(
+  numbers: number[],
+  sources: Source[],
+  store: MapStore,
+  workers: Workers,
+  { dem, sea, out, report }: BuildOptions,
+): Promise<void> {
+  const seaByCell = sea ? await seaOf(sea, new Set(numbers)) : undefined;
+  const waiting = numbers.values();
+  let done = 0;
+  async function buildWaiting(): Promise<void> {
+    for (const number of waiting) {
+      const cell = cellFromNumber(number);
+      const own = sources.filter(({ sliced }) => sliced.includes(number));
+      const inputs = [dem, sea, ...own.map(({ stamp }) => stamp)].join();
+      const note = join(workFolder(out), "cells", `${number}.json`);
+      const earlier = await readNote<{ inputs: string; sheet: Sheet }>(note);
+      if (earlier?.inputs === inputs) {
+        store.list(cell, earlier.sheet);
+      } else {
+        const slices = await Promise.all(own.map((source) => readFile(slicePath(source, number))));
+        const result = await workers.run({ cell, slices, dem, sea: seaByCell?.get(number) ?? [] });
+        if ("fault" in result) throw new BuildError(result.fault);
+        await writeWhole(note, JSON.stringify({ inputs, sheet: await store.add(cell, result.content) }));
+      }
+      report?.(
+        `${earlier?.inputs === inputs ? "Kept" : "Built"} cell ${++done} of ${numbers.length} (${tileKey(cell)})`,
+      );
+    }
+  }
+  await Promise.all(Array.from({ length: workers.maxThreads }, buildWaiting));
+}
+
+async function buildOverviews(store: MapStore, overviews: Tile[]): Promise<void> {
+  const reader = new MapReader(store);
+  for (const overview of overviews)
+    await store.add(overview, await buildOverview(reader, overview, store.below(overview, CELL_ZOOM)));
+  await store.add(WORLD, await buildOverview(reader, WORLD, store.below(WORLD, OVERVIEW_ZOOM)));
+}
+
+/** Builds cells into a folder, beside any that are there. Nothing changes for readers until the end. */
+export async function buildMaps(options: BuildOptions): Promise<Tile[]> {
+  const { osm, dem, out, demUrl, splitAboveBytes = DEFAULT_SPLIT_ABOVE_BYTES, report } = options;
   const store = await MapStore.open(out);
-  const elevation = await ElevationFolder.open(dem);
+  if (!demUrl) await ElevationFolder.open(dem);
+  // The threads load while the extract is read.
   const threads = availableParallelism();
-  const workers = new Piscina<CellSource, SheetContent>({
+  const workers: Workers = new Piscina({
     filename: new URL("worker.mjs", import.meta.url).href,
+    minThreads: Math.min(threads, 3),
     maxThreads: threads,
     idleTimeout: 60_000,
   });
   try {
-    report?.(`Reading ${osm}`);
-    const shares = await shareOut(await readExtract(osm), elevation);
-    if (shares.length === 0) throw new BuildError(`${osm} holds nothing that a map would show.`);
-    requireElevation(shares, elevation, dem);
-
-    const waiting = shares.values();
-    let built = 0;
-    const buildWaiting = async (): Promise<void> => {
-      for (const share of waiting) {
-        await store.add(
-          share.cell,
-          await workers.run({ ...share, elevation: await elevation.window(tileBbox(share.cell)) }),
-        );
-        report?.(`Built cell ${++built} of ${shares.length} (${tileKey(share.cell)})`);
-      }
-    };
-    await Promise.all(Array.from({ length: threads }, buildWaiting));
+    const fresh: Source[] = [];
+    for (const extract of typeof osm === "string" ? [extractAt(osm)] : osm) {
+      report?.(`Reading ${extract.file}`);
+      fresh.push(await sliceExtract(extract, workFolder(out), splitAboveBytes));
+    }
+    const sources = await withKeptSources(fresh, out);
+    const inhabited = new Set(sources.flatMap(({ cells }) => cells));
+    const numbers = [...new Set(fresh.flatMap(({ sliced }) => sliced))]
+      .filter((number) => inhabited.has(number))
+      .sort((a, b) => a - b);
+    const cells = numbers.map(cellFromNumber);
+    if (demUrl) await fetchElevation(cells, demUrl, dem, report);
+    await buildCells(numbers, sources, store, workers, options);
 
     report?.("Building overviews");
-    const reader = new MapReader(store);
-    const overviews = distinctTiles(shares.map(({ cell }) => ancestorOf(cell, OVERVIEW_ZOOM)));
-    for (const overview of overviews)
-      await store.add(overview, await buildOverview(reader, overview, store.below(overview, CELL_ZOOM)));
-    await store.add(WORLD, await buildOverview(reader, WORLD, store.below(WORLD, OVERVIEW_ZOOM)));
-    await store.publish(overviews);
-    return shares.map(({ cell }) => cell);
+    const overviews = distinctTiles(cells.map((cell) => ancestorOf(cell, OVERVIEW_ZOOM)));
+    await buildOverviews(store, overviews);
+    for (const source of fresh) await keepSource(source, out);
+    await store.publish(overviews, sources);
+    await rm(workFolder(out), { recursive: true });
+    return cells;
   } finally {
     await workers.destroy();
   }

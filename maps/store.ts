@@ -1,29 +1,39 @@
-import { createHash, randomUUID } from "node:crypto";
-import { mkdir, open, readdir, readFile, rename, rm, stat, utimes, writeFile } from "node:fs/promises";
-import { dirname, join } from "node:path";
+import { createHash } from "node:crypto";
+import { open, readdir, readFile, rm, stat, utimes } from "node:fs/promises";
+import { join } from "node:path";
 import type { MapSource } from "@twotrack/core/cells/reader";
-import { cataloguePath, CELL_ZOOM, filesOf, mapFilePath, WORLD } from "@twotrack/core/cells/sheets";
+import {
+  cataloguePath,
+  CELL_ZOOM,
+  cellFromNumber,
+  filesOf,
+  mapFilePath,
+  withOverviews,
+  WORLD,
+} from "@twotrack/core/cells/sheets";
 import {
   type Catalogue,
   CATALOGUE_FORMAT,
   catalogueSchema,
+  type CountryPack,
   type MapFile,
   type Sheet,
+  sheetSchema,
 } from "@twotrack/core/contract/catalogue";
-import { bboxOf, cornersOf } from "@twotrack/core/geo/bbox";
+import { type Bbox, bboxOf, cornersOf } from "@twotrack/core/geo/bbox";
 import { ancestorOf, type Tile, tileBbox, tileFromKey, tileKey } from "@twotrack/core/geo/tiles";
+import { sumOf } from "@twotrack/core/work/collections";
 import { BuildError } from "./buildError";
+import { writeWhole } from "./files";
+import type { Source } from "./sources/source";
 
 export type SheetContent = { [Part in keyof Sheet]: Uint8Array };
 
 /** A phone that began a download can still finish it for this long. */
 const KEEP_REPLACED_MS = 30 * 24 * 3_600_000;
 
-async function writeWhole(path: string, content: Uint8Array | string): Promise<void> {
-  const unfinished = `${path}.${randomUUID()}.part`;
-  await mkdir(dirname(path), { recursive: true });
-  await writeFile(unfinished, content);
-  await rename(unfinished, path);
+function bboxOfCells(cells: Tile[]): Bbox {
+  return bboxOf(cells.flatMap((cell) => cornersOf(tileBbox(cell))));
 }
 
 /** A folder of built maps. What is added can be read here at once, but by nobody else until it is published. */
@@ -67,24 +77,46 @@ export class MapStore implements MapSource {
     return tiles.filter((tile) => tile.z === z && tileKey(ancestorOf(tile, above.z)) === tileKey(above));
   }
 
-  async add(tile: Tile, content: SheetContent): Promise<void> {
+  async add(tile: Tile, content: SheetContent): Promise<Sheet> {
     const sheet: Record<string, MapFile> = {};
     for (const [part, bytes] of Object.entries(content)) {
       sheet[part] = { hash: createHash("sha256").update(bytes).digest("hex"), bytes: bytes.length };
       await writeWhole(this.pathOf(sheet[part]), bytes);
     }
-    this.replaced.push(...Object.values<MapFile>(this.sheets.get(tileKey(tile)) ?? {}));
-    this.sheets.set(tileKey(tile), sheet as Sheet);
+    this.list(tile, sheet as Sheet);
+    return sheet as Sheet;
   }
 
-  async publish(overviews: Tile[]): Promise<void> {
+  /** For a sheet whose files are there already. */
+  list(tile: Tile, sheet: Sheet): void {
+    this.replaced.push(...Object.values<MapFile>(this.sheets.get(tileKey(tile)) ?? {}));
+    this.sheets.set(tileKey(tile), sheetSchema.parse(sheet));
+  }
+
+  async publish(overviews: Tile[], sources: Source[]): Promise<void> {
+    const packs = sources.flatMap(({ name, title, cells }) =>
+      title ? [[name, this.packOf(title, cells)] as const] : [],
+    );
     for (const tile of [...overviews, WORLD]) {
       const listed = [...this.sheets].filter(([key]) => cataloguePath(tileFromKey(key)) === cataloguePath(tile));
-      const bbox = bboxOf(this.below(tile, CELL_ZOOM).flatMap((cell) => cornersOf(tileBbox(cell))));
-      const catalogue: Catalogue = { ...CATALOGUE_FORMAT, bbox, sheets: Object.fromEntries(listed.sort()) };
+      const bbox = bboxOfCells(this.below(tile, CELL_ZOOM));
+      const countries = Object.fromEntries(tile === WORLD ? packs : []);
+      const catalogue: Catalogue = { ...CATALOGUE_FORMAT, bbox, countries, sheets: Object.fromEntries(listed.sort()) };
       await writeWhole(join(this.folder, cataloguePath(tile)), JSON.stringify(catalogue));
     }
     await this.removeLongReplaced();
+  }
+
+  private packOf(name: CountryPack["name"], numbers: number[]): CountryPack {
+    const cells = numbers.map(cellFromNumber);
+    const keys = new Set(withOverviews(cells).map(tileKey));
+    const files = filesOf(Object.fromEntries([...this.sheets].filter(([key]) => keys.has(key))));
+    return {
+      name,
+      cells: numbers.toSorted((a, b) => a - b),
+      bbox: bboxOfCells(cells),
+      bytes: sumOf(files, ({ bytes }) => bytes),
+    };
   }
 
   /** A file that is no longer listed bears the time at which it was replaced. */

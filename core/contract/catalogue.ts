@@ -23,6 +23,16 @@ export type SheetPart = keyof Sheet;
 export const sheetsSchema = z.record(z.string().regex(/^\d+\/\d+\/\d+$/), sheetSchema);
 export type Sheets = z.infer<typeof sheetsSchema>;
 
+export const countryPackSchema = z.object({
+  name: z.object({ en: z.string(), de: z.string() }),
+  /** Of its cells and their overviews. */
+  bytes: z.int().nonnegative(),
+  bbox: bboxSchema,
+  /** As `cellNumber` gives them. */
+  cells: z.array(z.int()),
+});
+export type CountryPack = z.infer<typeof countryPackSchema>;
+
 export const CATALOGUE_FORMAT = { format: "twotrack-catalogue", version: 1 } as const;
 
 export const catalogueSchema = z.object({
@@ -31,5 +41,7 @@ export const catalogueSchema = z.object({
   /** Round all the cells below this catalogue's tile. */
   bbox: bboxSchema,
   sheets: sheetsSchema,
+  /** By code: those that are built. Only the world's catalogue lists any. */
+  countries: z.record(z.string(), countryPackSchema).default({}),
 });
 export type Catalogue = z.infer<typeof catalogueSchema>;

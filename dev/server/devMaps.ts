@@ -52,7 +52,12 @@ async function buildIsland(out: string, report?: Report): Promise<Samples> {
   try {
     report?.("Raising the demo island");
     const { osm, samples } = await writeIsland(scratch);
-    await buildMaps({ osm, dem: scratch, out, report });
+    await buildMaps({
+      osm: [{ name: "DEMO", file: osm, title: { en: "Demo island", de: "Demo-Insel" } }],
+      dem: scratch,
+      out,
+      report,
+    });
     return samples;
   } finally {
     await rm(scratch, { recursive: true });

@@ -1,5 +1,6 @@
 import { readdir, readFile } from "node:fs/promises";
-import { join } from "node:path";
+import { extname, join } from "node:path";
+import { gunzipSync } from "node:zlib";
 import { type Lattice, NO_HEIGHT } from "@twotrack/core/cells/heights";
 import type { Bbox } from "@twotrack/core/geo/bbox";
 import type { LatLon } from "@twotrack/core/geo/point";
@@ -31,16 +32,17 @@ export function squareName(place: LatLon): string {
 
 function unzipped(file: string, bytes: Uint8Array): Uint8Array {
   try {
+    if (/\.gz$/i.test(file)) return gunzipSync(bytes);
     const entries = unzipSync(bytes, { filter: ({ name }) => /(^|\/)[^./][^/]*\.hgt$/i.test(name) });
     return Object.values(entries)[0] ?? new Uint8Array();
   } catch (cause) {
-    throw new BuildError(`${file} is cut short, or is not a zip file.`, { cause });
+    throw new BuildError(`${file} is cut short, or is not a ${extname(file).slice(1)} file.`, { cause });
   }
 }
 
 async function readSquare(file: string, corner: LatLon): Promise<Square> {
   const stored = await readFile(file);
-  const bytes = new Uint8Array(/\.zip$/i.test(file) ? unzipped(file, stored) : stored);
+  const bytes = new Uint8Array(/\.(zip|gz)$/i.test(file) ? unzipped(file, stored) : stored);
   const perDegree = SAMPLES_PER_DEGREE.find((count) => bytes.length === 2 * (count + 1) ** 2);
   if (!perDegree) throw new BuildError(`${file} is cut short, or holds no 1 or 3 arc-second .hgt heights.`);
   Buffer.from(bytes.buffer).swap16();
@@ -69,16 +71,16 @@ function copyInto({ lattice, metres }: HeightWindow, square: Square): void {
   }
 }
 
-/** A folder of `.hgt` and `.hgt.zip` files. */
+/** A folder of `.hgt`, `.hgt.zip` and `.hgt.gz` files. */
 export class ElevationFolder {
-  private readonly squares = loadOnce<Square>(4);
+  private readonly squares = loadOnce<Square>(3);
 
   private constructor(private readonly files: Map<string, string>) {}
 
   static async open(folder: string): Promise<ElevationFolder> {
     const names = await readdir(folder).catch(() => null);
     if (!names) throw new BuildError(`There is no folder at ${folder}.`);
-    const files = names.filter((name) => /^[NS]\d\d[EW]\d{3}(\..+)?\.hgt(\.zip)?$/i.test(name));
+    const files = names.filter((name) => /^[NS]\d\d[EW]\d{3}(\..+)?\.hgt(\.zip|\.gz)?$/i.test(name));
     if (files.length === 0)
       throw new BuildError(`${folder} holds no elevation files, such as N42E001.hgt or N42E001.hgt.zip.`);
     return new ElevationFolder(new Map(files.map((name) => [name.slice(0, 7).toUpperCase(), join(folder, name)])));

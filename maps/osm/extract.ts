@@ -1,5 +1,4 @@
 import { createReadStream } from "node:fs";
-import { stat } from "node:fs/promises";
 import type { TransformCallback } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import type { Tags } from "@twotrack/core/cells/graphFormat";
@@ -20,9 +19,14 @@ export interface OsmRelation {
   tags?: Tags;
 }
 
-export interface Extract {
+export interface Header {
   /** What the file says it covers. Its ways may run on outside. */
   bbox: Bbox | null;
+  /** When its data was taken, or 0. */
+  dated: number;
+}
+
+export interface Extract {
   nodes: NodeStore;
   ways: Map<number, OsmWay>;
   relations: OsmRelation[];
@@ -32,7 +36,11 @@ type Item =
   | { type: "node"; id: number; lat: number; lon: number; tags?: Tags }
   | ({ type: "way" } & OsmWay)
   | ({ type: "relation" } & OsmRelation)
-  | { type: undefined; bbox?: { top: number; bottom: number; right: number; left: number } | null };
+  | {
+      type: undefined;
+      osmosis_replication_timestamp?: number;
+      bbox?: { top: number; bottom: number; right: number; left: number } | null;
+    };
 
 function reportingTo(done: TransformCallback, work: () => void): void {
   try {
@@ -53,15 +61,17 @@ class Parser extends OSMTransform {
   }
 }
 
-export async function readExtract(file: string): Promise<Extract> {
-  if (!(await stat(file).catch(() => null))?.isFile()) throw new BuildError(`There is no file at ${file}.`);
-  const extract: Extract = { bbox: null, nodes: new NodeStore(), ways: new Map(), relations: [] };
+export async function readExtract(file: string): Promise<Extract & Header> {
+  const extract: Extract & Header = { bbox: null, dated: 0, nodes: new NodeStore(), ways: new Map(), relations: [] };
   function take(item: Item): void {
     if (item.type === "node") extract.nodes.add(item);
     else if (item.type === "way") extract.ways.set(item.id, item);
     else if (item.type === "relation") extract.relations.push(item);
-    else if (item.bbox)
-      extract.bbox = [item.bbox.top / 1e9, item.bbox.bottom / 1e9, item.bbox.right / 1e9, item.bbox.left / 1e9];
+    else {
+      const { bbox, osmosis_replication_timestamp: seconds = 0 } = item;
+      extract.bbox = bbox ? [bbox.top / 1e9, bbox.bottom / 1e9, bbox.right / 1e9, bbox.left / 1e9] : null;
+      extract.dated = seconds * 1000;
+    }
   }
   try {
     await pipeline(createReadStream(file), new Parser(), async (batches: AsyncIterable<Item[]>) => {
@@ -70,6 +80,5 @@ export async function readExtract(file: string): Promise<Extract> {
   } catch (cause) {
     throw new BuildError(`${file} is cut short, or is not an OpenStreetMap .osm.pbf file.`, { cause });
   }
-  if (extract.ways.size === 0) throw new BuildError(`${file} holds no ways: it is empty or cut short.`);
   return extract;
 }

@@ -26,7 +26,7 @@ await writeHgt(folder, HOLE, (place) => (distanceM(place, HOLE) < 400 ? NO_HEIGH
 await buildMaps(good);
 
 async function published() {
-  const names = (await readdir(good.out, { recursive: true })).sort();
+  const names = (await readdir(good.out, { recursive: true })).filter((name) => !name.startsWith("work")).sort();
   return Promise.all(
     names.map(async (name) => (name.endsWith(".json") ? readFile(join(good.out, name), "utf8") : name)),
   );
