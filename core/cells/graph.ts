@@ -59,6 +59,11 @@ export class TrailGraph {
     return this.factsOfKind(this.columns.arcKind[arc]);
   }
 
+  wayOf(edge: number): Tags {
+    const { kindWayTags, arcKind } = this.columns;
+    return this.tags(kindWayTags[arcKind[this.arcAlong(edge, false)]]);
+  }
+
   arcsFrom(node: number): number[] {
     const { nodeFirstArc } = this.columns;
     const arcs: number[] = [];

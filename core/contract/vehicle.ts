@@ -1,12 +1,17 @@
 import { z } from "zod";
 import { nameSchema } from "./basics";
 
+/** The least and the most of each, wide enough for any real vehicle and narrow enough to catch a wrong unit. */
+export const VEHICLE_RANGES = { widthM: [0.3, 4], heightM: [0.5, 5], weightT: [0.02, 60] } as const;
+
+const within = ([least, most]: readonly [number, number]): z.ZodNumber => z.number().min(least).max(most);
+
 /** What the router needs to know of a vehicle. */
 export const vehicleBuildSchema = z.object({
   kind: z.enum(["4x4", "truck", "atv", "enduro"]),
-  widthM: z.number().positive(),
-  heightM: z.number().positive(),
-  weightT: z.number().positive(),
+  widthM: within(VEHICLE_RANGES.widthM),
+  heightM: within(VEHICLE_RANGES.heightM),
+  weightT: within(VEHICLE_RANGES.weightT),
 });
 export type VehicleBuild = z.infer<typeof vehicleBuildSchema>;
 export type VehicleKind = VehicleBuild["kind"];

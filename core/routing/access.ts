@@ -52,19 +52,29 @@ function taggedAccess(tags: Tags, trip: Trip, untagged: Access): Access {
 
 export type SizeLimits = Pick<VehicleBuild, "widthM" | "heightM" | "weightT">;
 
+/** A tag's value on this trip: that of its last `:conditional` clause that is known to apply, or else its own. */
+function valueOn(tags: Tags, key: string, trip: Trip): string | undefined {
+  const conditional = tags[`${key}:conditional`];
+  const clauses = conditional ? conditionalValues(conditional, trip) : [];
+  return clauses.filter(({ applies }) => applies).pop()?.value ?? tags[key];
+}
+
 /** Infinity where there is no limit. */
-export function sizeLimitsOf(tags: Tags): SizeLimits {
-  const least = (a: number, b: number): number => Math.min(a || Infinity, b || Infinity);
+export function sizeLimitsOf(tags: Tags, trip: Trip): SizeLimits {
+  const least = (measure: typeof metresOf, ...keys: string[]): number =>
+    Math.min(...keys.map((key) => measure(valueOn(tags, key, trip)) || Infinity));
+  const forTrucks = trip.vehicle.kind === "truck" ? ["maxweight:hgv", "maxweightrating:hgv"] : [];
   return {
-    widthM: least(metresOf(tags.maxwidth), metresOf(tags["maxwidth:physical"])),
-    heightM: least(metresOf(tags.maxheight), metresOf(tags["maxheight:physical"])),
-    weightT: least(tonnesOf(tags.maxweight), tonnesOf(tags.maxweightrating)),
+    widthM: least(metresOf, "maxwidth", "maxwidth:physical"),
+    heightM: least(metresOf, "maxheight", "maxheight:physical"),
+    weightT: least(tonnesOf, "maxweight", "maxweightrating", ...forTrucks),
   };
 }
 
-function tooLarge(tags: Tags, vehicle: VehicleBuild): boolean {
-  const limits = sizeLimitsOf(tags);
-  return vehicle.widthM > limits.widthM || vehicle.heightM > limits.heightM || vehicle.weightT > limits.weightT;
+export function tooLarge(tags: Tags, trip: Trip): boolean {
+  if (!Object.keys(tags).some((key) => key.startsWith("max"))) return false;
+  const { widthM, heightM, weightT } = sizeLimitsOf(tags, trip);
+  return trip.vehicle.widthM > widthM || trip.vehicle.heightM > heightM || trip.vehicle.weightT > weightT;
 }
 
 /** On a footpath or at a bollard, `access=yes` speaks to those who could pass anyway. */
@@ -73,7 +83,7 @@ function withoutGeneralLeave(tags: Tags): Tags {
 }
 
 export function wayAccess(way: Tags, trip: Trip): Access {
-  if (way.smoothness === "impassable" || way.highway === "steps" || tooLarge(way, trip.vehicle)) return "closed";
+  if (way.smoothness === "impassable" || way.highway === "steps" || tooLarge(way, trip)) return "closed";
   const wayClass = wayClassOf(way);
   if (wayClass === "path") return taggedAccess(withoutGeneralLeave(way), trip, "closed");
   return taggedAccess(way, trip, wayClass === "track" ? "unknown" : "open");
@@ -81,10 +91,10 @@ export function wayAccess(way: Tags, trip: Trip): Access {
 
 export function nodeAccess(node: Tags, trip: Trip): Access {
   const { barrier = "no" } = node;
-  if (node.locked === "yes" || tooLarge(node, trip.vehicle)) return "closed";
+  if (node.locked === "yes" || tooLarge(node, trip)) return "closed";
   if (NO_OBSTACLE.includes(barrier)) return taggedAccess(node, trip, "open");
   if (GATES.includes(barrier)) return taggedAccess(node, trip, "unknown");
-  const { widthM } = sizeLimitsOf(node);
+  const { widthM } = sizeLimitsOf(node, trip);
   const gapM = Number.isFinite(widthM) ? widthM : (lookUp(USUAL_GAP_M, barrier) ?? 0);
   return gapM >= trip.vehicle.widthM
     ? taggedAccess(node, trip, "unknown")
@@ -92,13 +102,13 @@ export function nodeAccess(node: Tags, trip: Trip): Access {
 }
 
 /** The value of `key:motorcar` and the like, or else of `key`. */
-function forVehicle(tags: Tags, key: string, kind: VehicleKind): string | undefined {
-  for (const mode of ACCESS_KEYS[kind]) if (tags[`${key}:${mode}`]) return tags[`${key}:${mode}`];
-  return tags[key];
+function forVehicle(tags: Tags, key: string, trip: Trip): string | undefined {
+  for (const mode of ACCESS_KEYS[trip.vehicle.kind]) if (tags[`${key}:${mode}`]) return tags[`${key}:${mode}`];
+  return valueOn(tags, key, trip);
 }
 
-export function isWrongWay(way: Tags, backward: boolean, kind: VehicleKind): boolean {
-  const oneway = forVehicle(way, "oneway", kind) ?? (isRoundabout(way) || way.highway === "motorway" ? "yes" : "no");
+export function isWrongWay(way: Tags, backward: boolean, trip: Trip): boolean {
+  const oneway = forVehicle(way, "oneway", trip) ?? (isRoundabout(way) || way.highway === "motorway" ? "yes" : "no");
   return (backward ? ["yes", "true", "1"] : ["-1", "reverse"]).includes(oneway);
 }
 
@@ -115,4 +125,11 @@ export function isTurnForbidden(turn: Tags, trip: Trip): boolean {
 /** A gate, or anything else that stops at least some vehicles. */
 export function isObstacle({ barrier = "no" }: Tags): boolean {
   return !NO_OBSTACLE.includes(barrier);
+}
+
+const MOTOR_KEYS = ["motor_vehicle", "motorcar", "motorcycle", "atv", "hgv"];
+
+/** A path that is open to no motor vehicle. */
+export function isFootpath(way: Tags): boolean {
+  return wayClassOf(way) === "path" && !MOTOR_KEYS.some((key) => way[key] && accessOfValue(way[key]) !== "closed");
 }

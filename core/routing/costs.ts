@@ -35,7 +35,7 @@ export function rateFor(profile: Profile): Rate {
     const access = wayAccess(way, profile);
     const passage = endNode === NO_TAGS ? "open" : nodeAccess(endNode, profile);
     if (access === "closed" || passage === "closed") return Infinity;
-    if (isWrongWay(way, facts.backward, profile.vehicle.kind) || isTurnForbidden(turn, profile)) return Infinity;
+    if (isWrongWay(way, facts.backward, profile) || isTurnForbidden(turn, profile)) return Infinity;
     const difficulty = difficultyOf(way, facts.steep);
     if (difficulty !== null && difficulty > profile.maxDifficulty) return Infinity;
     if (profile.avoidFords && (isFord(way) || isFord(endNode))) return Infinity;

@@ -2,7 +2,8 @@ import type { Tags } from "../cells/graphFormat";
 import { lookUp } from "../work/collections";
 import { mainSurfaceValue, type Surface, surfaceOf } from "./ways";
 
-export type Difficulty = 1 | 2 | 3 | 4 | 5;
+export const DIFFICULTIES = [1, 2, 3, 4, 5] as const;
+export type Difficulty = (typeof DIFFICULTIES)[number];
 
 const BY_SMOOTHNESS: Record<string, Difficulty> = {
   excellent: 1,

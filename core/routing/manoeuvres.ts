@@ -57,10 +57,7 @@ function otherWays(before: Stretch, after: Stretch, trip: Trip): Stretch[] {
     .filter((other) => {
       if (edgeOf(other) === edgeOf(before) || edgeOf(other) === edgeOf(after)) return false;
       const { way, backward } = graph.facts(other.arc);
-      return (
-        !isWrongWay(way, backward, trip.vehicle.kind) &&
-        (wayClassOf(way) !== "path" || wayAccess(way, trip) !== "closed")
-      );
+      return !isWrongWay(way, backward, trip) && (wayClassOf(way) !== "path" || wayAccess(way, trip) !== "closed");
     });
 }
 

@@ -1,7 +1,8 @@
 import type { VehicleBuild } from "../contract/vehicle";
 import type { Difficulty } from "./difficulty";
 
-export type Preference = "offroad" | "shortest" | "paved";
+export const PREFERENCES = ["offroad", "shortest", "paved"] as const;
+export type Preference = (typeof PREFERENCES)[number];
 
 /** Who drives, and when. */
 export interface Trip {

@@ -25,7 +25,7 @@ function usableUnder(costing: Costing): EdgeTest {
     [false, true].some((backward) => costing.rateShortOfEnd(graph, graph.arcAlong(edge, backward)) < Infinity);
 }
 
-const isVehicleWide: EdgeTest = (graph, edge) => wayClassOf(graph.facts(graph.arcAlong(edge, false)).way) !== "path";
+const isVehicleWide: EdgeTest = (graph, edge) => wayClassOf(graph.wayOf(edge)) !== "path";
 
 /** Routes legs for one profile. A leg that can't be routed throws an error that says why. */
 export class Router {

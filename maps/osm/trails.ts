@@ -29,13 +29,14 @@ export interface Trail {
 }
 
 const MODES = [...new Set(Object.values(ACCESS_KEYS).flat())];
+const SIGNED_SIZES = "maxwidth maxheight maxweight maxweight:hgv maxweightrating maxweightrating:hgv".split(" ");
 const LIMIT_KEYS = [
-  ...MODES.flatMap((mode) => [mode, `${mode}:conditional`]),
-  ..."ford maxwidth maxwidth:physical maxheight maxheight:physical maxweight maxweightrating".split(" "),
+  ...[...MODES, ...SIGNED_SIZES].flatMap((key) => [key, `${key}:conditional`]),
+  ..."ford maxwidth:physical maxheight:physical".split(" "),
 ];
 const NODE_KEYS = ["barrier", "locked", ...LIMIT_KEYS];
 const WAY_KEYS = [
-  ..."highway tracktype surface smoothness 4wd_only junction bridge tunnel oneway".split(" "),
+  ..."highway tracktype surface smoothness 4wd_only junction bridge tunnel oneway oneway:conditional".split(" "),
   ...MODES.map((mode) => `oneway:${mode}`),
   ...LIMIT_KEYS,
 ];

@@ -3,3 +3,4 @@ export * from "./areas";
 export * from "./guide";
 export * from "./routes";
 export * from "./settings";
+export * from "./vehicles";

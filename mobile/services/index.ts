@@ -4,8 +4,9 @@ import { createGpxServices, type GpxServices } from "./gpx";
 import { createGuideServices, type GuideServices } from "./guide";
 import { createMapServices, type MapServices } from "./maps";
 import { createRouteServices, type RouteServices } from "./routes";
+import { createVehicleServices, type VehicleServices } from "./vehicles";
 
-export type Services = BaseServices & MapServices & RouteServices & GuideServices & GpxServices;
+export type Services = BaseServices & MapServices & VehicleServices & RouteServices & GuideServices & GpxServices;
 
 function adding<Needed, Added>(
   create: (given: Needed) => Promise<Added>,
@@ -17,6 +18,7 @@ function adding<Needed, Added>(
 export async function createServices(device: Device): Promise<Services> {
   const services = await createBaseServices(device)
     .then(adding(createMapServices))
+    .then(adding(createVehicleServices))
     .then(adding(createRouteServices))
     .then(adding(createGuideServices))
     .then(adding(createGpxServices));

@@ -5,6 +5,7 @@ import { useWords } from "../../hooks/useWords";
 
 const ENTRIES = [
   { screen: "OfflineAreas", words: "areas", icon: "cloud-download", tone: "primary" },
+  { screen: "Vehicles", words: "vehicles", icon: "car", tone: "secondary" },
   { screen: "Settings", words: "settings", icon: "settings", tone: "muted" },
 ] as const;
 

@@ -8,3 +8,4 @@ export { phone } from "./phone";
 export { planner } from "./planner";
 export { route } from "./route";
 export { settings } from "./settings";
+export { vehicles } from "./vehicles";

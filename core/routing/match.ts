@@ -1,0 +1,205 @@
+import type { MapReader } from "../cells/reader";
+import type { Span } from "../contract/route";
+import type { MeasuredLine } from "../geo/line";
+import { between, distanceM, type LatLon } from "../geo/point";
+import { sumOf } from "../work/collections";
+import type { Pace } from "../work/pace";
+import { isFootpath } from "./access";
+import { type Hop, Hops } from "./hops";
+import { NearbyTrails, type TrailPlace } from "./nearbyTrails";
+import { type Stretch, stretchLengthM } from "./stretch";
+
+export interface MatchedStretch extends Stretch {
+  /** Where it lies on the line. */
+  along: Span;
+}
+
+/** An unbroken drive along trails. Its metres are the line's. */
+export interface MatchedRun extends Span {
+  stretches: MatchedStretch[];
+}
+
+/** How far a recording and the map may disagree on where a trail is. */
+const REACH_M = 30;
+const SHORTEST_STEP_M = 35;
+const LONGEST_STEP_M = 80;
+const SAMPLES_PER_WINDOW = 10;
+const GUESSES_PER_SAMPLE = 6;
+/** Costs are in metres of disagreement. This one is for a jump between trails that don't meet. */
+const BREAK_COST = 150;
+/** So that a recording that drifts is not put on the pavement beside its road. */
+const FOOTPATH_COST = 10;
+/** A turn into a side trail and straight back that is shorter than this is noise. */
+const SPUR_M = 20;
+/** A line that follows trails for less than this only crosses them. */
+const SHORTEST_RUN_M = 50;
+
+interface Sample {
+  place: LatLon;
+  atM: number;
+  /** From the sample before, as the crow flies. */
+  stepM: number;
+}
+
+/** Where on the trails a sample might lie, and the likeliest way to have come there. */
+interface Guess {
+  place: TrailPlace;
+  atM: number;
+  cost: number;
+  before: Guess | undefined;
+  hop: Hop | undefined;
+}
+
+type Drive = Pick<Hop, "trail" | "fromM" | "toM"> & { along: Span };
+
+/** The line's own points where it has enough, since a sparse line cuts the bends between them. */
+async function samplesOf({ points, alongM }: MeasuredLine, pace: Pace): Promise<Sample[]> {
+  let last: Sample = { place: points[0], atM: 0, stepM: 0 };
+  const samples = [last];
+  for (let i = 1; i < points.length; i++) {
+    const lengthM = alongM[i] - alongM[i - 1];
+    const steps = Math.ceil(lengthM / LONGEST_STEP_M) || 1;
+    for (let step = 1; step <= steps; step++) {
+      const atM = alongM[i] - (lengthM * (steps - step)) / steps;
+      const leastM = step === steps && i === points.length - 1 ? 0 : SHORTEST_STEP_M;
+      if (atM - last.atM < leastM) continue;
+      const place = step === steps ? points[i] : between(points[i - 1], points[i], step / steps);
+      const stepM = distanceM(last.place, place);
+      if (stepM >= leastM && samples.push((last = { place, atM, stepM })) % 500 === 0) await pace();
+    }
+  }
+  return samples;
+}
+
+function guessesAt({ place, atM, stepM }: Sample, earlier: Guess[], nearby: NearbyTrails): Guess[] {
+  const guesses = nearby.around(place).map((near): Guess => {
+    const cost = near.offM + (isFootpath(near.graph.wayOf(near.edge)) ? FOOTPATH_COST : 0);
+    return { place: near, atM, cost, before: earlier[0], hop: undefined };
+  });
+  if (guesses.length > GUESSES_PER_SAMPLE) guesses.sort(byCost).length = GUESSES_PER_SAMPLE;
+  const costsToCome = guesses.map(() => (earlier[0]?.cost ?? 0) + BREAK_COST);
+  for (const before of earlier) {
+    const lineM = Math.min(atM - before.atM, 2 * LONGEST_STEP_M);
+    let hops: Hops | undefined;
+    for (let i = 0; i < guesses.length; i++) {
+      if (before.cost >= costsToCome[i]) continue;
+      const hop = (hops ??= new Hops(nearby, before.place, 1.5 * lineM + 2 * REACH_M)).to(guesses[i].place);
+      const cost = hop ? before.cost + Math.max(hop.totalM - lineM, stepM - hop.totalM, 0) : Infinity;
+      if (cost >= costsToCome[i]) continue;
+      costsToCome[i] = cost;
+      guesses[i].before = before;
+      guesses[i].hop = hop;
+    }
+  }
+  guesses.forEach((guess, i) => (guess.cost += costsToCome[i]));
+  return guesses.sort(byCost);
+}
+
+function byCost(a: Guess, b: Guess): number {
+  return a.cost - b.cost;
+}
+
+/** The unbroken drives that lead to a guess, each hop with its share of the line. */
+function drivesTo(last: Guess): Drive[][] {
+  const runs: Drive[][] = [[]];
+  for (let guess = last; guess.before; guess = guess.before) {
+    const startM = guess.before.atM;
+    const scale = (guess.atM - startM) / (guess.hop?.totalM || 1);
+    if (!guess.hop) runs.push([]);
+    for (let hop = guess.hop, endM = guess.atM; hop; hop = hop.before) {
+      const along = { fromM: startM + scale * (hop.before?.totalM ?? 0), toM: endM };
+      runs[runs.length - 1].push({ trail: hop.trail, fromM: hop.fromM, toM: hop.toM, along });
+      endM = along.fromM;
+    }
+  }
+  return runs.reverse().map((drives) => drives.reverse());
+}
+
+function continues(last: Drive, next: Drive): boolean {
+  if (last.trail.id !== next.trail.id || Math.abs(last.toM - next.fromM) > 1) return false;
+  const [lastM, nextM] = [last.toM - last.fromM, next.toM - next.fromM];
+  return lastM * nextM >= 0 || Math.min(Math.abs(lastM), Math.abs(nextM)) < SPUR_M;
+}
+
+function isStub({ trail, fromM, toM }: Drive, shortestM: number): boolean {
+  return Math.abs(toM - fromM) < Math.min(shortestM, trail.graph.columns.edgeLengthM[trail.edge]);
+}
+
+/** One drive for each visit to an edge, without the spurs. */
+function joined(hops: Drive[]): Drive[] {
+  const drives: Drive[] = [];
+  for (const hop of hops) {
+    const last = drives.at(-1);
+    if (last && continues(last, hop)) {
+      last.toM = hop.toM;
+      last.along.toM = hop.along.toM;
+    } else {
+      if (last) last.along.toM = hop.along.fromM;
+      drives.push(hop);
+    }
+    if (isStub(drives[drives.length - 1], 0.5)) drives.pop();
+  }
+  // A line that ends on a junction does not enter the trail beyond it.
+  if (drives.length > 1 && isStub(drives[0], SPUR_M / 4)) drives.shift();
+  if (drives.length > 1 && isStub(drives[drives.length - 1], SPUR_M / 4)) drives.pop();
+  return drives;
+}
+
+function stretchOf({ trail: { graph, edge }, fromM, toM, along }: Drive, before?: Stretch): MatchedStretch {
+  const { edgeLengthM, arcTo, arcEdge } = graph.columns;
+  const backward = toM < fromM;
+  const onArc = (metres: number): number => (backward ? edgeLengthM[edge] - metres : metres);
+  // Leaving from the node that the last arc led to is what finds a turn restriction.
+  const cameThrough = before?.graph === graph && onArc(fromM) === 0 && before.toM === edgeLengthM[arcEdge[before.arc]];
+  const arc = graph.arcAlong(edge, backward, cameThrough ? arcTo[before.arc] : undefined);
+  return {
+    graph,
+    arc: arcEdge[arc] === edge ? arc : graph.arcAlong(edge, backward),
+    fromM: onArc(fromM),
+    toM: onArc(toM),
+    along,
+  };
+}
+
+function runOf(hops: Drive[]): MatchedRun {
+  const run: MatchedRun = { fromM: hops[0].along.fromM, toM: hops[hops.length - 1].along.toM, stretches: [] };
+  const drives = joined(hops);
+  drives.forEach((drive, i) => {
+    if (i === 0) drive.along.fromM = run.fromM;
+    if (i === drives.length - 1) drive.along.toM = run.toM;
+    run.stretches.push(stretchOf(drive, run.stretches.at(-1)));
+  });
+  return run;
+}
+
+/** The trails that a line follows, by the likeliest connected drive (Viterbi). Between the runs it follows none. */
+export async function matchLine(
+  reader: MapReader,
+  line: MeasuredLine,
+  pace: Pace,
+  onProgress?: (share: number) => void,
+): Promise<MatchedRun[]> {
+  const samples = await samplesOf(line, pace);
+  const nearby = new NearbyTrails(reader, REACH_M);
+  const ends: Guess[] = [];
+  let guesses: Guess[] = [];
+  for (let first = 0; first < samples.length; first += SAMPLES_PER_WINDOW) {
+    const end = first + SAMPLES_PER_WINDOW;
+    await nearby.moveTo(samples.slice(Math.max(first - 1, 0), end).map(({ place }) => place));
+    for (const sample of samples.slice(first, end)) {
+      const next = guessesAt(sample, guesses, nearby);
+      if (next.length === 0 && guesses.length > 0) ends.push(guesses[0]);
+      guesses = next;
+    }
+    onProgress?.(first / samples.length);
+    await pace();
+  }
+
+  const runs: MatchedRun[] = [];
+  for (const hops of ends.concat(guesses.slice(0, 1)).flatMap(drivesTo)) {
+    await pace();
+    if (hops.length > 0) runs.push(runOf(hops));
+  }
+  const shortestM = Math.min(SHORTEST_RUN_M, line.lengthM / 2);
+  return runs.filter(({ stretches }) => sumOf(stretches, stretchLengthM) > shortestM);
+}

@@ -1,0 +1,2 @@
+export { VehicleScreen as Vehicle } from "./VehicleScreen";
+export { VehiclesScreen as Vehicles } from "./VehiclesScreen";

@@ -1,0 +1,30 @@
+import { VEHICLE_RANGES } from "@twotrack/core/contract/vehicle";
+import { METRES_PER_FOOT } from "@twotrack/core/geo/units";
+import type { Format } from "../base/format";
+
+export type Size = keyof typeof VEHICLE_RANGES;
+export const SIZES = Object.keys(VEHICLE_RANGES) as Size[];
+
+const TONNES_PER_POUND = 0.00045359237;
+
+/** `worth` is what one of the unit is in metres or tonnes. */
+export function sizeUnit(size: Size, { units }: Format): { name: string; worth: number } {
+  if (units === "metric") return { name: size === "weightT" ? "t" : "m", worth: 1 };
+  return size === "weightT" ? { name: "lb", worth: TONNES_PER_POUND } : { name: "ft", worth: METRES_PER_FOOT };
+}
+
+/** As a driver would type it: no unit, no grouping and no idle zeros. */
+export function typedSize(size: Size, value: number, format: Format): string {
+  const { name, worth } = sizeUnit(size, format);
+  const text = String(Number((value / worth).toFixed(name === "lb" ? 0 : name === "ft" ? 1 : 2)));
+  return format.language === "de" ? text.replace(".", ",") : text;
+}
+
+export function sizeText(size: Size, value: number, format: Format): string {
+  return `${typedSize(size, value, format)}\u00A0${sizeUnit(size, format).name}`;
+}
+
+/** Takes a comma or a point. NaN for anything that is not a plain number. */
+export function readSize(size: Size, typed: string, format: Format): number {
+  return /^\s*\d*[.,]?\d+\s*$/.test(typed) ? Number(typed.replace(",", ".")) * sizeUnit(size, format).worth : NaN;
+}
