@@ -1,5 +1,8 @@
 import { launch } from "@twotrack/mobile/app/launch";
 import { createPhone } from "@twotrack/mobile/device/native";
 import { registerRootComponent } from "expo";
+import { simulatedBilling } from "../standins/billing";
 
-registerRootComponent(launch(createPhone()).App);
+const phone = createPhone();
+
+registerRootComponent(launch({ ...phone, billing: simulatedBilling(phone.secrets, phone.crypto.uuid) }).App);

@@ -34,3 +34,26 @@ export async function migrate(pool: pg.Pool): Promise<void> {
     dbClient.release(true);
   }
 }
+
+/** The pool, or the client of a transaction. */
+export type Database = Pick<pg.Pool, "query">;
+
+/** Commits when `work` resolves, and rolls back when it throws. */
+export async function transaction<Result>(
+  pool: pg.Pool,
+  work: (client: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  let broken = false;
+  try {
+    await client.query("BEGIN");
+    const result = await work(client);
+    await client.query("COMMIT");
+    return result;
+  } catch (error) {
+    await client.query("ROLLBACK").catch(() => (broken = true));
+    throw error;
+  } finally {
+    client.release(broken);
+  }
+}

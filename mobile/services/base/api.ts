@@ -1,11 +1,13 @@
 import { AppError, problemSchema } from "@twotrack/core/contract/error";
-import { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, create, isAxiosError, isCancel } from "axios";
+import { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, create, isAxiosError, isCancel, mergeConfig } from "axios";
 import axiosRetry, { exponentialDelay } from "axios-retry";
 import type { z } from "zod";
 import type { Device } from "../../device/device";
 
 const TIMEOUT_MS = 15_000;
 const IDEMPOTENT_METHODS = ["get", "head", "put", "delete"];
+const PASSING_STATUSES = [401, 408, 429];
+const PASSING_CODES = ["common.unreachable", "common.serverTrouble", "common.cancelled", "account.sessionEnded", "account.tooManyRequests"];
 
 export class ApiError extends AppError {
   /** Null when no reply came. */
@@ -20,9 +22,28 @@ export class ApiError extends AppError {
   }
 }
 
+/** Whether the same call may work later. A refusal that is not in the server's own words never counts as final. */
+export function isPassing(error: unknown): boolean {
+  if (!(error instanceof AppError)) return true;
+  const status = "status" in error ? Number(error.status) : 0;
+  return status >= 500 || PASSING_STATUSES.includes(status) || PASSING_CODES.includes(error.code);
+}
+
+/** For a request that carries just this token, and handles a 401 itself. */
+export function bearing(token: string | null): AxiosRequestConfig {
+  return { headers: { Authorization: token && `Bearer ${token}` } };
+}
+
+export interface Bearer {
+  token(): string | null;
+  /** Resolves to another token to try, if there is one. */
+  refused(token: string): Promise<string | null>;
+}
+
 /** Calls to the server. Whatever goes wrong is thrown as an `ApiError`. */
 export class Api {
   readonly http: AxiosInstance;
+  private bearer?: Bearer;
 
   constructor({ serverUrl, http }: Pick<Device, "serverUrl" | "http">) {
     this.http = create({ baseURL: serverUrl, adapter: http, timeout: TIMEOUT_MS });
@@ -37,11 +58,19 @@ export class Api {
     });
   }
 
+  authorise(bearer: Bearer): void {
+    this.bearer = bearer;
+  }
+
+  /** The token is chosen once, so that a retry never goes out as whoever has signed in since. */
   async send<Data>(request: AxiosRequestConfig): Promise<AxiosResponse<Data>> {
+    const token = request.headers?.Authorization === undefined ? (this.bearer?.token() ?? null) : null;
     try {
-      return await this.http.request<Data>(request);
+      return await this.sendWith(token, request);
     } catch (error) {
-      throw new ApiError(error);
+      const renewed = token && (error as ApiError).status === 401 && (await this.bearer?.refused(token));
+      if (!renewed) throw error;
+      return this.sendWith(renewed, request);
     }
   }
 
@@ -50,5 +79,13 @@ export class Api {
     const reply = schema.safeParse((await this.send(request)).data);
     if (!reply.success) throw new ApiError(reply.error);
     return reply.data;
+  }
+
+  private async sendWith<Data>(token: string | null, request: AxiosRequestConfig): Promise<AxiosResponse<Data>> {
+    try {
+      return await this.http.request<Data>(mergeConfig(bearing(token), request));
+    } catch (error) {
+      throw new ApiError(error);
+    }
   }
 }

@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADIUS, SCRIM } from "../../constants/theme";
+import { useColors } from "../../contexts/ThemeContext";
+import { useWords } from "../../hooks/useWords";
+import { Gradient, Label, layout, RoundButton } from "../ui";
+
+interface SheetProps {
+  title: string;
+  subtitle: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactNode {
+  const { t } = useWords();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal aria-label={title} onRequestClose={onClose} supportedOrientations={["portrait", "landscape"]} animationType="fade" statusBarTranslucent transparent>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + 12 }]}>
+        <ScrollView bounces={false} keyboardShouldPersistTaps="handled" style={[styles.sheet, { backgroundColor: useColors().card }]}>
+          <Gradient style={[layout.row, styles.padded]}>
+            <View style={layout.fill}>
+              <Label kind="title" tone="white" role="heading">{title}</Label>
+              <Label tone="white">{subtitle}</Label>
+            </View>
+            <RoundButton kind="glass" icon="close" label={t("common.close")} onPress={onClose} />
+          </Gradient>
+          <View style={[layout.stack, styles.padded, { marginBottom: bottom }]}>{children}</View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: "center", justifyContent: "flex-end", backgroundColor: SCRIM },
+  sheet: { flexGrow: 0, width: "100%", maxWidth: 520, borderTopLeftRadius: RADIUS.header, borderTopRightRadius: RADIUS.header },
+  padded: { padding: 20 },
+});

@@ -1,0 +1,41 @@
+import type * as en from "../en";
+
+export const premium: typeof en.premium = {
+  title: "Twotrack Premium",
+  subtitle: "Mehr Karten, mehr Konvois und deine Routen auf jedem Handy.",
+  free: "Gratis-Tarif",
+  trial: "Premium-Test",
+  active: "Premium ist aktiv.",
+  daysLeft_one: "Noch 1 Tag",
+  daysLeft_other: "Noch {{count}} Tage",
+  until: "bis {{date}}",
+  ended: "Premium endete am {{date}}. Deine Karten und Routen sind noch da.",
+  see: "Premium ansehen",
+  restore: "Kauf wiederherstellen",
+  signInFirst: "Melde dich zuerst an, damit Premium auf all deinen Handys gilt.",
+  buy: { trial: "{{days}} Tage gratis testen", premium: "Premium kaufen" },
+  terms: {
+    trial: "Danach {{price}} im Jahr. Jederzeit im App-Store kündbar.",
+    premium: "{{price}} im Jahr. Jederzeit im App-Store kündbar.",
+  },
+  benefits: {
+    customAreas: "Beliebig viele Offline-Gebiete",
+    countryPacks: "Ganze Länder offline",
+    activeConvoys: "Beliebig viele Konvois führen",
+    publishedEvents: "Beliebig viele Events ausrichten",
+    cloudRoutes: "Deine Routen auf jedem Handy",
+  },
+  errors: {
+    customAreas: "Der Gratis-Tarif enthält ein Offline-Gebiet.",
+    countryPacks: "Für Länderpakete brauchst du Premium.",
+    activeConvoys: "Im Gratis-Tarif führst du jeweils einen Konvoi.",
+    publishedEvents: "Dein erstes Event war gratis. Für weitere brauchst du Premium.",
+    cloudRoutes: "Für Cloud-Routen brauchst du Premium.",
+    unavailable: "In dieser Version der App sind keine Käufe möglich.",
+    receiptRefused: "Der App-Store hat diesen Kauf nicht bestätigt.",
+    receiptTaken: "Dieser Kauf gehört zu einem anderen Twotrack-Konto.",
+    trialUsed: "Du hast den Gratis-Test schon genutzt.",
+    nothingToRestore: "Der App-Store kennt kein laufendes Abo von dir.",
+    pending: "Dein Kauf ist gesichert. Premium beginnt, sobald der Server erreichbar ist.",
+  },
+};
