@@ -2,6 +2,7 @@ import { config } from "dotenv";
 import { openPool } from "./src/config/database";
 import { consoleLogger } from "./src/config/logger";
 import { readEnvironment } from "./src/config/settings";
+import { smtpMailer } from "./src/services/mailer";
 import { startServer } from "./src/start";
 
 async function main(): Promise<void> {
@@ -9,7 +10,17 @@ async function main(): Promise<void> {
   const environment = readEnvironment(process.env);
   const logger = consoleLogger("http");
   const pool = openPool({ connectionString: environment.DATABASE_URL }, logger);
-  const server = await startServer({ pool, logger, mapsDir: environment.MAPS_DIR }, environment.PORT);
+  const server = await startServer(
+    {
+      pool,
+      logger,
+      mapsDir: environment.MAPS_DIR,
+      tokenSecret: environment.TOKEN_SECRET,
+      proxyHops: environment.PROXY_HOPS,
+      mailer: smtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    },
+    environment.PORT,
+  );
   logger.info(`Listening on port ${server.port}`);
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void server.stop().then(() => pool.end()));
 }

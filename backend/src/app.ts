@@ -6,6 +6,7 @@ import morgan from "morgan";
 import type { Context } from "./context";
 import { health } from "./controllers/health";
 import { errorReplies, unknownPath } from "./middlewares/errors";
+import { accountRoutes } from "./routes/accounts";
 import { mapRoutes } from "./routes/maps";
 
 export function createApp(context: Context): Express {
@@ -14,6 +15,7 @@ export function createApp(context: Context): Express {
     stream: { write: (line) => context.logger.http(line.trim()) },
   });
   return express()
+    .set("trust proxy", context.proxyHops ?? 0)
     .use(
       helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }),
       cors({ maxAge: 7200 }),
@@ -22,5 +24,6 @@ export function createApp(context: Context): Express {
     )
     .get("/health", health(context))
     .use("/maps", mapRoutes(context))
+    .use("/api", accountRoutes(context))
     .use(unknownPath, errorReplies(context));
 }

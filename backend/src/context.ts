@@ -1,9 +1,17 @@
 import type { Pool } from "pg";
 import type { Logger } from "winston";
+import type { Mailer } from "./services/mailer";
+import type { ReceiptVerifier } from "./services/premium";
 
 /** All that the server takes from outside. The entry point builds one and hands it in. */
 export interface Context {
   pool: Pool;
   logger: Logger;
   mapsDir: string;
+  tokenSecret: string;
+  /** How many reverse proxies stand in front, whose word on the client's address is taken. */
+  proxyHops?: number;
+  mailer: Mailer;
+  /** Without one, nothing can be bought. */
+  receiptVerifier?: ReceiptVerifier;
 }

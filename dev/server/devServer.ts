@@ -3,6 +3,7 @@ import { consoleLogger } from "@twotrack/backend/config/logger";
 import { type RunningServer, startServer } from "@twotrack/backend/start";
 import cors from "cors";
 import express from "express";
+import { accountStandIns } from "./accounts";
 import type { DevMaps } from "./devMaps";
 
 export interface DevServerOptions {
@@ -17,6 +18,6 @@ export async function startDevServer({ databaseUrl, maps, port }: DevServerOptio
   const pool = openPool({ connectionString: databaseUrl }, logger);
   const host = express().use("/dev", cors());
   host.get("/dev/samples", (_request, response) => void response.json(maps.samples));
-  const server = await startServer({ pool, logger, mapsDir: maps.folder }, port, host);
+  const server = await startServer({ pool, logger, mapsDir: maps.folder, ...accountStandIns(host, pool) }, port, host);
   return { port: server.port, stop: () => server.stop().then(() => pool.end()) };
 }

@@ -1,10 +1,12 @@
 import { sumOf } from "@twotrack/core/work/collections";
+import type { Secrets } from "@twotrack/mobile/device/types/secrets";
 import type { Files, KeyValueStore } from "@twotrack/mobile/device/types/storage";
 
 /** A record's text, or a file as the pieces that were appended. */
 export type Entry = string | Uint8Array[];
 
 const RECORDS = "records:";
+const SECRETS = "secrets:";
 
 function lengthOf(entry: Entry = ""): number {
   return typeof entry === "string" ? entry.length : sumOf(entry, ({ length }) => length);
@@ -33,6 +35,12 @@ export class Disk {
     getMany: async (keys) => keys.map((key) => (this.entries.get(RECORDS + key) as string | undefined) ?? null),
     set: (key, value) => this.put(RECORDS + key, value),
     remove: (key) => this.put(RECORDS + key, undefined),
+  };
+
+  readonly secrets: Secrets = {
+    get: async (key) => (this.entries.get(SECRETS + key) as string | undefined) ?? null,
+    set: (key, value) => this.put(SECRETS + key, value),
+    remove: (key) => this.put(SECRETS + key, undefined),
   };
 
   readonly files: Files = {

@@ -1,6 +1,7 @@
 import type { Device } from "@twotrack/mobile/device/device";
 import type { Speaker } from "@twotrack/mobile/device/types/audio";
 import { SimulatedCamera } from "./camera";
+import { simulatedBilling } from "./billing";
 import { MovableClock } from "./clock";
 import type { Disk } from "./disk";
 import { OtherApps } from "./exchange";
@@ -42,6 +43,8 @@ export class SimulatedPhone {
       clock: this.clock,
       keyValues: disk.keyValues,
       files: disk.files,
+      secrets: disk.secrets,
+      billing: simulatedBilling(disk.secrets, () => crypto.randomUUID()),
       connected: this.signal,
       onScreen: this.onScreen,
       http: httpWhile(this.signal, http),

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Gates } from "../components/account/Gates";
 import { EmptyState, layout, Toasts } from "../components/ui";
 import { AskProvider } from "../contexts/AskContext";
 import { ServicesContext } from "../contexts/ServicesContext";
@@ -19,9 +20,11 @@ function Running({ services }: { services: Services }): ReactNode {
     <ServicesContext value={services}>
       <ThemeContext value={chosen === "system" ? system : chosen}>
         <AskProvider>
-          <Navigator>
-            <Toasts />
-          </Navigator>
+          <Gates>
+            <Navigator>
+              <Toasts />
+            </Navigator>
+          </Gates>
         </AskProvider>
       </ThemeContext>
     </ServicesContext>

@@ -2,10 +2,12 @@ import type { Canvas } from "@twotrack/core/cartography/canvas";
 import type { AxiosAdapter } from "axios";
 import type { ComponentType } from "react";
 import type { Speaker } from "./types/audio";
+import type { Billing } from "./types/billing";
 import type { Links, Picker, Sharing } from "./types/exchange";
 import type { PhoneCamera } from "./types/camera";
 import type { FlatMapProps } from "./types/flatMap";
 import type { Receiver } from "./types/location";
+import type { Secrets } from "./types/secrets";
 import type { OpenSocket } from "./types/socket";
 import type { Notifications } from "./types/notifications";
 import type { Files, KeyValueStore } from "./types/storage";
@@ -19,6 +21,9 @@ export interface Device {
   system: System;
   keyValues: KeyValueStore;
   files: Files;
+  secrets: Secrets;
+  /** Without it, the app says that purchases are not available. */
+  billing?: Billing;
   picker: Picker;
   sharing: Sharing;
   links: Links;

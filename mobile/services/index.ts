@@ -1,4 +1,5 @@
 import type { Device } from "../device/device";
+import { type AccountServices, createAccountServices } from "./account";
 import { type BaseServices, createBaseServices } from "./base";
 import { createGpxServices, type GpxServices } from "./gpx";
 import { createGuideServices, type GuideServices } from "./guide";
@@ -6,7 +7,13 @@ import { createMapServices, type MapServices } from "./maps";
 import { createRouteServices, type RouteServices } from "./routes";
 import { createVehicleServices, type VehicleServices } from "./vehicles";
 
-export type Services = BaseServices & MapServices & VehicleServices & RouteServices & GuideServices & GpxServices;
+export type Services = BaseServices &
+  MapServices &
+  AccountServices &
+  VehicleServices &
+  RouteServices &
+  GuideServices &
+  GpxServices;
 
 function adding<Needed, Added>(
   create: (given: Needed) => Promise<Added>,
@@ -18,6 +25,7 @@ function adding<Needed, Added>(
 export async function createServices(device: Device): Promise<Services> {
   const services = await createBaseServices(device)
     .then(adding(createMapServices))
+    .then(adding(createAccountServices))
     .then(adding(createVehicleServices))
     .then(adding(createRouteServices))
     .then(adding(createGuideServices))

@@ -3,6 +3,10 @@ import { z } from "zod";
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ error: "must be PostgreSQL's address" }),
   MAPS_DIR: z.string({ error: "must be the folder of built maps" }).min(1),
+  TOKEN_SECRET: z.string({ error: "must be at least 32 random characters" }).min(32),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be the mail server's address, as smtps://USER:PASSWORD@HOST" }),
+  MAIL_FROM: z.string({ error: "must be the address that sign-in codes come from" }).includes("@"),
+  PROXY_HOPS: z.coerce.number().int().min(0).default(0),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
 });
 

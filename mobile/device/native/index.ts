@@ -7,6 +7,7 @@ import { links, picker, sharing } from "./exchange";
 import { FlatMap } from "./FlatMap";
 import { createNotifications } from "./notifications";
 import { receiver } from "./receiver";
+import { secrets } from "./secrets";
 import { openSocket } from "./socket";
 import { createSpeaker } from "./speaker";
 import { files, keyValues } from "./storage";
@@ -20,6 +21,7 @@ export function createPhone(): Device {
     system,
     keyValues,
     files,
+    secrets,
     picker,
     sharing,
     links,

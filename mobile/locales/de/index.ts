@@ -1,3 +1,4 @@
+export { account } from "./account";
 export { areas } from "./areas";
 export { common } from "./common";
 export { gpx } from "./gpx";
@@ -6,6 +7,7 @@ export { map } from "./map";
 export { more } from "./more";
 export { phone } from "./phone";
 export { planner } from "./planner";
+export { premium } from "./premium";
 export { route } from "./route";
 export { settings } from "./settings";
 export { vehicles } from "./vehicles";
