@@ -1,32 +1,36 @@
 import { type ArcFacts, NO_TAGS, type TrailGraph } from "../cells/graph";
+import type { Span } from "../contract/route";
 import { isTurnForbidden, isWrongWay, nodeAccess, wayAccess } from "./access";
 import { difficultyOf } from "./difficulty";
 import type { Profile } from "./profile";
+import { type Stretch, wholeArc } from "./stretch";
 import { isFord, surfaceOf, type WayClass, wayClassOf } from "./ways";
 
 /**
- * What a metre of an arc costs: 1 at best, so that the straight line never overestimates. Infinity where the arc may
- * not be used, and negated where it may be used only to reach a waypoint.
+ * What a metre of an arc costs: never less than `LOWEST_RATE`, so that the straight line never overestimates. Infinity
+ * where the arc may not be used, and negated where it may be used only to reach a waypoint.
  */
 export type Rate = (facts: ArcFacts) => number;
 
+export const LOWEST_RATE = 10;
+
 const OFFROAD_RATE_OF_PAVED: Record<WayClass, number> = {
-  motorway: 4,
-  primary: 3,
-  secondary: 2.5,
-  minor: 2.2,
-  service: 2.6,
-  track: 1.9,
-  path: 1.9,
+  motorway: 40,
+  primary: 30,
+  secondary: 25,
+  minor: 22,
+  service: 26,
+  track: 19,
+  path: 19,
 };
 
 function preferenceRate({ way }: ArcFacts, difficulty: number | null, { prefer }: Profile): number {
-  if (prefer === "shortest") return 1;
+  if (prefer === "shortest") return LOWEST_RATE;
   const wayClass = wayClassOf(way) ?? "path";
   const paved = surfaceOf(way) === "paved";
-  if (prefer === "offroad") return paved ? OFFROAD_RATE_OF_PAVED[wayClass] : 1;
-  if (!paved) return 2 + 2 * (difficulty ?? 3);
-  return wayClass === "motorway" || wayClass === "primary" || wayClass === "secondary" ? 1 : 1.3;
+  if (prefer === "offroad") return paved ? OFFROAD_RATE_OF_PAVED[wayClass] : LOWEST_RATE;
+  if (!paved) return 20 + 20 * (difficulty ?? 3);
+  return wayClass === "motorway" || wayClass === "primary" || wayClass === "secondary" ? LOWEST_RATE : 13;
 }
 
 export function rateFor(profile: Profile): Rate {
@@ -45,17 +49,46 @@ export function rateFor(profile: Profile): Rate {
   };
 }
 
-/** A rate, remembered for each kind of arc in each cell. */
+/** A stretch by its edge, in the direction in which that was drawn. */
+function onEdge({ graph, arc, fromM, toM }: Stretch): Span & { cell: number; edge: number } {
+  const lengthM = wholeArc(graph, arc).toM;
+  const span = graph.facts(arc).backward ? { fromM: lengthM - toM, toM: lengthM - fromM } : { fromM, toM };
+  return { ...span, cell: graph.cell, edge: graph.columns.arcEdge[arc] };
+}
+
+/** A rate, remembered for each kind of arc in each cell. No part of a `blocked` stretch is driven, either way. */
 export class Costing {
-  private readonly tables = new WeakMap<TrailGraph, Float64Array>();
+  private readonly tables = new WeakMap<TrailGraph, number[]>();
+  private readonly blocked: ReturnType<typeof onEdge>[];
 
-  constructor(readonly rate: Rate) {}
+  constructor(
+    readonly rate: Rate,
+    blocked: Stretch[] = [],
+  ) {
+    this.blocked = blocked.map(onEdge);
+  }
 
-  /** By kind. 0 where `rateOfArc` has not yet been asked. */
-  tableOf(graph: TrailGraph): Float64Array {
+  /** By kind, then one more for what is blocked. 0 where `rateOfArc` has not yet been asked. */
+  tableOf(graph: TrailGraph): number[] {
     let table = this.tables.get(graph);
-    if (!table) this.tables.set(graph, (table = new Float64Array(graph.columns.kindFlags.length)));
+    if (!table) {
+      table = new Array<number>(graph.columns.kindFlags.length).fill(0).concat(Infinity);
+      this.tables.set(graph, table);
+    }
     return table;
+  }
+
+  /** Each arc's place in the table. */
+  kindsOf({ cell, columns }: TrailGraph): Uint32Array {
+    const { arcKind, arcEdge, kindFlags } = columns;
+    const edges = new Set(this.blocked.filter((block) => block.cell === cell).map(({ edge }) => edge));
+    return edges.size ? arcKind.map((kind, arc) => (edges.has(arcEdge[arc]) ? kindFlags.length : kind)) : arcKind;
+  }
+
+  isBlocked(stretch: Stretch): boolean {
+    if (this.blocked.length === 0) return false;
+    const { cell, edge, fromM, toM } = onEdge(stretch);
+    return this.blocked.some((one) => one.cell === cell && one.edge === edge && one.fromM < toM && one.toM > fromM);
   }
 
   rateOfArc(graph: TrailGraph, arc: number): number {
@@ -65,6 +98,9 @@ export class Costing {
 
   /** For a drive that stops short of whatever stands at the arc's end. */
   rateShortOfEnd(graph: TrailGraph, arc: number): number {
-    return this.rate({ ...graph.facts(arc), endNode: NO_TAGS });
+    const { kindNodeTags, arcKind } = graph.columns;
+    return kindNodeTags[arcKind[arc]]
+      ? this.rate({ ...graph.facts(arc), endNode: NO_TAGS })
+      : this.rateOfArc(graph, arc);
   }
 }

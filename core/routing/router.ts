@@ -5,7 +5,7 @@ import { densified } from "../geo/line";
 import { distanceM, type LatLon } from "../geo/point";
 import { distinctTiles, tileAt } from "../geo/tiles";
 import type { Pace } from "../work/pace";
-import { Costing, rateFor } from "./costs";
+import { Costing, LOWEST_RATE, rateFor } from "./costs";
 import { type Leg, legAlong, straightLeg } from "./leg";
 import { AVOID_NOTHING, type Profile } from "./profile";
 import { Search } from "./search";
@@ -27,18 +27,20 @@ function usableUnder(costing: Costing): EdgeTest {
 
 const isVehicleWide: EdgeTest = (graph, edge) => wayClassOf(graph.wayOf(edge)) !== "path";
 
-/** Routes legs for one profile. A leg that can't be routed throws an error that says why. */
+/** Routes legs for one profile, round any `blocked` stretches. A leg that can't be routed throws an error that says why. */
 export class Router {
   private readonly wanted: Costing;
   private readonly lawful: Costing;
-  private readonly anyWay = new Costing(() => 1);
+  private readonly anyWay: Costing;
 
   constructor(
     private readonly reader: MapReader,
     readonly profile: Profile,
+    blocked: Stretch[] = [],
   ) {
-    this.wanted = new Costing(rateFor(profile));
-    this.lawful = new Costing(rateFor({ ...profile, ...AVOID_NOTHING, prefer: "shortest" }));
+    this.anyWay = new Costing(() => LOWEST_RATE, blocked);
+    this.wanted = new Costing(rateFor(profile), blocked);
+    this.lawful = new Costing(rateFor({ ...profile, ...AVOID_NOTHING, prefer: "shortest" }), blocked);
   }
 
   async leg(from: LatLon, to: LatLon, pace: Pace): Promise<Leg> {

@@ -1,19 +1,20 @@
-import FlatQueue from "flatqueue";
 import { UNITS_PER_DEGREE } from "../cells/graphFormat";
 import { METRES_PER_DEGREE, RADIANS } from "../geo/point";
 import type { Pace } from "../work/pace";
+import { LOWEST_RATE } from "./costs";
+import { Frontier, NOTHING } from "./frontier";
 import { NODE_BITS, NODE_MASK, type SearchCell, type SearchSpace } from "./searchSpace";
 import type { Snap } from "./snap";
 import { type Stretch, stretchLengthM, wholeArc } from "./stretch";
 
-const NOTHING = -1;
 /** Costs start here, because 0 marks a node not yet reached. */
 const FIRST_COST = 1;
 /** A waypoint this near a junction is on it, and so on every trail that meets there. */
 const AT_JUNCTION_M = 1;
-/** A gate for destination traffic only is passed when going round is further than this. */
-const LIMITED_GATE_COST = 50_000;
-const NODES_PER_SLICE = 1500;
+/** A gate for destination traffic only is passed when going round is further than 50 km. */
+const LIMITED_GATE_COST = 50_000 * LOWEST_RATE;
+const NODES_PER_SLICE = 2000;
+const SLICE_ENDED = -2;
 
 /** The part of a waypoint's own edge that a route drives. */
 interface Tail {
@@ -26,146 +27,172 @@ function arcAt({ graph, edge, alongM }: Snap, backward: boolean, node?: number):
   return { whole, atM: backward ? whole.toM - alongM : alongM };
 }
 
-function tailOf(stretch: Stretch, rate: number): Tail {
-  const lengthM = stretchLengthM(stretch);
-  return lengthM < AT_JUNCTION_M
-    ? { cost: 0, stretches: [] }
-    : { cost: lengthM * Math.abs(rate), stretches: [stretch] };
-}
-
-/** A* from one place on a trail to another, opening cells as it comes to them. */
+/** A* from one place on a trail to another, opening cells as it comes to them. Costs are whole numbers. */
 export class Search {
-  private readonly queue = new FlatQueue<number>();
+  private readonly frontier: Frontier;
   private readonly departures = new Map<number, Tail>();
   private readonly arrivals = new Map<number, Tail>();
   private best = { cost: Infinity, last: NOTHING, stretches: [] as Stretch[] };
   private readonly goalX: number;
   private readonly goalY: number;
-  private readonly metresPerX: number;
-  private readonly metresPerY = METRES_PER_DEGREE / UNITS_PER_DEGREE;
+  private readonly costPerX: number;
+  private readonly costPerY = (LOWEST_RATE * METRES_PER_DEGREE) / UNITS_PER_DEGREE;
+  private readonly expanders: ((node: number) => boolean)[] = [];
 
   constructor(
     private readonly space: SearchSpace,
     private readonly from: Snap,
     private readonly to: Snap,
   ) {
-    this.goalX = to.point.lon * UNITS_PER_DEGREE;
-    this.goalY = to.point.lat * UNITS_PER_DEGREE;
+    this.goalX = Math.round(to.point.lon * UNITS_PER_DEGREE);
+    this.goalY = Math.round(to.point.lat * UNITS_PER_DEGREE);
     // Scaled for a latitude further from the equator than the route will go, so that the estimate stays low.
     const farthestLat = Math.max(Math.abs(from.point.lat), Math.abs(to.point.lat)) + 1;
-    this.metresPerX = this.metresPerY * Math.cos(farthestLat * RADIANS);
+    this.costPerX = this.costPerY * Math.cos(farthestLat * RADIANS);
+    const east = (from.point.lon - to.point.lon) * this.costPerX;
+    const north = (from.point.lat - to.point.lat) * this.costPerY;
+    this.frontier = new Frontier(0.99 * Math.hypot(east, north) * UNITS_PER_DEGREE);
   }
 
   /** Null when there is no way. */
   async run(pace: Pace): Promise<Stretch[] | null> {
-    await this.space.permitAround(this.from);
-    await this.space.permitAround(this.to);
+    const { space } = this;
+    await space.permitAround(this.from);
+    await space.permitAround(this.to);
     for (const backward of [false, true]) {
       this.depart(backward);
       this.expectArrival(backward);
     }
-    while (this.queue.length > 0) {
-      const portal = this.settleSome();
-      if (portal !== NOTHING) await this.cross(portal);
+    for (let stop = this.expandSome(); stop !== NOTHING; stop = this.expandSome()) {
+      if (stop !== SLICE_ENDED) {
+        await space.openBeyond(space.cells[stop >> NODE_BITS], stop & NODE_MASK);
+        this.leaveCell(stop);
+      }
       await pace();
     }
     return this.best.cost < Infinity ? this.retrace() : null;
+  }
+
+  private tailOf(stretch: Stretch, rate: number): Tail {
+    const lengthM = stretchLengthM(stretch);
+    if (lengthM < AT_JUNCTION_M) return { cost: 0, stretches: [] };
+    const cost = this.space.costing.isBlocked(stretch) ? Infinity : Math.round(lengthM * Math.abs(rate));
+    return { cost, stretches: [stretch] };
   }
 
   private depart(backward: boolean): void {
     const { from, to, space } = this;
     const { graph, edge } = from;
     const { whole, atM } = arcAt(from, backward);
-    const tail = tailOf({ ...whole, fromM: atM }, space.costing.rateOfArc(graph, whole.arc));
+    const tail = this.tailOf({ ...whole, fromM: atM }, space.costing.rateOfArc(graph, whole.arc));
     const node = tail.stretches.length ? graph.columns.arcTo[whole.arc] : graph.startOf(edge, !backward);
     const cell = space.open(graph);
-    if (this.reach(cell, node, FIRST_COST + tail.cost, NOTHING)) this.departures.set(cell.base | node, tail);
+    if (this.enter(cell, node, FIRST_COST + tail.cost, NOTHING)) this.departures.set(cell.base | node, tail);
 
     if (graph.cell !== to.graph.cell || edge !== to.edge) return;
     const toM = arcAt(to, backward).atM;
-    const { cost, stretches } = tailOf({ ...whole, fromM: atM, toM }, space.costing.rateShortOfEnd(graph, whole.arc));
-    if (toM >= atM && FIRST_COST + cost < this.best.cost)
-      this.best = { cost: FIRST_COST + cost, last: NOTHING, stretches };
+    const direct = this.tailOf({ ...whole, fromM: atM, toM }, space.costing.rateShortOfEnd(graph, whole.arc));
+    if (toM >= atM) this.arrive(NOTHING, FIRST_COST, direct);
   }
 
   private expectArrival(backward: boolean): void {
     const { graph, edge } = this.to;
+    const cell = this.space.open(graph);
     for (const node of graph.guisesOf(graph.startOf(edge, backward))) {
       const { whole, atM } = arcAt(this.to, backward, node);
-      const tail = tailOf({ ...whole, toM: atM }, this.space.costing.rateShortOfEnd(graph, whole.arc));
-      const id = this.space.open(graph).base | node;
-      if (tail.cost < (this.arrivals.get(id)?.cost ?? Infinity)) this.arrivals.set(id, tail);
+      const tail = this.tailOf({ ...whole, toM: atM }, this.space.costing.rateShortOfEnd(graph, whole.arc));
+      if (tail.cost < (this.arrivals.get(cell.base | node)?.cost ?? Infinity))
+        this.arrivals.set(cell.base | node, tail);
+      cell.isExit[node] = 1;
     }
   }
 
-  private reach(cell: SearchCell, node: number, cost: number, cameFrom: number, cameBy: number = NOTHING): boolean {
+  private arrive(last: number, costSoFar: number, { cost, stretches }: Tail): void {
+    if (costSoFar + cost >= this.best.cost) return;
+    this.best = { cost: costSoFar + cost, last, stretches };
+    this.frontier.closeAt(this.best.cost);
+  }
+
+  /** Reaches a node by no arc: from the start, or from the cell next door. It is expanded next. */
+  private enter(cell: SearchCell, node: number, cost: number, cameFrom: number): boolean {
     if (cost >= (cell.cost[node] || Infinity)) return false;
     cell.cost[node] = cost;
     cell.cameFrom[node] = cameFrom;
-    cell.cameBy[node] = cameBy;
-    const { nodeX, nodeY } = cell.graph.columns;
-    const east = (nodeX[node] - this.goalX) * this.metresPerX;
-    const north = (nodeY[node] - this.goalY) * this.metresPerY;
-    this.queue.push(cell.base | node, cost + Math.sqrt(east * east + north * north));
+    cell.cameBy[node] = NOTHING;
+    cell.isWaiting[node] = 1;
+    this.frontier.push(cell.base | node, 0);
     return true;
   }
 
-  /** Settles nodes until the slice or the search ends, or until one is a portal, which it returns. */
-  private settleSome(): number {
-    const { queue, arrivals, space } = this;
+  /** Works until the search ends, the slice ends, or a portal leads to a cell not yet open: it returns that portal. */
+  private expandSome(): number {
+    const { frontier, expanders, space } = this;
     for (let left = NODES_PER_SLICE; left > 0; left--) {
-      if ((queue.peekValue() ?? Infinity) >= this.best.cost) queue.clear();
-      const id = queue.pop();
-      if (id === undefined) break;
-      const cell = space.cells[id >> NODE_BITS];
-      const node = id & NODE_MASK;
-      const { graph, rates, cost: costs } = cell;
-      const cost = costs[node];
-      if (cost < 0) continue;
-      costs[node] = -cost;
+      const id = frontier.pop();
+      if (id === NOTHING) return NOTHING;
+      const expand = (expanders[id >> NODE_BITS] ??= this.expanderOf(space.cells[id >> NODE_BITS]));
+      if (expand(id & NODE_MASK) && !this.leaveCell(id)) return id;
+    }
+    return SLICE_ENDED;
+  }
 
-      const tail = arrivals.get(id);
-      if (tail && cost + tail.cost < this.best.cost)
-        this.best = { cost: cost + tail.cost, last: id, stretches: tail.stretches };
-
-      const { nodeFirstArc, arcTo, arcEdge, arcKind, edgeLengthM, portalCell } = graph.columns;
+  /** The search's inner loop, bound to one cell's arrays. It tries a node's arcs, and says whether that is an exit. */
+  private expanderOf(cell: SearchCell): (node: number) => boolean {
+    const { frontier, goalX, goalY, costPerX, costPerY } = this;
+    const { graph, base, rates, arcKind, cost: costs, cameFrom, cameBy, isWaiting, isExit } = cell;
+    const { nodeX, nodeY, nodeFirstArc, arcTo, arcEdge, edgeLengthM } = graph.columns;
+    const { costing } = this.space;
+    const { sqrt } = Math;
+    return (node) => {
+      if (!isWaiting[node]) return false;
+      isWaiting[node] = 0;
+      const costSoFar = costs[node];
       for (let arc = nodeFirstArc[node], end = nodeFirstArc[node + 1]; arc < end; arc++) {
         const next = arcTo[arc];
-        if (costs[next] < 0) continue;
-        const rate = rates[arcKind[arc]] || space.costing.rateOfArc(graph, arc);
+        const known = costs[next];
+        if (known && known <= costSoFar) continue;
+        const rate = rates[arcKind[arc]] || costing.rateOfArc(graph, arc);
         if (rate === Infinity) continue;
-        const lengthM = edgeLengthM[arcEdge[arc]];
-        this.reach(
-          cell,
-          next,
-          cost + (rate > 0 ? lengthM * rate : this.limitCost(cell, arc) - lengthM * rate),
-          id,
-          arc,
-        );
+        const cost =
+          costSoFar + (rate > 0 ? (edgeLengthM[arcEdge[arc]] * rate + 0.5) | 0 : this.limitedCost(cell, arc, -rate));
+        if (cost >= (known || Infinity)) continue;
+        costs[next] = cost;
+        cameFrom[next] = base | node;
+        cameBy[next] = arc;
+        isWaiting[next] = 1;
+        const east = (nodeX[next] - goalX) * costPerX;
+        const north = (nodeY[next] - goalY) * costPerY;
+        frontier.push(base | next, cost + (sqrt(east * east + north * north) | 0));
       }
-      if (node < portalCell.length) return id;
-    }
-    return NOTHING;
+      return isExit[node] === 1;
+    };
   }
 
-  private limitCost({ graph, permitted }: SearchCell, arc: number): number {
-    if (permitted.has(graph.columns.arcEdge[arc])) return 0;
-    return this.space.costing.rateShortOfEnd(graph, arc) > 0 ? LIMITED_GATE_COST : Infinity;
+  private limitedCost({ graph, permitted }: SearchCell, arc: number, rate: number): number {
+    const cost = Math.round(wholeArc(graph, arc).toM * rate);
+    if (permitted.has(graph.columns.arcEdge[arc])) return cost;
+    return this.space.costing.rateShortOfEnd(graph, arc) > 0 ? cost + LIMITED_GATE_COST : Infinity;
   }
 
-  private async cross(portal: number): Promise<void> {
-    const here = { cell: this.space.cells[portal >> NODE_BITS], node: portal & NODE_MASK };
-    const there = await this.space.across(here);
-    if (there) this.reach(there.cell, there.node, -here.cell.cost[here.node], portal);
+  /** Goes on from an exit, to the goal or over the border. False when the cell there must be opened first. */
+  private leaveCell(id: number): boolean {
+    const cell = this.space.cells[id >> NODE_BITS];
+    const node = id & NODE_MASK;
+    const tail = this.arrivals.get(id);
+    if (tail) this.arrive(id, cell.cost[node], tail);
+    const there = this.space.across(cell, node);
+    if (there) this.enter(there.cell, there.node, cell.cost[node], id);
+    return there !== undefined;
   }
 
   private retrace(): Stretch[] {
     const stretches = [...this.best.stretches];
+    const { cells } = this.space;
     for (let id = this.best.last; id !== NOTHING;) {
-      const { graph, cameBy, cameFrom } = this.space.cells[id >> NODE_BITS];
+      const { graph, cameBy, cameFrom } = cells[id >> NODE_BITS];
       const node = id & NODE_MASK;
       if (cameBy[node] !== NOTHING) stretches.push(wholeArc(graph, cameBy[node]));
-      if (cameFrom[node] === NOTHING) stretches.push(...(this.departures.get(id)?.stretches ?? []));
+      else if (cameFrom[node] === NOTHING) stretches.push(...(this.departures.get(id)?.stretches ?? []));
       id = cameFrom[node];
     }
     return stretches.reverse();

@@ -14,11 +14,16 @@ const MAX_CELLS = 400;
 export interface SearchCell {
   graph: TrailGraph;
   base: number;
-  rates: Float64Array;
-  /** 0 until the node is reached, and negative once it is settled. */
-  cost: Float64Array;
+  rates: number[];
+  arcKind: Uint32Array;
+  /** 0 until the node is reached. */
+  cost: Int32Array;
   cameFrom: Int32Array;
   cameBy: Int32Array;
+  /** 1 from when a node's cost falls until its arcs have been tried. */
+  isWaiting: Uint8Array;
+  /** 1 at a portal, and at a node from which the goal can be reached directly. */
+  isExit: Uint8Array;
   /** Destination-only edges that join up with a waypoint's own. */
   permitted: Set<number>;
 }
@@ -44,13 +49,17 @@ export class SearchSpace {
     if (known) return known;
     if (this.cells.length === MAX_CELLS) throw new AppError("route.tooFar");
     const nodes = graph.columns.nodeX.length;
+    const notes = new ArrayBuffer(14 * nodes);
     const cell: SearchCell = {
       graph,
       base: this.cells.length << NODE_BITS,
       rates: this.costing.tableOf(graph),
-      cost: new Float64Array(nodes),
-      cameFrom: new Int32Array(nodes),
-      cameBy: new Int32Array(nodes),
+      arcKind: this.costing.kindsOf(graph),
+      cost: new Int32Array(notes, 0, nodes),
+      cameFrom: new Int32Array(notes, 4 * nodes, nodes),
+      cameBy: new Int32Array(notes, 8 * nodes, nodes),
+      isWaiting: new Uint8Array(notes, 12 * nodes, nodes),
+      isExit: new Uint8Array(notes, 13 * nodes, nodes).fill(1, 0, graph.columns.portalCell.length),
       permitted: new Set(),
     };
     this.cells.push(cell);
@@ -58,17 +67,22 @@ export class SearchSpace {
     return cell;
   }
 
-  /** The same place as a portal, in the cell next door. */
-  async across({ cell: { graph }, node: portal }: CellNode): Promise<CellNode | undefined> {
-    const number = graph.columns.portalCell[portal];
-    if (!this.byNumber.has(number)) {
-      const neighbour = await this.reader.graph(cellFromNumber(number));
-      this.byNumber.set(number, neighbour && this.open(neighbour));
-      this.ranOffTheMap ||= !neighbour;
-    }
-    const cell = this.byNumber.get(number);
-    const node = cell?.graph.portalFrom(graph.cell, graph.columns.portalKey[portal]);
-    return cell && node !== undefined ? { cell, node } : undefined;
+  /** Opens the cell that a node leads to, if it is a portal. */
+  async openBeyond({ graph }: SearchCell, node: number): Promise<void> {
+    const number: number | undefined = graph.columns.portalCell[node];
+    if (number === undefined || this.byNumber.has(number)) return;
+    const neighbour = await this.reader.graph(cellFromNumber(number));
+    this.byNumber.set(number, neighbour && this.open(neighbour));
+    this.ranOffTheMap ||= !neighbour;
+  }
+
+  /** The same place in the cell next door. Null where there is none, and undefined until `openBeyond` has looked. */
+  across({ graph }: SearchCell, portal: number): CellNode | null | undefined {
+    const { portalCell, portalKey } = graph.columns;
+    const cell = portal < portalCell.length ? this.byNumber.get(portalCell[portal]) : null;
+    if (!cell) return cell;
+    const node = cell.graph.portalFrom(graph.cell, portalKey[portal]);
+    return node === undefined ? null : { cell, node };
   }
 
   /** Permits the destination-only ways that a waypoint lies among. */
@@ -81,7 +95,8 @@ export class SearchSpace {
     };
     permit(this.open(graph), edge);
     for (let here = waiting.pop(); here; here = waiting.pop()) {
-      const beyond = here.node < here.cell.graph.columns.portalCell.length ? await this.across(here) : undefined;
+      await this.openBeyond(here.cell, here.node);
+      const beyond = this.across(here.cell, here.node);
       for (const { cell, node } of beyond ? [here, beyond] : [here]) {
         for (const arc of cell.graph.arcsFrom(node)) permit(cell, cell.graph.columns.arcEdge[arc]);
       }
