@@ -36,7 +36,7 @@ function isPlace({ lat, lon, t, accuracy }: RawFix): boolean {
   return finite && Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && accuracy >= 0 && (lat !== 0 || lon !== 0);
 }
 
-function canFollow(earlier: RawFix, later: RawFix): boolean {
+export function canFollow(earlier: RawFix, later: RawFix): boolean {
   // A poor fix may be out by its accuracy without the vehicle having jumped.
   const slackM = Math.max(earlier.accuracy, later.accuracy);
   const metres = distanceM(earlier, later) - (slackM > GOOD_ACCURACY_M ? slackM : 0);

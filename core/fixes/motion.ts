@@ -13,7 +13,7 @@ export interface Motion {
 const HEADING_SPEED = 1;
 
 /** A displacement of this much is movement, not noise. */
-function clearOfNoiseM(a: RawFix, b: RawFix): number {
+export function clearOfNoiseM(a: RawFix, b: RawFix): number {
   return Math.max(8, 1.25 * (a.accuracy + b.accuracy));
 }
 

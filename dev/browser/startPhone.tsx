@@ -11,6 +11,7 @@ import { desktop } from "./device/desktop";
 import { openDisk } from "./device/disk";
 import { flatMapOn } from "./device/FlatMap";
 import { browserSpeaker } from "./device/speaker";
+import { videoPlayerOn } from "./device/VideoPlayer";
 import { Panel } from "./simulator/Panel";
 import { addSampleRoute } from "./simulator/sampleRoute";
 import { keepTime, remember, type Simulator } from "./simulator/simulator";
@@ -46,6 +47,7 @@ export async function startPhone(): Promise<void> {
     disk,
     serverUrl,
     http: getAdapter("xhr"),
+    VideoPlayer: videoPlayerOn(disk),
     canvas: createBrowserCanvas(),
     FlatMap: flatMapOn(disk),
     speaker: browserSpeaker,

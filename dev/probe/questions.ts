@@ -1,4 +1,5 @@
 // Each export answers the questions whose "do" is its name.
 export { gpx } from "./gpx";
 export { guide } from "./guide";
+export { record } from "./record";
 export { route } from "./route";

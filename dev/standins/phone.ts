@@ -13,7 +13,7 @@ import { Switch } from "./switch";
 import { SimulatedVehicle } from "./vehicle";
 
 /** What differs between a phone simulated in a browser and one in a test's process. */
-export interface Host extends Pick<Device, "serverUrl" | "http" | "canvas" | "FlatMap"> {
+export interface Host extends Pick<Device, "serverUrl" | "http" | "canvas" | "FlatMap" | "VideoPlayer"> {
   disk: Disk;
   languages: string[];
   speaker?: Speaker;

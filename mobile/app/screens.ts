@@ -1,6 +1,7 @@
 // Each export is a screen of the stack, under the name that `navigate` takes.
 export * from "./areas";
 export * from "./guide";
+export * from "./recording";
 export * from "./routes";
 export * from "./settings";
 export * from "./vehicles";

@@ -12,6 +12,7 @@ import type { OpenSocket } from "./types/socket";
 import type { Notifications } from "./types/notifications";
 import type { Files, KeyValueStore } from "./types/storage";
 import type { Clock, Crypto, System, Watched } from "./types/system";
+import type { VideoPlayerProps } from "./types/video";
 
 /** All that the app takes from the phone. The entry point builds one and hands it in. */
 export interface Device {
@@ -35,6 +36,7 @@ export interface Device {
   notifications: Notifications;
   camera: PhoneCamera;
   speaker: Speaker;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
   canvas: Canvas;
   FlatMap: ComponentType<FlatMapProps>;
 }

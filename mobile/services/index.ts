@@ -4,6 +4,7 @@ import { type BaseServices, createBaseServices } from "./base";
 import { createGpxServices, type GpxServices } from "./gpx";
 import { createGuideServices, type GuideServices } from "./guide";
 import { createMapServices, type MapServices } from "./maps";
+import { createRecordingServices, type RecordingServices } from "./recording";
 import { createRouteServices, type RouteServices } from "./routes";
 import { createVehicleServices, type VehicleServices } from "./vehicles";
 
@@ -13,7 +14,8 @@ export type Services = BaseServices &
   VehicleServices &
   RouteServices &
   GuideServices &
-  GpxServices;
+  GpxServices &
+  RecordingServices;
 
 function adding<Needed, Added>(
   create: (given: Needed) => Promise<Added>,
@@ -29,7 +31,8 @@ export async function createServices(device: Device): Promise<Services> {
     .then(adding(createVehicleServices))
     .then(adding(createRouteServices))
     .then(adding(createGuideServices))
-    .then(adding(createGpxServices));
+    .then(adding(createGpxServices))
+    .then(adding(createRecordingServices));
   await services.locator.start();
   return services;
 }

@@ -16,6 +16,7 @@ export async function testPhone(
     disk: new Disk(),
     languages: ["en"],
     http: getAdapter("http"),
+    VideoPlayer: () => null,
     canvas: nodeCanvas,
     FlatMap: () => null,
     ...host,

@@ -4,6 +4,7 @@ import { Card, FadeIn, Page, Row } from "../../components/ui";
 import { useWords } from "../../hooks/useWords";
 
 const ENTRIES = [
+  { screen: "Tracks", words: "tracks", icon: "analytics", tone: "danger" },
   { screen: "OfflineAreas", words: "areas", icon: "cloud-download", tone: "primary" },
   { screen: "Vehicles", words: "vehicles", icon: "car", tone: "secondary" },
   { screen: "Settings", words: "settings", icon: "settings", tone: "muted" },

@@ -12,6 +12,7 @@ import { openSocket } from "./socket";
 import { createSpeaker } from "./speaker";
 import { files, keyValues } from "./storage";
 import { clock, crypto, onScreen, system, watchConnection } from "./system";
+import { VideoPlayer } from "./VideoPlayer";
 
 export function createPhone(): Device {
   return {
@@ -33,6 +34,7 @@ export function createPhone(): Device {
     notifications: createNotifications(),
     camera,
     speaker: createSpeaker(),
+    VideoPlayer,
     canvas: createCanvas(),
     FlatMap,
   };

@@ -8,6 +8,7 @@ export { more } from "./more";
 export { phone } from "./phone";
 export { planner } from "./planner";
 export { premium } from "./premium";
+export { recording, tracks, video } from "./recording";
 export { route } from "./route";
 export { settings } from "./settings";
 export { vehicles } from "./vehicles";

@@ -1,0 +1,46 @@
+import type { RouteCourse, Span } from "../contract/route";
+import type { RecordedPoint } from "../contract/track";
+import { lastAtMost, MeasuredLine } from "../geo/line";
+import type { LinePoint } from "../geo/point";
+
+export function segmentsOf(points: readonly RecordedPoint[]): RecordedPoint[][] {
+  const segments: RecordedPoint[][] = [];
+  for (const [index, point] of points.entries()) {
+    if (point.segment === points[index - 1]?.segment) segments[segments.length - 1].push(point);
+    else segments.push([point]);
+  }
+  return segments;
+}
+
+/** The lines that were driven: without the scribble of a parked vehicle, or a stale fix far away. */
+export function drivenSegments(points: readonly RecordedPoint[]): RecordedPoint[][] {
+  return segmentsOf(points)
+    .map((segment) => segment.filter(({ distanceM }, index) => distanceM !== segment[index - 1]?.distanceM))
+    .filter(({ length }) => length > 1);
+}
+
+/** One line through at least one segment. The gaps between segments are straight, and marked as such. */
+export function courseThrough(segments: RecordedPoint[][]): Omit<RouteCourse, "manoeuvres"> {
+  const geometry = segments.flat().map(({ lat, lon, ele }): LinePoint => ({ lat, lon, ele: ele ?? undefined }));
+  const { alongM } = new MeasuredLine(geometry);
+  const straightSpans: Span[] = [];
+  let next = 0;
+  for (const { length } of segments.slice(0, -1)) {
+    next += length;
+    straightSpans.push({ fromM: alongM[next - 1], toM: alongM[next] });
+  }
+  const waypoints = [geometry[0], geometry[geometry.length - 1]].map(({ lat, lon }) => ({ lat, lon }));
+  return { geometry, waypoints, straightSpans };
+}
+
+/** Points at even steps of distance, for a graph. Each has the mean moving speed of the stretch round it. */
+export function graphSamples(points: readonly RecordedPoint[], count: number): RecordedPoint[] {
+  const distances = points.map(({ distanceM }) => distanceM);
+  const stepM = distances[distances.length - 1] / (count - 1);
+  const at = (step: number): RecordedPoint => points[lastAtMost(distances, step * stepM)];
+  return Array.from({ length: count }, (_, step) => {
+    const [from, point, to] = [at(step - 0.5), at(step), at(step + 0.5)];
+    const seconds = to.movingS - from.movingS;
+    return seconds > 0 ? { ...point, speed: (to.distanceM - from.distanceM) / seconds } : point;
+  });
+}

@@ -1,0 +1,50 @@
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { MapStage } from "../../components/map/MapStage";
+import { MapTitle } from "../../components/map/MapTitle";
+import { TrackActions } from "../../components/recording/TrackActions";
+import { MovingFigures, TrackFigures } from "../../components/recording/TrackFigures";
+import { TrackGraph } from "../../components/recording/TrackGraph";
+import { Failure, Loading, RoundButton } from "../../components/ui";
+import { useAsk } from "../../contexts/AskContext";
+import { useServices } from "../../contexts/ServicesContext";
+import { useTrackDetail } from "../../hooks/useTrackDetail";
+import { useWords } from "../../hooks/useWords";
+
+export function TrackScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const { id } = route.params;
+  const { tracks } = useServices();
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const ask = useAsk();
+  const { track, scene, viewpoint, graph, problem, retry } = useTrackDetail(id);
+
+  const name = track?.name ?? t("tracks.title");
+  function askDelete(): void {
+    const choices = [{ label: t("common.delete"), danger: true, act: () => tracks.remove(id).then(navigation.goBack) }];
+    ask.choice({ title: t("tracks.deleteQuestion", { name }), body: t("tracks.deleteHint"), choices });
+  }
+
+  const summary = track && (
+    <>
+      <TrackFigures totals={track} />
+      {graph && <TrackGraph {...graph} />}
+      <TrackActions track={track} />
+    </>
+  );
+  return (
+    <MapStage
+      {...scene}
+      viewpoint={viewpoint}
+      top={
+        <MapTitle title={name}>
+          <RoundButton icon="trash-outline" tone="danger" label={t("common.delete")} onPress={askDelete} />
+        </MapTitle>
+      }
+      sheet={{
+        summary: summary ?? (problem ? <Failure problem={problem} retry={retry} /> : <Loading />),
+        details: track && <MovingFigures totals={track} />,
+      }}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export { RecordingScreen as Recording } from "./RecordingScreen";
+export { TrackScreen as Track } from "./TrackScreen";
+export { TracksScreen as Tracks } from "./TracksScreen";

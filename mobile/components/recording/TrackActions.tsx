@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Track } from "@twotrack/core/contract/track";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Tone } from "../../constants/theme";
+import { useAsk } from "../../contexts/AskContext";
+import { useServices } from "../../contexts/ServicesContext";
+import { useAttempt } from "../../hooks/useAttempt";
+import { useWords } from "../../hooks/useWords";
+import { Failure, IconBadge, type IconName, Label, Touchable } from "../ui";
+
+export function TrackActions({ track }: { track: Track }): ReactNode {
+  const { tracks, trackUses } = useServices();
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const ask = useAsk();
+  const { run, busy, problem } = useAttempt();
+  const { id, name } = track;
+  const actions: { label: string; icon: IconName; tone: Tone; act: () => unknown }[] = [
+    { label: t("tracks.export"), icon: "share-outline", tone: "primary", act: () => trackUses.exportGpx(track) },
+    {
+      label: t("tracks.asRoute"),
+      icon: "trail-sign",
+      tone: "success",
+      act: async () => navigation.navigate("Route", { id: (await trackUses.saveAsRoute(track)).id }),
+    },
+    {
+      label: t("tracks.rename"),
+      icon: "create-outline",
+      tone: "muted",
+      act: () => ask.name({ title: t("tracks.renameQuestion"), initial: name, act: (to) => tracks.rename(id, to) }),
+    },
+  ];
+  return (
+    <>
+      {problem && <Failure problem={problem} />}
+      <View style={styles.row}>
+        {actions.map(({ label, icon, tone, act }) => (
+          <Touchable key={icon} aria-label={label} disabled={busy} style={styles.action} onPress={() => run(act)}>
+            <IconBadge name={icon} tone={tone} />
+            <Label kind="small" centred>
+              {label}
+            </Label>
+          </Touchable>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: 4 },
+  action: { flexGrow: 1, alignItems: "center", gap: 2 },
+});

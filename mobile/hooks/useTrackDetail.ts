@@ -1,0 +1,67 @@
+import type { RecordedPoint, Track } from "@twotrack/core/contract/track";
+import { bboxOf } from "@twotrack/core/geo/bbox";
+import { drivenSegments, graphSamples } from "@twotrack/core/recording/shape";
+import { useCallback, useEffect, useMemo, useState } from "react";
+import type { Scene } from "../components/map/scene";
+import { casedTrackLines, waypointMarkers } from "../components/recording/trackScene";
+import { SOLID } from "../constants/theme";
+import { useServices } from "../contexts/ServicesContext";
+import type { MapLine } from "../device/types/flatMap";
+import type { Viewpoint } from "../services/maps/viewpoint";
+import { type Loaded, useLoaded } from "./useLoaded";
+import { useViewpoint } from "./useViewpoint";
+import { useWatch } from "./useWatch";
+import { useWords } from "./useWords";
+
+const GRAPH_SAMPLES = 120;
+
+interface TrackDetail extends Omit<Loaded<unknown>, "value"> {
+  track?: Track;
+  scene?: Scene;
+  viewpoint: Viewpoint;
+  graph?: { samples: RecordedPoint[]; cursor: number; onCursor: (cursor: number) => void };
+}
+
+function drawn(track: Track): { track: Track; lines: MapLine[]; samples: RecordedPoint[] } {
+  const segments = drivenSegments(track.points);
+  const points = segments.length > 0 ? segments.flat() : track.points.slice(-1);
+  return {
+    track,
+    lines: casedTrackLines(segments),
+    samples: points.length > 0 ? graphSamples(points, GRAPH_SAMPLES) : [],
+  };
+}
+
+export function useTrackDetail(id: string): TrackDetail {
+  const { tracks } = useServices();
+  const { t } = useWords();
+  const viewpoint = useViewpoint();
+  const [cursor, onCursor] = useState(0);
+  const listed = useWatch(tracks, (state) => state.tracks?.find((track) => track.id === id));
+  const { value, ...loading } = useLoaded(
+    useCallback(() => tracks.list().then(async () => drawn(await tracks.get(id))), [tracks, id]),
+  );
+  useEffect(() => {
+    if (value?.samples.length) viewpoint.fit(bboxOf(value.samples));
+  }, [value, viewpoint]);
+
+  const scene = useMemo((): Scene | undefined => {
+    const position = value?.samples[cursor];
+    if (!position) return undefined;
+    const dot = {
+      id: "cursor",
+      position,
+      label: t("tracks.cursor"),
+      look: { kind: "dot", color: SOLID.slate },
+    } as const;
+    return { lines: value.lines, markers: [...waypointMarkers(value.track.waypoints, t), dot] };
+  }, [value, cursor, t]);
+
+  return {
+    ...loading,
+    viewpoint,
+    scene,
+    track: value && { ...value.track, ...listed },
+    graph: value?.lines.length ? { samples: value.samples, cursor, onCursor } : undefined,
+  };
+}

@@ -1,0 +1,39 @@
+import type { RecordedPoint, TrackPoint } from "@twotrack/core/contract/track";
+import type { TrackLog } from "@twotrack/core/recording/log";
+import { drivenSegments } from "@twotrack/core/recording/shape";
+import { Observable } from "../base/observable";
+
+const PIECE_POINTS = 400;
+
+interface LiveLineState {
+  settled: RecordedPoint[][];
+  growing: RecordedPoint[];
+  waypoints: TrackPoint[];
+}
+
+/** The recording as the map draws it. Only a short piece changes with each point, however long the trip. */
+export class LiveLine extends Observable<LiveLineState> {
+  constructor() {
+    super({ settled: [], growing: [], waypoints: [] });
+  }
+
+  show({ points, waypoints }: TrackLog): void {
+    this.set({ settled: drivenSegments(points), growing: points.slice(-1), waypoints });
+  }
+
+  extend(point: RecordedPoint): void {
+    const { settled, growing } = this.state;
+    const last = growing.at(-1);
+    const joined = last?.segment === point.segment;
+    if (joined && point.distanceM <= last.distanceM) return;
+    if (joined && growing.length < PIECE_POINTS) return this.set({ growing: [...growing, point] });
+    this.set({
+      settled: growing.length > 1 ? [...settled, growing] : settled,
+      growing: joined ? [last, point] : [point],
+    });
+  }
+
+  mark(waypoint: TrackPoint): void {
+    this.set({ waypoints: [...this.state.waypoints, waypoint] });
+  }
+}
