@@ -2,6 +2,7 @@ import { config } from "dotenv";
 import { openPool } from "./src/config/database";
 import { consoleLogger } from "./src/config/logger";
 import { readEnvironment } from "./src/config/settings";
+import { ffmpegConverter } from "./src/services/convoy/voiceConverter";
 import { smtpMailer } from "./src/services/mailer";
 import { startServer } from "./src/start";
 
@@ -17,6 +18,7 @@ async function main(): Promise<void> {
       mapsDir: environment.MAPS_DIR,
       tokenSecret: environment.TOKEN_SECRET,
       proxyHops: environment.PROXY_HOPS,
+      voiceConverter: ffmpegConverter(),
       mailer: smtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     },
     environment.PORT,

@@ -3,13 +3,14 @@ import cors from "cors";
 import express, { type Express } from "express";
 import helmet from "helmet";
 import morgan from "morgan";
-import type { Context } from "./context";
 import { health } from "./controllers/health";
 import { errorReplies, unknownPath } from "./middlewares/errors";
 import { accountRoutes } from "./routes/accounts";
+import { convoyRoutes } from "./routes/convoys";
 import { mapRoutes } from "./routes/maps";
+import type { LiveContext } from "./socket/hub";
 
-export function createApp(context: Context): Express {
+export function createApp(context: LiveContext): Express {
   // No address is logged: even a map file's name tells where someone is.
   const requestLog = morgan(":method :status :response-time ms", {
     stream: { write: (line) => context.logger.http(line.trim()) },
@@ -25,5 +26,6 @@ export function createApp(context: Context): Express {
     .get("/health", health(context))
     .use("/maps", mapRoutes(context))
     .use("/api", accountRoutes(context))
+    .use(convoyRoutes(context))
     .use(unknownPath, errorReplies(context));
 }

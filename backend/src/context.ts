@@ -1,5 +1,7 @@
 import type { Pool } from "pg";
 import type { Logger } from "winston";
+import type { PushGateway } from "./services/convoy/pushGateway";
+import type { VoiceConverter } from "./services/convoy/voiceConverter";
 import type { Mailer } from "./services/mailer";
 import type { ReceiptVerifier } from "./services/premium";
 
@@ -12,6 +14,8 @@ export interface Context {
   /** How many reverse proxies stand in front, whose word on the client's address is taken. */
   proxyHops?: number;
   mailer: Mailer;
+  voiceConverter: VoiceConverter;
+  pushGateway?: PushGateway;
   /** Without one, nothing can be bought. */
   receiptVerifier?: ReceiptVerifier;
 }

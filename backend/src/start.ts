@@ -5,9 +5,13 @@ import express, { type Express } from "express";
 import { createApp } from "./app";
 import { migrate } from "./config/database";
 import type { Context } from "./context";
+import { authenticate } from "./services/sessions";
+import { serveSockets } from "./socket";
+import { Hub } from "./socket/hub";
 
 export interface RunningServer {
   port: number;
+  hub: Hub;
   /** Lets the requests under way finish. The pool stays open. */
   stop(): Promise<void>;
 }
@@ -17,13 +21,17 @@ const GRACE_MS = 5000;
 /** Whatever is mounted on `host` already comes before the app's own routes. */
 export async function startServer(context: Context, port: number, host: Express = express()): Promise<RunningServer> {
   await migrate(context.pool);
-  const server = createServer(host.use(createApp(context)));
+  const hub = new Hub(context, (token) => authenticate(context, token));
+  const server = createServer(host.use(createApp({ ...context, hub })));
+  serveSockets({ ...context, hub });
+  hub.io.attach(server);
   await once(server.listen(port), "listening");
   return {
     port: (server.address() as AddressInfo).port,
+    hub,
     async stop() {
       const cutOff = setTimeout(() => server.closeAllConnections(), GRACE_MS);
-      await once(server.close(), "close");
+      await hub.close();
       clearTimeout(cutOff);
     },
   };

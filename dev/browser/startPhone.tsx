@@ -5,6 +5,7 @@ import { createRoot } from "react-dom/client";
 import { enableScreens } from "react-native-screens";
 import type { Samples } from "../samples";
 import { SimulatedPhone } from "../standins/phone";
+import { socketPush } from "../standins/push";
 import { Switch } from "../standins/switch";
 import { createBrowserCanvas } from "./device/canvas";
 import { desktop } from "./device/desktop";
@@ -12,6 +13,7 @@ import { openDisk } from "./device/disk";
 import { flatMapOn } from "./device/FlatMap";
 import { browserSpeaker } from "./device/speaker";
 import { videoPlayerOn } from "./device/VideoPlayer";
+import { browserRecorder, browserVoicePlayer } from "./device/voice";
 import { Panel } from "./simulator/Panel";
 import { addSampleRoute } from "./simulator/sampleRoute";
 import { keepTime, remember, type Simulator } from "./simulator/simulator";
@@ -51,10 +53,13 @@ export async function startPhone(): Promise<void> {
     canvas: createBrowserCanvas(),
     FlatMap: flatMapOn(disk),
     speaker: browserSpeaker,
+    voiceRecorder: browserRecorder,
+    voicePlayer: browserVoicePlayer(disk.files),
   };
   const phone = new SimulatedPhone({ ...host, languages: navigator.languages.map((tag) => tag.split("-")[0]) });
   const { signal, clock, vehicle, receiver } = phone;
   phone.otherApps.desktop = desktop;
+  Object.assign(phone.device, socketPush(phone.device));
   const isNew = new Switch(true);
   remember(name, { isNew, signal, clock: clock.offsetMs, position: vehicle.position, ...receiver.permissions });
 

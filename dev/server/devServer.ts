@@ -4,6 +4,7 @@ import { type RunningServer, startServer } from "@twotrack/backend/start";
 import cors from "cors";
 import express from "express";
 import { accountStandIns } from "./accounts";
+import { convoyStandIns } from "./convoys";
 import type { DevMaps } from "./devMaps";
 
 export interface DevServerOptions {
@@ -18,6 +19,10 @@ export async function startDevServer({ databaseUrl, maps, port }: DevServerOptio
   const pool = openPool({ connectionString: databaseUrl }, logger);
   const host = express().use("/dev", cors());
   host.get("/dev/samples", (_request, response) => void response.json(maps.samples));
-  const server = await startServer({ pool, logger, mapsDir: maps.folder, ...accountStandIns(host, pool) }, port, host);
-  return { port: server.port, stop: () => server.stop().then(() => pool.end()) };
+  const server: RunningServer = await startServer(
+    { pool, logger, mapsDir: maps.folder, ...accountStandIns(host, pool), ...convoyStandIns(() => server.hub) },
+    port,
+    host,
+  );
+  return { ...server, stop: () => server.stop().then(() => pool.end()) };
 }

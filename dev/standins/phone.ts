@@ -11,6 +11,7 @@ import { SimulatedReceiver } from "./receiver";
 import { socketWhile } from "./socket";
 import { Switch } from "./switch";
 import { SimulatedVehicle } from "./vehicle";
+import { notingPlayer, type RealRecorder, SimulatedMicrophone } from "./voice";
 
 /** What differs between a phone simulated in a browser and one in a test's process. */
 export interface Host extends Pick<Device, "serverUrl" | "http" | "canvas" | "FlatMap" | "VideoPlayer"> {
@@ -18,6 +19,8 @@ export interface Host extends Pick<Device, "serverUrl" | "http" | "canvas" | "Fl
   languages: string[];
   speaker?: Speaker;
   socket?: Device["socket"];
+  voiceRecorder?: RealRecorder;
+  voicePlayer?: Device["voicePlayer"];
 }
 
 /** A device whose signal, screen, clock, permissions and position can be set from outside. */
@@ -32,11 +35,13 @@ export class SimulatedPhone {
   readonly camera = new SimulatedCamera();
   readonly vehicle = new SimulatedVehicle(this.clock, this.receiver);
   readonly otherApps: OtherApps = new OtherApps(this);
+  readonly microphone: SimulatedMicrophone;
   readonly disk: Disk;
   readonly device: Device;
 
   constructor({ disk, languages, speaker, http, ...host }: Host) {
     this.disk = disk;
+    this.microphone = new SimulatedMicrophone(this.clock, host.voiceRecorder);
     this.device = {
       ...host,
       ...this.otherApps.abilities,
@@ -49,6 +54,8 @@ export class SimulatedPhone {
       onScreen: this.onScreen,
       http: httpWhile(this.signal, http),
       socket: socketWhile(this.signal, host.socket),
+      microphone: this.microphone,
+      voicePlayer: notingPlayer((line) => this.note(line), host.voicePlayer),
       receiver: this.receiver,
       notifications: this.notifications,
       camera: this.camera,

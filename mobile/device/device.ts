@@ -12,6 +12,7 @@ import type { OpenSocket } from "./types/socket";
 import type { Notifications } from "./types/notifications";
 import type { Files, KeyValueStore } from "./types/storage";
 import type { Clock, Crypto, System, Watched } from "./types/system";
+import type { Microphone, VoicePlayer } from "./types/voice";
 import type { VideoPlayerProps } from "./types/video";
 
 /** All that the app takes from the phone. The entry point builds one and hands it in. */
@@ -36,6 +37,10 @@ export interface Device {
   notifications: Notifications;
   camera: PhoneCamera;
   speaker: Speaker;
+  microphone: Microphone;
+  voicePlayer: VoicePlayer;
+  /** This phone's address for the server's `PushGateway`, once it is known. */
+  pushToken?: () => string | undefined;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   canvas: Canvas;
   FlatMap: ComponentType<FlatMapProps>;

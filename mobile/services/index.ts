@@ -4,6 +4,7 @@ import { type BaseServices, createBaseServices } from "./base";
 import { createGpxServices, type GpxServices } from "./gpx";
 import { createGuideServices, type GuideServices } from "./guide";
 import { createMapServices, type MapServices } from "./maps";
+import { createRealtimeServices, type RealtimeServices } from "./realtime";
 import { createRecordingServices, type RecordingServices } from "./recording";
 import { createRouteServices, type RouteServices } from "./routes";
 import { createVehicleServices, type VehicleServices } from "./vehicles";
@@ -11,6 +12,7 @@ import { createVehicleServices, type VehicleServices } from "./vehicles";
 export type Services = BaseServices &
   MapServices &
   AccountServices &
+  RealtimeServices &
   VehicleServices &
   RouteServices &
   GuideServices &
@@ -28,6 +30,7 @@ export async function createServices(device: Device): Promise<Services> {
   const services = await createBaseServices(device)
     .then(adding(createMapServices))
     .then(adding(createAccountServices))
+    .then(adding(createRealtimeServices))
     .then(adding(createVehicleServices))
     .then(adding(createRouteServices))
     .then(adding(createGuideServices))

@@ -13,6 +13,8 @@ export interface Rate {
   windowS: number;
   /** Whose requests count together. The client's IP address when left out. */
   per?: (request: Request, response: Response) => string;
+  /** Counts only the requests that get this status. */
+  onlyStatus?: number;
 }
 
 export function perUser(_request: Request, response: Response): string {
@@ -39,10 +41,15 @@ function sharedStore({ pool }: Context, windowS: number): Store {
 }
 
 /** Counts in PostgreSQL, so the limit holds across nodes. */
-export function rateLimited(context: Context, { name, limit, windowS, per = perClient }: Rate): RequestHandler {
+export function rateLimited(
+  context: Context,
+  { name, limit, windowS, per = perClient, onlyStatus }: Rate,
+): RequestHandler {
   return rateLimit({
     limit,
     windowMs: windowS * 1000,
+    skipSuccessfulRequests: onlyStatus !== undefined,
+    requestWasSuccessful: (_request, { statusCode }) => statusCode !== onlyStatus,
     standardHeaders: true,
     legacyHeaders: false,
     store: sharedStore(context, windowS),

@@ -1,3 +1,4 @@
+import { EventEmitter } from "node:events";
 import { type Acknowledgement, MAX_SOCKET_MESSAGE_BYTES, type SocketRefusal } from "@twotrack/core/contract/realtime";
 import { getOrMake } from "@twotrack/core/work/collections";
 import { RateLimiter } from "limiter";
@@ -5,7 +6,7 @@ import QuickLRU from "quick-lru";
 import { type DefaultEventsMap, Server, type Socket } from "socket.io";
 import type { z } from "zod";
 import type { Context } from "../context";
-import { Refusal } from "../middlewares/errors";
+import { Refusal, refusalOf } from "../middlewares/errors";
 import { linkNodes, type NodeLink } from "./adapter";
 
 interface Identity {
@@ -29,6 +30,7 @@ const REMEMBERED_USERS = 50_000;
 export class Hub {
   readonly io: Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Identity>;
   private readonly link: NodeLink;
+  private readonly toSelf = new EventEmitter();
   private readonly timers: NodeJS.Timeout[] = [];
 
   constructor(
@@ -69,7 +71,7 @@ export class Hub {
         const payload = schema.safeParse(sent);
         if (!payload.success) throw new Refusal(400, "common.badRequest");
         if (!getOrMake(limiters, client.data.userId, newLimiter).tryRemoveTokens(1))
-          throw new Refusal(429, "common.serverTrouble");
+          throw new Refusal(429, "account.tooManyRequests");
         return { reply: await handle(client, payload.data) };
       } catch (error) {
         return { refusal: this.refusalOf(error) };
@@ -81,6 +83,17 @@ export class Hub {
         if (typeof acknowledge === "function") acknowledge(acknowledgement);
       }),
     );
+  }
+
+  /** Reaches this node at once. The others may never hear it. */
+  tellNodes(event: string, payload: string): void {
+    this.toSelf.emit(event, payload);
+    this.io.serverSideEmit(event, payload);
+  }
+
+  hearNodes(event: string, listener: (payload: string) => void): void {
+    this.toSelf.on(event, listener);
+    this.io.on(event, listener);
   }
 
   /** Repeats a task until the server stops. A turn is skipped while the last is still running. */
@@ -105,8 +118,7 @@ export class Hub {
   }
 
   private refusalOf(error: unknown): SocketRefusal {
-    if (error instanceof Refusal) return { status: error.status, code: error.code, params: error.params };
-    this.context.logger.error((error as Error).stack);
-    return { status: 500, code: "common.serverTrouble", params: {} };
+    const { status, code, params } = refusalOf(this.context, error as Error);
+    return { status, code, params };
   }
 }

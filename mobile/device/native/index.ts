@@ -12,6 +12,7 @@ import { openSocket } from "./socket";
 import { createSpeaker } from "./speaker";
 import { files, keyValues } from "./storage";
 import { clock, crypto, onScreen, system, watchConnection } from "./system";
+import { microphone, voicePlayer } from "./voice";
 import { VideoPlayer } from "./VideoPlayer";
 
 export function createPhone(): Device {
@@ -34,6 +35,8 @@ export function createPhone(): Device {
     notifications: createNotifications(),
     camera,
     speaker: createSpeaker(),
+    microphone,
+    voicePlayer,
     VideoPlayer,
     canvas: createCanvas(),
     FlatMap,

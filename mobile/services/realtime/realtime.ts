@@ -4,19 +4,14 @@ import { AxiosError, type AxiosResponse } from "axios";
 import type { z } from "zod";
 import type { SocketLine } from "../../device/types/socket";
 import type { Stop } from "../../device/types/system";
+import type { AccountServices } from "../account";
+import { backoffMs } from "../account/errand";
 import type { BaseServices } from "../base";
-import { ApiError } from "../base/api";
+import { ApiError, isPassing } from "../base/api";
 import { Observable } from "../base/observable";
-
-export interface Credentials {
-  token(): Promise<string>;
-  /** The server no longer takes the token. */
-  onRejected(): void;
-}
 
 type CatchUp = () => Promise<unknown>;
 
-const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 15_000;
 const PATIENCE_MS = 15_000;
 
@@ -35,12 +30,12 @@ export class Realtime extends Observable<{ connected: boolean }> {
   private failures = 0;
   private stopTimer?: Stop;
 
-  constructor(
-    private readonly base: Pick<BaseServices, "device" | "schedule" | "faults" | "connection">,
-    private readonly credentials: Credentials,
-  ) {
+  constructor(private readonly base: BaseServices & Pick<AccountServices, "account">) {
     super({ connected: false });
     base.connection.store.subscribe(() => this.restart());
+    base.account.store.subscribe(({ token }, before) => {
+      if (token !== before.token && this.attempt?.line) this.restart();
+    });
   }
 
   /** `catchUp` runs on every connection: rooms are joined there. If it meets trouble, the socket starts over. */
@@ -85,7 +80,7 @@ export class Realtime extends Observable<{ connected: boolean }> {
   }
 
   /** Starts over without delay: on another network, or as another user. */
-  restart(): void {
+  private restart(): void {
     this.failures = 0;
     this.drop();
     if (this.holds.size > 0) void this.connect();
@@ -109,17 +104,21 @@ export class Realtime extends Observable<{ connected: boolean }> {
 
   private async connect(): Promise<void> {
     if (this.attempt) return;
-    const { device, schedule } = this.base;
+    const { device, schedule, account } = this.base;
     const attempt: { line?: SocketLine } = (this.attempt = {});
     this.stopTimer?.();
     this.stopTimer = schedule.after(PATIENCE_MS, () => this.drop());
-    const token = await this.credentials.token().catch(() => null);
+    const session = await account.identity().catch(() => null);
     if (this.attempt !== attempt) return;
-    if (token === null) return this.drop();
-    attempt.line = device.socket(device.serverUrl, token, {
+    if (!session) return this.drop();
+    attempt.line = device.socket(device.serverUrl, session.token, {
       onOpen: () => void this.open(),
       onEvent: (event, payload) => this.listeners.get(event)?.forEach((listener) => listener(payload)),
-      onClose: (refusal) => this.drop(socketRefusalSchema.safeParse(refusal).data),
+      onClose: (told) => {
+        const refusal = socketRefusalSchema.safeParse(told).data;
+        this.drop(refusal);
+        if (refusal?.status === 401) account.tokenRefused(session.token).catch(() => undefined);
+      },
     });
   }
 
@@ -137,8 +136,7 @@ export class Realtime extends Observable<{ connected: boolean }> {
       await Promise.all(holds.map(({ catchUp }) => catchUp?.()));
       return true;
     } catch (error) {
-      const passing = error instanceof ApiError && (error.status === 429 || (error.status ?? 500) >= 500);
-      if (!passing) this.base.faults.report(error);
+      if (!isPassing(error)) this.base.faults.report(error);
       else if (this.attempt === attempt) this.drop();
       return false;
     }
@@ -151,10 +149,7 @@ export class Realtime extends Observable<{ connected: boolean }> {
     if (this.state.connected) this.set({ connected: false });
     for (const { fail } of this.requests) fail(errorFor(refusal));
     this.requests.clear();
-    if (refusal?.status === 401) this.credentials.onRejected();
     if (this.holds.size === 0 || this.attempt) return;
-    // Spread out, so that a convoy coming over a pass does not knock all at once.
-    const delay = Math.min(FIRST_RETRY_MS * 2 ** this.failures++, LONGEST_RETRY_MS) * (0.5 + Math.random() / 2);
-    this.stopTimer = this.base.schedule.after(delay, () => this.connect());
+    this.stopTimer = this.base.schedule.after(backoffMs(++this.failures, LONGEST_RETRY_MS), () => this.connect());
   }
 }
