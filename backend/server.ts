@@ -1,6 +1,7 @@
 import { config } from "dotenv";
 import { openPool } from "./src/config/database";
 import { consoleLogger } from "./src/config/logger";
+import { readSatelliteSettings } from "./src/config/satellite";
 import { readEnvironment } from "./src/config/settings";
 import { ffmpegConverter } from "./src/services/convoy/voiceConverter";
 import { smtpMailer } from "./src/services/mailer";
@@ -16,6 +17,7 @@ async function main(): Promise<void> {
       pool,
       logger,
       mapsDir: environment.MAPS_DIR,
+      satellite: readSatelliteSettings(process.env),
       tokenSecret: environment.TOKEN_SECRET,
       proxyHops: environment.PROXY_HOPS,
       voiceConverter: ffmpegConverter(),

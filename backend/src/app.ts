@@ -9,6 +9,7 @@ import { accountRoutes } from "./routes/accounts";
 import { convoyRoutes } from "./routes/convoys";
 import { mapRoutes } from "./routes/maps";
 import type { LiveContext } from "./socket/hub";
+import { satelliteRoutes } from "./routes/satellite";
 
 export function createApp(context: LiveContext): Express {
   // No address is logged: even a map file's name tells where someone is.
@@ -24,6 +25,7 @@ export function createApp(context: LiveContext): Express {
       requestLog,
     )
     .get("/health", health(context))
+    .use("/maps/satellite", satelliteRoutes(context))
     .use("/maps", mapRoutes(context))
     .use("/api", accountRoutes(context))
     .use(convoyRoutes(context))

@@ -2,6 +2,7 @@ import type { Pool } from "pg";
 import type { Logger } from "winston";
 import type { PushGateway } from "./services/convoy/pushGateway";
 import type { VoiceConverter } from "./services/convoy/voiceConverter";
+import type { SatelliteSettings } from "./config/satellite";
 import type { Mailer } from "./services/mailer";
 import type { ReceiptVerifier } from "./services/premium";
 
@@ -10,6 +11,7 @@ export interface Context {
   pool: Pool;
   logger: Logger;
   mapsDir: string;
+  satellite?: SatelliteSettings;
   tokenSecret: string;
   /** How many reverse proxies stand in front, whose word on the client's address is taken. */
   proxyHops?: number;

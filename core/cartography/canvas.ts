@@ -36,6 +36,8 @@ export interface Surface {
   shape(path: string, placement: Placement, angle: number, color: string): void;
   /** One line of text, with the middle of its baseline at `at`. */
   text(text: string, at: Xy, angle: number, ink: Ink): void;
+  /** Draws a square picture, smoothly stretched to `placement.scale` pixels. */
+  image(picture: Picture, placement: Placement): void;
   /** Blends a square picture in as hard light, smoothly stretched to `placement.scale` pixels. */
   shade(picture: Picture, placement: Placement, opacity: number): void;
   /** The last call on a surface. */

@@ -1,5 +1,5 @@
 import type { Xy } from "../geo/tiles";
-import type { Font, Placement, Surface } from "./canvas";
+import type { Font, Picture, Placement, Surface } from "./canvas";
 
 /** The part of the web's 2D context that the painter uses. Browsers and @napi-rs/canvas both have it. */
 export interface Context2d<Path> {
@@ -63,8 +63,14 @@ export function surfaceOn<Path>(
     }
   }
 
+  function image(picture: Picture, { x, y, scale }: Placement): void {
+    place({ x: 0, y: 0, scale: 1 });
+    context.drawImage(picture as never, x, y, scale, scale);
+  }
+
   return {
     encode,
+    image,
     flood(color) {
       place({ x: 0, y: 0, scale: 1 });
       context.fillStyle = color;
@@ -100,11 +106,10 @@ export function surfaceOn<Path>(
       context.fillStyle = ink.color;
       context.fillText(text, 0, 0);
     },
-    shade(picture, { x, y, scale }, opacity) {
-      place({ x: 0, y: 0, scale: 1 });
+    shade(picture, placement, opacity) {
       context.globalAlpha = opacity;
       context.globalCompositeOperation = "hard-light";
-      context.drawImage(picture as never, x, y, scale, scale);
+      image(picture, placement);
       context.globalAlpha = 1;
       context.globalCompositeOperation = "source-over";
     },

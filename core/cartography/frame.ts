@@ -1,3 +1,4 @@
+import { SHADE_PIXELS } from "../cells/sheets";
 import type { Part, TileFeature, TileLayer } from "../cells/vectorTile";
 import { TILE_POINTS } from "../geo/camera";
 import type { Tile } from "../geo/tiles";
@@ -16,6 +17,22 @@ export function boxesMeet(a: Box, b: Box): boolean {
   return a.left < b.right && a.right > b.left && a.top < b.bottom && a.bottom > b.top;
 }
 
+/** Places coordinates that count from 0 to `extent` across another tile, on a tile that is `pixels` wide. */
+export function placementIn(tile: Tile, pixels: number, source: Pick<TileLayer, "tile" | "extent">): Placement {
+  const span = 2 ** (tile.z - source.tile.z);
+  return {
+    x: (source.tile.x * span - tile.x) * pixels,
+    y: (source.tile.y * span - tile.y) * pixels,
+    scale: (span * pixels) / source.extent,
+  };
+}
+
+/** A hillshade overhangs its own tile by half a pixel. */
+export function shadePlacement(tile: Tile, pixels: number, shaded: Tile): Placement {
+  const { x, y, scale: step } = placementIn(tile, pixels, { tile: shaded, extent: SHADE_PIXELS - 1 });
+  return { x: x - step / 2, y: y - step / 2, scale: step * SHADE_PIXELS };
+}
+
 /** One tile while it is being painted. */
 export class Frame {
   /** Pixels to a screen point. */
@@ -30,15 +47,8 @@ export class Frame {
     this.ratio = pixels / TILE_POINTS;
   }
 
-  /** Places coordinates that count from 0 to `extent` across this tile or one above it. */
-  placementOf({ tile: source, extent }: Pick<TileLayer, "tile" | "extent">): Placement {
-    const { tile, pixels } = this;
-    const span = 2 ** (tile.z - source.z);
-    return {
-      x: (source.x * span - tile.x) * pixels,
-      y: (source.y * span - tile.y) * pixels,
-      scale: (span * pixels) / extent,
-    };
+  placementOf(layer: Pick<TileLayer, "tile" | "extent">): Placement {
+    return placementIn(this.tile, this.pixels, layer);
   }
 
   /** What a rule draws of a layer within `marginPoints` of the tile. */

@@ -20,6 +20,8 @@ interface Sourced {
   filter: FilterSpecification;
 }
 
+export const ROUND = { "line-cap": "round", "line-join": "round" } as const;
+
 export function drawn(
   id: string,
   sourceLayer: string,

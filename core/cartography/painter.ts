@@ -1,5 +1,5 @@
 import type { MapReader } from "../cells/reader";
-import { SHADE_PIXELS, sheetOf } from "../cells/sheets";
+import { sheetOf } from "../cells/sheets";
 import type { TileLayer } from "../cells/vectorTile";
 import type { Tile, Xy } from "../geo/tiles";
 import { getOrMake } from "../work/collections";
@@ -7,7 +7,7 @@ import { loadOnce } from "../work/loadOnce";
 import type { Pace } from "../work/pace";
 import type { Canvas, Picture, Surface } from "./canvas";
 import { contourLayer, FIRST_CONTOUR_ZOOM } from "./contours";
-import { Frame } from "./frame";
+import { Frame, shadePlacement } from "./frame";
 import { drawLineLabels } from "./lineLabels";
 import { drawPointLabels, type PointLabel, pointLabelsOf } from "./pointLabels";
 import { type Look, type Rule, rulesOf } from "./rules";
@@ -32,6 +32,12 @@ function drawShapes(frame: Frame, layer: TileLayer, rule: Rule): void {
   }
 }
 
+/** A satellite picture of a tile, as it was encoded. */
+export interface Photo {
+  tile: Tile;
+  image: Uint8Array;
+}
+
 /** Draws raster tiles from the cells, in one style. */
 export class Painter {
   private readonly rules: Rule[];
@@ -45,8 +51,8 @@ export class Painter {
     this.rules = rulesOf(mapStyle(options));
   }
 
-  /** Null where there is no map. */
-  async paint(tile: Tile, pixels: number, pace: Pace): Promise<Surface | null> {
+  /** Null where there is no map. `photos` are for the satellite style, and later ones lie on top. */
+  async paint(tile: Tile, pixels: number, pace: Pace, photos: Photo[] = []): Promise<Surface | null> {
     const rules = this.rules.filter((rule) => rule.showsAt(tile.z));
     const wantsContours = tile.z >= FIRST_CONTOUR_ZOOM && rules.some((rule) => rule.sourceLayer === "contour");
     const [vectors, shade, heights] = await Promise.all([
@@ -68,9 +74,14 @@ export class Painter {
       if (rule.type === "background") {
         frame.surface.flood(rule.lookOf(tile.z)?.["background-color"] ?? "white");
       } else if (rule.type === "hillshade" && shade && picture) {
-        const { x, y, scale: step } = frame.placementOf({ tile: shade.tile, extent: SHADE_PIXELS - 1 });
         const strength = rule.lookOf(tile.z)?.["hillshade-exaggeration"] ?? 0.5;
-        frame.surface.shade(picture, { x: x - step / 2, y: y - step / 2, scale: step * SHADE_PIXELS }, strength);
+        frame.surface.shade(picture, shadePlacement(tile, pixels, shade.tile), strength);
+      } else if (rule.type === "raster") {
+        for (const photo of photos)
+          frame.surface.image(
+            await this.canvas.picture(photo.image),
+            frame.placementOf({ tile: photo.tile, extent: 1 }),
+          );
       } else if (layer?.features.length) {
         if (rule.type !== "symbol") drawShapes(frame, layer, rule);
         else if (layer.features[0].type === 1)

@@ -1,4 +1,7 @@
 export const TOPO_DAY = {
+  dark: false,
+  roadWeight: 1,
+  trackWeight: 1,
   blank: "#E5E7EB",
   land: "#F3EFE2",
   cover: {
@@ -23,7 +26,8 @@ export const TOPO_DAY = {
   contourText: "#7A4E22",
   building: "#A9998E",
   cliff: "#6F665E",
-  reserve: "rgba(34, 139, 84, 0.42)",
+  reserve: "rgba(13, 132, 104, 0.55)",
+  reserveTint: "rgba(13, 148, 116, 0.12)",
   border: "rgba(128, 70, 150, 0.55)",
   casing: "#77706A",
   road: { motorway: "#F0A070", primary: "#F8C877", secondary: "#FBEBA4", minor: "#FFFFFF" },
@@ -39,6 +43,8 @@ export const TOPO_DAY = {
 export type Palette = typeof TOPO_DAY;
 
 export const TOPO_NIGHT: Palette = {
+  ...TOPO_DAY,
+  dark: true,
   blank: "#111827",
   land: "#2A3340",
   cover: {
@@ -63,7 +69,8 @@ export const TOPO_NIGHT: Palette = {
   contourText: "#C2A987",
   building: "#5A5E6E",
   cliff: "#8B93A1",
-  reserve: "rgba(74, 190, 128, 0.35)",
+  reserve: "rgba(74, 200, 150, 0.5)",
+  reserveTint: "rgba(74, 200, 150, 0.08)",
   border: "rgba(190, 140, 215, 0.5)",
   casing: "#141A24",
   road: { motorway: "#A98468", primary: "#9A8F78", secondary: "#868A8C", minor: "#6E7888" },
@@ -74,4 +81,71 @@ export const TOPO_NIGHT: Palette = {
   peakText: "#E6CFB0",
   peakIcon: "peak-night",
   halo: "rgba(17, 24, 39, 0.88)",
+};
+
+/** The colours that people know from openstreetmap.org. */
+export const COMMUNITY_DAY: Palette = {
+  ...TOPO_DAY,
+  roadWeight: 1.75,
+  trackWeight: 0.7,
+  land: "#F2EFE9",
+  cover: {
+    forest: "#ADD19E",
+    scrub: "#C8D7AB",
+    grass: "#CDEBB0",
+    farmland: "#EEF0D5",
+    orchard: "#AEDFA3",
+    wetland: "#C9E3D2",
+    rock: "#E5DFD8",
+    scree: "#EDE4DC",
+    sand: "#FFF1BA",
+    glacier: "#DDECEC",
+    built: "#E0DFDF",
+  },
+  shade: 0.26,
+  water: "#AAD3DF",
+  waterLine: "#8FC1D6",
+  waterText: "#3A6A9B",
+  building: "#CFC3BA",
+  cliff: "#A5A09B",
+  casing: "#A9A29A",
+  road: { motorway: "#E892A2", primary: "#FCD6A4", secondary: "#F7FABF", minor: "#FFFFFF" },
+  trackCasing: "rgba(255, 255, 255, 0.55)",
+  track: "#8F5F00",
+  path: "#E8705F",
+};
+
+export const COMMUNITY_NIGHT: Palette = {
+  ...TOPO_NIGHT,
+  roadWeight: COMMUNITY_DAY.roadWeight,
+  trackWeight: COMMUNITY_DAY.trackWeight,
+  land: "#23272F",
+  cover: {
+    ...TOPO_NIGHT.cover,
+    forest: "#1E322B",
+    scrub: "#24302E",
+    grass: "#253230",
+    rock: "#2E323A",
+    scree: "#2A2E36",
+    built: "#2F323B",
+  },
+  shade: 0.2,
+  building: "#474B57",
+  road: { motorway: "#A3606E", primary: "#9C7B4E", secondary: "#7E7F5C", minor: "#596170" },
+  track: "#D19A55",
+  path: "rgba(232, 140, 125, 0.7)",
+};
+
+/** Light lines and words, to stand out from pictures. Where there are none, the night map's ground shows. */
+export const OVER_SATELLITE: Palette = {
+  ...TOPO_NIGHT,
+  roadWeight: 0.8,
+  casing: "rgba(15, 20, 30, 0.55)",
+  road: { motorway: "#F6C9A0", primary: "#F7E3B5", secondary: "#F3EFD9", minor: "#DDE1E6" },
+  track: "#FFB454",
+  path: "rgba(255, 255, 255, 0.75)",
+  border: "rgba(235, 190, 255, 0.85)",
+  reserve: "rgba(110, 240, 180, 0.65)",
+  text: "#FFFFFF",
+  waterText: "#BFE2FF",
 };

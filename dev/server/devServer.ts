@@ -1,28 +1,40 @@
 import { openPool } from "@twotrack/backend/config/database";
 import { consoleLogger } from "@twotrack/backend/config/logger";
+import type { SatelliteSettings } from "@twotrack/backend/config/satellite";
 import { type RunningServer, startServer } from "@twotrack/backend/start";
 import cors from "cors";
 import express from "express";
 import { accountStandIns } from "./accounts";
 import { convoyStandIns } from "./convoys";
 import type { DevMaps } from "./devMaps";
+import { startSatelliteSource } from "./satellite";
 
 export interface DevServerOptions {
   databaseUrl: string;
   maps: DevMaps;
   port: number;
+  /** In place of the stand-in. Null is no source at all. */
+  satellite?: SatelliteSettings | null;
 }
 
 /** The real server, with stand-ins handed in and the simulator's routes under `/dev`. */
-export async function startDevServer({ databaseUrl, maps, port }: DevServerOptions): Promise<RunningServer> {
+export async function startDevServer({ databaseUrl, maps, port, satellite }: DevServerOptions): Promise<RunningServer> {
   const logger = consoleLogger("warn");
   const pool = openPool({ connectionString: databaseUrl }, logger);
+  const imagery = await startSatelliteSource(maps.folder);
   const host = express().use("/dev", cors());
   host.get("/dev/samples", (_request, response) => void response.json(maps.samples));
   const server: RunningServer = await startServer(
-    { pool, logger, mapsDir: maps.folder, ...accountStandIns(host, pool), ...convoyStandIns(() => server.hub) },
+    {
+      pool,
+      logger,
+      mapsDir: maps.folder,
+      satellite: satellite === null ? undefined : (satellite ?? imagery.settings),
+      ...accountStandIns(host, pool),
+      ...convoyStandIns(() => server.hub),
+    },
     port,
     host,
   );
-  return { ...server, stop: () => server.stop().then(() => pool.end()) };
+  return { ...server, stop: () => server.stop().then(() => pool.end().then(imagery.stop)) };
 }

@@ -26,6 +26,7 @@ export interface Host extends Pick<Device, "serverUrl" | "http" | "canvas" | "Fl
 /** A device whose signal, screen, clock, permissions and position can be set from outside. */
 export class SimulatedPhone {
   readonly signal = new Switch(true);
+  readonly wifi = new Switch(true);
   readonly onScreen = new Switch(true);
   /** Sounds, speech and whatever else the phone did for its driver to notice, the latest last. */
   readonly log = new Switch<string[]>([]);
@@ -51,6 +52,7 @@ export class SimulatedPhone {
       secrets: disk.secrets,
       billing: simulatedBilling(disk.secrets, () => crypto.randomUUID()),
       connected: this.signal,
+      onWifi: this.wifi,
       onScreen: this.onScreen,
       http: httpWhile(this.signal, http),
       socket: socketWhile(this.signal, host.socket),

@@ -1,6 +1,7 @@
 import type { Tags } from "@twotrack/core/cells/graphFormat";
 import type { Properties } from "@twotrack/core/cells/vectorTile";
 import { isObstacle } from "@twotrack/core/routing/access";
+import { closuresOf } from "@twotrack/core/routing/closures";
 import { difficultyOf } from "@twotrack/core/routing/difficulty";
 import { metresOf } from "@twotrack/core/routing/measures";
 import { isFord, isTunnel, surfaceOf, wayClassOf } from "@twotrack/core/routing/ways";
@@ -88,7 +89,13 @@ export function classifyLine(tags: Tags): Classified | undefined {
     const isTrack = wayClass === "track" || (["minor", "service"].includes(wayClass) && surfaceOf(tags) !== "paved");
     const name = wayClass === "path" ? undefined : (tags.name ?? tags.ref);
     const difficulty = isTrack && (difficultyOf(tags, false) ?? 0);
-    return classified("way", { class: isTrack ? "track" : wayClass, name, tunnel: isTunnel(tags), difficulty });
+    return classified("way", {
+      class: isTrack ? "track" : wayClass,
+      name,
+      tunnel: isTunnel(tags),
+      difficulty,
+      ...(isTrack && closuresOf(tags)),
+    });
   }
   const waterway = waterwayClass(tags);
   if (waterway) return classified("waterway", { class: waterway, name: tags.name });

@@ -30,6 +30,7 @@ export interface Device {
   sharing: Sharing;
   links: Links;
   connected: Watched<boolean>;
+  onWifi: Watched<boolean>;
   onScreen: Watched<boolean>;
   http: AxiosAdapter;
   socket: OpenSocket;

@@ -12,6 +12,7 @@ export function PhoneSection({ phone, number }: Simulator): ReactNode {
   return (
     <Section title={`Phone ${number}`}>
       <Toggle label="Signal" setting={phone.signal} />
+      <Toggle label="Wi-Fi" setting={phone.wifi} />
       <Toggle label="Screen on" setting={phone.onScreen} />
       <Allow label="Location" phone={phone} permission={receiver.permissions.foreground} />
       <Allow label="Background location" phone={phone} permission={receiver.permissions.background} />

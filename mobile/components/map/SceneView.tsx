@@ -12,7 +12,7 @@ import { useMapOptions } from "../../hooks/useMapOptions";
 import { useWatch } from "../../hooks/useWatch";
 import { useWhileFocused } from "../../hooks/useWhileFocused";
 import { useWords } from "../../hooks/useWords";
-import { DEEPEST_TILE_ZOOM, TILE_PIXELS } from "../../services/maps/tileFolder";
+import { DEEPEST_TILE_ZOOM } from "../../services/maps/tileFolder";
 import type { Viewpoint, ViewpointState } from "../../services/maps/viewpoint";
 import type { MapMarker, Scene } from "./scene";
 
@@ -82,7 +82,7 @@ export function SceneView({
 }: SceneViewProps & { size: Size }): ReactNode {
   const { device, tiles, markerImages } = useServices();
   const options = useMapOptions();
-  const { folder, revision } = useWatch(tiles);
+  const { folder, pixels, revision } = useWatch(tiles);
   const camera = useWatch(viewpoint, (state) => state.camera);
   const heading = useWatch(viewpoint, ({ view }) => Math.round(view.heading / 2) * 2);
   useWatch(markerImages);
@@ -98,7 +98,7 @@ export function SceneView({
       {...gestures}
       size={size}
       camera={camera}
-      tiles={{ folderUri: device.files.uri(folder), revision, pixels: TILE_PIXELS, maxZoom: DEEPEST_TILE_ZOOM }}
+      tiles={{ folderUri: device.files.uri(folder), revision, pixels, maxZoom: DEEPEST_TILE_ZOOM }}
       background={paletteOf(options).blank}
       images={images}
       lines={lines}

@@ -117,8 +117,8 @@ export function FlatMap({
           key={id}
           image={{ uri }}
           bounds={[
-            [south, west],
             [north, east],
+            [south, west],
           ]}
           opacity={opacity}
         />

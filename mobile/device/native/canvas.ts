@@ -65,6 +65,11 @@ function skiaSurface(width: number, height: number, fontOf: FontOf): Surface {
     path?.dispose();
   }
 
+  function stretch(image: SkImage, { x, y, scale }: Placement, paint: SkPaint): void {
+    const whole = Skia.XYWHRect(0, 0, image.width(), image.height());
+    canvas.drawImageRectCubic(image, whole, Skia.XYWHRect(x, y, scale, scale), 1 / 3, 1 / 3, paint);
+  }
+
   return {
     flood: (color) => canvas.clear(Skia.Color(color)),
     fill: (rings, placement, color) => drawOnce(pathOf(rings), placement, 0, brush(color)),
@@ -90,19 +95,12 @@ function skiaSurface(width: number, height: number, fontOf: FontOf): Surface {
         canvas.drawText(text, left, 0, brush(ink.color), font);
       });
     },
-    shade(picture, { x, y, scale }, opacity) {
-      const image = picture as SkImage;
+    image: (picture, placement) => stretch(picture as SkImage, placement, Skia.Paint()),
+    shade(picture, placement, opacity) {
       const paint = Skia.Paint();
       paint.setAlphaf(opacity);
       paint.setBlendMode(BlendMode.HardLight);
-      canvas.drawImageRectCubic(
-        image,
-        Skia.XYWHRect(0, 0, image.width(), image.height()),
-        Skia.XYWHRect(x, y, scale, scale),
-        1 / 3,
-        1 / 3,
-        paint,
-      );
+      stretch(picture as SkImage, placement, paint);
     },
     async encode(format) {
       const image = surface.makeImageSnapshot();

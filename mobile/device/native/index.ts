@@ -14,6 +14,7 @@ import { files, keyValues } from "./storage";
 import { clock, crypto, onScreen, system, watchConnection } from "./system";
 import { microphone, voicePlayer } from "./voice";
 import { VideoPlayer } from "./VideoPlayer";
+import { watchWifi } from "./wifi";
 
 export function createPhone(): Device {
   return {
@@ -28,6 +29,7 @@ export function createPhone(): Device {
     sharing,
     links,
     connected: watchConnection(),
+    onWifi: watchWifi(),
     onScreen,
     http: getAdapter("xhr"),
     socket: openSocket,

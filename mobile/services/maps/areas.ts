@@ -1,77 +1,65 @@
-import { CELL_ZOOM, filesOf } from "@twotrack/core/cells/sheets";
-import { type Sheets, sheetsSchema } from "@twotrack/core/contract/catalogue";
-import { AppError, hasCode, problemOf } from "@twotrack/core/contract/error";
-import { type OfflineArea, offlineAreaSchema } from "@twotrack/core/contract/offlineArea";
-import { tileFromKey } from "@twotrack/core/geo/tiles";
+import type { Sheets } from "@twotrack/core/contract/catalogue";
+import { hasCode, problemOf } from "@twotrack/core/contract/error";
+import { type StoredArea, storedAreaSchema } from "@twotrack/core/contract/offlineArea";
 import pLimit from "p-limit";
-import { z } from "zod";
 import type { BaseServices } from "../base";
 import { Observable } from "../base/observable";
-import type { MapServer } from "./mapServer";
-import { Shelf, sizeOf } from "./shelf";
+import type { AreaFiles } from "./areaFiles";
+import type { DownloadLink } from "./downloadLink";
+import { expectedPhotoBytes } from "./photoShelf";
+import { sizeOf } from "./shelf";
 
-const AREA = { name: "area", schema: offlineAreaSchema.extend({ manifest: z.string() }) };
-const MANIFEST = { name: "manifests", schema: sheetsSchema };
+const AREA = { name: "area", schema: storedAreaSchema };
 
-type StoredArea = z.infer<typeof AREA.schema>;
+export type NewArea = Pick<StoredArea, "name" | "bbox" | "kind" | "country" | "photos" | "freeUntil" | "replaces">;
 
 export interface AreasState {
   /** The newest first. */
   areas: StoredArea[];
-  /** Every sheet of the areas that are ready. */
+  /** Every sheet that can be used with no signal. Empty until `opened`. */
   sheets: Sheets;
 }
 
 /** The driver's offline areas, and the queue that downloads them one at a time. */
 export class Areas extends Observable<AreasState> {
-  private readonly manifests = new Map<string, Sheets>();
-  private readonly shelf: Shelf;
+  /** The manifests grow with what is stored, so the app starts without waiting for them. */
+  readonly opened: Promise<void>;
   /** Downloads and deletions take turns, since they may be about the same files. */
   private readonly inTurn = pLimit(1);
   private running?: { id: string; abort: AbortController };
 
   private constructor(
     private readonly base: BaseServices,
-    private readonly server: MapServer,
+    private readonly files: AreaFiles,
+    private readonly link: DownloadLink,
+    stored: StoredArea[],
   ) {
     super({ areas: [], sheets: {} });
-    this.shelf = new Shelf(base, server);
+    this.show(stored.map((area) => (area.status === "downloading" ? { ...area, status: "queued" } : area)));
+    this.opened = this.inTurn(() => this.loadManifests());
+    link.store.subscribe(({ waitsFor }) => (waitsFor === "wifi" ? this.running?.abort.abort() : this.work()));
+    this.work();
   }
 
-  static async open(base: BaseServices, server: MapServer): Promise<Areas> {
-    const service = new Areas(base, server);
-    const areas: StoredArea[] = [];
-    for (const area of await base.records.all(AREA)) {
-      try {
-        service.manifests.set(area.id, await base.records.getFile(MANIFEST, area.manifest));
-        areas.push(area.status === "downloading" ? { ...area, status: "queued" } : area);
-      } catch (error) {
-        areas.push({ ...area, status: "failed", problem: problemOf(error) });
-      }
-    }
-    service.show(areas);
-    server.store.subscribe(() => service.work());
-    service.work();
-    return service;
+  static async open(base: BaseServices, files: AreaFiles, link: DownloadLink): Promise<Areas> {
+    return new Areas(base, files, link, await base.records.all(AREA));
   }
 
-  async add(area: Pick<OfflineArea, "name" | "bbox" | "kind" | "freeUntil">, sheets: Sheets): Promise<string> {
+  /** The rectangles and corridors that count against a free user's limit, the newest first. */
+  counted(): StoredArea[] {
+    const { areas } = this.state;
+    const now = this.base.device.clock.now();
+    const leaving = areas.flatMap(({ replaces = [] }) => replaces);
+    return areas.filter(
+      ({ id, kind, freeUntil = 0 }) => kind === "custom" && freeUntil <= now && !leaving.includes(id),
+    );
+  }
+
+  async add(area: NewArea, sheets: Sheets): Promise<string> {
     const { device, records } = this.base;
-    if (sizeOf(sheets) === 0) throw new AppError("areas.nothingThere");
     const id = device.crypto.uuid();
-    const manifest = await records.putFile(MANIFEST, sheets);
-    const added: StoredArea = {
-      ...area,
-      id,
-      manifest,
-      sizeBytes: sizeOf(sheets),
-      status: "queued",
-      progress: 0,
-      problem: null,
-      createdAt: device.clock.now(),
-    };
+    const added: StoredArea = { ...area, ...(await this.aimedAt(sheets, area)), id, createdAt: device.clock.now() };
     await records.put(AREA, added, id);
-    this.manifests.set(id, sheets);
     this.show([added, ...this.state.areas]);
     this.work();
     return id;
@@ -80,99 +68,139 @@ export class Areas extends Observable<AreasState> {
   async pause(id: string): Promise<void> {
     if (this.find(id)?.status === "ready") return;
     if (this.running?.id === id) this.running.abort.abort();
-    await this.update(id, { status: "paused" });
+    await this.keep(id, { status: "paused" });
   }
 
   async resume(id: string): Promise<void> {
-    await this.update(id, { status: "queued", problem: null }).finally(() => this.work());
+    await this.keep(id, { status: "queued", problem: null }).finally(() => this.work());
   }
 
   async remove(id: string): Promise<void> {
     const area = this.find(id);
     if (!area) return;
-    const sheets = this.manifests.get(id) ?? {};
-    this.manifests.delete(id);
-    this.show(this.state.areas.filter((other) => other !== area));
     this.running?.abort.abort();
-    await this.base.records.remove(AREA, id);
-    await this.inTurn(() => this.release(area.manifest, sheets));
+    await this.forget(area);
+    await this.inTurn(() => this.files.releaseArea(area, this.state.areas));
     this.work();
+  }
+
+  /** The bytes that an update would fetch. Undefined when the area is up to date. */
+  updateBytes(area: StoredArea): Promise<number | undefined> {
+    return this.opened.then(() => this.files.updateBytes(area));
+  }
+
+  usedBytes(): Promise<number> {
+    return this.opened.then(() => this.files.usedBytes(this.state.areas));
+  }
+
+  /** Fetches the files that have changed. The old ones stay in use until all the new ones are there. */
+  async update(id: string): Promise<void> {
+    await this.opened;
+    const area = this.find(id);
+    if (area?.status !== "ready") return;
+    const aim = await this.aimedAt(await this.files.latest(area), area);
+    if (this.find(id) !== area) return this.inTurn(() => this.files.release(aim.manifest));
+    await this.keep(id, { ...aim, outdated: area.manifest }).finally(() => this.work());
+  }
+
+  private async aimedAt(
+    sheets: Sheets,
+    { photos }: NewArea,
+  ): Promise<Pick<StoredArea, "manifest" | "sizeBytes" | "status" | "progress" | "problem">> {
+    const sizeBytes = sizeOf(sheets) + expectedPhotoBytes(photos);
+    return {
+      manifest: await this.files.writeManifest(sheets),
+      sizeBytes,
+      status: "queued",
+      progress: 0,
+      problem: null,
+    };
+  }
+
+  private async loadManifests(): Promise<void> {
+    for (const area of this.state.areas) {
+      await this.files.load(area).catch((error: unknown) => {
+        this.set({ areas: this.changed(area.id, { status: "failed", problem: problemOf(error) }) });
+      });
+    }
+    this.show(this.state.areas);
   }
 
   private find(id: string): StoredArea | undefined {
     return this.state.areas.find((area) => area.id === id);
   }
 
-  /** Where areas hold different versions of a cell, the newest area's is used. */
+  /** Where areas hold different versions of a cell, the one fetched last is used. */
   private show(unsorted: StoredArea[]): void {
     const areas = [...unsorted].sort((a, b) => b.createdAt - a.createdAt);
-    const ready = areas.filter(({ status }) => status === "ready").reverse();
-    this.set({ areas, sheets: Object.assign({}, ...ready.map(({ id }) => this.manifests.get(id))) as Sheets });
+    const usable = [...areas]
+      .reverse()
+      .sort((a, b) => (a.fetchedAt ?? 0) - (b.fetchedAt ?? 0))
+      .map(({ status, manifest, outdated }) => this.files.sheets(status === "ready" ? manifest : outdated));
+    this.set({ areas, sheets: Object.assign({}, ...usable) as Sheets });
   }
 
   private changed(id: string, change: Partial<StoredArea>): StoredArea[] {
     return this.state.areas.map((area) => (area.id === id ? { ...area, ...change } : area));
   }
 
-  private async update(id: string, change: Partial<StoredArea>): Promise<void> {
+  private async keep(id: string, change: Partial<StoredArea>): Promise<void> {
     this.show(this.changed(id, change));
     const area = this.find(id);
     if (area) await this.base.records.put(AREA, area, id);
   }
 
-  private async release(manifest: string, sheets: Sheets): Promise<void> {
-    const used = new Set([...this.manifests.values()].flatMap(filesOf).map(({ hash }) => hash));
-    await this.shelf.remove(filesOf(sheets).filter(({ hash }) => !used.has(hash)));
-    await this.base.device.files.remove(manifest);
+  private forget({ id }: StoredArea): Promise<void> {
+    this.show(this.state.areas.filter((other) => other.id !== id));
+    return this.base.records.remove(AREA, id);
   }
 
   private work(): void {
     this.inTurn(async () => {
       const next = this.state.areas.filter(({ status }) => status === "queued").pop();
-      if (next && this.server.state.reachable) await this.download(next.id).finally(() => this.work());
+      if (next && !this.link.state.waitsFor) await this.download(next).finally(() => this.work());
+      await this.dropReplaced();
     }).catch(this.base.faults.report);
   }
 
-  private async download(id: string): Promise<void> {
-    const abort = new AbortController();
-    this.running = { id, abort };
-    const fetchAll = (): Promise<void> => {
-      const sheets = this.manifests.get(id);
-      if (!sheets) throw new AppError("common.unreadable");
-      const size = sizeOf(sheets);
-      return this.shelf.fetch(filesOf(sheets), abort.signal, (bytes) =>
-        this.set({ areas: this.changed(id, { progress: Math.min(bytes / size, 1) }) }),
-      );
-    };
-    try {
-      await this.update(id, { status: "downloading", problem: null });
-      await fetchAll().catch((error: unknown) =>
-        hasCode(error, "map.replaced") ? this.renewManifest(id).then(fetchAll) : Promise.reject(error as Error),
-      );
-      await this.update(id, { status: "ready", progress: 1 });
-    } catch (error) {
-      if (this.find(id)?.status === "paused") return;
-      const waits = hasCode(error, "common.unreachable", "common.cancelled");
-      await this.update(id, waits ? { status: "queued" } : { status: "failed", problem: problemOf(error) });
-    } finally {
-      this.running = undefined;
+  private async dropReplaced(): Promise<void> {
+    const replaced = this.state.areas.flatMap(({ status, replaces = [] }) => (status === "ready" ? replaces : []));
+    for (const area of this.state.areas.filter(({ id }) => replaced.includes(id))) {
+      await this.forget(area);
+      await this.files.releaseArea(area, this.state.areas);
     }
   }
 
+  private async download(area: StoredArea): Promise<void> {
+    const { id } = area;
+    const abort = new AbortController();
+    this.running = { id, abort };
+    const fetchAll = (aimed: StoredArea): Promise<number> =>
+      this.files.fetch(aimed, abort.signal, (bytes) =>
+        this.set({ areas: this.changed(id, { progress: Math.min(bytes / aimed.sizeBytes, 1) }) }),
+      );
+    try {
+      await this.keep(id, { status: "downloading", problem: null });
+      const sizeBytes = await fetchAll(area).catch((error: unknown) =>
+        hasCode(error, "map.replaced") ? this.renewed(area).then(fetchAll) : Promise.reject(error as Error),
+      );
+      const fetchedAt = this.base.device.clock.now();
+      await this.keep(id, { status: "ready", progress: 1, sizeBytes, fetchedAt, outdated: undefined });
+    } catch (error) {
+      if (this.find(id)?.status === "paused") return;
+      const waits = hasCode(error, "common.unreachable", "common.cancelled");
+      return await this.keep(id, waits ? { status: "queued" } : { status: "failed", problem: problemOf(error) });
+    } finally {
+      this.running = undefined;
+    }
+    await this.files.release(area.outdated);
+  }
+
   /** For a download that was left so long that the server has newer files in its place. */
-  private async renewManifest(id: string): Promise<void> {
-    const old = this.manifests.get(id) ?? {};
-    const sheets = await this.server.sheetsFor(
-      Object.keys(old)
-        .map(tileFromKey)
-        .filter(({ z }) => z === CELL_ZOOM),
-    );
-    if (sizeOf(sheets) === 0) throw new AppError("areas.nothingThere");
-    const manifest = await this.base.records.putFile(MANIFEST, sheets);
-    const area = this.find(id);
-    if (!area) return this.release(manifest, {});
-    this.manifests.set(id, sheets);
-    await this.update(id, { manifest, sizeBytes: sizeOf(sheets) });
-    await this.release(area.manifest, old);
+  private async renewed(area: StoredArea): Promise<StoredArea> {
+    const { manifest, sizeBytes } = await this.aimedAt(await this.files.latest(area), area);
+    await this.keep(area.id, { manifest, sizeBytes });
+    await this.files.release(this.find(area.id) ? area.manifest : manifest);
+    return { ...area, manifest, sizeBytes };
   }
 }

@@ -1,4 +1,4 @@
-import { cataloguePath, mapFilePath, withOverviews, WORLD } from "@twotrack/core/cells/sheets";
+import { cataloguePath, cellFromNumber, mapFilePath, withOverviews, WORLD } from "@twotrack/core/cells/sheets";
 import { type Catalogue, catalogueSchema, type MapFile, type Sheets } from "@twotrack/core/contract/catalogue";
 import { AppError, hasCode } from "@twotrack/core/contract/error";
 import { type Tile, tileKey } from "@twotrack/core/geo/tiles";
@@ -47,6 +47,10 @@ export class MapServer extends Observable<{ reachable: boolean }> {
     };
     const built = await found(cells);
     return Object.keys(built).length > 0 ? found(withOverviews(cells.filter((cell) => tileKey(cell) in built))) : {};
+  }
+
+  async sheetsOfCountry(code: string): Promise<Sheets> {
+    return this.sheetsFor((await this.catalogue(WORLD))?.countries[code]?.cells.map(cellFromNumber) ?? []);
   }
 
   async range(file: MapFile, offset: number, length: number, options?: AxiosRequestConfig): Promise<Uint8Array> {

@@ -2,6 +2,7 @@ import { filesOf } from "@twotrack/core/cells/sheets";
 import type { MapFile, Sheets } from "@twotrack/core/contract/catalogue";
 import { AppError } from "@twotrack/core/contract/error";
 import { sumOf } from "@twotrack/core/work/collections";
+import type { Files } from "../../device/types/storage";
 import type { BaseServices } from "../base";
 import type { MapServer } from "./mapServer";
 
@@ -20,6 +21,11 @@ export function sizeOf(sheets: Sheets): number {
   return sumOf(filesOf(sheets), ({ bytes }) => bytes);
 }
 
+export async function ensureRoom(files: Files, bytes: number): Promise<void> {
+  const short = bytes + RESERVE_BYTES - (await files.freeBytes());
+  if (short > 0) throw new AppError("areas.noRoom", { short });
+}
+
 /** The downloaded map files, which areas share. A file gets its name only when it is whole and checked. */
 export class Shelf {
   constructor(
@@ -27,10 +33,14 @@ export class Shelf {
     private readonly server: MapServer,
   ) {}
 
+  names(): Promise<string[]> {
+    return this.base.device.files.list(FOLDER);
+  }
+
   /** Fetches what is missing, and reports how many of all the bytes are there. */
   async fetch(wanted: MapFile[], signal: AbortSignal, report: (bytes: number) => void): Promise<void> {
     const { files } = this.base.device;
-    const present = new Set(await files.list(FOLDER));
+    const present = new Set(await this.names());
     const missing: { file: MapFile; had: number }[] = [];
     for (const file of wanted.filter(({ hash }) => !present.has(hash))) {
       missing.push({
@@ -39,8 +49,7 @@ export class Shelf {
       });
     }
     const needed = sumOf(missing, ({ file, had }) => file.bytes - had);
-    const short = needed + RESERVE_BYTES - (await files.freeBytes());
-    if (needed > 0 && short > 0) throw new AppError("areas.noRoom", { short });
+    if (needed > 0) await ensureRoom(files, needed);
 
     let done = sumOf(wanted, ({ bytes }) => bytes) - needed;
     report(done);

@@ -1,15 +1,16 @@
 import { Painter } from "@twotrack/core/cartography/painter";
 import type { MapOptions } from "@twotrack/core/cartography/style";
 import type { MapReader } from "@twotrack/core/cells/reader";
+import { TILE_POINTS } from "@twotrack/core/geo/camera";
 import { type Tile, tileKey } from "@twotrack/core/geo/tiles";
 import type { BaseServices } from "../base";
 import { Observable } from "../base/observable";
 import { paceOn } from "../base/pacing";
+import type { Satellite } from "./satellite";
 
-export const TILE_PIXELS = 512;
 export const DEEPEST_TILE_ZOOM = 17;
 const ROOT = "cache/tiles";
-/** About 100 MB. */
+/** About 100 MB, and twice that on the finest screens. */
 const MAX_TILES = 1200;
 const SHOW_EVERY_MS = 300;
 
@@ -17,10 +18,12 @@ interface Styled {
   key: string;
   folder: string;
   painter: Painter;
+  pixels: number;
+  photographic: boolean;
 }
 
 /** The folder of painted tiles that the flat map shows. Those who show it say which tiles they want. */
-export class TileFolder extends Observable<{ folder: string; revision: number }> {
+export class TileFolder extends Observable<{ folder: string; pixels: number; revision: number }> {
   private readonly wishes = new Map<string, { tiles: Tile[]; urgent: boolean }>();
   /** The data version of each file, the least recently wanted first. */
   private readonly painted = new Map<string, string>();
@@ -34,18 +37,22 @@ export class TileFolder extends Observable<{ folder: string; revision: number }>
   constructor(
     private readonly base: Pick<BaseServices, "device" | "faults" | "records">,
     private readonly reader: MapReader,
+    private readonly satellite: Satellite,
   ) {
-    super({ folder: `${ROOT}/none`, revision: 0 });
+    super({ folder: `${ROOT}/none`, pixels: 2 * TILE_POINTS, revision: 0 });
     this.emptied = base.device.files.remove(ROOT).catch(base.faults.report);
   }
 
-  restyle(options: MapOptions): void {
-    const key = JSON.stringify(options);
+  /** Tiles have two pixels to a point, or three on a screen that is finer than that. */
+  restyle(options: MapOptions, pixelRatio: number = 2): void {
+    const pixels = TILE_POINTS * (pixelRatio > 2 ? 3 : 2);
+    const key = JSON.stringify([options, pixels]);
     if (key === this.styled?.key) return;
     const folder = this.folders.get(key) ?? `${ROOT}/${this.base.device.crypto.uuid()}`;
     this.folders.set(key, folder);
-    this.styled = { key, folder, painter: new Painter(this.reader, this.base.device.canvas, options) };
-    this.set({ folder, revision: this.state.revision + 1 });
+    const painter = new Painter(this.reader, this.base.device.canvas, options);
+    this.styled = { key, folder, painter, pixels, photographic: options.layers?.base === "satellite" };
+    this.set({ folder, pixels, revision: this.state.revision + 1 });
     void this.review();
   }
 
@@ -85,23 +92,28 @@ export class TileFolder extends Observable<{ folder: string; revision: number }>
   }
 
   /** True when a file was written. */
-  private async seeTo(tile: Tile, { folder, painter }: Styled): Promise<boolean> {
+  private async seeTo(tile: Tile, { folder, painter, pixels, photographic }: Styled): Promise<boolean> {
     const { clock } = this.base.device;
     const path = `${folder}/${tileKey(tile)}`;
     this.seenTo.add(path);
     const version = await this.reader.dataVersion(tile);
     if (version === null) return false;
-    const outdated = this.painted.get(path) !== version;
+    // A tile that lacks some of its pictures holds only until more of them can be had.
+    const makeshift = `${version} at ${this.satellite.state.revision}`;
+    let kept = this.painted.get(path) ?? "";
+    const outdated = kept !== version && kept !== makeshift;
     if (outdated) {
       await clock.breathe();
-      const surface = await painter.paint(tile, TILE_PIXELS, paceOn(clock));
+      const { photos, final } = photographic ? await this.satellite.photosUnder(tile) : { photos: [], final: true };
+      kept = final ? version : makeshift;
+      const surface = await painter.paint(tile, pixels, paceOn(clock), photos);
       const bytes = await surface?.encode("jpeg");
       // The signal may have gone while it was painted, and taken some of its data.
       if (!bytes || (await this.reader.dataVersion(tile)) !== version) return false;
       await this.keep(path, bytes);
     }
     this.painted.delete(path);
-    this.painted.set(path, version);
+    this.painted.set(path, kept);
     await this.shrinkTo(MAX_TILES);
     return outdated;
   }

@@ -1,0 +1,69 @@
+import type { ExpressionSpecification, LayerSpecification } from "@maplibre/maplibre-gl-style-spec";
+import type { Poi } from "../contract/places";
+import type { Language, Units } from "../contract/settings";
+import { METRES_PER_FOOT } from "../geo/units";
+import { byZoom, classIs, drawn, labelled } from "./layerKit";
+import type { Palette } from "./palettes";
+import { styleZoom } from "./rules";
+
+/** The least important first. */
+export const FIRST_POI_ZOOM: Record<Poi["kind"], number> = { water: 13, viewpoint: 13, fuel: 12, camping: 12 };
+const POIS_BY_IMPORTANCE = Object.keys(FIRST_POI_ZOOM) as Poi["kind"][];
+const POI_NAME_ZOOM = 15;
+
+/** The later a layer, the more its labels matter. */
+export function labelLayers(
+  palette: Palette,
+  language: Language,
+  units: Units,
+  pois: Poi["kind"][],
+): LayerSpecification[] {
+  const name: ExpressionSpecification = ["coalesce", ["get", `name:${language}`], ["get", "name"]];
+  const height: ExpressionSpecification = ["round", ["/", ["get", "ele"], units === "metric" ? 1 : METRES_PER_FOOT]];
+  const alongLine = { "symbol-placement": "line", "text-size": 10.5, "symbol-spacing": 160 } as const;
+  const settlement = (kind: string, fromZoom: number, size: number, face: "regular" | "bold"): LayerSpecification =>
+    labelled(drawn(kind, "point", fromZoom, classIs(kind)), palette, palette.text, face, {
+      "text-field": name,
+      "text-size": byZoom({ 8: size - 2, 15: size + 2 }),
+      "symbol-sort-key": ["-", 0, ["coalesce", ["get", "population"], 0]],
+    });
+  return [
+    labelled(drawn("contour-height", "contour", 13, ["get", "major"]), palette, palette.contourText, "italic", {
+      ...alongLine,
+      "text-field": ["to-string", ["get", "ele"]],
+      "text-size": 9.5,
+      "symbol-spacing": 360,
+    }),
+    labelled(drawn("waterway-name", "waterway", 14, ["has", "name"]), palette, palette.waterText, "italic", alongLine),
+    labelled(drawn("way-name", "way", 14, ["has", "name"]), palette, palette.text, "regular", alongLine),
+    labelled(drawn("lake", "point", 14, classIs("lake")), palette, palette.waterText, "italic", { "text-size": 10.5 }),
+    labelled(drawn("pass", "point", 14, classIs("pass")), palette, palette.peakText, "italic", { "text-size": 10 }),
+    {
+      ...drawn("obstacle", "point", 14, classIs("gate", "ford")),
+      type: "symbol",
+      layout: { "icon-image": ["get", "class"] },
+    },
+    ...POIS_BY_IMPORTANCE.filter((kind) => pois.includes(kind)).map((kind) =>
+      labelled(drawn(`poi-${kind}`, "point", FIRST_POI_ZOOM[kind], classIs(kind)), palette, palette.text, "regular", {
+        "icon-image": kind,
+        "text-field": ["step", ["zoom"], "", styleZoom(POI_NAME_ZOOM), ["coalesce", ["get", "name"], ""]],
+        "text-size": 10,
+        "text-anchor": "top",
+        "text-offset": [0, 1.1],
+        "text-optional": true,
+      }),
+    ),
+    settlement("hamlet", 13, 10.5, "regular"),
+    labelled(drawn("peak", "point", 11, classIs("peak")), palette, palette.peakText, "italic", {
+      "icon-image": palette.peakIcon,
+      "text-field": ["concat", name, "\n", ["to-string", height]],
+      "text-size": byZoom({ 11: 10, 15: 12 }),
+      "text-anchor": "top",
+      "text-offset": [0, 0.5],
+      "symbol-sort-key": ["-", 0, ["get", "ele"]],
+    }),
+    settlement("village", 11, 12.5, "bold"),
+    settlement("town", 8, 14, "bold"),
+    settlement("city", 4, 15, "bold"),
+  ];
+}
