@@ -2,7 +2,7 @@ import { bboxOf } from "@twotrack/core/geo/bbox";
 import { type ReactNode, useEffect, useMemo } from "react";
 import { MapStage } from "../../components/map/MapStage";
 import { MapTitle } from "../../components/map/MapTitle";
-import { planScene } from "../../components/planner/planScene";
+import { markerMeaning, planScene } from "../../components/planner/planScene";
 import { PlanSummary } from "../../components/planner/PlanSummary";
 import { WaypointList } from "../../components/planner/WaypointList";
 import { RoundButton } from "../../components/ui";
@@ -28,7 +28,12 @@ export function PlannerScreen(): ReactNode {
       {...useMemo(() => planScene({ waypoints, legs }, t), [waypoints, legs, t])}
       viewpoint={viewpoint}
       onTap={(place) => planner.add(place)}
-      onMarkerDrop={(id, place) => planner.change(Number(id), place)}
+      onMarkerTap={(id) => markerMeaning(id).inserts && planner.insert(markerMeaning(id).index)}
+      onMarkerDrop={(id, place) => {
+        const { index, inserts } = markerMeaning(id);
+        if (inserts) planner.insert(index, place);
+        else planner.change(index, place);
+      }}
       top={
         <MapTitle title={t("planner.title")}>
           <RoundButton

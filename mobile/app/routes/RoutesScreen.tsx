@@ -1,54 +1,76 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useCallback } from "react";
-import { Button, Card, EmptyState, Failure, List, Loading, Page, Row } from "../../components/ui";
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from "react";
+import { NewRouteButtons } from "../../components/routes/NewRouteButtons";
+import { RouteCard } from "../../components/routes/RouteCard";
+import { Card, EmptyState, Failure, Field, List, Loading, Page, Row } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useLoaded } from "../../hooks/useLoaded";
-import { useOpenPlanner } from "../../hooks/useOpenPlanner";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import { namedLike } from "../../services/routes/search";
+
+function UnsavedPlan(): ReactNode {
+  const { planner } = useServices();
+  const { t } = useWords();
+  const navigation = useNavigation();
+  return (
+    useWatch(planner, () => planner.hasUnsavedWork) && (
+      <Card>
+        <Row
+          icon="create"
+          tone="warning"
+          title={t("planner.unsaved")}
+          description={t("planner.keepPlan")}
+          onPress={() => navigation.navigate("Planner")}
+        />
+      </Card>
+    )
+  );
+}
 
 export function RoutesScreen(): ReactNode {
-  const { routes: library, planner } = useServices();
-  const { t, format } = useWords();
-  const navigation = useNavigation();
-  const openPlanner = useOpenPlanner();
+  const { routes: library } = useServices();
+  const { t } = useWords();
   const { problem, retry } = useLoaded(useCallback(() => library.list(), [library]));
   const { routes } = useWatch(library);
-  const unsaved = useWatch(planner, () => planner.hasUnsavedWork);
-  const unread = problem ? <Failure problem={problem} retry={retry} /> : <Loading />;
+  const [typed, setTyped] = useState("");
+  const [unfoldedId, setUnfoldedId] = useState<string>();
+
+  function nothing(): ReactElement {
+    if (!routes) return problem ? <Failure problem={problem} retry={retry} /> : <Loading />;
+    if (routes.length > 0) return <EmptyState icon="search" title={t("route.noMatch")} hint={t("route.noMatchHint")} />;
+    return <EmptyState icon="trail-sign" title={t("route.empty")} hint={t("route.emptyHint")} />;
+  }
+
   return (
     <Page list title={t("route.title")} subtitle={t("route.subtitle")}>
       <List
-        items={routes ?? []}
+        items={useMemo(() => namedLike(routes ?? [], typed), [routes, typed])}
         keyOf={({ id }) => id}
-        show={({ id, name, distanceM, ascentM, updatedAt }) => (
-          <Card>
-            <Row
-              icon="trail-sign"
-              tone="secondary"
-              title={name}
-              description={`${format.distance(distanceM)} · ↑ ${format.height(ascentM)} · ${format.date(updatedAt)}`}
-              onPress={() => navigation.navigate("Route", { id })}
-            />
-          </Card>
+        show={(route) => (
+          <RouteCard
+            route={route}
+            unfolded={route.id === unfoldedId}
+            onFold={(unfolded) => setUnfoldedId(unfolded ? route.id : undefined)}
+          />
         )}
         above={
           <>
-            <Button icon="add" label={t("map.plan")} onPress={() => openPlanner([])} />
-            {unsaved && (
-              <Card>
-                <Row
-                  icon="create"
-                  tone="warning"
-                  title={t("planner.unsaved")}
-                  description={t("planner.keepPlan")}
-                  onPress={() => navigation.navigate("Planner")}
-                />
-              </Card>
+            <NewRouteButtons />
+            <UnsavedPlan />
+            {Boolean(routes?.length) && (
+              <Field
+                label={t("route.search")}
+                inputMode="search"
+                autoCorrect={false}
+                clearButtonMode="always"
+                value={typed}
+                onChangeText={setTyped}
+              />
             )}
           </>
         }
-        empty={routes ? <EmptyState icon="trail-sign" title={t("route.empty")} hint={t("route.emptyHint")} /> : unread}
+        empty={nothing()}
       />
     </Page>
   );

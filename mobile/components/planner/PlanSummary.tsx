@@ -7,6 +7,10 @@ import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { CourseFigures } from "../routes/CourseFigures";
 import { Button, Label, Loading, Notice, Row } from "../ui";
+import { TripButton } from "../vehicles/TripButton";
+
+/** A signal or a download may put these right. */
+const MAY_PASS = ["route.noMap", "route.beyondMap"];
 
 function RoutedPlan({ course }: { course: PlannedCourse }): ReactNode {
   const { planner, routes, device } = useServices();
@@ -37,10 +41,10 @@ function RoutedPlan({ course }: { course: PlannedCourse }): ReactNode {
   );
 }
 
-export function PlanSummary(): ReactNode {
+function PlanState(): ReactNode {
   const { planner } = useServices();
   const { t, explain } = useWords();
-  const { waypoints, legs, course } = useWatch(planner);
+  const { waypoints, legs, course, routing } = useWatch(planner);
   if (waypoints.length < 2)
     return (
       <Row
@@ -52,7 +56,20 @@ export function PlanSummary(): ReactNode {
   if (course) return <RoutedPlan course={course} />;
   const failed = legs.findIndex(({ problem }) => problem);
   const problem = legs[failed]?.problem;
-  if (!problem) return <Loading label={t("planner.routing")} />;
+  if (routing)
+    return (
+      <>
+        <Loading label={t("planner.routing")} />
+        <Button kind="quiet" icon="stop" label={t("planner.stop")} onPress={() => planner.cancel()} />
+      </>
+    );
+  const retry = <Button kind="quiet" icon="refresh" label={t("common.retry")} onPress={() => void planner.route()} />;
+  if (!problem)
+    return (
+      <Notice icon="pause-circle" text={t("planner.stopped")}>
+        {retry}
+      </Notice>
+    );
   return (
     <Notice
       icon="alert-circle"
@@ -61,6 +78,16 @@ export function PlanSummary(): ReactNode {
       text={explain(problem)}
     >
       <Button label={t("planner.useStraight")} onPress={() => planner.change(failed + 1, { straight: true })} />
+      {MAY_PASS.includes(problem.code) && retry}
     </Notice>
+  );
+}
+
+export function PlanSummary(): ReactNode {
+  return (
+    <>
+      <TripButton planning />
+      <PlanState />
+    </>
   );
 }

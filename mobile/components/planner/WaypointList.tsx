@@ -1,16 +1,17 @@
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { Button, disc, Label, layout, RoundButton } from "../ui";
+import { FirstFew } from "../ui/FirstFew";
+import { LegRow } from "./LegRow";
 import { waypointColor } from "./planScene";
 
 function WaypointRow({ index }: { index: number }): ReactNode {
   const { planner } = useServices();
-  const { t, format } = useWords();
-  const { waypoints, legs } = useWatch(planner);
-  const { leg, problem } = legs[index - 1] ?? {};
+  const { t } = useWords();
+  const { waypoints } = useWatch(planner);
   const number = index + 1;
   const isLast = number === waypoints.length;
   return (
@@ -24,16 +25,6 @@ function WaypointRow({ index }: { index: number }): ReactNode {
         <Label kind="strong">
           {index === 0 ? t("route.start") : isLast ? t("route.finish") : t("planner.waypoint", { number })}
         </Label>
-        {leg && (
-          <Label kind="small" tone="muted">
-            {[format.distance(leg.line.lengthM), leg.straight && t("planner.straight")].filter(Boolean).join(" · ")}
-          </Label>
-        )}
-        {problem && (
-          <Label kind="small" tone="danger">
-            {t("planner.legFailed", { from: index, to: number })}
-          </Label>
-        )}
       </View>
       <RoundButton
         kind="inset"
@@ -63,17 +54,47 @@ function WaypointRow({ index }: { index: number }): ReactNode {
 export function WaypointList(): ReactNode {
   const { planner } = useServices();
   const { t } = useWords();
+  const { waypoints } = useWatch(planner);
   return (
     <>
+      <View style={styles.tools}>
+        <Button
+          kind="quiet"
+          icon="swap-vertical"
+          label={t("planner.reverse")}
+          disabled={waypoints.length < 2}
+          style={styles.tool}
+          onPress={() => planner.reverse()}
+        />
+        <Button
+          kind="quiet"
+          icon="sync"
+          label={t("planner.closeLoop")}
+          disabled={!planner.isOpenEnded}
+          style={styles.tool}
+          onPress={() => planner.closeLoop()}
+        />
+      </View>
       <Label kind="heading" role="heading">
         {t("planner.waypoints")}
       </Label>
-      {useWatch(planner).waypoints.map((_, index) => (
-        <WaypointRow key={index} index={index} />
-      ))}
+      <FirstFew
+        count={20}
+        items={waypoints}
+        show={(_, index) => (
+          <Fragment key={index}>
+            {index > 0 && <LegRow end={index} />}
+            <WaypointRow index={index} />
+          </Fragment>
+        )}
+      />
       <Button kind="quiet" icon="close" label={t("planner.clear")} onPress={() => planner.clear()} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: 8 } });
+const styles = StyleSheet.create({
+  row: { gap: 8 },
+  tools: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  tool: { flexGrow: 1 },
+});

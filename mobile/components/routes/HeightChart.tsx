@@ -1,9 +1,10 @@
 import { heightProfile } from "@twotrack/core/geo/climb";
 import { MeasuredLine } from "@twotrack/core/geo/line";
 import type { LinePoint } from "@twotrack/core/geo/point";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useId, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
+import { LinearGradient, Stop } from "react-native-svg";
 import { useColors } from "../../contexts/ThemeContext";
 import { useWords } from "../../hooks/useWords";
 import { Label, layout } from "../ui";
@@ -12,9 +13,33 @@ const SAMPLES = 90;
 /** So that a flat route does not look like mountains. */
 const LEAST_RANGE_M = 60;
 
-export function HeightChart({ geometry, height = 64 }: { geometry: readonly LinePoint[]; height?: number }): ReactNode {
+/** A colour, from one share of the chart's width to another. */
+export interface Band {
+  from: number;
+  to: number;
+  color: string;
+}
+
+interface HeightChartProps {
+  geometry: readonly LinePoint[];
+  height?: number;
+  bands?: Band[];
+}
+
+function Stripes({ id, bands }: { id: string; bands: Band[] }): ReactNode {
+  return (
+    <LinearGradient id={id} x1="0" y1="0" x2="1" y2="0">
+      {bands.flatMap(({ from, to, color }, band) =>
+        [from, to].map((offset, end) => <Stop key={2 * band + end} offset={offset} stopColor={color} />),
+      )}
+    </LinearGradient>
+  );
+}
+
+export function HeightChart({ geometry, height = 64, bands }: HeightChartProps): ReactNode {
+  const id = useId();
   const { t, format } = useWords();
-  const { secondary } = useColors();
+  const { secondary, muted } = useColors();
   const [width, setWidth] = useState(0);
   const heights = useMemo(() => heightProfile(new MeasuredLine(geometry), SAMPLES), [geometry]);
   if (heights.length === 0) return null;
@@ -52,6 +77,12 @@ export function HeightChart({ geometry, height = 64 }: { geometry: readonly Line
             endFillColor={secondary}
             startOpacity={0.4}
             endOpacity={0.05}
+            {...(bands && {
+              color: muted,
+              thickness: 1,
+              areaGradientId: id,
+              areaGradientComponent: () => <Stripes id={id} bands={bands} />,
+            })}
             areaChart
             hideDataPoints
             hideAxesAndRules

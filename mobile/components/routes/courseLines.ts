@@ -7,16 +7,17 @@ import type { MapLine } from "../../device/types/flatMap";
 export interface Piece {
   points: readonly LatLon[];
   straight: boolean;
+  color?: string;
 }
 
 export function pieceLines(pieces: Piece[]): MapLine[] {
   const casings = pieces.map(({ points }, i) => ({ id: `casing-${i}`, points, color: WHITE, width: 10 }));
   return [
     ...casings,
-    ...pieces.map(({ points, straight }, i) => ({
+    ...pieces.map(({ points, straight, color = SOLID.violet }, i) => ({
       id: `route-${i}`,
       points,
-      color: SOLID.violet,
+      color,
       width: 6,
       dashed: straight,
     })),
@@ -24,9 +25,14 @@ export function pieceLines(pieces: Piece[]): MapLine[] {
 }
 
 /** A route's line, dashed where it follows no trail. */
-export function courseLines({ geometry, straightSpans }: Pick<RouteCourse, "geometry" | "straightSpans">): MapLine[] {
-  if (straightSpans.length === 0) return pieceLines([{ points: geometry, straight: false }]);
+export function courseLines(
+  { geometry, straightSpans }: Pick<RouteCourse, "geometry" | "straightSpans">,
+  color?: string,
+): MapLine[] {
+  if (straightSpans.length === 0) return pieceLines([{ points: geometry, straight: false, color }]);
   const line = new MeasuredLine(geometry);
   const cuts = [0, ...straightSpans.flatMap(({ fromM, toM }) => [fromM, toM]), line.lengthM];
-  return pieceLines(cuts.slice(1).map((toM, i) => ({ points: line.slice(cuts[i], toM), straight: i % 2 === 1 })));
+  return pieceLines(
+    cuts.slice(1).map((toM, i) => ({ points: line.slice(cuts[i], toM), straight: i % 2 === 1, color })),
+  );
 }

@@ -1,5 +1,6 @@
 export { account } from "./account";
 export { areas } from "./areas";
+export { check } from "./check";
 export { common } from "./common";
 export { gpx } from "./gpx";
 export { guide } from "./guide";

@@ -1,18 +1,16 @@
-import type { MapReader } from "@twotrack/core/cells/reader";
 import { AppError, hasCode, type Problem, problemOf } from "@twotrack/core/contract/error";
 import { type Route, type Waypoint, waypointSchema } from "@twotrack/core/contract/route";
-import { VEHICLE_PRESETS } from "@twotrack/core/contract/vehicle";
-import type { LatLon } from "@twotrack/core/geo/point";
+import { between, distanceM, type LatLon } from "@twotrack/core/geo/point";
 import { courseOf, type PlannedCourse } from "@twotrack/core/routing/course";
 import { type Leg, straightLeg } from "@twotrack/core/routing/leg";
-import { AVOID_NOTHING, type Profile } from "@twotrack/core/routing/profile";
 import { Router } from "@twotrack/core/routing/router";
 import type { Pace } from "@twotrack/core/work/pace";
-import { lightFormat } from "date-fns/lightFormat";
 import { z } from "zod";
 import type { BaseServices } from "../base";
 import { Observable } from "../base/observable";
 import { paceOn } from "../base/pacing";
+import type { MapServices } from "../maps";
+import type { VehicleServices } from "../vehicles";
 
 export const MAX_WAYPOINTS = 500;
 const UNDO_STEPS = 100;
@@ -26,6 +24,7 @@ const PLAN = {
   }),
 };
 
+type Given = BaseServices & MapServices & VehicleServices;
 type Plan = z.infer<typeof PLAN.schema>;
 
 /** Neither while the leg is being routed. */
@@ -53,8 +52,14 @@ const EMPTY: PlannerState = {
   history: [],
 };
 
-function legKey(from: Waypoint, to: Waypoint): string {
-  return [from.lat, from.lon, to.lat, to.lon, to.straight ?? false].join();
+function legKey(from: Waypoint, to: Waypoint, profile: string): string {
+  return [from.lat, from.lon, to.lat, to.lon, to.straight ? "straight" : profile].join();
+}
+
+/** Half-way along the leg that ends at a waypoint. */
+export function middleOfLeg({ waypoints, legs }: Pick<PlannerState, "waypoints" | "legs">, end: number): LatLon {
+  const line = legs[end - 1]?.leg?.line;
+  return line ? line.pointAt(line.lengthM / 2) : between(waypoints[end - 1], waypoints[end], 0.5);
 }
 
 /** The route being planned. It outlives the screen, and a kill. */
@@ -63,19 +68,24 @@ export class Planner extends Observable<PlannerState> {
   private abort = new AbortController();
 
   private constructor(
-    private readonly base: BaseServices,
-    private readonly reader: MapReader,
+    private readonly base: Given,
     plan: Plan | undefined,
   ) {
     super({ ...EMPTY, ...plan });
+    base.trip.onProfile(() => void this.route());
   }
 
-  static async open(base: BaseServices, reader: MapReader): Promise<Planner> {
-    return new Planner(base, reader, await base.records.get(PLAN));
+  static async open(base: Given): Promise<Planner> {
+    return new Planner(base, await base.records.get(PLAN));
   }
 
   get hasUnsavedWork(): boolean {
     return this.state.edited && this.state.waypoints.length > 1;
+  }
+
+  get isOpenEnded(): boolean {
+    const { waypoints } = this.state;
+    return waypoints.length > 1 && distanceM(waypoints[0], waypoints[waypoints.length - 1]) > 1;
   }
 
   /** Drops the plan for a new one, or for a saved route's. */
@@ -84,9 +94,26 @@ export class Planner extends Observable<PlannerState> {
     this.adopt(waypoints);
   }
 
-  add({ lat, lon }: LatLon): void {
-    if (this.state.waypoints.length < MAX_WAYPOINTS) this.edit([...this.state.waypoints, { lat, lon }]);
+  add(place: LatLon): void {
+    this.insert(this.state.waypoints.length, place);
+  }
+
+  /** Into the leg that ends at `index`. Both halves of a straight leg stay straight. */
+  insert(index: number, { lat, lon }: LatLon = middleOfLeg(this.state, index)): void {
+    const waypoints = [...this.state.waypoints];
+    waypoints.splice(index, 0, { lat, lon, ...(waypoints[index]?.straight && { straight: true }) });
+    if (waypoints.length <= MAX_WAYPOINTS) this.edit(waypoints);
     else this.base.faults.report(new AppError("planner.tooManyWaypoints", { limit: MAX_WAYPOINTS }));
+  }
+
+  /** A straight leg is marked at its end, which is now its other one. */
+  reverse(): void {
+    const { waypoints } = this.state;
+    this.edit(waypoints.map((waypoint, at) => ({ ...waypoint, straight: waypoints[at + 1]?.straight })).reverse());
+  }
+
+  closeLoop(): void {
+    if (this.isOpenEnded) this.add(this.state.waypoints[0]);
   }
 
   change(index: number, change: Partial<Waypoint>): void {
@@ -122,6 +149,12 @@ export class Planner extends Observable<PlannerState> {
     if (!signal.aborted) this.set({ routing: false });
   }
 
+  /** Stops the search. The legs found so far stay, and `route` goes on from them. */
+  cancel(): void {
+    this.abort.abort();
+    this.set({ routing: false });
+  }
+
   private edit(waypoints: Waypoint[]): void {
     this.set({ edited: true, history: [...this.state.history, this.state.waypoints].slice(-UNDO_STEPS) });
     this.adopt(waypoints);
@@ -133,24 +166,21 @@ export class Planner extends Observable<PlannerState> {
     void this.route();
   }
 
-  private profile(): Profile {
-    const date = lightFormat(this.base.device.clock.now(), "yyyy-MM-dd");
-    return { ...AVOID_NOTHING, vehicle: VEHICLE_PRESETS["4x4"], prefer: "offroad", date };
-  }
-
   private async routeLegs(pace: Pace): Promise<void> {
     const { waypoints } = this.state;
-    const keys = waypoints.slice(1).map((to, index) => legKey(waypoints[index], to));
-    this.routed = new Map([...this.routed].filter(([key]) => keys.includes(key)));
+    const router = new Router(this.base.reader, this.base.trip.profile());
+    const profile = JSON.stringify(router.profile);
+    const keys = waypoints.slice(1).map((to, index) => legKey(waypoints[index], to, profile));
+    const wanted = new Set(keys);
+    this.routed = new Map([...this.routed].filter(([key]) => wanted.has(key)));
     const results: LegResult[] = keys.map((key) => ({ leg: this.routed.get(key) }));
     this.set({ legs: [...results], course: null, routing: keys.length > 0 });
 
-    const router = new Router(this.reader, this.profile());
     for (const [index, key] of keys.entries()) {
       if (results[index].leg) continue;
       const [from, to] = [waypoints[index], waypoints[index + 1]];
       try {
-        const leg = await (to.straight ? straightLeg(this.reader, from, to, pace) : router.leg(from, to, pace));
+        const leg = await (to.straight ? straightLeg(this.base.reader, from, to, pace) : router.leg(from, to, pace));
         this.routed.set(key, leg);
         results[index] = { leg };
       } catch (error) {

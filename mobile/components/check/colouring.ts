@@ -1,0 +1,48 @@
+import type { Span } from "@twotrack/core/contract/route";
+import type { RouteCheck } from "@twotrack/core/routing/check";
+import type { Section } from "@twotrack/core/routing/findings";
+import { merged, spanLengthM } from "@twotrack/core/routing/spans";
+import { sumOf } from "@twotrack/core/work/collections";
+import type { TFunction } from "i18next";
+
+export type Colouring = "surface" | "difficulty";
+
+const NOT_SAID = "#64748B";
+const COLORS = {
+  surface: {
+    paved: "#2563EB",
+    gravel: "#0D9488",
+    dirt: "#A16207",
+    sand: "#EAB308",
+    rock: "#BE185D",
+    unpaved: "#EA580C",
+    unknown: NOT_SAID,
+  },
+  difficulty: { 1: "#16A34A", 2: "#2563EB", 3: "#EA580C", 4: "#DC2626", 5: "#86198F", unrated: NOT_SAID },
+};
+const UNCHECKED = "#A8B1BF";
+
+/** One surface or one difficulty, or what could not be checked. */
+export interface Share {
+  name: string;
+  color: string;
+  checked: boolean;
+  spans: Span[];
+  lengthM: number;
+}
+
+/** They add up to the whole line. */
+export function sharesOf({ sections, unchecked }: RouteCheck, colouring: Colouring, t: TFunction): Share[] {
+  const names: Record<string, string> = t(colouring === "surface" ? "check.surfaces" : "check.difficulties", {
+    returnObjects: true,
+  });
+  const valueOf = (section: Section): string => String(section[colouring] ?? "unrated");
+  return Object.entries(COLORS[colouring])
+    .map(([value, color]) => {
+      const spans = sections.filter((section) => valueOf(section) === value);
+      return { name: names[value], color, checked: true, spans: merged<Span>(spans, () => true) };
+    })
+    .concat({ name: t("check.unchecked"), color: UNCHECKED, checked: false, spans: unchecked })
+    .map((share) => ({ ...share, lengthM: sumOf(share.spans, spanLengthM) }))
+    .filter(({ lengthM }) => lengthM > 0);
+}
