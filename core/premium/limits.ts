@@ -19,6 +19,11 @@ export function hasPremium(user: Subscriber, now: number): boolean {
   return premiumDaysLeft(user, now) > 0;
 }
 
+/** Whether nothing has been bought beyond the trial. A store may round its end up to the day. */
+export function isOnTrial(user: User | null): boolean {
+  return Boolean(user?.trialStartedAt && premiumDaysLeft(user, user.trialStartedAt) <= TRIAL_DAYS + 1);
+}
+
 /** Whether a driver who has `used` of them may have one more. */
 export function allowsAnother(limit: Limit, used: number, isPremium: boolean): boolean {
   return isPremium || used < FREE_LIMITS[limit];

@@ -1,6 +1,7 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ChoiceCard } from "../../components/settings/ChoiceCard";
-import { Card, Page, ToggleRow } from "../../components/ui";
+import { Card, Page, Row, ToggleRow } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
@@ -8,6 +9,7 @@ import { useWords } from "../../hooks/useWords";
 export function SettingsScreen(): ReactNode {
   const { settings } = useServices();
   const { t } = useWords();
+  const navigation = useNavigation();
   const chosen = useWatch(settings);
   return (
     <Page title={t("settings.title")} subtitle={t("settings.subtitle")}>
@@ -42,6 +44,21 @@ export function SettingsScreen(): ReactNode {
           description={t("settings.voiceHint")}
           value={chosen.voice}
           onChange={(voice) => settings.change({ voice })}
+        />
+      </Card>
+      <Card>
+        <Row
+          icon="server"
+          title={t("settings.storage.title")}
+          description={t("settings.storage.subtitle")}
+          onPress={() => navigation.navigate("Storage")}
+        />
+        <Row
+          icon="information-circle"
+          tone="muted"
+          title={t("settings.about.title")}
+          description={t("settings.about.subtitle")}
+          onPress={() => navigation.navigate("About")}
         />
       </Card>
     </Page>

@@ -5,12 +5,14 @@ import type { AxiosRequestConfig } from "axios";
 import pLimit from "p-limit";
 import type { Stop } from "../../device/types/system";
 import type { BaseServices } from "../base";
-import { bearing } from "../base/api";
+import { bearing, NO_CONTENT } from "../base/api";
 import { Observable } from "../base/observable";
 import { type Credentials, Keychain } from "./keychain";
 
 export interface AccountState extends Credentials {
   isPremium: boolean;
+  /** The account that was last deleted here, for services to let go of what they kept for it. */
+  deletedId?: string | null;
 }
 
 const SIGNED_OUT = { user: null, email: null, token: null };
@@ -71,7 +73,7 @@ export class Account extends Observable<AccountState> {
   }
 
   async requestCode(email: string): Promise<void> {
-    await this.base.api.send(this.posting("/api/codes", { email }));
+    await this.base.api.call(NO_CONTENT, this.posting("/api/codes", { email }));
   }
 
   signIn(email: string, code: string): Promise<void> {
@@ -91,17 +93,21 @@ export class Account extends Observable<AccountState> {
 
   async revokeOldTokens(): Promise<void> {
     for (const token of this.state.toRevoke) {
-      await this.base.api.send({ method: "delete", url: "/api/session", ...bearing(token) }).catch((error: unknown) => {
-        if (!hasCode(error, "account.sessionEnded")) throw error;
-      });
+      await this.base.api
+        .call(NO_CONTENT, { method: "delete", url: "/api/session", ...bearing(token) })
+        .catch((error: unknown) => {
+          if (!hasCode(error, "account.sessionEnded")) throw error;
+        });
       await this.keep({ toRevoke: this.state.toRevoke.filter((other) => other !== token) });
     }
   }
 
   /** Deletes the account and all that the server holds of it. */
   async remove(): Promise<void> {
-    await this.base.api.send({ method: "delete", url: "/api/me" });
+    const deletedId = this.accountId;
+    await this.base.api.call(NO_CONTENT, { method: "delete", url: "/api/me" });
     await this.keep(SIGNED_OUT);
+    this.set({ deletedId });
   }
 
   async rename(displayName: string): Promise<void> {

@@ -70,7 +70,9 @@ export class Outbox extends Observable<{ items: OutboxItem[] }> {
       await this.adopt(account.accountId);
     }).catch(base.faults.report);
     base.connection.store.subscribe(this.flush);
-    account.store.subscribe(({ token, user }, before) => {
+    account.store.subscribe(({ token, user, deletedId }, before) => {
+      for (const { id, ownerId } of this.all)
+        if (ownerId && ownerId === deletedId) this.remove(id).catch(base.faults.report);
       if (token === before.token && user === before.user) return;
       const { accountId } = account;
       this.show(this.all);

@@ -1,13 +1,30 @@
 import { AppError, problemSchema } from "@twotrack/core/contract/error";
-import { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, create, isAxiosError, isCancel, mergeConfig } from "axios";
+import {
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  create,
+  isAxiosError,
+  isCancel,
+  mergeConfig,
+} from "axios";
 import axiosRetry, { exponentialDelay } from "axios-retry";
-import type { z } from "zod";
+import { z } from "zod";
 import type { Device } from "../../device/device";
 
 const TIMEOUT_MS = 15_000;
 const IDEMPOTENT_METHODS = ["get", "head", "put", "delete"];
 const PASSING_STATUSES = [401, 408, 429];
-const PASSING_CODES = ["common.unreachable", "common.serverTrouble", "common.cancelled", "account.sessionEnded", "account.tooManyRequests"];
+const PASSING_CODES = [
+  "common.unreachable",
+  "common.serverTrouble",
+  "common.cancelled",
+  "account.sessionEnded",
+  "account.tooManyRequests",
+];
+
+/** The schema of a 204. */
+export const NO_CONTENT = z.literal("");
 
 export class ApiError extends AppError {
   /** Null when no reply came. */

@@ -1,0 +1,22 @@
+import type { RouteSummary } from "@twotrack/core/contract/route";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSyncState } from "../../hooks/useSyncState";
+import { Icon, Label, layout } from "../ui";
+
+/** Stands under a route's row, in line with its text. */
+export function SyncBadge({ route }: { route: RouteSummary }): ReactNode {
+  const { text, icon, tone } = useSyncState(route);
+  return (
+    <View style={styles.badge}>
+      <Icon name={icon} tone={tone} size={15} />
+      <Label kind="small" tone={tone} style={layout.fill}>
+        {text}
+      </Label>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { flexDirection: "row", alignItems: "center", gap: 6, marginLeft: 60, marginTop: -12 },
+});

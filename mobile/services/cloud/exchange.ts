@@ -1,0 +1,116 @@
+import { MAX_NAME_LENGTH } from "@twotrack/core/contract/basics";
+import { CLOUD_LIMITS, type CloudEntry, cloudEntrySchema, cloudListSchema } from "@twotrack/core/contract/cloudRoute";
+import { AppError, hasCode } from "@twotrack/core/contract/error";
+import { routeSchema, type RouteSummary } from "@twotrack/core/contract/route";
+import type { AxiosRequestConfig } from "axios";
+import pLimit from "p-limit";
+import type { z } from "zod";
+import type { AccountServices } from "../account";
+import type { BaseServices } from "../base";
+import { NO_CONTENT } from "../base/api";
+import type { RouteServices } from "../routes";
+import { type LinkKey, type Links, nameOf, seenVersions } from "./links";
+
+export type CloudNeeds = BaseServices & AccountServices & Pick<RouteServices, "routes">;
+
+/** A long route on a weak signal. */
+const TRANSFER_TIMEOUT_MS = 120_000;
+
+export function isInCloudOf(ownerId: string | null, route: RouteSummary | undefined): boolean {
+  return route?.cloud === true && route.ownerId === ownerId;
+}
+
+/** Moves routes between phone and server, one job at a time. Nothing replaces a version that it has not seen. */
+export class Exchange {
+  private readonly inTurn = pLimit(1);
+
+  constructor(
+    private readonly given: CloudNeeds,
+    private readonly links: Links,
+  ) {}
+
+  /** Makes the cloud's copy what the route is now: there, changed or gone. */
+  push(key: LinkKey): Promise<void> {
+    return this.inTurn(async () => {
+      await this.links.load();
+      await (isInCloudOf(key.ownerId, await this.local(key)) ? this.upload(key) : this.withdraw(key));
+    });
+  }
+
+  pull(ownerId: string): Promise<void> {
+    return this.inTurn(async () => {
+      await this.links.load();
+      const { routes: entries } = await this.callAs(ownerId, cloudListSchema, { url: "/api/routes" });
+      const listed = new Set(entries.map(({ id }) => id));
+      // What the server has lost counts as never sent, and so goes up again.
+      for (const link of Object.values(this.links.state.links ?? {}))
+        if (link.ownerId === ownerId && link.synced !== null && !listed.has(link.id)) await this.links.remove(link);
+      for (const entry of entries) await this.follow({ ownerId, id: entry.id }, entry);
+    });
+  }
+
+  private async follow(key: LinkKey, { deleted, updatedAt }: CloudEntry): Promise<void> {
+    const { routes, outbox } = this.given;
+    const link = this.links.get(key);
+    const local = await this.local(key);
+    if (deleted) {
+      if (local?.updatedAt === link.synced) await routes.remove(key.id);
+      return this.links.remove(key);
+    }
+    const accountedFor = local !== undefined || outbox.state.items.some(({ id }) => id === nameOf(key));
+    if (!accountedFor || !seenVersions(link).includes(updatedAt)) await this.download(key, [link.synced, updatedAt]);
+  }
+
+  private async upload(key: LinkKey): Promise<void> {
+    const route = await this.given.routes.get(key.id);
+    const link = this.links.get(key);
+    if (link.synced === route.updatedAt) return;
+    const earlier = link.tried.filter((version) => version !== route.updatedAt).slice(2 - CLOUD_LIMITS.versions);
+    await this.links.put({ ...link, tried: [...earlier, route.updatedAt] });
+    const data = { route, replaces: seenVersions({ ...link, tried: earlier }) };
+    try {
+      await this.callOn(key, cloudEntrySchema, { method: "put", data });
+    } catch (error) {
+      if (hasCode(error, "cloud.changedElsewhere")) return this.download(key, [link.synced]);
+      throw error;
+    }
+    await this.links.put({ ...link, synced: route.updatedAt, tried: [] });
+  }
+
+  private async withdraw(key: LinkKey): Promise<void> {
+    const replaces = seenVersions(this.links.get(key));
+    if (replaces.length > 0) await this.callOn(key, NO_CONTENT, { method: "delete", data: { replaces } });
+    await this.links.remove(key);
+  }
+
+  /** A local version that is not among `expendable` lives on as a route of its own. */
+  private async download(key: LinkKey, expendable: (number | null)[]): Promise<void> {
+    const { routes, device, words } = this.given;
+    const theirs = await this.callOn(key, routeSchema, {}).catch((error: unknown) => {
+      // Deleted a moment ago, which the next try will see.
+      throw hasCode(error, "common.notFound") ? new AppError("common.cancelled") : error;
+    });
+    const local = await this.local(key);
+    if (local && !expendable.includes(local.updatedAt)) {
+      const suffix = words.state.t("cloud.otherVersion");
+      const name = `${local.name.slice(0, MAX_NAME_LENGTH - suffix.length - 1)} ${suffix}`;
+      await routes.put({ ...(await routes.get(key.id)), id: device.crypto.uuid(), name });
+    }
+    await routes.put(theirs);
+    await this.links.put({ ...this.links.get(key), synced: theirs.updatedAt, tried: [] });
+  }
+
+  private async local({ id }: LinkKey): Promise<RouteSummary | undefined> {
+    return (await this.given.routes.list()).find((route) => route.id === id);
+  }
+
+  private callOn<Reply>(key: LinkKey, schema: z.ZodType<Reply>, request: AxiosRequestConfig): Promise<Reply> {
+    return this.callAs(key.ownerId, schema, { ...request, url: `/api/routes/${key.id}`, timeout: TRANSFER_TIMEOUT_MS });
+  }
+
+  /** Another account may have signed in while the job waited for its turn. */
+  private async callAs<Reply>(ownerId: string, schema: z.ZodType<Reply>, request: AxiosRequestConfig): Promise<Reply> {
+    if (this.given.account.accountId !== ownerId) throw new AppError("common.cancelled");
+    return this.given.api.call(schema, request);
+  }
+}
