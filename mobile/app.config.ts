@@ -34,6 +34,7 @@ export default function appConfig(): ExpoConfig {
       ["expo-camera", { cameraPermission: "Twotrack scans invites and names the peaks that you see." }],
       ["expo-sensors", { motionPermission: "Twotrack names the peaks that you point the phone at." }],
       ["react-native-ble-plx", { modes: ["central"], bluetoothAlwaysPermission: "Twotrack reads your OBD adapter." }],
+      ["expo-secure-store", { faceIDPermission: false }],
       ["expo-localization", { supportedLocales: ["en", "de"] }],
       ["expo-audio", { enableBackgroundPlayback: true }],
       [

@@ -6,6 +6,7 @@ import morgan from "morgan";
 import { health } from "./controllers/health";
 import { errorReplies, unknownPath } from "./middlewares/errors";
 import { accountRoutes } from "./routes/accounts";
+import { cloudRouteRoutes } from "./routes/cloudRoutes";
 import { convoyRoutes } from "./routes/convoys";
 import { mapRoutes } from "./routes/maps";
 import type { LiveContext } from "./socket/hub";
@@ -28,6 +29,7 @@ export function createApp(context: LiveContext): Express {
     .use("/maps/satellite", satelliteRoutes(context))
     .use("/maps", mapRoutes(context))
     .use("/api", accountRoutes(context))
+    .use("/api", cloudRouteRoutes(context))
     .use(convoyRoutes(context))
     .use(unknownPath, errorReplies(context));
 }

@@ -1,6 +1,7 @@
 import type { Device } from "../device/device";
 import { type AccountServices, createAccountServices } from "./account";
 import { type BaseServices, createBaseServices } from "./base";
+import { type CloudServices, createCloudServices } from "./cloud";
 import { createGpxServices, type GpxServices } from "./gpx";
 import { createGuideServices, type GuideServices } from "./guide";
 import { createMapServices, type MapServices } from "./maps";
@@ -17,7 +18,8 @@ export type Services = BaseServices &
   RouteServices &
   GuideServices &
   GpxServices &
-  RecordingServices;
+  RecordingServices &
+  CloudServices;
 
 function adding<Needed, Added>(
   create: (given: Needed) => Promise<Added>,
@@ -35,7 +37,8 @@ export async function createServices(device: Device): Promise<Services> {
     .then(adding(createRouteServices))
     .then(adding(createGuideServices))
     .then(adding(createGpxServices))
-    .then(adding(createRecordingServices));
+    .then(adding(createRecordingServices))
+    .then(adding(createCloudServices));
   await services.locator.start();
   return services;
 }

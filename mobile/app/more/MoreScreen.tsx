@@ -7,6 +7,7 @@ const ENTRIES = [
   { screen: "Tracks", words: "tracks", icon: "analytics", tone: "danger" },
   { screen: "OfflineAreas", words: "areas", icon: "cloud-download", tone: "primary" },
   { screen: "Vehicles", words: "vehicles", icon: "car", tone: "secondary" },
+  { screen: "Account", words: "account", icon: "person", tone: "secondary" },
   { screen: "Settings", words: "settings", icon: "settings", tone: "muted" },
 ] as const;
 

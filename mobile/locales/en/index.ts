@@ -1,6 +1,7 @@
 export { account } from "./account";
 export { areas } from "./areas";
 export { check } from "./check";
+export { cloud } from "./cloud";
 export { common } from "./common";
 export { gpx } from "./gpx";
 export { guide } from "./guide";
