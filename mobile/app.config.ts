@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import openWith from "./config/openWith.json";
 
 function required(name: string, meaning: string): string {
   const value = process.env[name];
@@ -21,10 +22,12 @@ export default function appConfig(): ExpoConfig {
     ios: {
       bundleIdentifier: "app.twotrack",
       supportsTablet: true,
+      infoPlist: openWith.infoPlist,
       entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
     },
     android: {
       package: "app.twotrack",
+      intentFilters: openWith.intentFilters,
       adaptiveIcon: { foregroundImage: `${__dirname}/assets/mark.png`, backgroundColor: "#4F4FEC" },
       permissions: ["RECEIVE_BOOT_COMPLETED", "HIGH_SAMPLING_RATE_SENSORS"],
     },

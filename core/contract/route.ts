@@ -1,8 +1,23 @@
 import { z } from "zod";
-import { instantSchema, latLonSchema, linePointSchema, nameSchema } from "./basics";
+import { instantSchema, linePointSchema, nameSchema } from "./basics";
 
-export const waypointSchema = latLonSchema.extend({
+/** A point with whatever a GPX file said of it. */
+const describedPointSchema = linePointSchema.extend({
+  t: z.number().optional(),
   name: z.string().optional(),
+  desc: z.string().optional(),
+  sym: z.string().optional(),
+});
+
+export const routePointSchema = describedPointSchema.extend({
+  /** A new segment of a track begins here. */
+  gap: z.boolean().optional(),
+  /** One of a GPX route's own points. Those between only shape the line. */
+  via: z.boolean().optional(),
+});
+export type RoutePoint = z.infer<typeof routePointSchema>;
+
+export const waypointSchema = describedPointSchema.extend({
   /** The leg that ends here is a straight line, by the driver's choice. */
   straight: z.boolean().optional(),
 });
@@ -38,7 +53,7 @@ export type RouteSummary = z.infer<typeof routeSummarySchema>;
 /** The bulky part of a route, which the phone keeps in a file. */
 export const routeCourseSchema = z.object({
   waypoints: z.array(waypointSchema),
-  geometry: z.array(linePointSchema).min(1),
+  geometry: z.array(routePointSchema).min(1),
   manoeuvres: z.array(manoeuvreSchema),
   /** Stretches that follow no trail. */
   straightSpans: z.array(spanSchema),

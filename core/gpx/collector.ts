@@ -53,7 +53,7 @@ export class GpxCollector implements XmlListener {
   open(tag: string, attributes: Attributes | undefined): void {
     const { path } = this;
     const name = tag.slice(tag.indexOf(":") + 1);
-    if (path.length === 0) this.checkRoot(name, attributes?.version?.trim());
+    if (path.length === 0) this.checkVersion(attributes?.version?.trim());
     else if (!PARTS.get(path[path.length - 1])?.includes(name)) return void path.push(IGNORED);
     path.push(name);
     switch (name) {
@@ -95,8 +95,7 @@ export class GpxCollector implements XmlListener {
     return parent === "trk" ? this.track : parent === "rte" ? this.route : this.point;
   }
 
-  private checkRoot(name: string, version: string | undefined): void {
-    if (name !== "gpx") throw new AppError("gpx.notGpx");
+  private checkVersion(version: string | undefined): void {
     if (version !== "1.1" && !this.anyVersion)
       throw version ? new AppError("gpx.version", { version: version.slice(0, 24) }) : new AppError("gpx.noVersion");
   }

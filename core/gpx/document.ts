@@ -26,7 +26,3 @@ export interface GpxDocument extends Described {
   routes: GpxRoute[];
   waypoints: GpxPoint[];
 }
-
-export function shapedLine({ points }: GpxRoute): GpxPoint[] {
-  return points.flatMap((point) => [point, ...(point.shaping ?? [])]);
-}

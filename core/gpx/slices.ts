@@ -14,6 +14,8 @@ export interface XmlListener {
 type XmlNode = Record<string, XmlNode[]> & { ":@"?: Attributes; "#text"?: string };
 
 const MAX_DEPTH = 40;
+/** The most characters that a single text, comment or tag can be sure to be read with. */
+const LONGEST_UNCUT = 250_000;
 const CUT = "twotrack-cut";
 
 const parser = new XMLParser({
@@ -69,6 +71,7 @@ export class SlicedXml {
 
   write(text: string): void {
     this.pending = this.pending ? this.pending + text : text.trimStart();
+    if (this.pending && this.pending[0] !== "<") throw new AppError("gpx.notGpx");
     if (this.pending.length < this.retryAt) return;
     const slice = this.pending.slice(0, Math.max(0, this.pending.lastIndexOf("<")));
     const nodes = parsed(`${this.reopened(slice)}<${CUT}/>`);
@@ -76,10 +79,15 @@ export class SlicedXml {
     // A cut inside a comment, CDATA or the prolog waits for twice the text, which keeps the work linear.
     this.retryAt = open?.length ? 0 : 2 * this.pending.length;
     if (open?.length) this.take(slice, nodes, open);
+    else if (this.pending.length > LONGEST_UNCUT) throw this.damageAt(1);
   }
 
   end(): void {
     this.take(this.pending, parsed(this.reopened(this.pending)), []);
+  }
+
+  private damageAt(lineInSlice: number): AppError {
+    return new AppError("gpx.malformed", { line: this.linesRead + lineInSlice });
   }
 
   private reopened(slice: string): string {
@@ -88,9 +96,12 @@ export class SlicedXml {
 
   private take(slice: string, nodes: XmlNode[] | null, open: string[]): void {
     const verdict = XMLValidator.validate(open.reduceRight((xml, tag) => `${xml}</${tag}>`, this.reopened(slice)));
-    if (verdict !== true || !nodes)
-      throw new AppError("gpx.malformed", { line: this.linesRead + (verdict === true ? 1 : verdict.err.line) });
-    this.tell(nodes, 0, this.open.length, open.length);
+    const roots = nodes?.filter((node) => node["#text"] === undefined) ?? [];
+    // A web page is seldom well-formed, and should be refused for what it is.
+    if (roots.length > 0 && !/(^|:)gpx$/.test(tagOf(roots[0]))) throw new AppError("gpx.notGpx");
+    if (verdict !== true) throw this.damageAt(verdict.err.line);
+    if (roots.length !== 1) throw this.damageAt(1);
+    this.tell(roots, 0, this.open.length, open.length);
     this.open = open;
     this.pending = this.pending.slice(slice.length);
     this.linesRead += slice.split("\n").length - 1;

@@ -25,7 +25,7 @@ export interface GuideState {
   arrived: boolean;
 }
 
-export type GuideEvent = "offTrack" | "backOnTrack" | "arrived";
+export type GuideEvent = "offTrack" | "backOnTrack" | "onRoute" | "arrived";
 
 export interface GuideStep {
   state: GuideState;
@@ -48,8 +48,7 @@ export function isOffTrack(state: GuideState): boolean {
   return state.alertedAt !== null;
 }
 
-/** The end of a line that is still `growing` is no destination. */
-export function guideStep(line: RouteLine, before: GuideState, fix: Fix, growing: boolean = false): GuideStep {
+export function guideStep(line: RouteLine, before: GuideState, fix: Fix, mayArrive: boolean = true): GuideStep {
   if (before.arrived) return { state: before, events: [] };
   const events: GuideEvent[] = [];
   const passes = line.passesNear(fix, OFF_TRACK_M);
@@ -75,7 +74,7 @@ export function guideStep(line: RouteLine, before: GuideState, fix: Fix, growing
     progress = advance(progress, passes, fix);
     joinedAtM = Math.min(joinedAtM ?? Infinity, progress.alongM);
   }
-  let arrived = !growing && joinedAtM !== null && line.lengthM - progress.alongM <= ARRIVAL_M;
+  let arrived = mayArrive && passes.length > 0 && joinedAtM !== null && line.lengthM - progress.alongM <= ARRIVAL_M;
   if (arrived && line.isLoop && line.lengthM - (joinedAtM ?? 0) < Math.min(LOOP_APPROACH_M, line.lengthM / 4)) {
     progress = progressAt(0, line.points[0]);
     arrived = false;

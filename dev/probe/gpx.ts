@@ -1,7 +1,7 @@
 import { readFile, stat, writeFile } from "node:fs/promises";
 import { MeasuredLine } from "@twotrack/core/geo/line";
 import type { LatLon } from "@twotrack/core/geo/point";
-import { shapedLine } from "@twotrack/core/gpx/document";
+import { shapedLine } from "@twotrack/core/gpx/courses";
 import { checkGpxSize, readGpx } from "@twotrack/core/gpx/read";
 import { writeGpx } from "@twotrack/core/gpx/write";
 import { sumOf } from "@twotrack/core/work/collections";

@@ -3,6 +3,7 @@ import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Gates } from "../components/account/Gates";
+import { ArrivingGpx } from "../components/gpx/ImportGpx";
 import { EmptyState, layout, Toasts } from "../components/ui";
 import { AskProvider } from "../contexts/AskContext";
 import { ServicesContext } from "../contexts/ServicesContext";
@@ -22,6 +23,7 @@ function Running({ services }: { services: Services }): ReactNode {
         <AskProvider>
           <Gates>
             <Navigator>
+              <ArrivingGpx />
               <Toasts />
             </Navigator>
           </Gates>

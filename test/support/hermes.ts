@@ -1,6 +1,6 @@
 import { fileURLToPath } from "node:url";
 import { createContext, runInContext } from "node:vm";
-import { build } from "esbuild";
+import { build, type Plugin } from "esbuild";
 
 const TAKE_AWAY = `
   for (const name of ["WebAssembly", "SharedArrayBuffer", "Atomics", "FinalizationRegistry"]) delete globalThis[name];
@@ -18,6 +18,15 @@ class Utf8Decoder extends TextDecoder {
   }
 }
 
+/** Metro takes a package's "react-native" swaps of files before its "browser" ones. esbuild knows only the latter. */
+const nativeTwins: Plugin = {
+  name: "native-twins",
+  setup: ({ onLoad }) =>
+    onLoad({ filter: /@exodus.*\.browser\.js$/ }, ({ path }) => ({
+      contents: `export * from ${JSON.stringify(path.replace(".browser.js", ".native.js"))}`,
+    })),
+};
+
 /** A module, bundled with its libraries as for a phone, in a world with only what Hermes and React Native have. */
 export async function importOnHermes(entry: URL) {
   const { outputFiles } = await build({
@@ -25,6 +34,7 @@ export async function importOnHermes(entry: URL) {
     bundle: true,
     write: false,
     globalName: "entry",
+    plugins: [nativeTwins],
     conditions: ["react-native"],
     mainFields: ["react-native", "browser", "main"],
   });

@@ -2,11 +2,12 @@ import { type ReactNode, useEffect } from "react";
 import { AccountSection } from "./AccountSection";
 import { CameraSection } from "./CameraSection";
 import { Section, useSwitch } from "./controls";
+import { GpxSection } from "./GpxSection";
 import { PhoneSection } from "./PhoneSection";
 import type { Simulator } from "./simulator";
 import { VehicleSection } from "./VehicleSection";
 
-const SECTIONS = [VehicleSection, PhoneSection, AccountSection, CameraSection];
+const SECTIONS = [VehicleSection, PhoneSection, GpxSection, AccountSection, CameraSection];
 
 export function Panel(simulator: Simulator): ReactNode {
   const onScreen = useSwitch(simulator.phone.onScreen);

@@ -1,13 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useEffect, useMemo } from "react";
+import { type ReactNode, useEffect } from "react";
+import { GuideAdvice } from "../../components/guide/GuideAdvice";
 import { NextStepCard } from "../../components/guide/NextStepCard";
-import { TripCard } from "../../components/guide/TripCard";
+import { TripDetails } from "../../components/guide/TripDetails";
+import { TripSummary } from "../../components/guide/TripSummary";
 import { LocationPrompt } from "../../components/map/LocationPrompt";
 import { MapStage } from "../../components/map/MapStage";
 import { TouchLock } from "../../components/map/TouchLock";
-import { courseLines } from "../../components/routes/courseLines";
 import { RoundButton } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
+import { useGuideScene } from "../../hooks/useGuideScene";
 import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
@@ -34,14 +36,18 @@ export function NavigationScreen(): ReactNode {
     <MapStage
       driving
       viewpoint={viewpoint}
-      lines={useMemo(() => course && courseLines(course), [course])}
+      {...useGuideScene()}
       top={
         <>
           <Live show={(guidance) => <NextStepCard guidance={guidance} viewpoint={viewpoint} />} />
+          <Live show={(guidance) => <GuideAdvice guidance={guidance} />} />
           <LocationPrompt />
         </>
       }
-      bottom={<Live show={(guidance) => <TripCard guidance={guidance} />} />}
+      sheet={{
+        summary: <Live show={(guidance) => <TripSummary guidance={guidance} />} />,
+        details: <Live show={(guidance) => <TripDetails guidance={guidance} />} />,
+      }}
       leftButtons={
         <>
           <RoundButton

@@ -1,97 +1,38 @@
-import { bearing } from "@twotrack/core/geo/point";
-import { nextManoeuvreIndex } from "@twotrack/core/guidance/prompts";
-import { isOffTrack } from "@twotrack/core/guidance/step";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { type GRADIENTS, RADIUS, SHADOW } from "../../constants/theme";
+import { RADIUS, SHADOW } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import type { Guidance } from "../../services/guide/guide";
-import { compassPoint, instruction } from "../../services/guide/phrases";
+import { nextStepOf } from "../../services/guide/nextStep";
 import type { Viewpoint } from "../../services/maps/viewpoint";
 import { Gradient, Icon, Label, layout } from "../ui";
 import { ManoeuvreArrow } from "./ManoeuvreArrow";
 
-function StepCard({
-  kind,
-  picture,
-  children,
-}: {
-  kind?: keyof typeof GRADIENTS;
-  picture: ReactNode;
-  children: ReactNode;
-}): ReactNode {
-  return (
-    <Gradient kind={kind} role={kind ? "alert" : undefined} testID="next-step" style={[layout.row, styles.card]}>
-      {picture}
-      <View style={layout.fill}>{children}</View>
-    </Gradient>
-  );
-}
-
-export function NextStepCard({
-  guidance: { course, line, state },
-  viewpoint,
-}: {
-  guidance: Guidance;
-  viewpoint: Viewpoint;
-}): ReactNode {
-  const wording = useWords();
-  const { t, format } = wording;
+export function NextStepCard({ guidance, viewpoint }: { guidance: Guidance; viewpoint: Viewpoint }): ReactNode {
   const { fix } = useWatch(useServices().locator);
   const mapHeading = useWatch(viewpoint, ({ view }) => Math.round(view.heading));
-  const { nearest, progress } = state;
-
-  if (state.arrived || !fix || !nearest) {
-    return (
-      <StepCard
-        kind={state.arrived ? "success" : undefined}
-        picture={<Icon name={state.arrived ? "flag" : "locate"} size={48} tone="white" />}
-      >
-        <Label kind="title" tone="white">
-          {t(state.arrived ? "guide.arrived" : "map.waitingForGps")}
-        </Label>
-        <Label tone="white" numberOfLines={1}>
-          {course.name}
-        </Label>
-      </StepCard>
-    );
-  }
-  if (isOffTrack(state) || state.joinedAtM === null) {
-    const back = bearing(fix, line.pointAt(nearest.alongM));
-    return (
-      <StepCard
-        kind={isOffTrack(state) ? "danger" : undefined}
-        picture={<ManoeuvreArrow kind="straight" turned={back - mapHeading} />}
-      >
-        <Label kind="title" tone="white">
-          {t(isOffTrack(state) ? "guide.offTrack" : "guide.joinRoute")}
-        </Label>
-        <Label kind="heading" tone="white">
-          {t("guide.wayBack", { distance: format.distance(nearest.offM, 5), direction: compassPoint(wording, back) })}
-        </Label>
-      </StepCard>
-    );
-  }
-  const next = course.manoeuvres[nextManoeuvreIndex(course.manoeuvres, progress.alongM)] ?? {
-    kind: "arrive",
-    atM: line.lengthM,
-  };
+  const { tone, headline, text, note, manoeuvre, bearing, icon } = nextStepOf(useWords(), guidance, fix);
   return (
-    <StepCard picture={<ManoeuvreArrow {...next} />}>
-      <Label kind="figure" tone="white">
-        {format.distance(Math.max(next.atM - progress.alongM, 0), 10)}
-      </Label>
-      <Label kind="heading" tone="white">
-        {instruction(wording, next)}
-      </Label>
-      {next.onto ? (
-        <Label tone="white" numberOfLines={1}>
-          {next.onto}
+    <Gradient kind={tone} role={tone ? "alert" : undefined} testID="next-step" style={[layout.row, styles.card]}>
+      {manoeuvre && <ManoeuvreArrow {...manoeuvre} />}
+      {bearing !== undefined && <ManoeuvreArrow kind="straight" turned={bearing - mapHeading} />}
+      {icon && <Icon name={icon} size={48} tone="white" />}
+      <View style={layout.fill}>
+        <Label kind={manoeuvre ? "figure" : "title"} tone="white">
+          {headline}
         </Label>
-      ) : null}
-    </StepCard>
+        <Label kind={icon ? "body" : "heading"} tone="white" numberOfLines={icon ? 1 : 3}>
+          {text}
+        </Label>
+        {note ? (
+          <Label tone="white" numberOfLines={1}>
+            {note}
+          </Label>
+        ) : null}
+      </View>
+    </Gradient>
   );
 }
 

@@ -1,0 +1,68 @@
+import type { RouteCourse, RoutePoint, Span, Waypoint } from "../contract/route";
+import { MeasuredLine } from "../geo/line";
+import type { GpxDocument, GpxPoint, GpxRoute } from "./document";
+
+/** A shorter gap between two segments is drawn as part of the line. */
+export const NOTABLE_GAP_M = 30;
+
+/** One of a file's tracks or routes. */
+export interface GpxLine {
+  kind: "track" | "route";
+  name?: string;
+  geometry: RoutePoint[];
+}
+
+export function segmentsOf(geometry: readonly RoutePoint[]): RoutePoint[][] {
+  const segments: RoutePoint[][] = [];
+  for (const point of geometry) {
+    if (segments.length > 0 && !point.gap) segments[segments.length - 1].push(point);
+    else segments.push([{ ...point, gap: undefined }]);
+  }
+  return segments;
+}
+
+export function geometryOf(segments: RoutePoint[][]): RoutePoint[] {
+  return segments.flatMap((points, index) =>
+    index === 0 ? points : [{ ...points[0], gap: true }, ...points.slice(1)],
+  );
+}
+
+export function shapedLine({ points }: GpxRoute): RoutePoint[] {
+  return points.flatMap(({ shaping = [], ...point }) => [{ ...point, via: true }, ...shaping]);
+}
+
+export function linesOf({ tracks, routes }: GpxDocument): GpxLine[] {
+  return [
+    ...tracks.map(({ name, segments }): GpxLine => ({ kind: "track", name, geometry: geometryOf(segments) })),
+    ...routes.map((route): GpxLine => ({ kind: "route", name: route.name, geometry: shapedLine(route) })),
+  ];
+}
+
+/** It has no manoeuvres: guidance works them out from the maps that are there on the day. */
+export function importedCourse(geometry: RoutePoint[], waypoints: Waypoint[]): RouteCourse {
+  const straightSpans: Span[] = [];
+  if (geometry.some(({ gap }) => gap)) {
+    const { alongM } = new MeasuredLine(geometry);
+    geometry.forEach(({ gap }, i) => {
+      if (gap && alongM[i] - alongM[i - 1] > NOTABLE_GAP_M)
+        straightSpans.push({ fromM: alongM[i - 1], toM: alongM[i] });
+    });
+  }
+  return { geometry, waypoints, straightSpans, manoeuvres: [] };
+}
+
+function routePointsOf(geometry: RoutePoint[]): GpxPoint[] {
+  const points: GpxPoint[] = [];
+  for (const point of geometry) {
+    if (point.via) points.push({ ...point });
+    else (points[points.length - 1].shaping ??= []).push(point);
+  }
+  return points;
+}
+
+/** What came as a GPX route leaves as one. All else is a track, which other apps show without routing it again. */
+export function documentOf({ name, geometry, waypoints }: RouteCourse & { name: string }): GpxDocument {
+  return geometry[0].via
+    ? { name, waypoints, routes: [{ name, points: routePointsOf(geometry) }], tracks: [] }
+    : { name, waypoints, routes: [], tracks: [{ name, segments: segmentsOf(geometry) }] };
+}

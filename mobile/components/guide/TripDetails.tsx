@@ -1,0 +1,145 @@
+import { useBottomSheet } from "@gorhom/bottom-sheet";
+import { climbOf } from "@twotrack/core/geo/climb";
+import type { LinePoint } from "@twotrack/core/geo/point";
+import { distanceToM, reliefAhead, remainingM, routeOf } from "@twotrack/core/guidance/journey";
+import { memo, type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { useServices } from "../../contexts/ServicesContext";
+import { useWatch } from "../../hooks/useWatch";
+import { useWords } from "../../hooks/useWords";
+import type { Guidance } from "../../services/guide/guide";
+import { HeightChart } from "../routes/HeightChart";
+import { Button, layout, RoundButton, Row, Stats } from "../ui";
+
+const CLIMB_EVERY_M = 200;
+/** A waypoint this near has been reached. */
+const REACHED_M = 20;
+const UNKNOWN = "—";
+
+const ClimbChart = memo(HeightChart);
+
+/** It takes a pass over the whole line, so it is not worked out for every fix. */
+function useClimbAhead(guidance: Guidance): { relief: LinePoint[]; ascentM: number | null } {
+  const key = `${Math.round(remainingM(guidance) / CLIMB_EVERY_M)} ${guidance.outlook?.toM}`;
+  function measured(): { key: string; relief: LinePoint[]; ascentM: number | null } {
+    const relief = reliefAhead(guidance);
+    return { key, relief, ascentM: relief.some(({ ele }) => ele !== undefined) ? climbOf(relief).ascentM : null };
+  }
+  const [climb, setClimb] = useState(measured);
+  if (climb.key !== key) setClimb(measured());
+  return climb;
+}
+
+function NextStops({ guidance }: { guidance: Guidance }): ReactNode {
+  const { t, format } = useWords();
+  const stops = useWatch(useServices().guide, (state) => state.stops);
+  const { state, outlook } = routeOf(guidance);
+  const { alongM } = state.progress;
+  const stop = stops.find((one) => one.alongM > alongM + REACHED_M);
+  const fuel = outlook?.fuel.find(({ atM }) => atM > alongM);
+  const away = (routeM: number): string => format.distance(distanceToM(guidance, routeM), 10);
+  return (
+    <>
+      {stop && (
+        <Row
+          icon="location"
+          tone="secondary"
+          title={t("guide.nextWaypoint", { distance: away(stop.alongM) })}
+          description={stop.name ?? t("guide.waypoint", { number: stop.number })}
+        />
+      )}
+      {fuel ? (
+        <Row
+          icon="speedometer"
+          tone="warning"
+          title={t("guide.nextFuel", { distance: away(fuel.atM) })}
+          description={[fuel.name, t("guide.offRoute", { distance: format.distance(fuel.offM, 10) })]
+            .filter(Boolean)
+            .join(" · ")}
+        />
+      ) : (
+        outlook && (
+          <Row icon="speedometer" tone="warning" title={t("guide.noFuel")} description={t("guide.noFuelHint")} />
+        )
+      )}
+    </>
+  );
+}
+
+function TripActions({ guidance }: { guidance: Guidance }): ReactNode {
+  const { guide } = useServices();
+  const { t } = useWords();
+  const { collapse } = useBottomSheet();
+  const closing = (action: () => Promise<void>) => (): Promise<void> => {
+    collapse();
+    return action();
+  };
+  const onLine = guidance.state.joinedAtM !== null && guidance.state.offSince === null;
+  return (
+    <>
+      {onLine ? (
+        <Button
+          large
+          icon="hand-left"
+          label={t("guide.detours.blocked")}
+          onPress={closing(() => guide.detour("blocked"))}
+        />
+      ) : (
+        <Button
+          large
+          icon="return-up-back"
+          label={t("guide.detours.nearest")}
+          onPress={closing(() => guide.detour("back"))}
+        />
+      )}
+      <Button
+        large
+        kind="quiet"
+        icon="flag"
+        label={t("guide.detours.start")}
+        onPress={closing(() => guide.detour("start"))}
+      />
+      <Button
+        large
+        kind="quiet"
+        icon="swap-vertical"
+        label={t("guide.reverse")}
+        onPress={closing(() => guide.reverse())}
+      />
+    </>
+  );
+}
+
+export function TripDetails({ guidance }: { guidance: Guidance }): ReactNode {
+  const { guide } = useServices();
+  const { t, format } = useWords();
+  const tripM = useWatch(guide, (state) => state.tripM);
+  const { relief, ascentM } = useClimbAhead(guidance);
+  return (
+    <>
+      <View style={[layout.row, { gap: 8 }]}>
+        <View style={layout.fill}>
+          <Stats
+            stats={[
+              {
+                icon: "trending-up",
+                tone: "success",
+                label: t("guide.climbAhead"),
+                value: ascentM === null ? UNKNOWN : format.height(ascentM),
+              },
+              { icon: "stopwatch", label: t("guide.trip"), value: format.distance(tripM, 10) },
+            ]}
+          />
+        </View>
+        <RoundButton kind="inset" large icon="refresh" label={t("guide.resetTrip")} onPress={() => guide.resetTrip()} />
+      </View>
+      {!guidance.state.arrived && (
+        <>
+          <ClimbChart geometry={relief} />
+          <NextStops guidance={guidance} />
+          <TripActions guidance={guidance} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useBottomSheet } from "@gorhom/bottom-sheet";
+import { remainingM, remainingSeconds, routeOf } from "@twotrack/core/guidance/journey";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useAsk } from "../../contexts/AskContext";
+import { useServices } from "../../contexts/ServicesContext";
+import { useWatch } from "../../hooks/useWatch";
+import { useWords } from "../../hooks/useWords";
+import type { Guidance } from "../../services/guide/guide";
+import { Button, Label, layout, ProgressBar, RoundButton } from "../ui";
+
+/** Beyond this, a time of day would not say which day. */
+const LONGEST_DRIVE_S = 16 * 3600;
+
+export function TripSummary({ guidance }: { guidance: Guidance }): ReactNode {
+  const { guide, locator, device } = useServices();
+  const { t, format } = useWords();
+  const { animatedIndex, expand, collapse } = useBottomSheet();
+  const ask = useAsk();
+  const { fix } = useWatch(locator);
+
+  const end = (): Promise<void> => guide.stop();
+  const askEnd = (): void =>
+    ask.choice({ title: t("guide.endQuestion"), choices: [{ label: t("guide.end"), danger: true, act: end }] });
+  if (guidance.state.arrived) return <Button large icon="checkmark" label={t("common.done")} onPress={end} />;
+
+  const { course, line } = routeOf(guidance);
+  const metres = remainingM(guidance);
+  const seconds = remainingSeconds(guidance);
+  const arrival =
+    seconds > LONGEST_DRIVE_S
+      ? t("guide.hoursLeft", { hours: format.number(seconds / 3600) })
+      : t("guide.arrival", { time: format.time((fix?.t ?? device.clock.now()) + 1000 * seconds) });
+  return (
+    <>
+      <View style={[layout.row, { gap: 8 }]}>
+        <View style={layout.fill}>
+          <Label
+            kind="figure"
+            testID="remaining"
+            aria-label={`${t("guide.remaining")}: ${format.distance(metres, 10)}`}
+          >
+            {format.distance(metres, 10)}
+          </Label>
+          <Label tone="muted">{`${arrival} · ${format.speed(fix?.speed ?? 0)}`}</Label>
+        </View>
+        <RoundButton
+          kind="inset"
+          large
+          icon="options"
+          label={t("guide.more")}
+          onPress={() => (animatedIndex.get() > 0.5 ? collapse() : expand())}
+        />
+        <RoundButton kind="inset" large icon="close" tone="danger" label={t("guide.end")} onPress={askEnd} />
+      </View>
+      <ProgressBar label={course.name} share={Math.max(1 - metres / (line.lengthM || 1), 0)} />
+    </>
+  );
+}
