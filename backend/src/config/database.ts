@@ -6,7 +6,8 @@ import type { Logger } from "winston";
 const MIGRATION_LOCK = 20_270_107;
 
 export function openPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionTimeoutMillis: 5000, ...config });
+  // A database host that vanishes closes no socket, so only a timeout ends the wait.
+  const pool = new pg.Pool({ connectionTimeoutMillis: 5000, query_timeout: 30_000, ...config });
   // Without listeners, a connection that PostgreSQL drops would end the process.
   pool.on("connect", (client) =>
     client.on("error", ({ message }) => logger.warn(`Database connection lost: ${message}`)),
@@ -17,7 +18,8 @@ export function openPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
 
 /** A second node waits for the first, where the library's own lock would make it fail. */
 export async function migrate(pool: pg.Pool): Promise<void> {
-  const dbClient = await pool.connect();
+  const dbClient = new pg.Client({ ...pool.options, query_timeout: undefined });
+  await dbClient.connect();
   try {
     await dbClient.query("SELECT pg_advisory_lock($1)", [MIGRATION_LOCK]);
     const dir = fileURLToPath(new URL("../../migrations", import.meta.url));
@@ -31,7 +33,7 @@ export async function migrate(pool: pg.Pool): Promise<void> {
       log: () => undefined,
     });
   } finally {
-    dbClient.release(true);
+    await dbClient.end();
   }
 }
 
