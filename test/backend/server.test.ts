@@ -16,7 +16,8 @@ let onMail = async () => undefined;
 const smtp = new SMTPServer({
   disabledCommands: ["STARTTLS"],
   disableReverseLookup: true,
-  onAuth: ({ username, password }, _session, done) => done(password === "postage" ? null : new Error("Wrong password"), { user: username }),
+  onAuth: ({ username, password }, _session, done) =>
+    done(password === "postage" ? null : new Error("Wrong password"), { user: username }),
   onRcptTo: ({ address }, _session, done) => done(address.startsWith("unknown") ? new Error(`No ${address}`) : null),
   async onData(stream, { envelope }, done) {
     mails.set(envelope.rcptTo[0].address, await text(stream));
@@ -119,7 +120,10 @@ test("a database restart gives 503s and then recovery, and maps are served meanw
   await http.get("/api/me").expect(503, { code: "common.serverTrouble", params: {} });
   await http.post("/api/guests").send(newGuestKey()).expect(503);
   await http.get("/health").expect(503);
-  await http.get(`/maps/files/${readdirSync(`${inject("island").folder}/files`)[0]}`).expect(200);
+  const mapFile = readdirSync(inject("island").folder, { recursive: true }).findLast((path) =>
+    path.startsWith("files/"),
+  );
+  await http.get(`/maps/${mapFile}`).expect(200);
   await proxy.up();
   for (const at of [url, otherUrl]) await supertest(at).get("/health").expect(200);
   await http.get("/api/me").expect(200);

@@ -13,6 +13,7 @@ import { type LinkKey, Links, nameOf, seenVersions } from "./links";
 const KIND = "cloudRoute";
 const WATCH_EVERY_MS = 15_000;
 
+/** A deleted route has no `updatedAt`. */
 const changeSchema = z.object({ ownerId: z.string(), id: z.string(), updatedAt: z.number().nullable() });
 
 export type SyncState = "local" | "signedOut" | "otherAccount" | "synced" | "needsPremium" | "refused" | "waiting";
@@ -29,7 +30,7 @@ export class CloudRoutes extends Observable<{ revision: number }> {
     this.links = new Links(records);
     this.exchange = new Exchange(given, this.links);
     this.pulling = new Errand(given, () => this.pull());
-    outbox.register(KIND, { priority: PRIORITY.routes, schema: changeSchema, send: (key) => this.push(key) });
+    outbox.register(KIND, { priority: PRIORITY.routes, schema: changeSchema, send: (change) => this.push(change) });
     for (const { store } of [account, outbox, this.links])
       store.subscribe(() => this.set({ revision: this.state.revision + 1 }));
     routes.store.subscribe((now, before) => {
@@ -107,8 +108,8 @@ export class CloudRoutes extends Observable<{ revision: number }> {
     this.pulling.run();
   }
 
-  private push(key: LinkKey): Promise<void> {
-    return this.exchange.push(key).catch(async (error: unknown) => {
+  private push({ updatedAt, ...key }: z.infer<typeof changeSchema>): Promise<void> {
+    return this.exchange.push(key, updatedAt === null).catch(async (error: unknown) => {
       if (hasCode(error, limitCode("cloudRoutes"))) await this.given.account.refresh();
       throw error;
     });

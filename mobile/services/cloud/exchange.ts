@@ -29,11 +29,13 @@ export class Exchange {
     private readonly links: Links,
   ) {}
 
-  /** Makes the cloud's copy what the route is now: there, changed or gone. */
-  push(key: LinkKey): Promise<void> {
+  /** Makes the cloud's copy what the route is now: there, changed or gone. One that is merely missing here stays. */
+  push(key: LinkKey, wasDeleted: boolean): Promise<void> {
     return this.inTurn(async () => {
       await this.links.load();
-      await (isInCloudOf(key.ownerId, await this.local(key)) ? this.upload(key) : this.withdraw(key));
+      const local = await this.local(key);
+      if (isInCloudOf(key.ownerId, local)) await this.upload(key);
+      else if (local || wasDeleted) await this.withdraw(key);
     });
   }
 
