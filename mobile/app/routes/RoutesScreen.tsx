@@ -6,6 +6,7 @@ import { Card, EmptyState, Failure, Field, List, Loading, Page, Row } from "../.
 import { useServices } from "../../contexts/ServicesContext";
 import { useLoaded } from "../../hooks/useLoaded";
 import { useWatch } from "../../hooks/useWatch";
+import { useWhileFocused } from "../../hooks/useWhileFocused";
 import { useWords } from "../../hooks/useWords";
 import { namedLike } from "../../services/routes/search";
 
@@ -29,7 +30,8 @@ function UnsavedPlan(): ReactNode {
 }
 
 export function RoutesScreen(): ReactNode {
-  const { routes: library } = useServices();
+  const { routes: library, cloudRoutes } = useServices();
+  useWhileFocused(() => cloudRoutes.watch());
   const { t } = useWords();
   const { problem, retry } = useLoaded(useCallback(() => library.list(), [library]));
   const { routes } = useWatch(library);

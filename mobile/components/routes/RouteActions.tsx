@@ -5,6 +5,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useDownloadCorridor } from "../../hooks/useDownloadCorridor";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import { CloudSwitch } from "../cloud/CloudSwitch";
 import { Row, type RowProps, ToggleRow } from "../ui";
 
 interface RouteActionsProps {
@@ -15,7 +16,8 @@ interface RouteActionsProps {
 }
 
 /** What can be done with a saved route, from its own screen and from the list. */
-export function RouteActions({ route: { id, name }, onDone, onDeleted }: RouteActionsProps): ReactNode {
+export function RouteActions({ route, onDone, onDeleted }: RouteActionsProps): ReactNode {
+  const { id, name, cloud } = route;
   const { routes, shownRoutes } = useServices();
   const { t } = useWords();
   const ask = useAsk();
@@ -27,7 +29,11 @@ export function RouteActions({ route: { id, name }, onDone, onDeleted }: RouteAc
   }
   function askDelete(): void {
     const choices = [{ label: t("common.delete"), danger: true, act: () => routes.remove(id).then(onDeleted) }];
-    ask.choice({ title: t("route.deleteQuestion", { name }), body: t("route.deleteHint"), choices });
+    ask.choice({
+      title: t("route.deleteQuestion", { name }),
+      body: t(cloud ? "cloud.deleteHint" : "route.deleteHint"),
+      choices,
+    });
   }
   const actions: RowProps[] = [
     {
@@ -41,6 +47,7 @@ export function RouteActions({ route: { id, name }, onDone, onDeleted }: RouteAc
 
   return (
     <>
+      <CloudSwitch route={route} />
       <ToggleRow
         icon="map"
         tone="secondary"

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import { SyncBadge } from "../cloud/SyncBadge";
 import { Card, layout, RoundButton, Row } from "../ui";
 import { RouteActions } from "./RouteActions";
 
@@ -43,6 +44,7 @@ export function RouteCard({ route, unfolded, onFold }: RouteCardProps): ReactNod
           onPress={() => onFold(!unfolded)}
         />
       </View>
+      <SyncBadge route={route} />
       {unfolded && <RouteActions route={route} onDone={() => onFold(false)} />}
     </Card>
   );
