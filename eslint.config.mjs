@@ -50,7 +50,8 @@ export default defineConfig(
   },
   {
     // These two are about Expo's inlining of variables, which code that runs on Node never meets.
-    files: ["{backend,maps,bench,test}/**", "dev/server/**", "**/app.config.*"],
+    files: ["{backend,maps,bench,test}/**", "dev/server/**", "mobile/build/**"],
+    languageOptions: { globals: { __dirname: "readonly" } },
     rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
   },
   forbidding(["{mobile,backend,maps}/**/*.{ts,tsx}"]),

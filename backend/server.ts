@@ -18,6 +18,8 @@ async function main(): Promise<void> {
       logger,
       mapsDir: environment.MAPS_DIR,
       satellite: readSatelliteSettings(process.env),
+      appleTeamId: environment.APPLE_TEAM_ID,
+      androidCertificates: environment.ANDROID_CERTIFICATES,
       tokenSecret: environment.TOKEN_SECRET,
       proxyHops: environment.PROXY_HOPS,
       voiceConverter: ffmpegConverter(),

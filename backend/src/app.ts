@@ -11,6 +11,7 @@ import { convoyRoutes } from "./routes/convoys";
 import { mapRoutes } from "./routes/maps";
 import type { LiveContext } from "./socket/hub";
 import { satelliteRoutes } from "./routes/satellite";
+import { appLinkRoutes } from "./routes/appLinks";
 
 export function createApp(context: LiveContext): Express {
   // No address is logged: even a map file's name tells where someone is.
@@ -27,6 +28,7 @@ export function createApp(context: LiveContext): Express {
     )
     .get("/health", health(context))
     .use("/maps/satellite", satelliteRoutes(context))
+    .use("/.well-known", appLinkRoutes(context))
     .use("/maps", mapRoutes(context))
     .use("/api", accountRoutes(context))
     .use("/api", cloudRouteRoutes(context))

@@ -11,6 +11,9 @@ export interface Context {
   pool: Pool;
   logger: Logger;
   mapsDir: string;
+  /** Whose builds of the app may open this server's links. */
+  appleTeamId?: string;
+  androidCertificates?: string[];
   satellite?: SatelliteSettings;
   tokenSecret: string;
   /** How many reverse proxies stand in front, whose word on the client's address is taken. */

@@ -1,4 +1,3 @@
-require("tsx/cjs");
-const appConfig = require("../../mobile/app.config.ts").default;
+const appConfig = require("@twotrack/mobile/build/appConfig.cjs");
 
 module.exports = () => ({ ...appConfig(), name: "Twotrack Dev" });

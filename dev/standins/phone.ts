@@ -12,6 +12,7 @@ import { socketWhile } from "./socket";
 import { Switch } from "./switch";
 import { SimulatedVehicle } from "./vehicle";
 import { notingPlayer, type RealRecorder, SimulatedMicrophone } from "./voice";
+import { SimulatedCar } from "./car";
 
 /** What differs between a phone simulated in a browser and one in a test's process. */
 export interface Host extends Pick<Device, "serverUrl" | "http" | "canvas" | "FlatMap" | "VideoPlayer"> {
@@ -37,6 +38,7 @@ export class SimulatedPhone {
   readonly vehicle = new SimulatedVehicle(this.clock, this.receiver);
   readonly otherApps: OtherApps = new OtherApps(this);
   readonly microphone: SimulatedMicrophone;
+  readonly car = new SimulatedCar();
   readonly disk: Disk;
   readonly device: Device;
 
@@ -70,6 +72,12 @@ export class SimulatedPhone {
         openSettings: async () => this.note("opened: Settings"),
         keepAwake: () => () => undefined,
         haptic: () => undefined,
+      },
+      car: this.car,
+      crashReporter: {
+        start: async () => undefined,
+        setEnabled: async () => undefined,
+        record: async ({ stack }) => this.note(`crash report: ${stack}`),
       },
       speaker: {
         play: async (sound) => {

@@ -6,6 +6,7 @@ import { useServices } from "../contexts/ServicesContext";
 import { useColors, useIsDark } from "../contexts/ThemeContext";
 import * as screens from "./screens";
 import { type TabParams, Tabs } from "./Tabs";
+import { guarded } from "../components/crashes/ScreenGuard";
 
 type ParamsOf<Props> = Props extends { route: { params: infer Params } } ? Params : undefined;
 type ScreenParams = { [Name in keyof typeof screens]: ParamsOf<ComponentProps<(typeof screens)[Name]>> };
@@ -34,7 +35,7 @@ export function Navigator({ children }: { children: ReactNode }): ReactNode {
       initialState={initialState}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: layout.fill }}>
+      <Stack.Navigator screenLayout={guarded} screenOptions={{ headerShown: false, cardStyle: layout.fill }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(screens).map(([name, screen]) => (
           <Stack.Screen key={name} name={name} component={screen as ComponentType} />

@@ -9,6 +9,7 @@ import { useWords } from "../hooks/useWords";
 import { MapScreen } from "./map/MapScreen";
 import { MoreScreen } from "./more/MoreScreen";
 import { RoutesScreen } from "./routes/RoutesScreen";
+import { guarded } from "../components/crashes/ScreenGuard";
 
 const TABS = [
   { name: "Map", component: MapScreen, words: "map", icon: "map" },
@@ -49,7 +50,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 
 export function Tabs(): ReactNode {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
+    <Tab.Navigator screenLayout={guarded} screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
       {TABS.map(({ name, component }) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}

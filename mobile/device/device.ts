@@ -14,6 +14,8 @@ import type { Files, KeyValueStore } from "./types/storage";
 import type { Clock, Crypto, System, Watched } from "./types/system";
 import type { Microphone, VoicePlayer } from "./types/voice";
 import type { VideoPlayerProps } from "./types/video";
+import type { CrashReporter } from "./types/crashReports";
+import type { CarScreen } from "./types/car";
 
 /** All that the app takes from the phone. The entry point builds one and hands it in. */
 export interface Device {
@@ -43,6 +45,8 @@ export interface Device {
   /** This phone's address for the server's `PushGateway`, once it is known. */
   pushToken?: () => string | undefined;
   VideoPlayer: ComponentType<VideoPlayerProps>;
+  crashReporter?: CrashReporter;
+  car?: CarScreen;
   canvas: Canvas;
   FlatMap: ComponentType<FlatMapProps>;
 }

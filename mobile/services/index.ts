@@ -1,6 +1,7 @@
 import type { Device } from "../device/device";
 import { type AccountServices, createAccountServices } from "./account";
 import { type BaseServices, createBaseServices } from "./base";
+import { type CrashServices, createCrashServices } from "./crashes";
 import { type CloudServices, createCloudServices } from "./cloud";
 import { createGpxServices, type GpxServices } from "./gpx";
 import { createGuideServices, type GuideServices } from "./guide";
@@ -11,6 +12,7 @@ import { createRouteServices, type RouteServices } from "./routes";
 import { createVehicleServices, type VehicleServices } from "./vehicles";
 
 export type Services = BaseServices &
+  CrashServices &
   MapServices &
   AccountServices &
   RealtimeServices &
@@ -30,6 +32,7 @@ function adding<Needed, Added>(
 /** All of one phone's services, each feature built on those before it. */
 export async function createServices(device: Device): Promise<Services> {
   const services = await createBaseServices(device)
+    .then(adding(createCrashServices))
     .then(adding(createMapServices))
     .then(adding(createAccountServices))
     .then(adding(createRealtimeServices))

@@ -3,6 +3,11 @@ import { z } from "zod";
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ error: "must be PostgreSQL's address" }),
   MAPS_DIR: z.string({ error: "must be the folder of built maps" }).min(1),
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_CERTIFICATES: z
+    .string()
+    .default("")
+    .transform((list) => list.toUpperCase().match(/[^\s,]+/g) ?? []),
   TOKEN_SECRET: z.string({ error: "must be at least 32 random characters" }).min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be the mail server's address, as smtps://USER:PASSWORD@HOST" }),
   MAIL_FROM: z.string({ error: "must be the address that sign-in codes come from" }).includes("@"),

@@ -5,6 +5,7 @@ import { Card, Page, Row, ToggleRow } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import { CrashReportsCard } from "../../components/crashes/CrashReportsCard";
 
 export function SettingsScreen(): ReactNode {
   const { settings } = useServices();
@@ -46,6 +47,7 @@ export function SettingsScreen(): ReactNode {
           onChange={(voice) => settings.change({ voice })}
         />
       </Card>
+      <CrashReportsCard />
       <Card>
         <Row
           icon="server"

@@ -1,4 +1,5 @@
 import { getAdapter } from "axios";
+import { BUILT_WITH } from "../../config/build";
 import { SERVER_URL } from "../../config/server";
 import type { Device } from "../device";
 import { camera } from "./camera";
@@ -15,6 +16,8 @@ import { clock, crypto, onScreen, system, watchConnection } from "./system";
 import { microphone, voicePlayer } from "./voice";
 import { VideoPlayer } from "./VideoPlayer";
 import { watchWifi } from "./wifi";
+import { createCrashReporter } from "./crashReporter";
+import type * as HeadUnit from "./car/headUnit";
 
 export function createPhone(): Device {
   return {
@@ -40,6 +43,9 @@ export function createPhone(): Device {
     microphone,
     voicePlayer,
     VideoPlayer,
+    crashReporter: BUILT_WITH.crashReports ? createCrashReporter() : undefined,
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- only a car build may load it
+    car: BUILT_WITH.carScreen ? (require("./car/headUnit") as typeof HeadUnit).createCarScreen() : undefined,
     canvas: createCanvas(),
     FlatMap,
   };

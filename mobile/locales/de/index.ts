@@ -14,3 +14,4 @@ export { recording, tracks, video } from "./recording";
 export { route } from "./route";
 export { settings } from "./settings";
 export { vehicles } from "./vehicles";
+export { crashes } from "./crashes";

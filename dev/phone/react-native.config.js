@@ -1,0 +1,1 @@
+module.exports = require("@twotrack/mobile/build/linking.cjs");
