@@ -1,6 +1,7 @@
 import { EntityDecoder } from "@nodable/entities";
-import { XMLParser, XMLValidator } from "fast-xml-parser";
+import { XMLParser } from "fast-xml-parser";
 import { AppError } from "../contract/error";
+import { WellFormedCheck } from "./wellFormed";
 
 export type Attributes = Record<string, string | undefined>;
 
@@ -16,6 +17,7 @@ type XmlNode = Record<string, XmlNode[]> & { ":@"?: Attributes; "#text"?: string
 const MAX_DEPTH = 40;
 /** The most characters that a single text, comment or tag can be sure to be read with. */
 const LONGEST_UNCUT = 250_000;
+const INDENTATION = />\r?\n\s*</g;
 const CUT = "twotrack-cut";
 
 const parser = new XMLParser({
@@ -40,7 +42,8 @@ function tagOf(node: XmlNode): string {
 
 function parsed(xml: string): XmlNode[] | null {
   try {
-    return parser.parse(xml) as XmlNode[];
+    // Indentation would be half of all the nodes.
+    return parser.parse(xml.includes("<![CDATA[") ? xml : xml.replace(INDENTATION, "><")) as XmlNode[];
   } catch {
     return null;
   }
@@ -61,6 +64,7 @@ function openAtCut(nodes: XmlNode[]): string[] | null {
  * are opened again in front of it, and those that it leaves open are closed behind it.
  */
 export class SlicedXml {
+  private readonly check = new WellFormedCheck();
   private pending = "";
   private retryAt = 0;
   private open: string[] = [];
@@ -95,11 +99,11 @@ export class SlicedXml {
   }
 
   private take(slice: string, nodes: XmlNode[] | null, open: string[]): void {
-    const verdict = XMLValidator.validate(open.reduceRight((xml, tag) => `${xml}</${tag}>`, this.reopened(slice)));
+    const damagedLine = this.check.damagedLine(open.reduceRight((xml, tag) => `${xml}</${tag}>`, this.reopened(slice)));
     const roots = nodes?.filter((node) => node["#text"] === undefined) ?? [];
     // A web page is seldom well-formed, and should be refused for what it is.
     if (roots.length > 0 && !/(^|:)gpx$/.test(tagOf(roots[0]))) throw new AppError("gpx.notGpx");
-    if (verdict !== true) throw this.damageAt(verdict.err.line);
+    if (damagedLine !== null) throw this.damageAt(damagedLine);
     if (roots.length !== 1) throw this.damageAt(1);
     this.tell(roots, 0, this.open.length, open.length);
     this.open = open;

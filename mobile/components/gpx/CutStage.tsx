@@ -1,12 +1,12 @@
 import type { Route, Span } from "@twotrack/core/contract/route";
 import { bboxOf } from "@twotrack/core/geo/bbox";
 import { partsOf } from "@twotrack/core/gpx/reshape";
-import { type ReactNode, useCallback, useEffect, useMemo } from "react";
+import { type ReactNode, useEffect, useMemo } from "react";
 import { SOLID } from "../../constants/theme";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import type { Cuts } from "../../hooks/useCuts";
-import { useLoaded } from "../../hooks/useLoaded";
+import { useSavedRoute } from "../../hooks/useSavedRoute";
 import { useShowSavedRoutes } from "../../hooks/useShowSavedRoutes";
 import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWords } from "../../hooks/useWords";
@@ -91,8 +91,7 @@ export function WithRoute({
   title: string;
   show: (route: Route) => ReactNode;
 }): ReactNode {
-  const { routes } = useServices();
-  const { value, problem, retry } = useLoaded(useCallback(() => routes.get(id), [routes, id]));
+  const { value, problem, retry } = useSavedRoute(id);
   if (value) return show(value);
   return <Page title={title}>{problem ? <Failure problem={problem} retry={retry} /> : <Loading />}</Page>;
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useOpenPlanner } from "../../hooks/useOpenPlanner";
 import { useWords } from "../../hooks/useWords";
+import { ImportGpxButton } from "../gpx/ImportGpx";
 import { Button } from "../ui";
 
 export function NewRouteButtons(): ReactNode {
@@ -10,6 +11,7 @@ export function NewRouteButtons(): ReactNode {
   return (
     <View style={styles.buttons}>
       <Button icon="add" label={t("map.plan")} style={styles.button} onPress={() => openPlanner([])} />
+      <ImportGpxButton style={styles.button} />
     </View>
   );
 }

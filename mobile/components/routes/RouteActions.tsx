@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useDownloadCorridor } from "../../hooks/useDownloadCorridor";
+import { useGpxActions } from "../../hooks/useGpxActions";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { CloudSwitch } from "../cloud/CloudSwitch";
@@ -36,6 +37,7 @@ export function RouteActions({ route, onDone, onDeleted }: RouteActionsProps): R
     });
   }
   const actions: RowProps[] = [
+    ...useGpxActions(id, name),
     {
       icon: "cloud-download",
       title: t("areas.alongRoute"),

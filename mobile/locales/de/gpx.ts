@@ -6,7 +6,6 @@ export const gpx: typeof en.gpx = {
   import: "GPX importieren",
   export: "GPX exportieren",
   convert: "In GPX 1.1 umwandeln",
-  exportHint: "Mit ihren Wegpunkten teilen",
   reading: "Datei wird gelesen",
   saving: "Route wird gespeichert",
   saved_one: "Route gespeichert",
@@ -41,14 +40,12 @@ export const gpx: typeof en.gpx = {
   },
   trim: {
     title: "Kürzen",
-    hint: "Kopie ohne Anfang oder Ende speichern",
     cutOff: "{{metres, distance}} abgeschnitten",
     trimmed: "gekürzt",
     save: "{{metres, distance}} speichern",
   },
   split: {
     title: "In Tage aufteilen",
-    hint: "Für jeden Tag eine Route speichern",
     days: "{{days}} Tage",
     average: "Im Schnitt {{metres, distance}} pro Tag",
     fewer: "Weniger Tage",

@@ -30,7 +30,6 @@ export const guide: typeof en.guide = {
   noFuelHint: "Die vorhandenen Karten zeigen keine nahe der Route.",
   reverse: "Richtung umkehren",
   driveReversed: "Umgekehrt fahren",
-  driveReversedHint: "Vom Ziel zum Start",
   unmapped: "Keine Offline-Karte für {{metres, distance}} der Route",
   downloadMap: "Karte entlang der Route laden",
   dismiss: "Ausblenden",

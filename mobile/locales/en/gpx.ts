@@ -4,7 +4,6 @@ export const gpx = {
   import: "Import GPX",
   export: "Export GPX",
   convert: "Convert to GPX 1.1",
-  exportHint: "Share it with its waypoints",
   reading: "Reading the file",
   saving: "Saving the route",
   saved_one: "Route saved",
@@ -39,14 +38,12 @@ export const gpx = {
   },
   trim: {
     title: "Trim",
-    hint: "Save a copy without its start or its end",
     cutOff: "{{metres, distance}} cut off",
     trimmed: "trimmed",
     save: "Save {{metres, distance}} as a copy",
   },
   split: {
     title: "Split into days",
-    hint: "Save a route for each day",
     days: "{{days}} days",
     average: "{{metres, distance}} a day on average",
     fewer: "Fewer days",

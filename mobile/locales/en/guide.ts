@@ -28,7 +28,6 @@ export const guide = {
   noFuelHint: "The maps at hand show none near the route.",
   reverse: "Reverse direction",
   driveReversed: "Drive it in reverse",
-  driveReversedHint: "From the finish to the start",
   unmapped: "No offline map for {{metres, distance}} of this route",
   downloadMap: "Download the map along the route",
   dismiss: "Dismiss",

@@ -2,14 +2,14 @@ import { AppError, hasCode } from "@twotrack/core/contract/error";
 import type { Span } from "@twotrack/core/contract/route";
 import type { Fix } from "@twotrack/core/fixes/fix";
 import { bboxAround } from "@twotrack/core/geo/bbox";
-import type { LatLon, LinePoint } from "@twotrack/core/geo/point";
+import type { LinePoint } from "@twotrack/core/geo/point";
 import { distinctTiles, tilesIn } from "@twotrack/core/geo/tiles";
 import { reversedCourse } from "@twotrack/core/gpx/reshape";
 import { planDetour, stretchAhead } from "@twotrack/core/guidance/detours";
 import { type GuidedCourse, lengthened, startDrive, withOutlook } from "@twotrack/core/guidance/drive";
 import { type DetourKind, type Guidance, journeyStep, onDetour, routeOf } from "@twotrack/core/guidance/journey";
 import { lookAt, spanToLookAt } from "@twotrack/core/guidance/outlook";
-import { metered } from "@twotrack/core/guidance/tripMeter";
+import { countTrip, type TripCount } from "@twotrack/core/guidance/tripCount";
 import { type RouteStop, stopsAlong } from "@twotrack/core/guidance/waypoints";
 import type { Pace } from "@twotrack/core/work/pace";
 import type { Stop } from "../../device/types/system";
@@ -42,7 +42,7 @@ export class Guide extends Observable<GuideStatus> {
   private readonly logbook: Logbook;
   private readonly work = new Map<"stops" | "outlook" | "detour", AbortController>();
   private lookedAt: Span | null = null;
-  private tripAnchor: LatLon | null = null;
+  private tripCount: TripCount = null;
   private noted = { alongM: 0, tripM: 0 };
   private release?: Stop;
 
@@ -128,7 +128,6 @@ export class Guide extends Observable<GuideStatus> {
   }
 
   resetTrip(): Promise<void> {
-    this.tripAnchor = this.given.locator.state.fix;
     this.set({ tripM: 0 });
     return this.notePlace();
   }
@@ -144,7 +143,7 @@ export class Guide extends Observable<GuideStatus> {
   private takeUp(entry: Partial<LogbookEntry> & { guidance: Guidance }): void {
     const { line, course } = routeOf(entry.guidance);
     this.work.forEach((abort) => abort.abort());
-    this.tripAnchor = this.lookedAt = null;
+    this.tripCount = this.lookedAt = null;
     this.release ??= this.given.locator.hold("background");
     this.set({ ...IDLE, ...entry });
     const { pace, signal } = this.begin("stops");
@@ -173,8 +172,9 @@ export class Guide extends Observable<GuideStatus> {
     if (!before || before.state.arrived) return;
     const step = journeyStep(before, fix);
     const { drive: guidance } = step;
-    const { metres: tripM, anchor } = metered({ metres: this.state.tripM, anchor: this.tripAnchor }, fix);
-    this.tripAnchor = anchor;
+    const { count, drivenM } = countTrip(this.tripCount, fix);
+    const tripM = this.state.tripM + drivenM;
+    this.tripCount = count;
     this.set({ guidance, tripM });
     for (const announcement of announcementsOf(this.given.words.state, step, fix)) this.announce(announcement);
     if (guidance.state.arrived) return this.finish();

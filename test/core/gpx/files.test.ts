@@ -2,8 +2,10 @@ import { GpxCollector } from "@twotrack/core/gpx/collector";
 import { readGpx } from "@twotrack/core/gpx/read";
 import { SlicedXml } from "@twotrack/core/gpx/slices";
 import { writeGpx } from "@twotrack/core/gpx/write";
+import { WellFormedCheck } from "@twotrack/core/gpx/wellFormed";
 import { flatOut } from "@twotrack/core/work/pace";
 import fc from "fast-check";
+import { XMLValidator } from "fast-xml-parser";
 import { expect, test } from "vitest";
 import { gpxText, parseGpx, trackText } from "../../support/gpx";
 import { importOnHermes } from "../../support/hermes";
@@ -81,6 +83,32 @@ test("damage deep in a long file is reported with its line", async () => {
   const lines = gpxText(trackText("Long", MANY)).split("\n");
   lines[2499] = '<trkpt lat="1" lon="2"><ele>1</time></trkpt>';
   await expect(parseGpx(lines.join("\r\n"))).rejects.toMatchObject({ params: { line: 2500 } });
+});
+
+test("sparing the validator alike points changes none of its verdicts", () => {
+  const sound = `<trkseg>${'<trkpt lat="1.5" lon="-2"><ele>7</ele><a1:b>2</a1:b></trkpt>'.repeat(6)}</trkseg>`;
+  const scrap = fc.constantFrom(
+    "",
+    "<",
+    ">",
+    '"',
+    "&",
+    "3",
+    "=",
+    "/",
+    "<!--",
+    "-->",
+    "<![CDATA[",
+    "]]>",
+    "<a>",
+    "</a>",
+  );
+  const edits = fc.array(fc.tuple(fc.nat(sound.length), fc.nat(3), scrap), { minLength: 1, maxLength: 3 });
+  const property = fc.property(edits, (changes) => {
+    const xml = changes.reduce((text, [at, cut, put]) => text.slice(0, at) + put + text.slice(at + cut), sound);
+    expect(new WellFormedCheck().damagedLine(xml) === null, xml).toBe(XMLValidator.validate(xml) === true);
+  });
+  fc.assert(property, { seed: 5, numRuns: 3000, unbiased: true });
 });
 
 test("a file's own entities are not expanded", async () => {
