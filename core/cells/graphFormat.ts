@@ -1,4 +1,5 @@
 import { strFromU8, strToU8 } from "fflate";
+import { AppError } from "../contract/error";
 import { type ArrayKind, type ContainerFormat, packSections, unpackSections, viewAs } from "./container";
 
 const FORMAT: ContainerFormat = { magic: "TTGR", version: 1 };
@@ -14,6 +15,12 @@ export type Tags = Readonly<Record<string, string | undefined>>;
 export const KIND_BACKWARD = 1;
 export const KIND_STEEP = 2;
 export const KIND_PROTECTED = 4;
+
+export const ROLE_CHOICE = 0;
+/** One way leads in and one on, apart from footpaths and dead ends. */
+export const ROLE_PASSAGE = 1;
+/** On a branch from which the only way out is back. */
+export const ROLE_DEAD_END = 2;
 
 /**
  * An edge is a trail between two nodes, and an arc is one direction of it. Arcs that are alike share a kind, so a
@@ -55,9 +62,14 @@ const COLUMNS = {
   origin: Int32Array,
   /** A Flatbush of the edges. */
   index: Uint8Array,
+  nodeRole: Uint8Array,
 };
 
-export type GraphColumns = { [Name in keyof typeof COLUMNS]: (typeof COLUMNS)[Name]["prototype"] };
+/** Such a column is stored in 16 bits where its values fit. The file's last section says which are. */
+export type Indexes = Uint32Array | Uint16Array;
+type Stored<Typed> = Typed extends Uint32Array ? Indexes : Typed;
+
+export type GraphColumns = { [Name in keyof typeof COLUMNS]: Stored<(typeof COLUMNS)[Name]["prototype"]> };
 export type GraphValues = Record<Exclude<keyof GraphColumns, "texts" | "textStart">, ArrayLike<number>>;
 
 const NAMES = Object.keys(COLUMNS) as (keyof GraphColumns)[];
@@ -66,15 +78,24 @@ export function encodeGraph(values: GraphValues, texts: string[]): Uint8Array {
   const textStart = [0];
   for (const text of texts) textStart.push(textStart[textStart.length - 1] + strToU8(text).length);
   const all = { ...values, textStart, texts: strToU8(texts.join("")) };
-  return packSections(
-    FORMAT,
-    NAMES.map((name) => new COLUMNS[name](all[name] as number[])),
-  );
+  const columns = NAMES.map((name) => {
+    const column = new COLUMNS[name](all[name] as number[]);
+    return column instanceof Uint32Array && column.every((value) => value <= 0xffff) ? new Uint16Array(column) : column;
+  });
+  return packSections(FORMAT, [
+    ...columns,
+    Uint8Array.from(columns, (column) => Number(column instanceof Uint16Array)),
+  ]);
 }
 
 export function decodeGraph(file: Uint8Array): GraphColumns {
   const sections = unpackSections(FORMAT, file);
-  const columns = NAMES.map((name, i) => [name, viewAs(COLUMNS[name] as ArrayKind<unknown>, sections[i])]);
+  if (sections.length !== NAMES.length + 1) throw new AppError("map.damaged");
+  const isNarrow = sections[NAMES.length];
+  const columns = NAMES.map((name, i) => [
+    name,
+    viewAs((isNarrow[i] ? Uint16Array : COLUMNS[name]) as ArrayKind<unknown>, sections[i]),
+  ]);
   return Object.fromEntries(columns) as GraphColumns;
 }
 

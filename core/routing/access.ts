@@ -91,7 +91,7 @@ export function wayAccess(way: Tags, trip: Trip): Access {
 
 export function nodeAccess(node: Tags, trip: Trip): Access {
   const { barrier = "no" } = node;
-  if (node.locked === "yes" || tooLarge(node, trip)) return "closed";
+  if (valueOn(node, "locked", trip) === "yes" || tooLarge(node, trip)) return "closed";
   if (NO_OBSTACLE.includes(barrier)) return taggedAccess(node, trip, "open");
   if (GATES.includes(barrier)) return taggedAccess(node, trip, "unknown");
   const { widthM } = sizeLimitsOf(node, trip);
@@ -108,6 +108,9 @@ function forVehicle(tags: Tags, key: string, trip: Trip): string | undefined {
 }
 
 export function isWrongWay(way: Tags, backward: boolean, trip: Trip): boolean {
+  const direction = backward ? ":backward" : ":forward";
+  const signed = ACCESS_KEYS[trip.vehicle.kind].map((mode) => way[mode + direction]).find(Boolean);
+  if (signed && accessOfValue(signed) === "closed") return true;
   const oneway = forVehicle(way, "oneway", trip) ?? (isRoundabout(way) || way.highway === "motorway" ? "yes" : "no");
   return (backward ? ["yes", "true", "1"] : ["-1", "reverse"]).includes(oneway);
 }
@@ -127,9 +130,11 @@ export function isObstacle({ barrier = "no" }: Tags): boolean {
   return !NO_OBSTACLE.includes(barrier);
 }
 
-const MOTOR_KEYS = ["motor_vehicle", "motorcar", "motorcycle", "atv", "hgv"];
+const MOTOR_KEYS = [...new Set(Object.values(ACCESS_KEYS).flat())].filter((key) => key !== "access");
 
 /** A path that is open to no motor vehicle. */
 export function isFootpath(way: Tags): boolean {
-  return wayClassOf(way) === "path" && !MOTOR_KEYS.some((key) => way[key] && accessOfValue(way[key]) !== "closed");
+  const mayOpen = (key: string): boolean =>
+    way[`${key}:conditional`] !== undefined || (way[key] !== undefined && accessOfValue(way[key]) !== "closed");
+  return wayClassOf(way) === "path" && !MOTOR_KEYS.some(mayOpen);
 }

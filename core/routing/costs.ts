@@ -1,4 +1,5 @@
 import { type ArcFacts, NO_TAGS, type TrailGraph } from "../cells/graph";
+import type { Indexes } from "../cells/graphFormat";
 import type { Span } from "../contract/route";
 import { isTurnForbidden, isWrongWay, nodeAccess, wayAccess } from "./access";
 import { difficultyOf } from "./difficulty";
@@ -79,7 +80,7 @@ export class Costing {
   }
 
   /** Each arc's place in the table. */
-  kindsOf({ cell, columns }: TrailGraph): Uint32Array {
+  kindsOf({ cell, columns }: TrailGraph): Indexes {
     const { arcKind, arcEdge, kindFlags } = columns;
     const edges = new Set(this.blocked.filter((block) => block.cell === cell).map(({ edge }) => edge));
     return edges.size ? arcKind.map((kind, arc) => (edges.has(arcEdge[arc]) ? kindFlags.length : kind)) : arcKind;

@@ -1,4 +1,4 @@
-import type { Manoeuvre, RouteCourse, Span, Waypoint } from "../contract/route";
+import type { Manoeuvre, RouteCourse, Waypoint } from "../contract/route";
 import { type Climb, climbOf } from "../geo/climb";
 import { MeasuredLine } from "../geo/line";
 import { distanceM, type LinePoint } from "../geo/point";
@@ -8,6 +8,7 @@ import { wayAccess } from "./access";
 import type { Leg } from "./leg";
 import { manoeuvresAlong } from "./manoeuvres";
 import type { Trip } from "./profile";
+import { gapsBetween } from "./spans";
 import { type Stretch, stretchLengthM } from "./stretch";
 import { surfaceOf } from "./ways";
 
@@ -41,12 +42,10 @@ export async function courseOf(waypoints: Waypoint[], legs: Leg[], trip: Trip, p
 
   const line = new MeasuredLine(geometry);
   let manoeuvres: Manoeuvre[] = [];
-  const gaps: Span[] = [{ fromM: 0, toM: line.lengthM }];
-  for (const { first, last, stretches } of runs) {
+  for (const { first, stretches } of runs) {
     manoeuvres = manoeuvres.concat(await manoeuvresAlong(line, line.alongM[first], stretches, trip, pace));
-    gaps[gaps.length - 1].toM = line.alongM[first];
-    gaps.push({ fromM: line.alongM[last], toM: line.lengthM });
   }
+  const onTrails = runs.map(({ first, last }) => ({ fromM: line.alongM[first], toM: line.alongM[last] }));
 
   const driven = runs
     .flatMap((run) => run.stretches)
@@ -55,7 +54,7 @@ export async function courseOf(waypoints: Waypoint[], legs: Leg[], trip: Trip, p
     waypoints,
     geometry,
     manoeuvres: [...manoeuvres, { atM: line.lengthM, kind: "arrive" }],
-    straightSpans: gaps.filter(({ fromM, toM }) => toM > fromM),
+    straightSpans: gapsBetween(onTrails, line.lengthM),
     distanceM: line.lengthM,
     ...climbOf(geometry),
     unpavedM: sumOf(driven, ({ way, metres }) => (surfaceOf(way) === "paved" ? 0 : metres)),

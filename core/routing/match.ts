@@ -116,7 +116,7 @@ function drivesTo(last: Guess): Drive[][] {
 }
 
 function continues(last: Drive, next: Drive): boolean {
-  if (last.trail.id !== next.trail.id || Math.abs(last.toM - next.fromM) > 1) return false;
+  if (last.trail.id !== next.trail.id || last.toM !== next.fromM) return false;
   const [lastM, nextM] = [last.toM - last.fromM, next.toM - next.fromM];
   return lastM * nextM >= 0 || Math.min(Math.abs(lastM), Math.abs(nextM)) < SPUR_M;
 }
@@ -137,7 +137,7 @@ function joined(hops: Drive[]): Drive[] {
       if (last) last.along.toM = hop.along.fromM;
       drives.push(hop);
     }
-    if (isStub(drives[drives.length - 1], 0.5)) drives.pop();
+    if (isStub(drives[drives.length - 1], Number.EPSILON)) drives.pop();
   }
   // A line that ends on a junction does not enter the trail beyond it.
   if (drives.length > 1 && isStub(drives[0], SPUR_M / 4)) drives.shift();

@@ -30,10 +30,11 @@ function measure(text: string, units: Record<string, number>): number {
 /** A width or height as mappers write it. NaN when there is none, so that every comparison with it is false. */
 export function metresOf(text: string | undefined): number {
   if (text === undefined) return NaN;
-  const [, feet, inches = "0"] = /^\s*(\d+)\s*'\s*(?:(\d+(?:\.\d+)?)\s*(?:"|'')?)?\s*$/.exec(text) ?? [];
+  const [, feet, inches = "0"] =
+    /^\s*(\d+)\s*(?:['’′]|ft)\s*(?:(\d+(?:\.\d+)?)\s*(?:["”″]|''|in)?)?\s*$/.exec(text) ?? [];
   return feet ? Number(feet) * METRES_IN.ft + Number(inches) * METRES_IN.in : measure(text, METRES_IN);
 }
 
 export function tonnesOf(text: string | undefined): number {
-  return text === undefined ? NaN : measure(text, TONNES_IN);
+  return text === undefined ? NaN : measure(text.replace(/,(?=\d{3}\s*(kg|lbs))/, ""), TONNES_IN);
 }

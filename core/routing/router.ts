@@ -54,7 +54,7 @@ export class Router {
   }
 
   search(start: Snap, end: Snap, pace: Pace, costing: Costing = this.wanted): Promise<Stretch[] | null> {
-    return new Search(new SearchSpace(this.reader, costing), start, end).run(pace);
+    return new Search(new SearchSpace(this.reader, costing, costing === this.anyWay), start, end).run(pace);
   }
 
   async snap(place: LatLon): Promise<Snap> {
@@ -72,7 +72,7 @@ export class Router {
     if (await this.search(start, end, pace, this.anyWay)) return "route.closed";
     if (await this.lacksMap(densified([start.point, end.point], 5000))) return "route.noMap";
     const leavesMap = async (from: Snap, to: Snap): Promise<boolean> => {
-      const space = new SearchSpace(this.reader, this.anyWay);
+      const space = new SearchSpace(this.reader, this.anyWay, true);
       await new Search(space, from, to).run(pace);
       return space.ranOffTheMap;
     };

@@ -1,9 +1,9 @@
-import { UNITS_PER_DEGREE } from "../cells/graphFormat";
+import { ROLE_DEAD_END, ROLE_PASSAGE, UNITS_PER_DEGREE } from "../cells/graphFormat";
 import { METRES_PER_DEGREE, RADIANS } from "../geo/point";
 import type { Pace } from "../work/pace";
 import { LOWEST_RATE } from "./costs";
 import { Frontier, NOTHING } from "./frontier";
-import { NODE_BITS, NODE_MASK, type SearchCell, type SearchSpace } from "./searchSpace";
+import { NODE_BITS, NODE_MASK, ROLE_EXIT, type SearchCell, type SearchSpace } from "./searchSpace";
 import type { Snap } from "./snap";
 import { type Stretch, stretchLengthM, wholeArc } from "./stretch";
 
@@ -57,8 +57,10 @@ export class Search {
   /** Null when there is no way. */
   async run(pace: Pace): Promise<Stretch[] | null> {
     const { space } = this;
-    await space.permitAround(this.from);
-    await space.permitAround(this.to);
+    for (const end of [this.from, this.to]) {
+      space.openDeadEnd(end);
+      await space.permitAround(end);
+    }
     for (const backward of [false, true]) {
       this.depart(backward);
       this.expectArrival(backward);
@@ -103,7 +105,7 @@ export class Search {
       const tail = this.tailOf({ ...whole, toM: atM }, this.space.costing.rateShortOfEnd(graph, whole.arc));
       if (tail.cost < (this.arrivals.get(cell.base | node)?.cost ?? Infinity))
         this.arrivals.set(cell.base | node, tail);
-      cell.isExit[node] = 1;
+      cell.roles[node] = ROLE_EXIT;
     }
   }
 
@@ -113,12 +115,12 @@ export class Search {
     this.frontier.closeAt(this.best.cost);
   }
 
-  /** Reaches a node by no arc: from the start, or from the cell next door. It is expanded next. */
-  private enter(cell: SearchCell, node: number, cost: number, cameFrom: number): boolean {
+  /** Reaches a node from the start, or from the cell next door. It is expanded next. */
+  private enter(cell: SearchCell, node: number, cost: number, cameFrom: number, cameBy: number = NOTHING): boolean {
     if (cost >= (cell.cost[node] || Infinity)) return false;
     cell.cost[node] = cost;
     cell.cameFrom[node] = cameFrom;
-    cell.cameBy[node] = NOTHING;
+    cell.cameBy[node] = cameBy;
     cell.isWaiting[node] = 1;
     this.frontier.push(cell.base | node, 0);
     return true;
@@ -136,53 +138,77 @@ export class Search {
     return SLICE_ENDED;
   }
 
-  /** The search's inner loop, bound to one cell's arrays. It tries a node's arcs, and says whether that is an exit. */
+  /**
+   * The search's inner loop, bound to one cell's arrays. It follows each way from a node up to the next choice, and says
+   * whether that node is an exit.
+   */
   private expanderOf(cell: SearchCell): (node: number) => boolean {
     const { frontier, goalX, goalY, costPerX, costPerY } = this;
-    const { graph, base, rates, arcKind, cost: costs, cameFrom, cameBy, isWaiting, isExit } = cell;
+    const { graph, base, rates, arcKind, cost: costs, cameFrom, cameBy, isWaiting, roles } = cell;
     const { nodeX, nodeY, nodeFirstArc, arcTo, arcEdge, edgeLengthM } = graph.columns;
     const { costing } = this.space;
     const { sqrt } = Math;
-    return (node) => {
-      if (!isWaiting[node]) return false;
-      isWaiting[node] = 0;
-      const costSoFar = costs[node];
-      for (let arc = nodeFirstArc[node], end = nodeFirstArc[node + 1]; arc < end; arc++) {
-        const next = arcTo[arc];
-        const known = costs[next];
-        if (known && known <= costSoFar) continue;
-        const rate = rates[arcKind[arc]] || costing.rateOfArc(graph, arc);
-        if (rate === Infinity) continue;
-        const cost =
-          costSoFar + (rate > 0 ? (edgeLengthM[arcEdge[arc]] * rate + 0.5) | 0 : this.limitedCost(cell, arc, -rate));
-        if (cost >= (known || Infinity)) continue;
-        costs[next] = cost;
-        cameFrom[next] = base | node;
-        cameBy[next] = arc;
-        isWaiting[next] = 1;
-        const east = (nodeX[next] - goalX) * costPerX;
-        const north = (nodeY[next] - goalY) * costPerY;
-        frontier.push(base | next, cost + (sqrt(east * east + north * north) | 0));
+    const portals = graph.columns.portalCell.length;
+    const passages: number[] = [];
+    return (first) => {
+      if (!isWaiting[first]) return false;
+      isWaiting[first] = 0;
+      if (first < portals) return true;
+      passages[0] = first;
+      for (let ahead = 1; ahead > 0;) {
+        const node = passages[--ahead];
+        const costSoFar = costs[node];
+        for (let arc = nodeFirstArc[node], end = nodeFirstArc[node + 1]; arc < end; arc++) {
+          const next = arcTo[arc];
+          const known = costs[next];
+          if ((known && known <= costSoFar) || roles[next] === ROLE_DEAD_END) continue;
+          const rate = rates[arcKind[arc]] || costing.rateOfArc(graph, arc);
+          if (rate === Infinity) continue;
+          const cost = costSoFar + (rate > 0 ? (edgeLengthM[arcEdge[arc]] * rate + 0.5) | 0 : this.costOf(cell, arc));
+          if (cost >= (known || Infinity)) continue;
+          costs[next] = cost;
+          cameFrom[next] = base | node;
+          cameBy[next] = arc;
+          if (roles[next] === ROLE_PASSAGE) {
+            passages[ahead++] = next;
+            continue;
+          }
+          isWaiting[next] = 1;
+          const east = (nodeX[next] - goalX) * costPerX;
+          const north = (nodeY[next] - goalY) * costPerY;
+          frontier.push(base | next, cost + (sqrt(east * east + north * north) | 0));
+        }
       }
-      return isExit[node] === 1;
+      return roles[first] === ROLE_EXIT;
     };
   }
 
-  private limitedCost({ graph, permitted }: SearchCell, arc: number, rate: number): number {
-    const cost = Math.round(wholeArc(graph, arc).toM * rate);
-    if (permitted.has(graph.columns.arcEdge[arc])) return cost;
-    return this.space.costing.rateShortOfEnd(graph, arc) > 0 ? cost + LIMITED_GATE_COST : Infinity;
+  private costOf({ graph, rates, arcKind, permitted }: SearchCell, arc: number): number {
+    const { costing } = this.space;
+    const rate = rates[arcKind[arc]] || costing.rateOfArc(graph, arc);
+    const edge = graph.columns.arcEdge[arc];
+    const cost = rate === Infinity ? rate : Math.round(graph.columns.edgeLengthM[edge] * Math.abs(rate));
+    if (rate > 0 || permitted.has(edge)) return cost;
+    return costing.rateShortOfEnd(graph, arc) > 0 ? cost + LIMITED_GATE_COST : Infinity;
   }
 
-  /** Goes on from an exit, to the goal or over the border. False when the cell there must be opened first. */
+  /**
+   * Goes on from an exit, to the goal or over the border. False when the cell there must be opened first. A portal's
+   * cost is that of leaving by it, and the way in skips it: a border is no place to turn round.
+   */
   private leaveCell(id: number): boolean {
     const cell = this.space.cells[id >> NODE_BITS];
     const node = id & NODE_MASK;
-    const tail = this.arrivals.get(id);
-    if (tail) this.arrive(id, cell.cost[node], tail);
     const there = this.space.across(cell, node);
-    if (there) this.enter(there.cell, there.node, cell.cost[node], id);
-    return there !== undefined;
+    if (there === undefined) return false;
+    const tail = this.arrivals.get(there ? there.cell.base | there.node : id);
+    if (tail) this.arrive(id, cell.cost[node], tail);
+    if (there) {
+      const { nodeFirstArc, arcTo } = there.cell.graph.columns;
+      const arc = nodeFirstArc[there.node];
+      this.enter(there.cell, arcTo[arc], cell.cost[node] + this.costOf(there.cell, arc), id, arc);
+    }
+    return true;
   }
 
   private retrace(): Stretch[] {

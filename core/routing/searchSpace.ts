@@ -1,4 +1,5 @@
 import type { TrailGraph } from "../cells/graph";
+import { type Indexes, ROLE_CHOICE, ROLE_DEAD_END } from "../cells/graphFormat";
 import type { MapReader } from "../cells/reader";
 import { cellFromNumber } from "../cells/sheets";
 import { AppError } from "../contract/error";
@@ -9,21 +10,22 @@ import type { Snap } from "./snap";
 export const NODE_BITS = 20;
 export const NODE_MASK = (1 << NODE_BITS) - 1;
 const MAX_CELLS = 400;
+/** Beside the stored roles: a portal, or a node from which the goal can be reached directly. */
+export const ROLE_EXIT = 255;
 
 /** One search's notes on one cell. */
 export interface SearchCell {
   graph: TrailGraph;
   base: number;
   rates: number[];
-  arcKind: Uint32Array;
+  arcKind: Indexes;
   /** 0 until the node is reached. */
   cost: Int32Array;
   cameFrom: Int32Array;
   cameBy: Int32Array;
   /** 1 from when a node's cost falls until its arcs have been tried. */
   isWaiting: Uint8Array;
-  /** 1 at a portal, and at a node from which the goal can be reached directly. */
-  isExit: Uint8Array;
+  roles: Uint8Array;
   /** Destination-only edges that join up with a waypoint's own. */
   permitted: Set<number>;
 }
@@ -42,6 +44,8 @@ export class SearchSpace {
   constructor(
     private readonly reader: MapReader,
     readonly costing: Costing,
+    /** The stored roles then don't hold. */
+    private readonly takesFootpaths: boolean,
   ) {}
 
   open(graph: TrailGraph): SearchCell {
@@ -50,6 +54,8 @@ export class SearchSpace {
     if (this.cells.length === MAX_CELLS) throw new AppError("route.tooFar");
     const nodes = graph.columns.nodeX.length;
     const notes = new ArrayBuffer(14 * nodes);
+    const roles = new Uint8Array(notes, 13 * nodes, nodes);
+    if (!this.takesFootpaths) roles.set(graph.columns.nodeRole);
     const cell: SearchCell = {
       graph,
       base: this.cells.length << NODE_BITS,
@@ -59,7 +65,7 @@ export class SearchSpace {
       cameFrom: new Int32Array(notes, 4 * nodes, nodes),
       cameBy: new Int32Array(notes, 8 * nodes, nodes),
       isWaiting: new Uint8Array(notes, 12 * nodes, nodes),
-      isExit: new Uint8Array(notes, 13 * nodes, nodes).fill(1, 0, graph.columns.portalCell.length),
+      roles: roles.fill(ROLE_EXIT, 0, graph.columns.portalCell.length),
       permitted: new Set(),
     };
     this.cells.push(cell);
@@ -83,6 +89,18 @@ export class SearchSpace {
     if (!cell) return cell;
     const node = cell.graph.portalFrom(graph.cell, portalKey[portal]);
     return node === undefined ? null : { cell, node };
+  }
+
+  /** Lets the search into the dead end that a waypoint lies in. */
+  openDeadEnd({ graph, edge }: Snap): void {
+    const { roles } = this.open(graph);
+    const { nodeFirstArc, arcTo } = graph.columns;
+    const waiting = [graph.startOf(edge, false), graph.startOf(edge, true)];
+    for (let node = waiting.pop(); node !== undefined; node = waiting.pop()) {
+      if (roles[node] !== ROLE_DEAD_END) continue;
+      roles[node] = ROLE_CHOICE;
+      for (let arc = nodeFirstArc[node]; arc < nodeFirstArc[node + 1]; arc++) waiting.push(arcTo[arc]);
+    }
   }
 
   /** Permits the destination-only ways that a waypoint lies among. */

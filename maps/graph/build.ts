@@ -9,6 +9,7 @@ import { PbfWriter } from "pbf";
 import { BuildError } from "../buildError";
 import type { Trail } from "../osm/trails";
 import { type Edge, edgesInside } from "./cut";
+import { rolesOf } from "./roles";
 import { type Junction, topologyOf } from "./topology";
 
 /** `KIND_STEEP` and `KIND_PROTECTED`, for an edge. */
@@ -86,6 +87,7 @@ export function buildGraph(cell: Tile, trails: Trail[], surroundings: Surroundin
     nodeX: junctions.map(({ vertex }) => units(vertex.lon)),
     nodeY: junctions.map(({ vertex }) => units(vertex.lat)),
     nodeFirstArc,
+    nodeRole: rolesOf(junctions, edges),
     arcTo: arcs.map(({ to }) => numberOf(to)),
     arcEdge: arcs.map(({ edge }) => edge),
     arcKind,

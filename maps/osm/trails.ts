@@ -34,10 +34,10 @@ const LIMIT_KEYS = [
   ...[...MODES, ...SIGNED_SIZES].flatMap((key) => [key, `${key}:conditional`]),
   ..."ford maxwidth:physical maxheight:physical".split(" "),
 ];
-const NODE_KEYS = ["barrier", "locked", ...LIMIT_KEYS];
+const NODE_KEYS = ["barrier", "locked", "locked:conditional", ...LIMIT_KEYS];
 const WAY_KEYS = [
   ..."highway tracktype surface smoothness 4wd_only junction bridge tunnel oneway oneway:conditional".split(" "),
-  ...MODES.map((mode) => `oneway:${mode}`),
+  ...MODES.flatMap((mode) => [`oneway:${mode}`, `${mode}:forward`, `${mode}:backward`]),
   ...LIMIT_KEYS,
 ];
 

@@ -1,5 +1,10 @@
+import { VEHICLE_PRESETS } from "@twotrack/core/contract/vehicle";
+import { AVOID_NOTHING } from "@twotrack/core/routing/profile";
+import { Router } from "@twotrack/core/routing/router";
+import { flatOut } from "@twotrack/core/work/pace";
 import { describe, expect, test } from "vitest";
 import { at, Ground } from "../../support/ground";
+import { groundOf } from "../../support/sketch";
 
 /** A direct way of 1 km that bears the tags, and a way round of 1.8 km. Both cross a cell border. */
 async function wayTaken(way, node, choices) {
@@ -51,6 +56,17 @@ describe("on Wednesday 14 July 2027", () => {
     [{ maxheight: "6'6\"" }, {}, "round"],
     [{ maxwidth: "1,8 m" }, {}, "round"],
     [{ maxweight: "2800 kg" }, {}, "round"],
+    [{ maxweight: "3,500 kg" }, {}, "through"],
+    [{ maxweight: "3" }, {}, "through"],
+    [{ maxheight: "6 ft 6 in" }, {}, "round"],
+    [{ "maxweightrating:hgv": "2.8" }, {}, "through"],
+    [{ "maxweightrating:hgv": "2.8" }, { vehicle: "truck" }, "round"],
+    [{ "maxweight:conditional": "2 @ (Jun-Aug)" }, {}, "round"],
+    [{ "maxweight:conditional": "2 @ (Mar-Apr)" }, {}, "through"],
+    [{ "motor_vehicle:forward": "no" }, {}, "round"],
+    [{ "motor_vehicle:backward": "no" }, {}, "through"],
+    [{ "oneway:conditional": "-1 @ (Jul-Aug)" }, {}, "round"],
+    [{ highway: "bridleway", "atv:conditional": "yes @ (Jun-Sep)" }, { vehicle: "atv" }, "through"],
     [{ maxheight: "default" }, { vehicle: "truck" }, "through"],
     [{ oneway: "-1", "oneway:motorcycle": "no" }, { vehicle: "enduro" }, "through"],
     [{ "access:conditional": "no @ (Jun 15-Jul 14)" }, {}, "round"],
@@ -68,6 +84,7 @@ describe("on Wednesday 14 July 2027", () => {
   test.each([
     [{ barrier: "gate" }, {}, "through"],
     [{ barrier: "gate", locked: "yes", access: "yes" }, {}, "round"],
+    [{ barrier: "gate", "locked:conditional": "yes @ (Jul 1-Jul 20)" }, {}, "round"],
     [{ barrier: "bollard" }, { vehicle: "enduro" }, "through"],
     [{ barrier: "block", access: "yes" }, {}, "round"],
     [{ barrier: "height_restrictor", maxheight: "2" }, {}, "round"],
@@ -286,4 +303,12 @@ test.each([
       ])
     ).ascentM / 100,
   ).toBeCloseTo(hundreds, 1);
+});
+
+test("a blocked stretch is driven round, also from and to the trail that it is on", async () => {
+  const reader = groundOf({ "0,0 1000,0": {}, "0,0 0,-300 1000,-300 1000,0": {} }).reader();
+  const profile = { ...AVOID_NOTHING, vehicle: VEHICLE_PRESETS.atv, prefer: "shortest", date: "2027-07-14" };
+  const blocked = await new Router(reader, profile).leg(at(600, 0), at(400, 0), flatOut);
+  const { line } = await new Router(reader, profile, blocked.stretches).leg(at(300, 0), at(800, 0), flatOut);
+  expect(line.lengthM).toBeCloseTo(2100, -1);
 });
