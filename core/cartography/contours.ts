@@ -76,9 +76,9 @@ export function traceContours(grid: Float32Array, size: number): Map<number, Xy[
 }
 
 /** A tile's contours, as if they had been a layer of its vector tile. `ele` is in metres or feet. */
-export function contourLayer(heights: HeightGrid, tile: Tile, units: Units): TileLayer {
+export function contourLayer(heights: HeightGrid, tile: Tile, units: Units, shownAtZoom: number = tile.z): TileLayer {
   const intervals = INTERVALS[units];
-  const interval = intervals[Math.min(Math.max(tile.z - FIRST_CONTOUR_ZOOM, 0), intervals.length - 1)];
+  const interval = intervals[Math.min(Math.max(shownAtZoom - FIRST_CONTOUR_ZOOM, 0), intervals.length - 1)];
   const perMetre = 1 / (interval * (units === "metric" ? 1 : METRES_PER_FOOT));
   const steps = tile.z >= 16 ? GRID_STEPS / 2 : GRID_STEPS;
   const grid = heights.resample(tile, steps, 0);

@@ -16,9 +16,9 @@ export function groundLayers(palette: Palette): LayerSpecification[] {
     { ...drawn("cover", "cover"), type: "fill", paint: { "fill-color": byClass(palette.cover, palette.land) } },
     {
       id: "shade",
-      type: "hillshade",
-      source: "heights",
-      paint: { "hillshade-exaggeration": byZoom({ 12: palette.shade, 17: palette.shade * 0.55 }) },
+      type: "raster",
+      source: "shade",
+      paint: { "raster-opacity": byZoom({ 12: palette.shade, 17: palette.shade * 0.55 }) },
     },
     {
       ...drawn("contour", "contour", FIRST_CONTOUR_ZOOM + 1),

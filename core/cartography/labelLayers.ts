@@ -1,14 +1,24 @@
 import type { ExpressionSpecification, LayerSpecification } from "@maplibre/maplibre-gl-style-spec";
-import type { Poi } from "../contract/places";
+import type { Poi, Settlement } from "../contract/places";
 import type { Language, Units } from "../contract/settings";
 import { METRES_PER_FOOT } from "../geo/units";
 import { byZoom, classIs, drawn, labelled } from "./layerKit";
 import type { Palette } from "./palettes";
 import { styleZoom } from "./rules";
 
+export const FIRST_POINT_ZOOM = {
+  city: 4,
+  town: 8,
+  village: 11,
+  peak: 11,
+  hamlet: 13,
+  camping: 12,
+  fuel: 12,
+  viewpoint: 13,
+  water: 13,
+};
 /** The least important first. */
-export const FIRST_POI_ZOOM: Record<Poi["kind"], number> = { water: 13, viewpoint: 13, fuel: 12, camping: 12 };
-const POIS_BY_IMPORTANCE = Object.keys(FIRST_POI_ZOOM) as Poi["kind"][];
+const POIS_BY_IMPORTANCE: Poi["kind"][] = ["water", "viewpoint", "fuel", "camping"];
 const POI_NAME_ZOOM = 15;
 
 /** The later a layer, the more its labels matter. */
@@ -21,8 +31,8 @@ export function labelLayers(
   const name: ExpressionSpecification = ["coalesce", ["get", `name:${language}`], ["get", "name"]];
   const height: ExpressionSpecification = ["round", ["/", ["get", "ele"], units === "metric" ? 1 : METRES_PER_FOOT]];
   const alongLine = { "symbol-placement": "line", "text-size": 10.5, "symbol-spacing": 160 } as const;
-  const settlement = (kind: string, fromZoom: number, size: number, face: "regular" | "bold"): LayerSpecification =>
-    labelled(drawn(kind, "point", fromZoom, classIs(kind)), palette, palette.text, face, {
+  const settlement = (kind: Settlement["kind"], size: number, face: "regular" | "bold"): LayerSpecification =>
+    labelled(drawn(kind, "point", FIRST_POINT_ZOOM[kind], classIs(kind)), palette, palette.text, face, {
       "text-field": name,
       "text-size": byZoom({ 8: size - 2, 15: size + 2 }),
       "symbol-sort-key": ["-", 0, ["coalesce", ["get", "population"], 0]],
@@ -44,7 +54,7 @@ export function labelLayers(
       layout: { "icon-image": ["get", "class"] },
     },
     ...POIS_BY_IMPORTANCE.filter((kind) => pois.includes(kind)).map((kind) =>
-      labelled(drawn(`poi-${kind}`, "point", FIRST_POI_ZOOM[kind], classIs(kind)), palette, palette.text, "regular", {
+      labelled(drawn(`poi-${kind}`, "point", FIRST_POINT_ZOOM[kind], classIs(kind)), palette, palette.text, "regular", {
         "icon-image": kind,
         "text-field": ["step", ["zoom"], "", styleZoom(POI_NAME_ZOOM), ["coalesce", ["get", "name"], ""]],
         "text-size": 10,
@@ -53,8 +63,8 @@ export function labelLayers(
         "text-optional": true,
       }),
     ),
-    settlement("hamlet", 13, 10.5, "regular"),
-    labelled(drawn("peak", "point", 11, classIs("peak")), palette, palette.peakText, "italic", {
+    settlement("hamlet", 10.5, "regular"),
+    labelled(drawn("peak", "point", FIRST_POINT_ZOOM.peak, classIs("peak")), palette, palette.peakText, "italic", {
       "icon-image": palette.peakIcon,
       "text-field": ["concat", name, "\n", ["to-string", height]],
       "text-size": byZoom({ 11: 10, 15: 12 }),
@@ -62,8 +72,8 @@ export function labelLayers(
       "text-offset": [0, 0.5],
       "symbol-sort-key": ["-", 0, ["get", "ele"]],
     }),
-    settlement("village", 11, 12.5, "bold"),
-    settlement("town", 8, 14, "bold"),
-    settlement("city", 4, 15, "bold"),
+    settlement("village", 12.5, "bold"),
+    settlement("town", 14, "bold"),
+    settlement("city", 15, "bold"),
   ];
 }

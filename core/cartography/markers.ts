@@ -6,6 +6,7 @@ import { discPath } from "./icons";
 /** Markers are pictures with their place in the middle, because react-native-maps draws those cheaply. */
 export type MarkerLook =
   | { kind: "dot"; color: string; heading?: number | null }
+  | { kind: "ring"; color: string }
   | { kind: "arrow"; color: string; heading: number }
   | { kind: "named"; color: string; name: string; heading?: number | null }
   | { kind: "badge"; color: string; text: string };
@@ -25,6 +26,11 @@ export function markerSize({ kind }: MarkerLook): Size {
 
 function whiteInk(size: number): Ink {
   return { size, face: "bold", color: WHITE, haloColor: WHITE, haloWidth: 0 };
+}
+
+/** The hole runs the other way round. */
+function ringPath(outer: number, inner: number): string {
+  return `${discPath(outer)}M${-inner} 0A1 1 0 0 1 ${inner} 0A1 1 0 0 1 ${-inner} 0Z`;
 }
 
 function shortened(name: string): string {
@@ -47,6 +53,9 @@ export async function paintMarker(canvas: Canvas, look: MarkerLook, ratio: numbe
     surface.shape(discPath(22), middle, 0, `${look.color}2E`);
     if (typeof look.heading === "number") surface.shape("M0 -21L8 -10H-8Z", middle, look.heading * RADIANS, look.color);
     ringed(8, look.color);
+  } else if (look.kind === "ring") {
+    surface.shape(ringPath(19, 12), middle, 0, WHITE);
+    surface.shape(ringPath(17.5, 13.5), middle, 0, look.color);
   } else if (look.kind === "arrow") {
     ringed(20, look.color);
     surface.shape("M0 -14L10 11L0 6L-10 11Z", middle, look.heading * RADIANS, WHITE);

@@ -57,7 +57,7 @@ export class Painter {
     const wantsContours = tile.z >= FIRST_CONTOUR_ZOOM && rules.some((rule) => rule.sourceLayer === "contour");
     const [vectors, shade, heights] = await Promise.all([
       this.reader.vectorTile(tile),
-      rules.some((rule) => rule.type === "hillshade") ? this.reader.shade(tile) : null,
+      rules.some((rule) => rule.id === "shade") ? this.reader.shade(tile) : null,
       wantsContours ? this.reader.heights(sheetOf(tile)) : null,
     ]);
     if (!vectors) return null;
@@ -73,10 +73,10 @@ export class Painter {
       const layer = rule.sourceLayer === "contour" ? contours : vectors.layer(rule.sourceLayer);
       if (rule.type === "background") {
         frame.surface.flood(rule.lookOf(tile.z)?.["background-color"] ?? "white");
-      } else if (rule.type === "hillshade" && shade && picture) {
-        const strength = rule.lookOf(tile.z)?.["hillshade-exaggeration"] ?? 0.5;
+      } else if (rule.id === "shade" && shade && picture) {
+        const strength = rule.lookOf(tile.z)?.["raster-opacity"] ?? 0.5;
         frame.surface.shade(picture, shadePlacement(tile, pixels, shade.tile), strength);
-      } else if (rule.type === "raster") {
+      } else if (rule.id === "satellite") {
         for (const photo of photos)
           frame.surface.image(
             await this.canvas.picture(photo.image),

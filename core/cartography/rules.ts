@@ -19,7 +19,7 @@ export interface Look {
   "line-dasharray"?: number[];
   "line-cap"?: "butt" | "round";
   "line-sort-key"?: number;
-  "hillshade-exaggeration"?: number;
+  "raster-opacity"?: number;
   "symbol-placement"?: "point" | "line";
   "symbol-spacing"?: number;
   "icon-image"?: string;
@@ -57,6 +57,7 @@ function evaluatorsOf(layer: LayerSpecification): Record<string, Evaluator> {
 
 /** One layer of a MapLibre style. Without a JIT, evaluating it for every feature would be most of the painter's time. */
 export class Rule {
+  readonly id: string;
   readonly type: LayerSpecification["type"];
   readonly sourceLayer: string;
   private readonly filter: ReturnType<typeof featureFilter>;
@@ -73,6 +74,7 @@ export class Rule {
       "source-layer"?: string;
     };
     const { "text-field": textField, "symbol-sort-key": sortKey, ...shared } = evaluatorsOf(layer);
+    this.id = layer.id;
     this.type = layer.type;
     this.sourceLayer = sourceLayer;
     this.filter = featureFilter(filter, layer.id);

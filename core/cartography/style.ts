@@ -43,17 +43,16 @@ export function mapStyle(options: MapOptions): StyleSpecification {
   const { language, units, layers = USUAL_LAYERS, vehicle = "4x4" } = options;
   const palette = paletteOf(options);
   const hidden = hiddenLayers(layers);
-  const heights = { type: "raster-dem", tiles: addressOf("heights"), encoding: "terrarium", maxzoom: 12 } as const;
   return {
     version: 8,
     sources: {
       cells: { type: "vector", tiles: addressOf("cells"), maxzoom: 14 },
       contours: { type: "vector", tiles: addressOf("contours"), minzoom: 11, maxzoom: 15 },
-      heights: { ...heights, tileSize: 256 },
-      terrain: heights,
+      heights: { type: "raster-dem", tiles: addressOf("heights"), encoding: "terrarium", minzoom: 8, maxzoom: 12 },
+      shade: { type: "raster", tiles: addressOf("shade"), tileSize: 256, minzoom: 6, maxzoom: 13 },
       satellite: { type: "raster", tiles: addressOf("satellite"), tileSize: 256, maxzoom: 18 },
     },
-    terrain: { source: "terrain", exaggeration: 1.2 },
+    terrain: { source: "heights", exaggeration: 1.2 },
     sky: palette.dark
       ? { "sky-color": "#0B1220", "horizon-color": "#33415C", "fog-color": "#1E293B" }
       : { "sky-color": "#8DBCF0", "horizon-color": "#E8F0FA", "fog-color": "#E8F0FA" },

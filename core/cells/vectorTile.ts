@@ -54,6 +54,10 @@ export class DecodedTile {
     this.source = new VectorTile(new PbfReader(bytes));
   }
 
+  get names(): string[] {
+    return Object.keys(this.source.layers);
+  }
+
   layer(name: string): TileLayer | undefined {
     const layer = this.source.layers[name];
     if (!layer) return undefined;

@@ -3,6 +3,7 @@ export * from "./areas";
 export * from "./gpx";
 export * from "./guide";
 export * from "./recording";
+export * from "./map";
 export * from "./routes";
 export * from "./settings";
 export * from "./vehicles";

@@ -1,6 +1,4 @@
 import { CELL_ZOOM } from "@twotrack/core/cells/sheets";
-import type { Sheets } from "@twotrack/core/contract/catalogue";
-import { AppError } from "@twotrack/core/contract/error";
 import { settlementSchema } from "@twotrack/core/contract/places";
 import { type Bbox, bboxHolds, bboxOf, cornersOf } from "@twotrack/core/geo/bbox";
 import { between, distanceM, type LatLon } from "@twotrack/core/geo/point";
@@ -9,37 +7,30 @@ import { leastBy } from "@twotrack/core/work/collections";
 import { useCallback, useState } from "react";
 import { useServices } from "../contexts/ServicesContext";
 import type { Viewpoint } from "../services/maps/viewpoint";
-import { type Loaded, useLoaded } from "./useLoaded";
+import type { Outline } from "./useOfferedSheets";
 import { useWatch } from "./useWatch";
 import { useWords } from "./useWords";
 
-const MAX_DIAGONAL_M = 1_500_000;
+/** More than any distance within a cell, so that a town always beats a village. */
+const RANK_STEP_M = 100_000;
 
 export interface AreaDraft {
   bbox: Bbox | null;
-  sheets: Loaded<Sheets | undefined>;
+  outline: Outline;
   moveCorner: (corner: number, to: LatLon) => void;
   fitToView: () => void;
   suggestName: () => Promise<string>;
 }
 
 export function useAreaDraft(viewpoint: Viewpoint): AreaDraft {
-  const { mapServer, reader } = useServices();
+  const { reader } = useServices();
   const { t } = useWords();
   const [bbox, setBbox] = useState<Bbox | null>(null);
   const fitToView = (): void => setBbox(bboxOf([viewpoint.placeAt(0.16, 0.18), viewpoint.placeAt(0.86, 0.68)]));
   const laidOut = useWatch(viewpoint, ({ frame }) => frame !== null);
   if (laidOut && !bbox) fitToView();
 
-  const findSheets = useCallback(async () => {
-    if (!bbox) return undefined;
-    const [northWest, , southEast] = cornersOf(bbox);
-    if (distanceM(northWest, southEast) > MAX_DIAGONAL_M) throw new AppError("areas.tooLarge");
-    const found = await mapServer.sheetsFor([...tilesIn(bbox, CELL_ZOOM)]);
-    if (Object.keys(found).length === 0) throw new AppError("areas.nothingThere");
-    return found;
-  }, [bbox, mapServer]);
-  const sheets = useLoaded(findSheets, useWatch(mapServer).reachable);
+  const outline = useCallback((zoom: number) => (bbox ? tilesIn(bbox, zoom) : []), [bbox]);
 
   async function suggestName(): Promise<string> {
     if (!bbox) return t("areas.defaultName");
@@ -49,14 +40,14 @@ export function useAreaDraft(viewpoint: Viewpoint): AreaDraft {
       (await reader.places(tileAt(middle, CELL_ZOOM)))?.settlements.filter((place) => bboxHolds(bbox, place)) ?? [];
     const largest = leastBy(
       inside,
-      (place) => settlementSchema.shape.kind.options.indexOf(place.kind) * MAX_DIAGONAL_M + distanceM(place, middle),
+      (place) => settlementSchema.shape.kind.options.indexOf(place.kind) * RANK_STEP_M + distanceM(place, middle),
     );
     return largest ? t("areas.around", { place: largest.name }) : t("areas.defaultName");
   }
 
   return {
     bbox,
-    sheets,
+    outline,
     fitToView,
     suggestName,
     moveCorner: (corner, to) => bbox && setBbox(bboxOf([to, cornersOf(bbox)[(corner + 2) % 4]])),

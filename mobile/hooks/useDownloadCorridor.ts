@@ -1,27 +1,13 @@
-import { CORRIDOR_REACH_M, tilesAlong } from "@twotrack/core/cells/corridor";
-import { CELL_ZOOM } from "@twotrack/core/cells/sheets";
-import { bboxOf, widened } from "@twotrack/core/geo/bbox";
+import { useNavigation } from "@react-navigation/native";
 import type { LatLon } from "@twotrack/core/geo/point";
-import { useAsk } from "../contexts/AskContext";
-import { useServices } from "../contexts/ServicesContext";
-import { sizeOf } from "../services/maps/shelf";
-import { useWords } from "./useWords";
 
-export interface CorridorOptions {
+export type CorridorOptions = {
   /** Marks an event's map, which does not count against a free user's one area before this instant. */
   freeUntil?: number;
-}
+};
 
-/** Offers the map along a line: shows its size, applies the free limit and downloads it. */
+/** Opens the offer of the map along a line, which shows its size, applies the free limit and downloads it. */
 export function useDownloadCorridor(): (name: string, points: readonly LatLon[], options?: CorridorOptions) => void {
-  const { areas, mapServer, faults } = useServices();
-  const { t, format } = useWords();
-  const ask = useAsk();
-  return (name, points, options) =>
-    void mapServer.sheetsFor(tilesAlong(points, CELL_ZOOM)).then((sheets) => {
-      const bbox = widened(bboxOf(points), CORRIDOR_REACH_M);
-      const act = (): Promise<string> => areas.add({ name, bbox, kind: "custom", ...options }, sheets);
-      const body = `${t("areas.size")}: ${format.bytes(sizeOf(sheets))}`;
-      ask.choice({ title: name, body, choices: [{ label: t("areas.download"), act }] });
-    }, faults.report);
+  const navigation = useNavigation();
+  return (name, points, options) => navigation.navigate("Corridor", { name, points, ...options });
 }

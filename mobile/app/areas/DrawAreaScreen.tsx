@@ -1,58 +1,46 @@
 import { useNavigation } from "@react-navigation/native";
+import type { Sheets } from "@twotrack/core/contract/catalogue";
+import type { PhotoCover } from "@twotrack/core/contract/offlineArea";
 import type { ReactNode } from "react";
+import { AreaOffer } from "../../components/areas/AreaOffer";
 import { draftScene } from "../../components/areas/draftScene";
 import { MapStage } from "../../components/map/MapStage";
 import { MapTitle } from "../../components/map/MapTitle";
-import { Button, Failure, Loading, RoundButton, Row } from "../../components/ui";
+import { RoundButton } from "../../components/ui";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useAreaDraft } from "../../hooks/useAreaDraft";
+import { useAreaLimit } from "../../hooks/useAreaLimit";
+import { useOfferedSheets } from "../../hooks/useOfferedSheets";
 import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWords } from "../../hooks/useWords";
-import { sizeOf } from "../../services/maps/shelf";
 
 export function DrawAreaScreen(): ReactNode {
   const { areas } = useServices();
-  const { t, format } = useWords();
+  const { t } = useWords();
   const navigation = useNavigation();
   const ask = useAsk();
+  const withinLimit = useAreaLimit();
   const viewpoint = useViewpoint();
-  const {
-    bbox,
-    sheets: { value: sheets, problem, retry },
-    moveCorner,
-    fitToView,
-    suggestName,
-  } = useAreaDraft(viewpoint);
+  const { bbox, outline, moveCorner, fitToView, suggestName } = useAreaDraft(viewpoint);
+  const offered = useOfferedSheets(outline);
 
-  async function download(name: string): Promise<void> {
-    if (bbox && sheets) await areas.add({ name, bbox, kind: "custom" }, sheets);
-    navigation.goBack();
-  }
-  const askName = async (): Promise<void> =>
-    ask.name({ title: t("areas.nameIt"), initial: await suggestName(), action: t("areas.download"), act: download });
+  const download = (sheets: Sheets, photos?: PhotoCover): Promise<void> =>
+    withinLimit(async (replaces) => {
+      const act = (name: string): unknown =>
+        bbox && areas.add({ name, bbox, kind: "custom", photos, replaces }, sheets).then(navigation.goBack);
+      ask.name({ title: t("areas.nameIt"), initial: await suggestName(), action: t("areas.download"), act });
+    });
 
-  const summary = (
-    <>
-      {sheets && (
-        <Row
-          icon="cloud-download"
-          title={`${t("areas.size")}: ${format.bytes(sizeOf(sheets))}`}
-          description={t("areas.covers")}
-        />
-      )}
-      {problem ? <Failure problem={problem} retry={retry} /> : !sheets && <Loading />}
-      <Button large icon="download" label={t("areas.download")} disabled={!sheets} onPress={askName} />
-    </>
-  );
   return (
     <MapStage
-      {...(bbox && draftScene(bbox, sheets ?? {}, t))}
+      {...(bbox && draftScene(bbox, offered.value ?? {}, t))}
+      flat
       viewpoint={viewpoint}
       onMarkerDrop={(id, place) => moveCorner(Number(id), place)}
       top={<MapTitle title={t("areas.draw")} subtitle={t("areas.drawHint")} />}
       leftButtons={<RoundButton icon="scan" label={t("areas.fitToView")} onPress={fitToView} />}
-      sheet={{ summary }}
+      sheet={{ summary: <AreaOffer outline={outline} sheets={offered} onDownload={download} /> }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { AreaCard } from "../../components/areas/AreaCard";
+import { StorageCard } from "../../components/areas/StorageCard";
 import { Button, EmptyState, List, Page } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
@@ -16,7 +17,18 @@ export function OfflineAreasScreen(): ReactNode {
         items={areas}
         keyOf={({ id }) => id}
         show={(area) => <AreaCard area={area} />}
-        above={<Button icon="crop" label={t("areas.draw")} onPress={() => navigation.navigate("DrawArea")} />}
+        above={
+          <>
+            <StorageCard />
+            <Button icon="crop" label={t("areas.draw")} onPress={() => navigation.navigate("DrawArea")} />
+            <Button
+              kind="quiet"
+              icon="flag"
+              label={t("areas.chooseCountry")}
+              onPress={() => navigation.navigate("Countries")}
+            />
+          </>
+        }
         empty={<EmptyState icon="cloud-download" title={t("areas.empty")} hint={t("areas.emptyHint")} />}
       />
     </Page>

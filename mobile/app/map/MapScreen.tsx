@@ -1,23 +1,70 @@
-import type { ReactNode } from "react";
+import type { LatLon } from "@twotrack/core/geo/point";
+import { type ReactNode, useMemo, useState } from "react";
+import { View } from "react-native";
+import { FindingPanel } from "../../components/finder/FindingPanel";
+import { SearchBar } from "../../components/finder/SearchBar";
 import { ResumeGuidance } from "../../components/guide/ResumeGuidance";
+import { LayersPanel } from "../../components/layers/LayersPanel";
 import { MapStage } from "../../components/map/MapStage";
+import { joinedScenes } from "../../components/map/scene";
 import { TouchLock } from "../../components/map/TouchLock";
-import { RoundButton } from "../../components/ui";
+import { RecordButton } from "../../components/recording/RecordButton";
+import { layout, RoundButton } from "../../components/ui";
+import { useServices } from "../../contexts/ServicesContext";
+import { useFindingScene } from "../../hooks/useFindingScene";
 import { useHomeViewpoint } from "../../hooks/useHomeViewpoint";
 import { useOpenPlanner } from "../../hooks/useOpenPlanner";
+import { useRecordingScene } from "../../hooks/useRecordingScene";
+import { useShownRoutes } from "../../hooks/useShownRoutes";
+import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 
 export function MapScreen(): ReactNode {
+  const { finder, mapChoices, faults } = useServices();
   const { t } = useWords();
   const openPlanner = useOpenPlanner();
+  const viewpoint = useHomeViewpoint();
+  const [choosingLayers, setChoosingLayers] = useState(false);
+  const { finding } = useWatch(finder);
+  const routes = useShownRoutes(viewpoint);
+  const recording = useRecordingScene();
+  const found = useFindingScene(viewpoint);
+  const scene = useMemo(() => joinedScenes(routes, recording, found), [routes, recording, found]);
+
+  function tap(place: LatLon): void {
+    if (choosingLayers) setChoosingLayers(false);
+    else finder.tap(place, viewpoint.state.view.zoom, mapChoices.state).catch(faults.report);
+  }
+
+  const panel = choosingLayers ? (
+    <LayersPanel onClose={() => setChoosingLayers(false)} />
+  ) : (
+    finding && <FindingPanel {...finding} />
+  );
   return (
     <MapStage
+      {...scene}
       aboveTabs
-      viewpoint={useHomeViewpoint()}
+      lowTop
+      bare={Boolean(panel)}
+      viewpoint={viewpoint}
+      onTap={tap}
       onLongPress={(place) => openPlanner([place])}
-      top={<ResumeGuidance />}
+      sheet={panel ? { summary: panel } : undefined}
+      top={
+        !panel && (
+          <>
+            <View style={[layout.row, layout.seeThrough]}>
+              <SearchBar />
+              <RoundButton icon="layers" label={t("map.layers.title")} onPress={() => setChoosingLayers(true)} />
+            </View>
+            <ResumeGuidance />
+          </>
+        )
+      }
       leftButtons={
         <>
+          <RecordButton />
           <RoundButton icon="git-branch" tone="secondary" label={t("map.plan")} onPress={() => openPlanner([])} />
           <TouchLock />
         </>

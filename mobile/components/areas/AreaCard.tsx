@@ -1,11 +1,13 @@
-import type { OfflineArea } from "@twotrack/core/contract/offlineArea";
-import type { ReactNode } from "react";
+import { COUNTRIES } from "@twotrack/core/cells/countries";
+import type { OfflineArea, StoredArea } from "@twotrack/core/contract/offlineArea";
+import { type ReactNode, useCallback } from "react";
 import type { Tone } from "../../constants/theme";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
+import { useLoaded } from "../../hooks/useLoaded";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
-import { Button, Card, Failure, type IconName, ProgressBar, RoundButton, Row } from "../ui";
+import { Button, Card, Failure, type IconName, Label, ProgressBar, RoundButton, Row } from "../ui";
 
 const BADGES: Record<OfflineArea["status"], { icon: IconName; tone: Tone }> = {
   queued: { icon: "time", tone: "muted" },
@@ -15,16 +17,29 @@ const BADGES: Record<OfflineArea["status"], { icon: IconName; tone: Tone }> = {
   failed: { icon: "alert", tone: "danger" },
 };
 
-export function AreaCard({
-  area: { id, name, status, progress, sizeBytes, problem },
-}: {
-  area: OfflineArea;
-}): ReactNode {
+/** Shows only when the server has newer files for the area. */
+function UpdateButton({ area }: { area: StoredArea }): ReactNode {
   const { areas, mapServer } = useServices();
-  const { t, format } = useWords();
+  const { t } = useWords();
+  const { value: size } = useLoaded(
+    useCallback(() => areas.updateBytes(area), [areas, area]),
+    useWatch(mapServer).reachable,
+  );
+  return (
+    size !== undefined && (
+      <Button kind="quiet" icon="sync" label={t("areas.update", { size })} onPress={() => areas.update(area.id)} />
+    )
+  );
+}
+
+export function AreaCard({ area }: { area: StoredArea }): ReactNode {
+  const { id, status, progress, sizeBytes, problem, photos, outdated } = area;
+  const { areas, downloadLink } = useServices();
+  const { t, format, language } = useWords();
   const ask = useAsk();
-  const { reachable } = useWatch(mapServer);
-  const state = t(status === "queued" && !reachable ? "areas.waitingForSignal" : `areas.status.${status}`);
+  const name = COUNTRIES.find(({ code }) => code === area.country)?.name[language] ?? area.name;
+  const { waitsFor } = useWatch(downloadLink);
+  const state = t(status === "queued" && waitsFor ? `areas.waitingFor.${waitsFor}` : `areas.status.${status}`);
   const size =
     status === "ready" ? format.bytes(sizeBytes) : t("areas.progress", { done: progress * sizeBytes, size: sizeBytes });
 
@@ -35,7 +50,11 @@ export function AreaCard({
 
   return (
     <Card>
-      <Row {...BADGES[status]} title={name} description={`${state} · ${size}`}>
+      <Row
+        {...BADGES[status]}
+        title={name}
+        description={[state, size, photos && t("map.layers.satellite")].filter(Boolean).join(" · ")}
+      >
         <RoundButton
           kind="inset"
           icon="trash-outline"
@@ -44,7 +63,12 @@ export function AreaCard({
           onPress={askDelete}
         />
       </Row>
-      {status !== "ready" && <ProgressBar label={name} share={progress} />}
+      {status === "ready" ? <UpdateButton area={area} /> : <ProgressBar label={name} share={progress} />}
+      {outdated ? (
+        <Label kind="small" tone="muted">
+          {t("areas.updating")}
+        </Label>
+      ) : null}
       {problem && <Failure problem={problem} retry={() => areas.resume(id)} />}
       {status === "paused" && (
         <Button kind="quiet" icon="play" label={t("areas.resume")} onPress={() => areas.resume(id)} />

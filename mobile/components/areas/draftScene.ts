@@ -1,6 +1,7 @@
 import { CELL_ZOOM } from "@twotrack/core/cells/sheets";
 import type { Sheets } from "@twotrack/core/contract/catalogue";
 import { type Bbox, bboxOf, cornersOf } from "@twotrack/core/geo/bbox";
+import type { LatLon } from "@twotrack/core/geo/point";
 import { type Tile, tileBbox, tileFromKey, tileKey } from "@twotrack/core/geo/tiles";
 import type { TFunction } from "i18next";
 import { SOLID, tinted } from "../../constants/theme";
@@ -19,6 +20,10 @@ function coverage(sheets: Sheets): MapPolygon[] {
     const bbox = bboxOf([first, { ...first, x: first.x + more }].flatMap((cell) => cornersOf(tileBbox(cell))));
     return { id: tileKey(first), points: cornersOf(bbox), fill: tinted(SOLID.blue), outline: "transparent" };
   });
+}
+
+export function corridorScene(points: readonly LatLon[], sheets: Sheets): Scene {
+  return { polygons: coverage(sheets), lines: [{ id: "line", points, color: SOLID.violet, width: 4 }] };
 }
 
 /** A marker's id is its corner's index. */

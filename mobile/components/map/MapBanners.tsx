@@ -4,10 +4,22 @@ import { type ReactNode, useCallback } from "react";
 import { SOLID } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { useLoaded } from "../../hooks/useLoaded";
+import { useMapOptions } from "../../hooks/useMapOptions";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import type { Viewpoint } from "../../services/maps/viewpoint";
 import { Banner, SignalBanner } from "../ui";
+
+function PhotoBanner({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
+  const { satellite } = useServices();
+  const { t } = useWords();
+  const middle = useWatch(viewpoint, ({ view }) => tileKey(tileAt(view.center, Math.round(view.zoom) + 1)));
+  const { value } = useLoaded(
+    useCallback(() => satellite.photoOf(tileFromKey(middle)), [satellite, middle]),
+    useWatch(satellite).revision,
+  );
+  return value?.photo === null && <Banner icon="earth" text={t("map.noPhotos")} />;
+}
 
 export function MapBanners({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   const { reader, mapServer, areas, locator } = useServices();
@@ -19,6 +31,7 @@ export function MapBanners({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
     useCallback(() => reader.dataVersion(tileFromKey(sheet)), [reader, sheet]),
     reachable || downloaded,
   );
+  const photographic = useMapOptions().layers.base === "satellite";
   const gps = useWatch(
     locator,
     ({ gpsLost, fix, foreground }) =>
@@ -28,6 +41,7 @@ export function MapBanners({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
     <>
       <SignalBanner />
       {version.value === null && <Banner icon="map" text={t(reachable ? "map.noMap" : "map.noOfflineMap")} />}
+      {version.value && photographic ? <PhotoBanner viewpoint={viewpoint} /> : null}
       {gps && <Banner icon="locate" text={t(gps)} color={SOLID.amber} />}
     </>
   );

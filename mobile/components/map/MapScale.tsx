@@ -2,7 +2,9 @@ import { metresPerPoint } from "@twotrack/core/geo/camera";
 import { METRES_PER_FOOT, METRES_PER_MILE } from "@twotrack/core/geo/units";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useServices } from "../../contexts/ServicesContext";
 import { useColors } from "../../contexts/ThemeContext";
+import { useMapOptions } from "../../hooks/useMapOptions";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import type { Viewpoint } from "../../services/maps/viewpoint";
@@ -20,10 +22,12 @@ const UNITS = {
   ],
 };
 
-/** The scale bar, and the credit that the map's licence asks for. */
+/** The scale bar, and the credits that the map's licences ask for. */
 export function MapScale({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   const { t, format } = useWords();
   const { text, card } = useColors();
+  const { source } = useWatch(useServices().satellite);
+  const photographic = useMapOptions().layers.base === "satellite";
   const mostM = LONGEST_BAR * useWatch(viewpoint, ({ view }) => Number(metresPerPoint(view).toPrecision(3)));
   const [long, short] = UNITS[format.units];
   const unit = mostM >= long.metres ? long : short;
@@ -38,6 +42,7 @@ export function MapScale({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
         <Label kind="tiny">{length}</Label>
       </View>
       <Label kind="tiny">{t("map.attribution")}</Label>
+      {photographic && source ? <Label kind="tiny">{source.attribution}</Label> : null}
     </View>
   );
 }
@@ -45,6 +50,7 @@ export function MapScale({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
 const styles = StyleSheet.create({
   plate: {
     alignSelf: "flex-start",
+    maxWidth: 240,
     gap: 2,
     paddingHorizontal: 7,
     paddingVertical: 4,

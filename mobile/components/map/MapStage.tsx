@@ -23,6 +23,10 @@ interface MapStageProps extends SceneViewProps {
   /** Round buttons above the map's own, and on the opposite side. */
   rightButtons?: ReactNode;
   leftButtons?: ReactNode;
+  /** `top` is one low row, so in landscape the map and its buttons go on beneath it. */
+  lowTop?: boolean;
+  /** Leaves out all buttons, for a panel that takes most of the screen. */
+  bare?: boolean;
   /** A tab bar already keeps the home bar clear. */
   aboveTabs?: boolean;
 }
@@ -46,6 +50,8 @@ export function MapStage({
   sheet,
   rightButtons,
   leftButtons,
+  lowTop,
+  bare,
   aboveTabs,
   ...scene
 }: MapStageProps): ReactNode {
@@ -59,11 +65,12 @@ export function MapStage({
 
   const safeBottom = aboveTabs ? 0 : safe.bottom;
   const beside = size !== undefined && size.width > size.height;
+  const inColumn = beside && Boolean((top && !lowTop) || bottom || sheet);
   const covered = {
     top: beside || !top ? safe.top : topHeight,
     right: safe.right,
     bottom: beside || !(bottom || sheet) ? safeBottom : bottomHeight,
-    left: safe.left + (beside && (top || bottom || sheet) ? SIDE_COLUMN : 0),
+    left: safe.left + (inColumn ? SIDE_COLUMN : 0),
   };
   useEffect(() => {
     if (size)
@@ -79,16 +86,18 @@ export function MapStage({
     <View style={styles.stage} onLayout={onMeasured(setSize)}>
       {size && <SceneView {...scene} size={size} />}
       <View style={[styles.over, layout.seeThrough, covered]}>
-        <View style={[styles.banners, layout.seeThrough]}>
+        <View style={[styles.banners, layout.seeThrough, beside && !inColumn && { marginTop: topHeight - safe.top }]}>
           <MapBanners viewpoint={viewpoint} />
         </View>
-        <View style={[styles.buttons, styles.left, layout.seeThrough]}>
+        <View style={[styles.buttons, layout.seeThrough]}>
           <MapScale viewpoint={viewpoint} />
-          {leftButtons}
+          <View style={[styles.stack, layout.seeThrough, beside && !inColumn && styles.abreast]}>
+            {!bare && leftButtons}
+          </View>
         </View>
         <View style={[styles.buttons, styles.right, layout.seeThrough]}>
-          <MapControls viewpoint={viewpoint} />
-          {rightButtons}
+          {!bare && <MapControls viewpoint={viewpoint} />}
+          {!bare && rightButtons}
         </View>
       </View>
       <View
@@ -125,7 +134,8 @@ const styles = StyleSheet.create({
   over: { position: "absolute" },
   banners: { gap: 6, padding: GAP },
   buttons: { position: "absolute", inset: GAP, flexDirection: "column-reverse", alignContent: "flex-start", gap: 8 },
-  left: { flexWrap: "wrap" },
+  stack: { flex: 1, flexDirection: "column-reverse", flexWrap: "wrap", alignContent: "flex-start", gap: 8 },
+  abreast: { flexDirection: "row", alignContent: "flex-end" },
   right: { flexWrap: "wrap-reverse" },
   cards: { position: "absolute", top: 0, bottom: 0, justifyContent: "space-between" },
   fullWidth: { left: 0, right: 0 },

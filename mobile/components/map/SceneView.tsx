@@ -1,9 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type MarkerLook, markerSize } from "@twotrack/core/cartography/markers";
-import { paletteOf } from "@twotrack/core/cartography/style";
-import { type Size, tilesInView } from "@twotrack/core/geo/camera";
-import { tileKey } from "@twotrack/core/geo/tiles";
-import { type ReactNode, useEffect, useId } from "react";
+import type { MarkerLook } from "@twotrack/core/cartography/markers";
+import type { Size } from "@twotrack/core/geo/camera";
+import { type ReactNode, useEffect } from "react";
 import { PixelRatio } from "react-native";
 import { SOLID } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
@@ -12,14 +10,17 @@ import { useMapOptions } from "../../hooks/useMapOptions";
 import { useWatch } from "../../hooks/useWatch";
 import { useWhileFocused } from "../../hooks/useWhileFocused";
 import { useWords } from "../../hooks/useWords";
-import { DEEPEST_TILE_ZOOM } from "../../services/maps/tileFolder";
-import type { Viewpoint, ViewpointState } from "../../services/maps/viewpoint";
+import type { Viewpoint } from "../../services/maps/viewpoint";
+import { TerrainView } from "../terrain/TerrainView";
+import { FlatView } from "./FlatView";
 import type { MapMarker, Scene } from "./scene";
 
 export interface SceneViewProps extends Scene, MapGestures {
   viewpoint: Viewpoint;
   /** Shows the vehicle as a large arrow. */
   driving?: boolean;
+  /** Stays flat though the driver has chosen 3D, as a map with `images` does. */
+  flat?: boolean;
 }
 
 const HEADING_STEP = 10;
@@ -28,30 +29,6 @@ const NONE: never[] = [];
 function onScreen(look: MarkerLook, mapHeading: number): MarkerLook {
   if (!("heading" in look) || typeof look.heading !== "number") return look;
   return { ...look, heading: (Math.round((look.heading - mapHeading + 720) / HEADING_STEP) * HEADING_STEP) % 360 };
-}
-
-/** Between two zooms the platforms differ in which they ask for, so the other one is painted too, afterwards. */
-function useTilesInView(viewpoint: Viewpoint): void {
-  const { tiles } = useServices();
-  const owner = useId();
-  useWhileFocused(() => {
-    let wished = "";
-    function wish({ view, frame }: ViewpointState): void {
-      const zooms = [Math.round(view.zoom), Math.floor(view.zoom + 0.01), Math.ceil(view.zoom - 0.01)].map((z) =>
-        Math.min(z, DEEPEST_TILE_ZOOM),
-      );
-      const wanted = frame ? [...new Set(zooms)].flatMap((z) => tilesInView(view, frame.size, z)) : [];
-      const keys = wanted.map(tileKey).sort().join();
-      if (keys !== wished) void tiles.want(owner, wanted);
-      wished = keys;
-    }
-    wish(viewpoint.state);
-    const stop = viewpoint.store.subscribe(wish);
-    return () => {
-      stop();
-      void tiles.want(owner, []);
-    };
-  });
 }
 
 function useVehicle(viewpoint: Viewpoint, driving: boolean): MapMarker[] {
@@ -74,38 +51,22 @@ export function SceneView({
   viewpoint,
   size,
   driving = false,
-  images = NONE,
+  flat,
+  images,
   lines = NONE,
   polygons = NONE,
   markers = NONE,
   ...gestures
 }: SceneViewProps & { size: Size }): ReactNode {
-  const { device, tiles, markerImages } = useServices();
+  const { tiles, mapChoices } = useServices();
   const options = useMapOptions();
-  const { folder, pixels, revision } = useWatch(tiles);
-  const camera = useWatch(viewpoint, (state) => state.camera);
+  const focused = useIsFocused();
   const heading = useWatch(viewpoint, ({ view }) => Math.round(view.heading / 2) * 2);
-  useWatch(markerImages);
-  useEffect(() => tiles.restyle(options), [options, tiles]);
-  useTilesInView(viewpoint);
-
-  const pictured = [...markers, ...useVehicle(viewpoint, driving)].flatMap(({ look, ...pin }) => {
-    const imageUri = markerImages.uriOf(onScreen(look, heading), PixelRatio.get());
-    return imageUri ? [{ ...pin, imageUri, size: markerSize(look) }] : [];
-  });
-  return (
-    <device.FlatMap
-      {...gestures}
-      size={size}
-      camera={camera}
-      tiles={{ folderUri: device.files.uri(folder), revision, pixels, maxZoom: DEEPEST_TILE_ZOOM }}
-      background={paletteOf(options).blank}
-      images={images}
-      lines={lines}
-      polygons={polygons}
-      markers={pictured}
-      onView={viewpoint.showed}
-      onPan={viewpoint.dragged}
-    />
-  );
+  const vehicle = useVehicle(viewpoint, driving);
+  useEffect(() => tiles.restyle(options, PixelRatio.get()), [options, tiles]);
+  const turned = [...markers, ...vehicle].map((marker) => ({ ...marker, look: onScreen(marker.look, heading) }));
+  const view = { ...gestures, viewpoint, size, options, lines, polygons, images: images ?? NONE, markers: turned };
+  if (!useWatch(mapChoices).terrain || flat || images) return <FlatView {...view} />;
+  // A web view is heavy, so the screens below the top one keep none.
+  return focused && <TerrainView {...view} />;
 }

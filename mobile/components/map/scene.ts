@@ -1,5 +1,8 @@
 import type { MarkerLook } from "@twotrack/core/cartography/markers";
-import type { MapImage, MapLine, MapPin, MapPolygon } from "../../device/types/flatMap";
+import type { MapOptions } from "@twotrack/core/cartography/style";
+import type { Size } from "@twotrack/core/geo/camera";
+import type { MapGestures, MapImage, MapLine, MapPin, MapPolygon } from "../../device/types/flatMap";
+import type { Viewpoint } from "../../services/maps/viewpoint";
 
 /** A look's heading is in degrees true. */
 export interface MapMarker extends MapPin {
@@ -12,4 +15,19 @@ export interface Scene {
   lines?: MapLine[];
   polygons?: MapPolygon[];
   markers?: MapMarker[];
+}
+
+/** What the flat view and the 3D view each take. */
+export interface ViewProps extends Required<Scene>, MapGestures {
+  viewpoint: Viewpoint;
+  size: Size;
+  options: MapOptions;
+}
+
+export function joinedScenes(...scenes: Scene[]): Scene {
+  return {
+    lines: scenes.flatMap(({ lines = [] }) => lines),
+    polygons: scenes.flatMap(({ polygons = [] }) => polygons),
+    markers: scenes.flatMap(({ markers = [] }) => markers),
+  };
 }

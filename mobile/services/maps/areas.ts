@@ -18,6 +18,8 @@ export interface AreasState {
   areas: StoredArea[];
   /** Every sheet that can be used with no signal. Empty until `opened`. */
   sheets: Sheets;
+  /** Rises when files may have left the disk. */
+  freed: number;
 }
 
 /** The driver's offline areas, and the queue that downloads them one at a time. */
@@ -34,7 +36,7 @@ export class Areas extends Observable<AreasState> {
     private readonly link: DownloadLink,
     stored: StoredArea[],
   ) {
-    super({ areas: [], sheets: {} });
+    super({ areas: [], sheets: {}, freed: 0 });
     this.show(stored.map((area) => (area.status === "downloading" ? { ...area, status: "queued" } : area)));
     this.opened = this.inTurn(() => this.loadManifests());
     link.store.subscribe(({ waitsFor }) => (waitsFor === "wifi" ? this.running?.abort.abort() : this.work()));
@@ -160,6 +162,7 @@ export class Areas extends Observable<AreasState> {
       const next = this.state.areas.filter(({ status }) => status === "queued").pop();
       if (next && !this.link.state.waitsFor) await this.download(next).finally(() => this.work());
       await this.dropReplaced();
+      this.set({ freed: this.state.freed + 1 });
     }).catch(this.base.faults.report);
   }
 

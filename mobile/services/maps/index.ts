@@ -6,6 +6,7 @@ import { StoredValue } from "../storage/storedValue";
 import { AreaFiles } from "./areaFiles";
 import { Areas } from "./areas";
 import { DownloadLink } from "./downloadLink";
+import { Finder } from "./finder";
 import { MapServer } from "./mapServer";
 import { PhoneMapSource } from "./mapSource";
 import { MarkerImages } from "./markerImages";
@@ -19,6 +20,7 @@ export interface MapServices {
   areas: Areas;
   mapSource: MapSource;
   reader: MapReader;
+  finder: Finder;
   tiles: TileFolder;
   markerImages: MarkerImages;
   mapChoices: StoredValue<MapChoices>;
@@ -39,6 +41,19 @@ export async function createMapServices(base: BaseServices): Promise<MapServices
   const mapChoices = await StoredValue.open(base.records, { name: "mapChoices", schema: mapChoicesSchema });
   if (mapChoices.state.base === "satellite") void satellite.refresh();
   const lastView = await StoredValue.open(base.records, { name: "lastView", schema: lastViewSchema });
+  const finder = new Finder(base, reader, areas);
   const markerImages = new MarkerImages(base);
-  return { mapServer, satellite, downloadLink, areas, mapSource, reader, tiles, markerImages, mapChoices, lastView };
+  return {
+    mapServer,
+    satellite,
+    downloadLink,
+    areas,
+    mapSource,
+    reader,
+    finder,
+    tiles,
+    markerImages,
+    mapChoices,
+    lastView,
+  };
 }

@@ -14,14 +14,17 @@ export class MarkerImages extends Observable<{ revision: number }> {
     this.emptied = base.device.files.remove(FOLDER).catch(base.faults.report);
   }
 
-  /** Null while it is being painted. The revision rises when it is there. */
+  /** While it is being painted, the same marker at its last heading, or null. The revision rises when it is there. */
   uriOf(look: MarkerLook, pixelRatio: number): string | null {
     const key = JSON.stringify([look, pixelRatio]);
     if (!this.uris.has(key)) {
       this.uris.set(key, null);
       this.paint(key, look, pixelRatio).catch(this.base.faults.report);
     }
-    return this.uris.get(key) ?? null;
+    const atAnyHeading = JSON.stringify({ ...look, heading: null });
+    const uri = this.uris.get(key) ?? this.uris.get(atAnyHeading) ?? null;
+    this.uris.set(atAnyHeading, uri);
+    return uri;
   }
 
   private async paint(key: string, look: MarkerLook, pixelRatio: number): Promise<void> {

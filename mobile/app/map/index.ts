@@ -1,0 +1,1 @@
+export { SearchScreen as Search } from "./SearchScreen";

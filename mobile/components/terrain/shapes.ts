@@ -1,0 +1,40 @@
+import type { LatLon } from "@twotrack/core/geo/point";
+import type { LayerSpecification } from "maplibre-gl";
+import type { MapLine, MapPolygon } from "../../device/types/flatMap";
+
+export const SHAPES = "shapes";
+
+const LINE = {
+  type: "line",
+  source: SHAPES,
+  layout: { "line-cap": "round", "line-join": "round" },
+  paint: { "line-color": ["get", "color"], "line-width": ["get", "width"] },
+} satisfies Omit<LayerSpecification & { type: "line" }, "id">;
+
+export const SHAPE_LAYERS: LayerSpecification[] = [
+  { id: "shape-fill", type: "fill", source: SHAPES, filter: ["has", "fill"], paint: { "fill-color": ["get", "fill"] } },
+  { ...LINE, id: "shape-line", filter: ["!", ["get", "dashed"]] },
+  { ...LINE, id: "shape-dashes", filter: ["get", "dashed"], paint: { ...LINE.paint, "line-dasharray": [1, 2] } },
+];
+
+function positions(points: readonly LatLon[]): number[][] {
+  return points.map(({ lat, lon }) => [lon, lat]);
+}
+
+/** As text, which the page can tell from the last without a walk over every point. */
+export function shapesText(lines: MapLine[], polygons: MapPolygon[]): string {
+  const features = [
+    ...polygons.map(({ points, fill, outline }) => ({
+      geometry: { type: "Polygon", coordinates: [positions([...points, ...points.slice(0, 1)])] },
+      properties: { fill, color: outline, width: 2, dashed: false },
+    })),
+    ...lines.map(({ points, color, width, dashed = false }) => ({
+      geometry: { type: "LineString", coordinates: positions(points) },
+      properties: { color, width, dashed },
+    })),
+  ];
+  return JSON.stringify({
+    type: "FeatureCollection",
+    features: features.map((shape) => ({ type: "Feature", ...shape })),
+  });
+}
