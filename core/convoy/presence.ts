@@ -7,7 +7,7 @@ const STANDING_EVERY_MS = 30_000;
 /** Fixes come about a second apart, seldom exactly. */
 const JITTER_MS = 250;
 const GREY_AFTER_MS = 120_000;
-const FAR_BEHIND_M = 2000;
+export const FAR_BEHIND_M = 2000;
 const CAUGHT_UP_M = 1500;
 
 export function isPositionDue(lastSent: Pick<Fix, "t"> | null, { t, moving }: Pick<Fix, "t" | "moving">): boolean {

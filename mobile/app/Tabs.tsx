@@ -6,6 +6,7 @@ import { TabIcon } from "../components/ui/TabIcon";
 import { SHADOW, TOUCH } from "../constants/theme";
 import { useColors } from "../contexts/ThemeContext";
 import { useWords } from "../hooks/useWords";
+import { ConvoyScreen } from "./convoy/ConvoyScreen";
 import { MapScreen } from "./map/MapScreen";
 import { MoreScreen } from "./more/MoreScreen";
 import { RoutesScreen } from "./routes/RoutesScreen";
@@ -14,6 +15,7 @@ import { guarded } from "../components/crashes/ScreenGuard";
 const TABS = [
   { name: "Map", component: MapScreen, words: "map", icon: "map" },
   { name: "Routes", component: RoutesScreen, words: "route", icon: "trail-sign" },
+  { name: "Convoy", component: ConvoyScreen, words: "convoy", icon: "people" },
   { name: "More", component: MoreScreen, words: "more", icon: "grid" },
 ] as const;
 

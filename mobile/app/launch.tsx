@@ -3,6 +3,8 @@ import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Gates } from "../components/account/Gates";
+import { InviteLinks } from "../components/convoy/InviteLinks";
+import { SosAlarm } from "../components/convoy/SosAlarm";
 import { ArrivingGpx } from "../components/gpx/ImportGpx";
 import { EmptyState, layout, Toasts } from "../components/ui";
 import { AskProvider } from "../contexts/AskContext";
@@ -24,6 +26,8 @@ function Running({ services }: { services: Services }): ReactNode {
           <Gates>
             <Navigator>
               <ArrivingGpx />
+              <InviteLinks />
+              <SosAlarm />
               <Toasts />
             </Navigator>
           </Gates>

@@ -3,6 +3,7 @@ import { type AccountServices, createAccountServices } from "./account";
 import { type BaseServices, createBaseServices } from "./base";
 import { type CrashServices, createCrashServices } from "./crashes";
 import { type CloudServices, createCloudServices } from "./cloud";
+import { type ConvoyServices, createConvoyServices } from "./convoy";
 import { createGpxServices, type GpxServices } from "./gpx";
 import { createGuideServices, type GuideServices } from "./guide";
 import { createMapServices, type MapServices } from "./maps";
@@ -21,6 +22,7 @@ export type Services = BaseServices &
   GuideServices &
   GpxServices &
   RecordingServices &
+  ConvoyServices &
   CloudServices;
 
 function adding<Needed, Added>(
@@ -41,7 +43,8 @@ export async function createServices(device: Device): Promise<Services> {
     .then(adding(createGuideServices))
     .then(adding(createGpxServices))
     .then(adding(createRecordingServices))
-    .then(adding(createCloudServices));
+    .then(adding(createCloudServices))
+    .then(adding(createConvoyServices));
   await services.locator.start();
   return services;
 }

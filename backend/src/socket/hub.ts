@@ -31,7 +31,7 @@ export class Hub {
   readonly io: Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Identity>;
   private readonly link: NodeLink;
   private readonly toSelf = new EventEmitter();
-  private readonly timers: NodeJS.Timeout[] = [];
+  private readonly stops: (() => void)[] = [];
 
   constructor(
     private readonly context: Pick<Context, "pool" | "logger">,
@@ -107,12 +107,13 @@ export class Hub {
         .catch(({ message }: Error) => this.context.logger.warn(`A repeated task failed: ${message}`));
       running = false;
     };
-    this.timers.push(setInterval(turn, ms));
+    const timer = setInterval(turn, ms);
+    this.stops.push(() => clearInterval(timer));
   }
 
   /** Also closes the HTTP server that it is attached to, and waits for that. */
   async close(): Promise<void> {
-    this.timers.forEach(clearInterval);
+    for (const stop of this.stops) stop();
     await this.io.close();
     this.link.release();
   }

@@ -2,12 +2,13 @@ import { type ReactNode, useEffect } from "react";
 import { AccountSection } from "./AccountSection";
 import { CameraSection } from "./CameraSection";
 import { Section, useSwitch } from "./controls";
+import { ConvoySection } from "./ConvoySection";
 import { GpxSection } from "./GpxSection";
 import { PhoneSection } from "./PhoneSection";
 import type { Simulator } from "./simulator";
 import { VehicleSection } from "./VehicleSection";
 
-const SECTIONS = [VehicleSection, PhoneSection, GpxSection, AccountSection, CameraSection];
+const SECTIONS = [VehicleSection, PhoneSection, GpxSection, AccountSection, ConvoySection, CameraSection];
 
 export function Panel(simulator: Simulator): ReactNode {
   const onScreen = useSwitch(simulator.phone.onScreen);

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
+import { ConvoyButtons, ConvoyNews } from "../../components/convoy/ConvoyBar";
 import { GuideAdvice } from "../../components/guide/GuideAdvice";
 import { NextStepCard } from "../../components/guide/NextStepCard";
 import { TripDetails } from "../../components/guide/TripDetails";
@@ -9,6 +10,7 @@ import { MapStage } from "../../components/map/MapStage";
 import { TouchLock } from "../../components/map/TouchLock";
 import { RoundButton } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
+import { useConvoyScene } from "../../hooks/useConvoyScene";
 import { useGuideScene } from "../../hooks/useGuideScene";
 import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWatch } from "../../hooks/useWatch";
@@ -36,12 +38,13 @@ export function NavigationScreen(): ReactNode {
     <MapStage
       driving
       viewpoint={viewpoint}
-      {...useGuideScene()}
+      {...useConvoyScene(useGuideScene())}
       top={
         <>
           <Live show={(guidance) => <NextStepCard guidance={guidance} viewpoint={viewpoint} />} />
           <Live show={(guidance) => <GuideAdvice guidance={guidance} />} />
           <LocationPrompt />
+          <ConvoyNews />
         </>
       }
       sheet={{
@@ -50,6 +53,7 @@ export function NavigationScreen(): ReactNode {
       }}
       leftButtons={
         <>
+          <ConvoyButtons />
           <RoundButton
             icon={muted ? "volume-mute" : "volume-high"}
             label={t(muted ? "guide.unmute" : "guide.mute")}

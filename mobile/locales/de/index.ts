@@ -3,6 +3,7 @@ export { areas } from "./areas";
 export { check } from "./check";
 export { cloud } from "./cloud";
 export { common } from "./common";
+export { convoy } from "./convoy";
 export { gpx } from "./gpx";
 export { guide } from "./guide";
 export { map } from "./map";

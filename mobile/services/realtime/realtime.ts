@@ -80,7 +80,7 @@ export class Realtime extends Observable<{ connected: boolean }> {
   }
 
   /** Starts over without delay: on another network, or as another user. */
-  private restart(): void {
+  restart(): void {
     this.failures = 0;
     this.drop();
     if (this.holds.size > 0) void this.connect();

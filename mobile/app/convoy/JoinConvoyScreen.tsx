@@ -1,0 +1,70 @@
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import { codeInLink, spacedCode, typedCode } from "@twotrack/core/convoy/invite";
+import { type ReactNode, useState } from "react";
+import { QrScanner } from "../../components/camera/QrScanner";
+import { DriverFields } from "../../components/convoy/DriverFields";
+import { Button, Card, Failure, Field, Notice, Page, toast } from "../../components/ui";
+import { useServices } from "../../contexts/ServicesContext";
+import { useAttempt } from "../../hooks/useAttempt";
+import { useDriverForm } from "../../hooks/useDriverForm";
+import { useWords } from "../../hooks/useWords";
+
+function JoinForm({ invited }: { invited: string }): ReactNode {
+  const { convoys } = useServices();
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const form = useDriverForm();
+  const { run, busy, problem } = useAttempt();
+  const [typed, setTyped] = useState(invited && spacedCode(invited));
+  const [leaving] = useState(convoys.state.ride?.roster.state.convoy.name);
+  const code = typedCode(typed) ?? codeInLink(typed);
+
+  async function join(): Promise<void> {
+    const driver = form.submit();
+    if (!driver || !code) return;
+    await convoys.askPermissions();
+    await convoys.join({ ...driver, code });
+    navigation.navigate("Tabs", { screen: "Convoy" }, { pop: true });
+  }
+
+  return (
+    <Page title={t("convoy.join")}>
+      <Card>
+        <Field
+          label={t("convoy.code")}
+          value={typed}
+          maxLength={200}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          error={form.submitted && !code ? t("convoy.codeNeeded") : undefined}
+          onChangeText={setTyped}
+        />
+        <DriverFields form={form} />
+      </Card>
+      {leaving && <Notice icon="swap-horizontal" tone="warning" text={t("convoy.switching", { name: leaving })} />}
+      {problem && <Failure problem={problem} />}
+      <Button large icon="people" label={t("convoy.joinAction")} busy={busy} onPress={() => run(join)} />
+    </Page>
+  );
+}
+
+export function JoinConvoyScreen({
+  route: { params },
+}: StaticScreenProps<{ code?: string; scan?: boolean }>): ReactNode {
+  const { t } = useWords();
+  const [scanned, setScanned] = useState(params.scan ? null : "");
+  const invited = params.code ?? scanned;
+  if (invited !== null) return <JoinForm key={invited} invited={invited} />;
+
+  function read(text: string): void {
+    const code = codeInLink(text);
+    if (code) setScanned(code);
+    else toast(t("convoy.notAnInvite"), "error");
+  }
+  return (
+    <Page title={t("convoy.scan")} subtitle={t("convoy.scanHint")}>
+      <QrScanner onCode={read} />
+      <Button kind="quiet" icon="keypad" label={t("convoy.type")} onPress={() => setScanned("")} />
+    </Page>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ConvoyMember } from "@twotrack/core/contract/convoy";
+import { isGrey } from "@twotrack/core/convoy/presence";
+import type { ReactNode } from "react";
+import { type RideProps, WithRide } from "../../components/convoy/WithRide";
+import { Card, EmptyState, List, Page, RoundButton, Row } from "../../components/ui";
+import { useMemberActions } from "../../hooks/useMemberActions";
+import { useWatch } from "../../hooks/useWatch";
+import { useWords } from "../../hooks/useWords";
+import { gapBetween, seenText } from "../../services/convoy/phrases";
+
+function Members({ ride }: RideProps): ReactNode {
+  const wording = useWords();
+  const navigation = useNavigation();
+  const openMember = useMemberActions(ride);
+  const { members, now } = useWatch(ride.roster);
+  const { alongM } = useWatch(ride.lookout);
+  const { t, format } = wording;
+  const own = members.find(({ memberId }) => memberId === ride.seat.memberId);
+
+  function show(member: ConvoyMember): ReactNode {
+    const leads = member.role === "leader";
+    const gap = gapBetween(alongM, own, member);
+    const lines = [
+      [leads && t("convoy.members.leader"), member.vehicleLabel],
+      [
+        gap && t(`convoy.members.${gap.side}`, { distance: format.distance(gap.metres, 10) }),
+        seenText(wording, member, now),
+      ],
+    ];
+    return (
+      <Card>
+        <Row
+          icon={isGrey(member, now) ? "cloud-offline" : leads ? "flag" : "car"}
+          tone={isGrey(member, now) ? "muted" : leads ? "warning" : "success"}
+          title={member === own ? t("convoy.members.you", { name: member.nickname }) : member.nickname}
+          description={lines.flatMap((parts) => parts.filter(Boolean).join(" · ") || []).join("\n")}
+          onPress={member === own ? undefined : () => openMember(member)}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <Page
+      list
+      title={t("convoy.members.title")}
+      subtitle={t("convoy.vehicles", { count: members.length })}
+      actions={
+        <RoundButton
+          kind="glass"
+          icon="person-add"
+          label={t("convoy.invite.title")}
+          onPress={() => navigation.navigate("ConvoyInvite")}
+        />
+      }
+    >
+      <List
+        items={[...members].sort(
+          (a, b) => Number(b.role === "leader") - Number(a.role === "leader") || a.slot - b.slot,
+        )}
+        keyOf={({ memberId }) => memberId}
+        show={show}
+        empty={<EmptyState icon="people" title={t("convoy.members.waiting")} hint={t("convoy.members.waitingHint")} />}
+      />
+    </Page>
+  );
+}
+
+export function MembersScreen(): ReactNode {
+  return <WithRide Content={Members} />;
+}

@@ -1,0 +1,72 @@
+import type { VoiceNote } from "@twotrack/core/contract/convoy";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { ConvoyBar } from "../../components/convoy/ConvoyBar";
+import { type RideProps, WithRide } from "../../components/convoy/WithRide";
+import { Card, EmptyState, List, Page, RoundButton, Row } from "../../components/ui";
+import { useServices } from "../../contexts/ServicesContext";
+import { useWatch } from "../../hooks/useWatch";
+import { useWords } from "../../hooks/useWords";
+import { ageText } from "../../services/convoy/phrases";
+import { VOICE_KIND } from "../../services/convoy/talk";
+
+function Unsent(): ReactNode {
+  const { outbox, talk } = useServices();
+  const { t, explain, format } = useWords();
+  const unsent = useWatch(outbox).items.filter(({ kind }) => kind === VOICE_KIND);
+  return unsent.map(({ id, refused, addedAt }) => (
+    <Card key={id}>
+      <Row
+        icon={refused ? "alert-circle" : "time"}
+        tone={refused ? "danger" : "warning"}
+        title={t(refused ? "convoy.voice.refused" : "convoy.sos.unsent")}
+        description={refused ? explain(refused) : format.time(addedAt)}
+      >
+        <RoundButton kind="inset" icon="trash-outline" label={t("common.delete")} onPress={() => talk.discard(id)} />
+      </Row>
+    </Card>
+  ));
+}
+
+function Messages({ ride: { radio, roster } }: RideProps): ReactNode {
+  const wording = useWords();
+  const { notes, playing } = useWatch(radio);
+  const now = useWatch(roster, (state) => state.now);
+  const { t } = wording;
+  const show = (note: VoiceNote): ReactNode => (
+    <Card>
+      <Row
+        icon={note === playing ? "volume-high" : "play"}
+        tone={note === playing ? "success" : "primary"}
+        title={note.senderId === roster.memberId ? t("convoy.members.you", { name: note.senderName }) : note.senderName}
+        description={t("convoy.voice.details", {
+          count: Math.ceil(note.durationS),
+          age: ageText(wording, now - note.sentAt),
+        })}
+        onPress={() => radio.replay(note)}
+      >
+        {false}
+      </Row>
+    </Card>
+  );
+  return (
+    <Page list title={t("convoy.voice.title")}>
+      <List
+        items={[...notes].reverse()}
+        keyOf={({ id }) => id}
+        show={show}
+        above={<Unsent />}
+        empty={<EmptyState icon="mic" title={t("convoy.voice.empty")} hint={t("convoy.voice.emptyHint")} />}
+      />
+      <View style={styles.foot}>
+        <ConvoyBar />
+      </View>
+    </Page>
+  );
+}
+
+export function VoiceScreen(): ReactNode {
+  return <WithRide Content={Messages} />;
+}
+
+const styles = StyleSheet.create({ foot: { gap: 8, padding: 12 } });

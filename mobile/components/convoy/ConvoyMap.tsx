@@ -1,0 +1,97 @@
+import { useNavigation } from "@react-navigation/native";
+import { bboxOf, widened } from "@twotrack/core/geo/bbox";
+import { type ReactNode, useEffect } from "react";
+import { useServices } from "../../contexts/ServicesContext";
+import { useConvoyScene } from "../../hooks/useConvoyScene";
+import { useMemberActions } from "../../hooks/useMemberActions";
+import { useStartGuidance } from "../../hooks/useStartGuidance";
+import { useViewpoint } from "../../hooks/useViewpoint";
+import { useWatch } from "../../hooks/useWatch";
+import { useWords } from "../../hooks/useWords";
+import { isFollowing, trailCourse } from "../../services/convoy/ride";
+import { LocationPrompt } from "../map/LocationPrompt";
+import { MapStage } from "../map/MapStage";
+import { TouchLock } from "../map/TouchLock";
+import { Button, layout, RoundButton, toast } from "../ui";
+import { ConvoyBar } from "./ConvoyBar";
+import { ConvoyHeader } from "./ConvoyHeader";
+import { ConvoyRoute } from "./ConvoyRoute";
+import type { RideProps } from "./WithRide";
+
+const ROOM_AROUND_M = 150;
+
+function GoButton({ ride }: RideProps): ReactNode {
+  const { t } = useWords();
+  return (
+    <Button
+      large
+      icon="flag"
+      label={t("convoy.go")}
+      style={layout.fill}
+      onPress={() => ride.trail.go().then(() => toast(t("convoy.gone")))}
+    />
+  );
+}
+
+function FollowButton({ ride }: RideProps): ReactNode {
+  const { guide } = useServices();
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const startGuidance = useStartGuidance();
+  async function follow(): Promise<void> {
+    if (isFollowing(guide.state)) navigation.navigate("Navigation");
+    else if (ride.trail.state.points.length > 1) await startGuidance(trailCourse(ride));
+    else toast(t("convoy.noTrailYet"), "error");
+  }
+  return <Button large label={t("convoy.follow")} style={layout.fill} onPress={follow} />;
+}
+
+export function ConvoyMap({ ride }: RideProps): ReactNode {
+  const { locator, sos } = useServices();
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const viewpoint = useViewpoint();
+  const scene = useConvoyScene();
+  const openMember = useMemberActions(ride);
+  const leads = useWatch(ride.roster, () => ride.roster.leads);
+  const laying = useWatch(ride.trail, (trail) => trail.laying);
+  useEffect(() => viewpoint.follow(), [viewpoint]);
+
+  function fitEveryone(): void {
+    const places = scene.markers.map(({ position }) => position).concat(locator.state.fix ?? []);
+    if (places.length > 0) viewpoint.fit(widened(bboxOf(places), ROOM_AROUND_M));
+  }
+  function openMarker(id: string): void {
+    const member = ride.roster.state.members.find(({ memberId }) => memberId === id);
+    if (member) openMember(member);
+    else if (sos.state.alerts.some((alert) => alert.id === id)) sos.bringToFront();
+  }
+
+  return (
+    <MapStage
+      aboveTabs
+      viewpoint={viewpoint}
+      {...scene}
+      onMarkerTap={openMarker}
+      top={
+        <>
+          <ConvoyHeader ride={ride} />
+          <LocationPrompt />
+          <ConvoyRoute ride={ride} asNews />
+        </>
+      }
+      bottom={<ConvoyBar>{leads ? !laying && <GoButton ride={ride} /> : <FollowButton ride={ride} />}</ConvoyBar>}
+      leftButtons={
+        <>
+          <RoundButton icon="scan" label={t("convoy.fitAll")} onPress={fitEveryone} />
+          <RoundButton
+            icon="chatbubbles-outline"
+            label={t("convoy.voice.title")}
+            onPress={() => navigation.navigate("ConvoyVoice")}
+          />
+          <TouchLock />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { emergencyNumberSchema } from "@twotrack/core/contract/convoy";
+import { AppError } from "@twotrack/core/contract/error";
+import { type ReactNode, useState } from "react";
+import { useAttempt } from "../../hooks/useAttempt";
+import { useWatch } from "../../hooks/useWatch";
+import { useWords } from "../../hooks/useWords";
+import { Button, Card, Field, Label, toast } from "../ui";
+import type { RideProps } from "./WithRide";
+
+export function EmergencyNumber({ ride: { roster, lead } }: RideProps): ReactNode {
+  const { t, explain } = useWords();
+  const { run, busy, problem } = useAttempt();
+  const saved = useWatch(roster, ({ convoy }) => convoy.emergencyNumber);
+  const [typed, setTyped] = useState(saved ?? "");
+  const emergencyNumber = typed.replace(/\(0\)|[\s()./-]/g, "") || null;
+  async function save(): Promise<void> {
+    if (!emergencyNumberSchema.safeParse({ emergencyNumber }).success) throw new AppError("convoy.notANumber");
+    await lead.setEmergencyNumber(emergencyNumber);
+    toast(t("convoy.options.emergencySaved"));
+  }
+  return (
+    <Card>
+      <Field
+        label={t("convoy.options.emergency")}
+        value={typed}
+        inputMode="tel"
+        maxLength={30}
+        error={problem && explain(problem)}
+        onChangeText={setTyped}
+      />
+      <Label kind="small" tone="muted">
+        {t("convoy.options.emergencyHint")}
+      </Label>
+      {emergencyNumber !== saved && <Button label={t("common.save")} busy={busy} onPress={() => run(save)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import { type ReactNode, useEffect, useSyncExternalStore } from "react";
+import { Modal, Platform, ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FullWindowOverlay } from "react-native-screens";
+import { RADIUS, TOUCH, WHITE } from "../../constants/theme";
+import { useServices } from "../../contexts/ServicesContext";
+import { useWatch } from "../../hooks/useWatch";
+import { useWords } from "../../hooks/useWords";
+import { isActive } from "../../services/convoy/sos";
+import { Gradient, Label, layout, Touchable } from "../ui";
+import { SosCard } from "./SosCard";
+
+function OverEverything({ onClose, children }: { onClose: () => void; children: ReactNode }): ReactNode {
+  const { t } = useWords();
+  // An iPhone does not show a modal while another one is open.
+  if (Platform.OS === "ios") return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  return (
+    <Modal statusBarTranslucent aria-label={t("convoy.sos.button")} onRequestClose={onClose}>
+      {children}
+    </Modal>
+  );
+}
+
+/** Covers whatever screen the driver is on. */
+export function SosAlarm(): ReactNode {
+  const { sos, device, faults } = useServices();
+  const { t } = useWords();
+  const { top, bottom } = useSafeAreaInsets();
+  const { alerts, inFront } = useWatch(sos);
+  const onScreen = useSyncExternalStore(device.onScreen.watch, device.onScreen.current);
+  useEffect(() => {
+    if (inFront && onScreen) sos.noteShown().catch(faults.report);
+  }, [alerts, inFront, onScreen, sos, faults]);
+
+  if (!inFront) return null;
+  const putAside = (): void => void sos.putAside().catch(faults.report);
+  return (
+    <OverEverything onClose={putAside}>
+      <Gradient kind="danger" style={[layout.fill, { paddingTop: top, paddingBottom: bottom }]}>
+        <ScrollView contentContainerStyle={[styles.column, styles.cards]}>
+          {alerts
+            .filter(isActive)
+            .reverse()
+            .map((alert) => (
+              <SosCard key={alert.id} alert={alert} />
+            ))}
+        </ScrollView>
+        <Touchable onPress={putAside} style={[styles.column, styles.back]}>
+          <Label kind="heading" tone="white" centred>
+            {t("convoy.sos.putAside")}
+          </Label>
+        </Touchable>
+      </Gradient>
+    </OverEverything>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: "92%", maxWidth: 520, alignSelf: "center" },
+  cards: { flexGrow: 1, justifyContent: "center", gap: 14, paddingTop: 14 },
+  back: {
+    minHeight: TOUCH.glove,
+    justifyContent: "center",
+    marginVertical: 12,
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: WHITE,
+  },
+});

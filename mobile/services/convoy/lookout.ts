@@ -1,0 +1,97 @@
+import type { ConvoyMember } from "@twotrack/core/contract/convoy";
+import { FAR_BEHIND_M, isGrey, placeOf, type Worry, worryAbout } from "@twotrack/core/convoy/presence";
+import { metresAlong } from "@twotrack/core/convoy/trail";
+import { RouteLine } from "@twotrack/core/guidance/routeLine";
+import { Observable } from "../base/observable";
+import type { Wording } from "../base/words";
+import { type Given, tellDriver } from "./given";
+import type { Roster } from "./roster";
+import type { Trail } from "./trail";
+
+/** After this long without a frame the server itself may have been away, so the others get time to come back too. */
+const OUTAGE_MS = 90_000;
+const COMING_BACK_MS = 30_000;
+
+interface LookoutState {
+  /** By member id. Empty until there is a trail. */
+  alongM: Map<string, number>;
+  /** By member id. Only the leader has any. */
+  worries: Map<string, Worry>;
+}
+
+export function worryText({ t }: Wording, worry: Worry, members: ConvoyMember[]): string {
+  return t(`convoy.worry.${worry}`, { count: members.length, name: members[0].nickname, metres: FAR_BEHIND_M });
+}
+
+/** Places everyone along the trail, and tells the leader of those who drop back or fall silent. */
+export class Lookout extends Observable<LookoutState> {
+  private line?: RouteLine;
+  private placed = new WeakMap<ConvoyMember, number>();
+  private lookedAt = 0;
+  private patientUntil = 0;
+
+  constructor(
+    private readonly given: Given,
+    private readonly roster: Roster,
+    private readonly trail: Trail,
+  ) {
+    super({ alongM: new Map(), worries: new Map() });
+    this.set({ alongM: this.placeAll() });
+  }
+
+  /** Runs on the server's frames alone, so a phone with no signal never takes its own silence for the others'. */
+  look(): void {
+    const { members, now } = this.roster.state;
+    if (this.lookedAt > 0 && now - this.lookedAt > OUTAGE_MS) this.patientUntil = now + COMING_BACK_MS;
+    this.lookedAt = now;
+    const before = this.state.worries;
+    const alongM = this.placeAll();
+    const worries = now < this.patientUntil ? before : this.worriesGiven(alongM);
+    this.set({ alongM, worries });
+    for (const worry of ["grey", "behind"] as const) {
+      const news = members.filter(({ memberId }) => worries.get(memberId) === worry && before.get(memberId) !== worry);
+      if (news.length > 0) tellDriver(this.given, `convoy-${worry}`, worryText(this.given.words.state, worry, news));
+    }
+  }
+
+  private worriesGiven(alongM: Map<string, number>): Map<string, Worry> {
+    const { leads, memberId: ownId, state } = this.roster;
+    const worries = new Map<string, Worry>();
+    for (const member of leads ? state.members : []) {
+      const { memberId, lastSeen } = member;
+      if (memberId === ownId || lastSeen === null) continue;
+      const worry = worryAbout(
+        isGrey(member, state.now),
+        metresAhead(alongM, memberId, ownId),
+        this.state.worries.get(memberId),
+      );
+      if (worry) worries.set(memberId, worry);
+    }
+    return worries;
+  }
+
+  private placeAll(): Map<string, number> {
+    const { points } = this.trail.state;
+    const alongM = new Map<string, number>();
+    if (points.length < 2) return alongM;
+    if (this.line?.points !== points) {
+      this.line = new RouteLine(points);
+      this.placed = new WeakMap();
+    }
+    for (const member of this.roster.state.members) {
+      const place = placeOf(member.lastLat, member.lastLon);
+      if (!place) continue;
+      const beforeM = member.role === "leader" ? undefined : this.state.alongM.get(member.memberId);
+      const metres = this.placed.get(member) ?? metresAlong(this.line, place, member.lastHeading, beforeM);
+      this.placed.set(member, metres);
+      alongM.set(member.memberId, metres);
+    }
+    return alongM;
+  }
+}
+
+/** Negative when behind. */
+export function metresAhead(alongM: Map<string, number>, memberId: string, ofId: string): number | undefined {
+  const [theirs, ours] = [alongM.get(memberId), alongM.get(ofId)];
+  return theirs === undefined || ours === undefined ? undefined : theirs - ours;
+}

@@ -1,0 +1,118 @@
+import { type Seat, type VoiceNote, voiceNoteSchema } from "@twotrack/core/contract/convoy";
+import { voicePieceSchema } from "@twotrack/core/contract/convoySocket";
+import { LISTED_VOICE_MESSAGES } from "@twotrack/core/convoy/limits";
+import { fromBase64 } from "@twotrack/core/convoy/voicePieces";
+import { z } from "zod";
+import { isPassing } from "../base/api";
+import { Observable } from "../base/observable";
+import type { Given } from "./given";
+import type { Roster } from "./roster";
+
+export const NOTES = { name: "convoyVoice", schema: z.array(voiceNoteSchema) };
+const ALOUD_FOR_MS = 120_000;
+/** A player that is interrupted by a call never says that it has ended. */
+const OVERRUN_MS = 3000;
+
+/** The convoy's voice messages. New ones play by themselves, one after another. */
+export class Radio extends Observable<{ notes: VoiceNote[]; playing: VoiceNote | null }> {
+  private queue: { note: VoiceNote; askedFor: boolean }[] = [];
+  /** Kept across a broken connection, so that a weak signal still gets to the end. */
+  private partial = { id: "", pieces: [] as string[] };
+  private busy = false;
+  private hushed = false;
+  private cutShort?: () => void;
+
+  private constructor(
+    private readonly given: Given,
+    private readonly seat: Seat,
+    private readonly roster: Roster,
+    notes: VoiceNote[],
+  ) {
+    super({ notes, playing: null });
+  }
+
+  static async open(given: Given, seat: Seat, roster: Roster): Promise<Radio> {
+    return new Radio(given, seat, roster, (await given.records.get(NOTES, seat.convoy.id)) ?? []);
+  }
+
+  get revision(): number {
+    return this.state.notes.at(-1)?.revision ?? 0;
+  }
+
+  async take(arrived: VoiceNote[]): Promise<void> {
+    const { records, faults } = this.given;
+    const news = arrived.filter(({ revision }) => revision > this.revision);
+    if (news.length > 0) {
+      this.set({ notes: [...this.state.notes, ...news].slice(-LISTED_VOICE_MESSAGES) });
+      await records.put(NOTES, this.state.notes, this.seat.convoy.id).catch(faults.report);
+    }
+    for (const note of news) if (note.senderId !== this.seat.memberId) this.queue.push({ note, askedFor: false });
+    void this.playOn();
+  }
+
+  replay(note: VoiceNote): void {
+    if (!this.queue.some((queued) => queued.note === note && queued.askedFor))
+      this.queue.unshift({ note, askedFor: true });
+    void this.playOn();
+  }
+
+  /** A message that is cut short starts again afterwards. */
+  hush(hushed: boolean): void {
+    this.hushed = hushed;
+    if (hushed) this.cutShort?.();
+    else void this.playOn();
+  }
+
+  async playOn(): Promise<void> {
+    if (this.busy) return;
+    this.busy = true;
+    while (this.queue.length > 0 && !this.hushed) {
+      const [next] = this.queue;
+      try {
+        const aloud = next.askedFor || this.roster.state.now - next.note.sentAt <= ALOUD_FOR_MS;
+        if (aloud && !(await this.play(next.note, await this.fileOf(next.note)))) continue;
+      } catch (error) {
+        if (isPassing(error) && !next.askedFor) break;
+        this.given.faults.report(error);
+      }
+      this.queue = this.queue.filter((queued) => queued !== next);
+    }
+    this.busy = false;
+  }
+
+  /** Resolves to whether it got to the end. */
+  private async play(note: VoiceNote, file: string): Promise<boolean> {
+    const { device, schedule } = this.given;
+    if (this.hushed) return false;
+    const stops: (() => void)[] = [];
+    this.set({ playing: note });
+    return new Promise<boolean>((resolve) => {
+      this.cutShort = () => resolve(false);
+      stops.push(schedule.after(note.durationS * 1000 + OVERRUN_MS, () => resolve(true)));
+      stops.push(device.voicePlayer.play(file, () => resolve(true)));
+    }).finally(() => {
+      for (const stop of stops) stop();
+      this.set({ playing: null });
+    });
+  }
+
+  private async fileOf({ id, convoyId }: VoiceNote): Promise<string> {
+    const { device, realtime, records } = this.given;
+    const { format } = device.voicePlayer;
+    const file = `convoy/${convoyId}/${id}.${format === "aac" ? "m4a" : "ogg"}`;
+    if (await device.files.size(file)) return file;
+    if (this.partial.id !== id) this.partial = { id, pieces: [] };
+    const { pieces } = this.partial;
+    for (let count = Infinity; pieces.length < count;) {
+      const piece = await realtime.request(
+        "voice_piece",
+        { key: this.seat.key, id, format, index: pieces.length },
+        voicePieceSchema,
+      );
+      pieces.push(piece.audio);
+      count = piece.count;
+    }
+    await records.writing(() => device.files.write(file, fromBase64(pieces.join(""))));
+    return file;
+  }
+}

@@ -1,0 +1,140 @@
+import type { Seat } from "@twotrack/core/contract/convoy";
+import {
+  type TrailHead,
+  trailHeadSchema,
+  type TrailPiece,
+  trailPieceSchema,
+} from "@twotrack/core/contract/convoySocket";
+import { MAX_TRAIL_POINTS, TRAIL_PIECE_POINTS } from "@twotrack/core/convoy/limits";
+import {
+  fromSteps,
+  lengthensTrail,
+  stepsFromBytes,
+  stepsToBytes,
+  toSteps,
+  type TrailSteps,
+} from "@twotrack/core/convoy/trail";
+import type { Fix } from "@twotrack/core/fixes/fix";
+import type { LatLon } from "@twotrack/core/geo/point";
+import pLimit from "p-limit";
+import { z } from "zod";
+import { Observable } from "../base/observable";
+import type { Given } from "./given";
+
+export const TRAIL = {
+  name: "convoyTrail",
+  /** `laying` is set on the phone that drives it. */
+  schema: z.object({ trailId: z.uuid().nullable(), laying: z.boolean() }),
+};
+
+type TrailState = z.infer<typeof TRAIL.schema> & { points: LatLon[] };
+
+function fileOf({ convoy }: Seat, trailId: string | null): string {
+  return `convoy/${convoy.id}/trail-${trailId}`;
+}
+
+/** The line that the leader has driven since Go. It only grows, so either side catches up by its length alone. */
+export class Trail extends Observable<TrailState> {
+  private readonly writing = pLimit(1);
+  private readonly syncing = pLimit(1);
+  private sent = 0;
+  /** False after a write that was cut short or failed: the next one then writes the whole file. */
+  private fileIsWhole = false;
+
+  private constructor(
+    private readonly given: Given,
+    private readonly seat: Seat,
+    first: TrailState,
+  ) {
+    super(first);
+  }
+
+  static async open(given: Given, seat: Seat): Promise<Trail> {
+    const stored = (await given.records.get(TRAIL, seat.convoy.id)) ?? { trailId: null, laying: false };
+    const steps = await given.device.files.read(fileOf(seat, stored.trailId)).then(stepsFromBytes, () => []);
+    return new Trail(given, seat, { ...stored, points: fromSteps(steps) });
+  }
+
+  /** Needs no signal. */
+  go(): Promise<void> {
+    return this.begin(this.given.device.crypto.uuid(), true);
+  }
+
+  async stopLaying(): Promise<void> {
+    if (this.state.laying) await this.note({ laying: false });
+  }
+
+  async lay(fix: Fix): Promise<void> {
+    const { laying, points } = this.state;
+    if (laying && points.length < MAX_TRAIL_POINTS && lengthensTrail(points.at(-1), fix))
+      await this.append(toSteps([fix]));
+  }
+
+  async upload(): Promise<void> {
+    if (this.syncing.pendingCount > 0) return;
+    await this.syncing(async () => {
+      while (this.state.laying && this.sent < this.state.points.length) {
+        const { trailId, points } = this.state;
+        const piece = {
+          trailId,
+          from: this.sent,
+          points: toSteps(points.slice(this.sent, this.sent + TRAIL_PIECE_POINTS)),
+        };
+        const { length } = await this.given.realtime.request(
+          "trail",
+          { ...piece, key: this.seat.key },
+          trailHeadSchema,
+        );
+        if (trailId === this.state.trailId) this.sent = length;
+      }
+    });
+  }
+
+  /** Brings phone and server level. `piece` saves a request when it is just what was lacking. */
+  catchUp(head: TrailHead, piece?: TrailPiece): Promise<void> {
+    if (this.state.laying) {
+      if (!piece) this.sent = head.trailId === this.state.trailId ? head.length : 0;
+      return piece ? Promise.resolve() : this.upload();
+    }
+    return this.syncing(async () => {
+      if (this.state.laying) return;
+      if (head.trailId !== this.state.trailId) await this.begin(head.trailId, false);
+      while (this.state.points.length < head.length) {
+        const from = this.state.points.length;
+        const next =
+          piece?.from === from
+            ? piece
+            : await this.given.realtime.request("trail_piece", { key: this.seat.key, from }, trailPieceSchema);
+        if (next.trailId !== this.state.trailId || next.points.length === 0) return;
+        await this.append(next.points);
+      }
+    });
+  }
+
+  private begin(trailId: string | null, laying: boolean): Promise<void> {
+    this.sent = 0;
+    this.fileIsWhole = false;
+    return this.note({ trailId, laying, points: [] });
+  }
+
+  private note(change: Partial<TrailState>): Promise<void> {
+    this.set(change);
+    return this.given.records.put(TRAIL, this.state, this.seat.convoy.id).catch(this.given.faults.report);
+  }
+
+  private append(steps: TrailSteps): Promise<void> {
+    const { files } = this.given.device;
+    const points = this.state.points.concat(fromSteps(steps));
+    const file = fileOf(this.seat, this.state.trailId);
+    this.set({ points });
+    return this.writing(async () => {
+      const written = this.fileIsWhole
+        ? files.append(file, stepsToBytes(steps))
+        : files.write(file, stepsToBytes(toSteps(points)));
+      this.fileIsWhole = await written.then(
+        () => true,
+        () => false,
+      );
+    });
+  }
+}

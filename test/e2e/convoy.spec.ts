@@ -1,0 +1,151 @@
+import { createCanvas, loadImage } from "@napi-rs/canvas";
+import { travel } from "@twotrack/core/geo/point";
+import jsQR from "jsqr";
+import { answerSignIn } from "./support/accounts";
+import { App } from "./support/app";
+import { expect, test } from "./support/test";
+
+async function qrOnScreen({ page }: App) {
+  const image = await loadImage(await page.screenshot());
+  const context = createCanvas(image.width, image.height).getContext("2d");
+  context.drawImage(image, 0, 0);
+  return jsQR(context.getImageData(0, 0, image.width, image.height).data, image.width, image.height)?.data;
+}
+
+async function hold(app: App, button: string, until: () => Promise<unknown>) {
+  await app.button(button).hover();
+  await app.page.mouse.down();
+  await until();
+  await app.page.mouse.up();
+}
+
+function type({ page }: App, field: string, text: string) {
+  return page.getByRole("textbox", { name: field, exact: true }).fill(text);
+}
+
+async function lead(app: App) {
+  await app.tab("Convoy");
+  await app.tap(/^Create a convoy/);
+  await answerSignIn(app);
+  await type(app, "Convoy name", "Sunday run");
+  await type(app, "Nickname", "Lead");
+  await app.tap("Create convoy");
+  await expect.poll(() => qrOnScreen(app)).toMatch(/\/join\/\w{8}$/);
+  const link = await qrOnScreen(app);
+  await app.shot("convoy-invite");
+  await app.tap("Back");
+  return link;
+}
+
+async function joinAs(app: App, nickname: string) {
+  await type(app, "Nickname", nickname);
+  await type(app, "Vehicle", "Enduro");
+  await app.tap("Join convoy");
+  await expect(app.button("SOS")).toBeVisible();
+}
+
+function tray({ page }: App) {
+  return page.evaluate(() => window.simulator.phone.notifications.shown.current());
+}
+
+test("acceptance 7: a guest scans the leader's QR code, and both dots appear", async ({ app, anotherPhone }) => {
+  const link = await lead(app);
+  const guest = await anotherPhone();
+  await guest.place(travel(await guest.page.evaluate(() => window.simulator.samples.start), 200, 300));
+  await guest.tab("Convoy");
+  await guest.shot("convoy-lobby");
+  await guest.tap(/^Scan an invite/);
+  await guest.page.evaluate((link) => window.simulator.phone.camera.showCode(link), link);
+  await joinAs(guest, "Sweep");
+
+  await expect(app.map.getByAltText("Sweep")).toBeVisible({ timeout: 10_000 });
+  await expect(guest.map.getByAltText("Lead")).toBeVisible({ timeout: 10_000 });
+  expect(await guest.page.evaluate(() => window.simulator.services.account.state.user.isGuest)).toBe(true);
+  await app.tap("Show everyone");
+  await app.shot("convoy-map");
+  await app.tap("Members");
+  await expect(app.text(/300\sm away · Seen/)).toBeVisible();
+  await app.shot("convoy-members");
+
+  await guest.tap("Convoy options");
+  await guest.tap("Leave convoy");
+  await guest.page.getByRole("dialog").getByRole("button", { name: "Leave convoy" }).click();
+  await expect(guest.page.getByRole("tab", { name: "Map", selected: true })).toBeVisible();
+  await expect(app.text("1 vehicle")).toBeVisible();
+});
+
+test("acceptance 8: an SOS reaches the leader with its coordinates, and stays until resolved", async ({
+  app,
+  anotherPhone,
+}) => {
+  const link = await lead(app);
+  const member = await anotherPhone();
+  await member.page.evaluate((link) => window.simulator.phone.openLink(link), link);
+  await joinAs(member, "Sweep");
+  const { lat, lon } = await member.page.evaluate(() => window.simulator.samples.start);
+  const coordinates = `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+  await app.tab("More");
+
+  await member.signal(false);
+  await hold(member, "SOS", () => expect(member.text("Call for help?")).toBeVisible());
+  await member.tap("Send SOS");
+  await expect(member.page.getByRole("dialog").getByText("Not sent yet")).toBeVisible();
+  await member.shot("convoy-sos-unsent");
+  await member.tap("Send as SMS");
+  await expect.poll(() => member.heard()).toContainEqual(expect.stringContaining(encodeURIComponent(coordinates)));
+  await member.signal(true);
+
+  await expect(app.text(coordinates)).toBeVisible();
+  expect(await tray(app)).toMatchObject([{ channel: "alarm", body: coordinates }]);
+  expect(await app.heard()).toContain("sound: alarm");
+  await expect(member.text("Seen by 1")).toBeVisible();
+  await app.shot("convoy-sos");
+
+  await app.relaunch();
+  await expect(app.text("SOS from Sweep")).toBeVisible();
+  await app.tap("Resolve SOS");
+  await app.tap("Yes, it is resolved");
+  await expect(app.text("SOS from Sweep")).toHaveCount(0);
+  await expect(member.text("Your SOS")).toHaveCount(0);
+});
+
+test("the sample convoy drives, talks and calls for help", async ({ page, server }) => {
+  const app = await new App(page).open(server.url, { demo: true });
+  const simulate = (name: string) => page.locator("#simulator button", { hasText: name }).last().dispatchEvent("click");
+  await simulate("Get invited to a sample convoy");
+  await joinAs(app, "Sweep");
+  await expect(app.map.getByAltText("Ibex")).toBeAttached();
+
+  await simulate("Talk");
+  await expect.poll(() => app.heard()).toContainEqual(expect.stringMatching(/^played: /));
+  await hold(app, "Hold to talk", () => expect(app.text(/^1\d\ss$/)).toBeVisible());
+  await app.shot("convoy-sample");
+  await app.tap("Voice messages");
+  await expect(app.button(/^Marmot/)).toBeVisible();
+  await expect(app.button(/^Sweep \(you\)/)).toBeVisible();
+  await app.shot("convoy-voice");
+  await app.tap("Back");
+
+  await page.waitForFunction(() => window.simulator.services.convoys.state.ride.trail.state.points.length > 1);
+  await app.tap("Follow leader");
+  await expect(app.button("Mute")).toBeVisible();
+  await expect(app.button("SOS")).toBeVisible();
+  await expect(app.map.getByAltText("Ibex")).toBeAttached();
+  await app.shot("convoy-follow");
+
+  await simulate("Call for help");
+  await app.tap("Route to them");
+  await expect(app.button("Back to the app")).toHaveCount(0);
+  await expect(app.button("SOS from Marmot")).toBeVisible();
+  expect(await page.evaluate(() => window.simulator.services.guide.state.guidance.course.name)).toBe("Marmot");
+  await app.shot("convoy-rescue");
+
+  await app.tap("Map");
+  await page.evaluate(() => {
+    const { phone } = window.simulator;
+    phone.inSettings(() => phone.microphone.allowed.set("refused"));
+  });
+  await expect(app.button("Hold to talk")).toBeDisabled();
+  await expect(app.button("Microphone not allowed")).toBeVisible();
+  await app.shot("convoy-home");
+});
