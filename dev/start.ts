@@ -23,7 +23,7 @@ async function main(): Promise<void> {
   console.log("[2/4] Preparing the maps");
   const maps = await prepareMaps(osm && dem ? { osm, dem } : undefined, (line) => console.log(`      ${line}`));
   console.log("[3/4] Starting the server");
-  const server = await startDevServer({ databaseUrl, maps, port: await getPort({ port: 4000 }) });
+  const server = await startDevServer({ databaseUrl, maps, port: await getPort({ port: 4000 }), worker: true });
 
   console.log("[4/4] Bundling the app, which takes about a minute the first time");
   const port = String(await getPort({ port: Number(process.env.PORT ?? 8081) }));

@@ -12,6 +12,7 @@ import { mapRoutes } from "./routes/maps";
 import type { LiveContext } from "./socket/hub";
 import { satelliteRoutes } from "./routes/satellite";
 import { appLinkRoutes } from "./routes/appLinks";
+import { videoRoutes } from "./routes/videos";
 
 export function createApp(context: LiveContext): Express {
   // No address is logged: even a map file's name tells where someone is.
@@ -32,6 +33,7 @@ export function createApp(context: LiveContext): Express {
     .use("/maps", mapRoutes(context))
     .use("/api", accountRoutes(context))
     .use("/api", cloudRouteRoutes(context))
+    .use(videoRoutes(context))
     .use(convoyRoutes(context))
     .use(unknownPath, errorReplies(context));
 }

@@ -1,7 +1,7 @@
-import type { RouteCourse, Span } from "../contract/route";
+import type { Span } from "../contract/route";
 import type { RecordedPoint } from "../contract/track";
 import { lastAtMost, MeasuredLine } from "../geo/line";
-import type { LinePoint } from "../geo/point";
+import type { LatLon } from "../geo/point";
 
 export function segmentsOf(points: readonly RecordedPoint[]): RecordedPoint[][] {
   const segments: RecordedPoint[][] = [];
@@ -19,18 +19,14 @@ export function drivenSegments(points: readonly RecordedPoint[]): RecordedPoint[
     .filter(({ length }) => length > 1);
 }
 
-/** One line through at least one segment. The gaps between segments are straight, and marked as such. */
-export function courseThrough(segments: RecordedPoint[][]): Omit<RouteCourse, "manoeuvres"> {
-  const geometry = segments.flat().map(({ lat, lon, ele }): LinePoint => ({ lat, lon, ele: ele ?? undefined }));
-  const { alongM } = new MeasuredLine(geometry);
-  const straightSpans: Span[] = [];
+/** Where one line through all the segments crosses from each to the next. */
+export function gapsBetween(segments: LatLon[][]): Span[] {
+  const { alongM } = new MeasuredLine(segments.flat());
   let next = 0;
-  for (const { length } of segments.slice(0, -1)) {
+  return segments.slice(0, -1).map(({ length }) => {
     next += length;
-    straightSpans.push({ fromM: alongM[next - 1], toM: alongM[next] });
-  }
-  const waypoints = [geometry[0], geometry[geometry.length - 1]].map(({ lat, lon }) => ({ lat, lon }));
-  return { geometry, waypoints, straightSpans };
+    return { fromM: alongM[next - 1], toM: alongM[next] };
+  });
 }
 
 /** Points at even steps of distance, for a graph. Each has the mean moving speed of the stretch round it. */

@@ -16,6 +16,7 @@ import { videoPlayerOn } from "./device/VideoPlayer";
 import { browserRecorder, browserVoicePlayer } from "./device/voice";
 import { Panel } from "./simulator/Panel";
 import { addSampleRoute } from "./simulator/sampleRoute";
+import { addSampleTrack } from "./simulator/sampleTrack";
 import { keepTime, remember, type Simulator } from "./simulator/simulator";
 
 const query = new URLSearchParams(location.search);
@@ -72,7 +73,7 @@ export async function startPhone(): Promise<void> {
   if (position) await vehicle.place(position);
   keepTime(simulator);
   if (!query.has("bare")) showPanel(simulator);
-  if (isNew.current() && !query.has("bare")) await addSampleRoute(simulator);
+  if (isNew.current() && !query.has("bare")) await addSampleRoute(simulator).then(() => addSampleTrack(simulator));
   isNew.set(false);
   window.simulator = simulator;
 }

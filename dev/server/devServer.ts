@@ -1,6 +1,7 @@
 import { openPool } from "@twotrack/backend/config/database";
 import { consoleLogger } from "@twotrack/backend/config/logger";
 import type { SatelliteSettings } from "@twotrack/backend/config/satellite";
+import { startWorker } from "@twotrack/backend/jobs/start";
 import { type RunningServer, startServer } from "@twotrack/backend/start";
 import cors from "cors";
 import express from "express";
@@ -13,12 +14,20 @@ export interface DevServerOptions {
   databaseUrl: string;
   maps: DevMaps;
   port: number;
+  /** Also runs the jobs. */
+  worker?: boolean;
   /** In place of the stand-in. Null is no source at all. */
   satellite?: SatelliteSettings | null;
 }
 
 /** The real server, with stand-ins handed in and the simulator's routes under `/dev`. */
-export async function startDevServer({ databaseUrl, maps, port, satellite }: DevServerOptions): Promise<RunningServer> {
+export async function startDevServer({
+  databaseUrl,
+  maps,
+  port,
+  worker,
+  satellite,
+}: DevServerOptions): Promise<RunningServer> {
   const logger = consoleLogger("warn");
   const pool = openPool({ connectionString: databaseUrl }, logger);
   const imagery = await startSatelliteSource(maps.folder);
@@ -36,5 +45,9 @@ export async function startDevServer({ databaseUrl, maps, port, satellite }: Dev
     port,
     host,
   );
-  return { ...server, stop: () => server.stop().then(() => pool.end().then(imagery.stop)) };
+  const jobs = worker ? await startWorker({ pool, logger, mapsDir: maps.folder }) : null;
+  return {
+    ...server,
+    stop: () => Promise.all([server.stop(), jobs?.stop()]).then(() => pool.end().then(imagery.stop)),
+  };
 }

@@ -18,8 +18,16 @@ const environmentSchema = z.object({
 export type Environment = z.infer<typeof environmentSchema>;
 
 /** Throws with a line for each setting that is missing or wrong. */
-export function readEnvironment(variables: NodeJS.ProcessEnv): Environment {
-  const { data, error } = environmentSchema.safeParse(variables);
+function read<Settings>(schema: z.ZodType<Settings>, variables: NodeJS.ProcessEnv): Settings {
+  const { data, error } = schema.safeParse(variables);
   if (error) throw new Error(error.issues.map(({ path, message }) => `${path.join(".")}: ${message}`).join("\n"));
   return data;
+}
+
+export function readEnvironment(variables: NodeJS.ProcessEnv): Environment {
+  return read(environmentSchema, variables);
+}
+
+export function readWorkerEnvironment(variables: NodeJS.ProcessEnv): Pick<Environment, "DATABASE_URL" | "MAPS_DIR"> {
+  return read(environmentSchema.pick({ DATABASE_URL: true, MAPS_DIR: true }), variables);
 }

@@ -13,7 +13,7 @@ import { useWords } from "../../hooks/useWords";
 
 export function TrackScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { id } = route.params;
-  const { tracks } = useServices();
+  const { tracks, videos } = useServices();
   const { t } = useWords();
   const navigation = useNavigation();
   const ask = useAsk();
@@ -21,7 +21,12 @@ export function TrackScreen({ route }: StaticScreenProps<{ id: string }>): React
 
   const name = track?.name ?? t("tracks.title");
   function askDelete(): void {
-    const choices = [{ label: t("common.delete"), danger: true, act: () => tracks.remove(id).then(navigation.goBack) }];
+    const act = (): Promise<void> =>
+      tracks
+        .remove(id)
+        .then(() => videos.remove(id))
+        .then(navigation.goBack);
+    const choices = [{ label: t("common.delete"), danger: true, act }];
     ask.choice({ title: t("tracks.deleteQuestion", { name }), body: t("tracks.deleteHint"), choices });
   }
 

@@ -17,6 +17,12 @@ export function TrackActions({ track }: { track: Track }): ReactNode {
   const { run, busy, problem } = useAttempt();
   const { id, name } = track;
   const actions: { label: string; icon: IconName; tone: Tone; act: () => unknown }[] = [
+    {
+      label: t("tracks.video"),
+      icon: "film",
+      tone: "secondary",
+      act: () => navigation.navigate("Video", { trackId: id }),
+    },
     { label: t("tracks.export"), icon: "share-outline", tone: "primary", act: () => trackUses.exportGpx(track) },
     {
       label: t("tracks.asRoute"),

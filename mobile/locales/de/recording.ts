@@ -45,6 +45,7 @@ export const tracks: typeof en.tracks = {
   toRecording: "Zurück zur Aufzeichnung",
   rename: "Umbenennen",
   renameQuestion: "Track umbenennen",
+  video: "Überflug",
   export: "GPX-Export",
   asRoute: "Als Route",
   deleteQuestion: "„{{name}}“ löschen?",

@@ -43,6 +43,7 @@ export const tracks = {
   toRecording: "Back to the recording",
   rename: "Rename",
   renameQuestion: "Rename track",
+  video: "Fly-over",
   export: "Export GPX",
   asRoute: "Use as route",
   deleteQuestion: "Delete “{{name}}”?",

@@ -52,14 +52,7 @@ export class Recorder extends Observable<RecorderState> {
   static async open(base: BaseServices, tracks: TrackLibrary): Promise<Recorder> {
     const recorder = new Recorder(base, tracks);
     const trip = await base.records.get(TRIP);
-    // A trip that is also a saved track was killed in the middle of stopping.
-    if (!trip || (await tracks.summary(trip.id))) return recorder;
-    const last = await new TrackFile(base, trip.id).lastPoint().catch(base.faults.report);
-    if (last) recorder.recording = resumeRecording(last);
-    if (last && last.segment < trip.segment) recorder.recording = endSegment(recorder.recording);
-    recorder.recording = { ...recorder.recording, segment: Math.max(recorder.recording.segment, trip.segment) };
-    recorder.lineIsWhole = false;
-    recorder.takeUp(trip);
+    if (trip) await recorder.recover(trip);
     return recorder;
   }
 
@@ -124,6 +117,17 @@ export class Recorder extends Observable<RecorderState> {
 
   discard(): Promise<void> {
     return this.inOrder(() => this.close(false));
+  }
+
+  private async recover(trip: Trip): Promise<void> {
+    const { records, faults } = this.base;
+    // A trip that is also a saved track was killed in the middle of stopping.
+    if (await this.tracks.summary(trip.id)) return records.remove(TRIP).catch(faults.report);
+    const last = await new TrackFile(this.base, trip.id).lastPoint().catch(faults.report);
+    const resumed = last ? resumeRecording(last) : FRESH_RECORDING;
+    this.recording = resumed.segment < trip.segment ? { ...endSegment(resumed), segment: trip.segment } : resumed;
+    this.lineIsWhole = false;
+    this.takeUp(trip);
   }
 
   private async save({ id, startedAt }: Trip, file: TrackFile): Promise<TrackSummary | null> {

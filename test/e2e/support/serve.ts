@@ -6,7 +6,7 @@ import { startDevServer } from "../../../dev/server/devServer";
 const [osm, dem] = process.argv.slice(2);
 const database = `twotrack_test_browser_${process.pid}`;
 const maps = await prepareMaps(osm ? { osm, dem } : undefined);
-const server = await startDevServer({ databaseUrl: await ensureDatabase(database), maps, port: 0 });
+const server = await startDevServer({ databaseUrl: await ensureDatabase(database), maps, port: 0, worker: true });
 process.once("disconnect", async () => {
   await server.stop();
   await dropDatabase(database);

@@ -1,0 +1,39 @@
+import { execFile } from "node:child_process";
+import { once } from "node:events";
+import { mkdtemp, readFile, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { promisify } from "node:util";
+import { AppError } from "@twotrack/core/contract/error";
+import { FPS, HEIGHT, WIDTH } from "./lens";
+
+const SETTINGS = [
+  `-v error -f rawvideo -pix_fmt rgba -s ${WIDTH}x${HEIGHT} -r ${FPS} -i pipe:0`,
+  "-vf scale=out_color_matrix=bt709:flags=fast_bilinear -colorspace bt709 -color_primaries bt709 -color_trc bt709",
+  "-c:v libx264 -preset veryfast -crf 23 -maxrate 5M -bufsize 10M -pix_fmt yuv420p -movflags +faststart",
+].flatMap((line) => line.split(" "));
+
+/** Makes an MP4 of RGBA frames. Each frame has left for ffmpeg before the next is asked for. */
+export async function encode(frames: AsyncIterable<Uint8Array>): Promise<Buffer> {
+  // A file, because a video can only start playing early if ffmpeg can go back and put its index first.
+  const folder = await mkdtemp(join(tmpdir(), "twotrack-video-"));
+  const file = join(folder, "video.mp4");
+  const encoding = promisify(execFile)("ffmpeg", [...SETTINGS, file]);
+  const ended = encoding.catch(() => undefined);
+  const { child } = encoding;
+  try {
+    await once(child, "spawn").catch((cause: unknown) => {
+      throw new AppError("video.noEncoder", {}, { cause });
+    });
+    // When the pipe breaks, ffmpeg's own message tells more.
+    child.stdin?.on("error", () => undefined);
+    for await (const frame of frames) if (await new Promise((written) => child.stdin?.write(frame, written))) break;
+    child.stdin?.end();
+    await encoding;
+    return await readFile(file);
+  } finally {
+    child.kill("SIGKILL");
+    await ended;
+    await rm(folder, { recursive: true });
+  }
+}

@@ -1,0 +1,51 @@
+import { createCanvas, ImageData } from "@napi-rs/canvas";
+import type { MapReader } from "@twotrack/core/cells/reader";
+import type { FilmedTrip } from "@twotrack/core/contract/video";
+import type { Tile } from "@twotrack/core/geo/tiles";
+import { Captions } from "./captions";
+import { planFlight } from "./flight";
+import { drawSigns, findLandmarks, type Landmark, signsFor } from "./landmarks";
+import { type Landscape, layOutLandscape } from "./landscape";
+import { HEIGHT, type Shot, WIDTH } from "./lens";
+import { drawLine } from "./line";
+import { TerrainRenderer } from "./terrain";
+import { layTrail, type Trail } from "./trail";
+import { videoWords } from "./words";
+
+/** All that a thread needs to paint any tile and draw any frame. */
+export interface Film {
+  trip: FilmedTrip;
+  trail: Trail;
+  shots: Shot[];
+  landmarks: Landmark[];
+  landscape: Landscape;
+  tiles: Tile[];
+}
+
+export async function planFilm(reader: MapReader, trip: FilmedTrip): Promise<Film> {
+  const trail = await layTrail(reader, trip.segments);
+  const shots = await planFlight(reader, trail);
+  return { trip, trail, shots, landmarks: await findLandmarks(reader, trail), ...layOutLandscape(trail, shots) };
+}
+
+/** Draws frames of a film whose landscape is filled. Each is RGBA, and good until the next is drawn. */
+export function frameDrawer({ trip, trail, shots, landmarks, landscape }: Film): (frame: number) => Uint8Array {
+  const bitmap = createCanvas(WIDTH, HEIGHT);
+  const pen = bitmap.getContext("2d");
+  const ground = new ImageData(WIDTH, HEIGHT);
+  const pixels = new Int32Array(ground.data.buffer);
+  const terrain = new TerrainRenderer();
+  const words = videoWords(trip);
+  const signs = signsFor(pen, landmarks, words);
+  const captions = new Captions(pen, trip, trail, words);
+  return (frame) => {
+    const shot = shots[frame];
+    const clearance = terrain.draw(pixels, landscape, shot);
+    pen.reset();
+    pen.putImageData(ground, 0, 0);
+    drawLine(pen, trail, shot, clearance);
+    drawSigns(pen, signs, trail, shot, clearance);
+    captions.draw(shot);
+    return bitmap.data();
+  };
+}

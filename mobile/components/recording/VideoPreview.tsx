@@ -1,0 +1,55 @@
+import { useIsFocused } from "@react-navigation/native";
+import { clamp } from "@twotrack/core/geo/point";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { RADIUS, SOLID } from "../../constants/theme";
+import { useAsk } from "../../contexts/AskContext";
+import { useServices } from "../../contexts/ServicesContext";
+import { useWords } from "../../hooks/useWords";
+import { type Video, videoPath } from "../../services/recording/videos";
+import { Button, layout, RoundButton } from "../ui";
+
+/** What the header and the buttons take of the screen's height. */
+const AROUND = 250;
+
+export function VideoPreview({ video }: { video: Video }): ReactNode {
+  const { videos, device } = useServices();
+  const { t } = useWords();
+  const ask = useAsk();
+  const focused = useIsFocused();
+  const height = clamp(useWindowDimensions().height - AROUND, 180, 580);
+
+  function askRemove(): void {
+    const choices = [{ label: t("common.delete"), danger: true, act: () => videos.remove(video.trackId) }];
+    ask.choice({ title: t("video.removeQuestion"), body: t("video.removeHint"), choices });
+  }
+
+  return (
+    <>
+      <View style={[styles.frame, { height, width: (height * 9) / 16 }]}>
+        {focused && <device.VideoPlayer uri={device.files.uri(videoPath(video))} label={t("video.preview")} />}
+      </View>
+      <View style={layout.row}>
+        <RoundButton
+          kind="inset"
+          large
+          icon="trash-outline"
+          tone="danger"
+          label={t("video.remove")}
+          onPress={askRemove}
+        />
+        <Button
+          large
+          icon="share-social"
+          label={t("video.share")}
+          style={layout.fill}
+          onPress={() => videos.share(video)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignSelf: "center", overflow: "hidden", borderRadius: RADIUS.card, backgroundColor: SOLID.slate },
+});
