@@ -1,7 +1,7 @@
 import { RECEIPT_KEY } from "../../dev/standins/billing";
 import { someRoute } from "../support/cloudRoutes";
 import { answerSignIn, givePremium, signIn } from "./support/accounts";
-import type { App } from "./support/app";
+import { App } from "./support/app";
 import { expect, test } from "./support/test";
 
 async function openSavedRoute(app: App) {
@@ -19,6 +19,11 @@ async function openAccount(app: App) {
   await app.tap(/^Account/);
 }
 
+async function flipCloudSwitch(app: App) {
+  await app.tap(/^Actions for Ridge/);
+  await cloudSwitch(app).click();
+}
+
 function cloudSwitch({ page }: App) {
   return page.getByRole("switch", { name: "Keep in the cloud" });
 }
@@ -28,7 +33,7 @@ test("accounts: a guest signs in, starts the trial, and sees a cloud route on a 
   anotherPhone,
 }) => {
   await openSavedRoute(app);
-  await cloudSwitch(app).click();
+  await flipCloudSwitch(app);
   await expect(app.text("Cloud routes need Premium.")).toBeVisible();
   await app.shot("premium");
   await app.tap("Start 14-day free trial");
@@ -50,11 +55,11 @@ test("accounts: a guest signs in, starts the trial, and sees a cloud route on a 
   await second.answerName("Sweep");
   await expect(second.text("Sweep")).toBeVisible();
   await second.shot("account");
+  await second.tap("Back");
   await second.tab("Routes");
   await expect(second.text(/^Synced$/)).toBeVisible();
   await second.shot("routes");
-  await second.tap(/^Ridge/);
-  await cloudSwitch(second).click();
+  await flipCloudSwitch(second);
   await second.tap("Remove from the cloud");
   await expect(second.text("On this phone only")).toBeVisible();
   await app.tab("More");
@@ -66,7 +71,7 @@ test("accounts: Premium runs out, and nothing is lost", async ({ app, server }) 
   await givePremium(app);
   await app.downloadView("Harbour");
   await openSavedRoute(app);
-  await cloudSwitch(app).click();
+  await flipCloudSwitch(app);
   await expect(app.text(/^Synced$/)).toBeVisible();
   const distance = await app.figure("Distance");
 
@@ -123,4 +128,23 @@ test("accounts: Settings shows the storage and the data credits", async ({ app }
   await app.tap(/^Über die App/);
   await expect(app.text(/© OpenStreetMap-Mitwirkende, unter/)).toBeVisible();
   await app.shot("about");
+});
+
+test("accounts: the demo's mailbox shows the code, and a wrong one can be corrected", async ({ page, server }) => {
+  const app = await new App(page).open(server.url, { demo: true });
+  await openAccount(app);
+  await app.tap("Sign in");
+  await page.getByRole("textbox", { name: "Email address" }).fill(" Demo@Example.org");
+  await app.tap("Send code");
+  const mailbox = page.getByLabel("Mailbox");
+  await expect(mailbox).toContainText("demo@example.org");
+  const [code] = /\d{6}/.exec(await mailbox.textContent());
+  const field = page.getByRole("textbox", { name: "Code", exact: true });
+  await field.fill(code === "000000" ? "000001" : "000000");
+  await expect(app.text(/^That is not the code/)).toBeVisible();
+  await app.shot("code");
+  await page.setViewportSize({ width: 740, height: 360 });
+  await app.shot("code-landscape");
+  await field.fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await expect(app.button(/^Sign out/)).toBeVisible();
 });

@@ -4,7 +4,7 @@ export const account: typeof en.account = {
   title: "Konto",
   subtitle: "Anmeldung, Name und Premium",
   guest: "Gast",
-  guestHint: "Karten, Routen, Aufzeichnung und Konvois gehen auch ohne Konto.",
+  guestHint: "Navigieren, aufzeichnen und Konvois beitreten kannst du auch ohne Konto.",
   unnamed: "Noch kein Name",
   name: "Dein Name",
   nameHint: "So sehen dich andere in Konvois und Events",

@@ -2,7 +2,7 @@ export const account = {
   title: "Account",
   subtitle: "Sign-in, name and Premium",
   guest: "Guest",
-  guestHint: "Maps, routes, recording and convoys work without an account.",
+  guestHint: "You can navigate, record and join convoys without an account.",
   unnamed: "No name yet",
   name: "Your name",
   nameHint: "What others see in convoys and events",

@@ -22,6 +22,7 @@ export class Account extends Observable<AccountState> {
   /** A guest's token that arrives late must not replace an account's. */
   private readonly inTurn = pLimit(1);
   private stopPremiumWatch?: Stop;
+  private spareSession?: Session;
 
   private constructor(
     private readonly base: BaseServices,
@@ -66,8 +67,14 @@ export class Account extends Observable<AccountState> {
     return this.session() ?? this.inTurn(async () => this.session() ?? this.becomeGuest());
   }
 
+  /** Like `identity`, but a guest stands in for an account whose session has ended, so that a convoy goes on. */
+  async anyIdentity(): Promise<Session> {
+    return this.sessionEnded ? (this.spareSession ??= await this.guestSession()) : this.identity();
+  }
+
   /** For a 401. A guest gets a new token, which is returned; an account has to sign in again. */
   async tokenRefused(token: string): Promise<string | null> {
+    if (token === this.spareSession?.token) this.spareSession = undefined;
     if (token === this.state.token) await this.keep({ token: null });
     return this.state.user?.isGuest ? (await this.identity()).token : null;
   }
@@ -140,12 +147,16 @@ export class Account extends Observable<AccountState> {
 
   private async becomeGuest(): Promise<Session> {
     if (this.sessionEnded) throw new AppError("account.sessionEnded");
+    const session = await this.guestSession();
+    await this.keep(session);
+    return session;
+  }
+
+  private async guestSession(): Promise<Session> {
     const { api, device } = this.base;
     const guestKey = this.state.guestKey ?? { deviceId: device.crypto.uuid(), secret: device.crypto.uuid() };
     await this.keep({ guestKey });
-    const session = await api.call(sessionSchema, this.posting("/api/guests", guestKey));
-    await this.keep(session);
-    return session;
+    return api.call(sessionSchema, this.posting("/api/guests", guestKey));
   }
 
   private async updateUser(request: AxiosRequestConfig): Promise<void> {

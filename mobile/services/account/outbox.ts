@@ -32,6 +32,8 @@ export type OutboxItem = z.infer<typeof itemSchema>;
 
 export interface Carrier<Payload> {
   priority: number;
+  /** The payload itself proves who sends it, so it does not wait for a new sign-in after a 401. */
+  needsNoAccount?: boolean;
   /** Checks the stored payload before it is sent. */
   schema?: z.ZodType<Payload>;
   /**
@@ -125,13 +127,14 @@ export class Outbox extends Observable<{ items: OutboxItem[] }> {
 
   /** A more urgent item starts beside those under way, and a less urgent one waits for them. */
   private dispatch(): void {
-    if (!this.base.connection.state.online || this.account.sessionEnded) return;
+    if (!this.base.connection.state.online) return;
     const held = new Set<number>();
     let next: { item: OutboxItem; carrier: Carrier<unknown> } | undefined;
     let toBeat = Math.min(...this.underWay.keys());
     for (const item of this.state.items) {
       const carrier = this.carriers.get(item.kind);
       if (!carrier || item.refused || carrier.priority >= toBeat || held.has(carrier.priority)) continue;
+      if (this.account.sessionEnded && !carrier.needsNoAccount) continue;
       const setback = this.setbacks.get(item.id);
       if (!setback?.stopWaiting) {
         next = { item, carrier };
@@ -148,7 +151,7 @@ export class Outbox extends Observable<{ items: OutboxItem[] }> {
     try {
       const payload = (carrier.schema ?? z.unknown()).safeParse(item.payload);
       if (!payload.success) throw new AppError("common.unreadable");
-      await this.account.identity();
+      if (!carrier.needsNoAccount) await this.account.identity();
       if (abort.signal.aborted) throw new AppError("common.cancelled");
       await carrier.send(payload.data, { id, signal: abort.signal });
       await this.settle(item, () => this.erase(id));

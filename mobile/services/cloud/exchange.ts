@@ -11,7 +11,7 @@ import { NO_CONTENT } from "../base/api";
 import type { RouteServices } from "../routes";
 import { type LinkKey, type Links, nameOf, seenVersions } from "./links";
 
-export type CloudNeeds = BaseServices & AccountServices & Pick<RouteServices, "routes">;
+export type CloudNeeds = BaseServices & AccountServices & Pick<RouteServices, "routes" | "planner">;
 
 /** A long route on a weak signal. */
 const TRANSFER_TIMEOUT_MS = 120_000;
@@ -52,7 +52,9 @@ export class Exchange {
   }
 
   private async follow(key: LinkKey, { deleted, updatedAt }: CloudEntry): Promise<void> {
-    const { routes, outbox } = this.given;
+    const { routes, planner, outbox } = this.given;
+    // The plan grew from the older version, so saving it must count as a conflict.
+    if (planner.state.editing?.id === key.id && planner.hasUnsavedWork) return;
     const link = this.links.get(key);
     const local = await this.local(key);
     if (deleted) {

@@ -59,6 +59,18 @@ test("two phones that changed one route both keep their version", async () => {
   for (const app of [a, back]) await sees(app, "North: synced", "South (other version): synced");
 });
 
+test("a plan that was begun before the other phone's change does not overwrite it", async () => {
+  const { a, b, id } = await twoPhones();
+  const route = await b.routes.get(id);
+  b.planner.begin(route.waypoints, route);
+  b.planner.add({ lat: 42.53, lon: 1.53 });
+  await a.routes.change(id, { name: "North" });
+  await sees(a, "North: synced");
+  await b.cloudRoutes.pull();
+  await b.routes.save({ ...route, waypoints: b.planner.state.waypoints });
+  await sees(a, "North: synced", "Ridge (other version): synced");
+});
+
 test.each(["deletion", "change"])("a change outlives a deletion when the %s arrives last", async (last) => {
   const { a, b, id } = await twoPhones();
   const late = last === "deletion" ? a : b;
