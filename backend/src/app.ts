@@ -8,6 +8,7 @@ import { errorReplies, unknownPath } from "./middlewares/errors";
 import { accountRoutes } from "./routes/accounts";
 import { cloudRouteRoutes } from "./routes/cloudRoutes";
 import { convoyRoutes } from "./routes/convoys";
+import { eventRoutes } from "./routes/events";
 import { mapRoutes } from "./routes/maps";
 import type { LiveContext } from "./socket/hub";
 import { satelliteRoutes } from "./routes/satellite";
@@ -35,5 +36,6 @@ export function createApp(context: LiveContext): Express {
     .use("/api", cloudRouteRoutes(context))
     .use(videoRoutes(context))
     .use(convoyRoutes(context))
+    .use(eventRoutes(context))
     .use(unknownPath, errorReplies(context));
 }

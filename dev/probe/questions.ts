@@ -3,3 +3,4 @@ export { gpx } from "./gpx";
 export { guide } from "./guide";
 export { record } from "./record";
 export { route } from "./route";
+export { score } from "./score";

@@ -7,6 +7,7 @@ import { SHADOW, TOUCH } from "../constants/theme";
 import { useColors } from "../contexts/ThemeContext";
 import { useWords } from "../hooks/useWords";
 import { ConvoyScreen } from "./convoy/ConvoyScreen";
+import { EventsScreen } from "./events/EventsScreen";
 import { MapScreen } from "./map/MapScreen";
 import { MoreScreen } from "./more/MoreScreen";
 import { RoutesScreen } from "./routes/RoutesScreen";
@@ -16,6 +17,7 @@ const TABS = [
   { name: "Map", component: MapScreen, words: "map", icon: "map" },
   { name: "Routes", component: RoutesScreen, words: "route", icon: "trail-sign" },
   { name: "Convoy", component: ConvoyScreen, words: "convoy", icon: "people" },
+  { name: "Events", component: EventsScreen, words: "events", icon: "trophy" },
   { name: "More", component: MoreScreen, words: "more", icon: "grid" },
 ] as const;
 

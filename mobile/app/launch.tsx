@@ -6,6 +6,7 @@ import { Gates } from "../components/account/Gates";
 import { InviteLinks } from "../components/convoy/InviteLinks";
 import { SosAlarm } from "../components/convoy/SosAlarm";
 import { ArrivingGpx } from "../components/gpx/ImportGpx";
+import { EventOpener } from "../components/events/EventDoors";
 import { EmptyState, layout, Toasts } from "../components/ui";
 import { AskProvider } from "../contexts/AskContext";
 import { ServicesContext } from "../contexts/ServicesContext";
@@ -27,6 +28,7 @@ function Running({ services }: { services: Services }): ReactNode {
             <Navigator>
               <ArrivingGpx />
               <InviteLinks />
+              <EventOpener />
               <SosAlarm />
               <Toasts />
             </Navigator>

@@ -4,6 +4,7 @@ import { type BaseServices, createBaseServices } from "./base";
 import { type CrashServices, createCrashServices } from "./crashes";
 import { type CloudServices, createCloudServices } from "./cloud";
 import { type ConvoyServices, createConvoyServices } from "./convoy";
+import { createEventServices, type EventServices } from "./events";
 import { createGpxServices, type GpxServices } from "./gpx";
 import { createGuideServices, type GuideServices } from "./guide";
 import { createMapServices, type MapServices } from "./maps";
@@ -21,6 +22,7 @@ export type Services = BaseServices &
   RouteServices &
   GuideServices &
   GpxServices &
+  EventServices &
   RecordingServices &
   ConvoyServices &
   CloudServices;
@@ -44,7 +46,8 @@ export async function createServices(device: Device): Promise<Services> {
     .then(adding(createGpxServices))
     .then(adding(createRecordingServices))
     .then(adding(createCloudServices))
-    .then(adding(createConvoyServices));
+    .then(adding(createConvoyServices))
+    .then(adding(createEventServices));
   await services.locator.start();
   return services;
 }

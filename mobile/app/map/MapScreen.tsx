@@ -3,6 +3,7 @@ import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 import { FindingPanel } from "../../components/finder/FindingPanel";
 import { SearchBar } from "../../components/finder/SearchBar";
+import { ResumeEvent } from "../../components/events/EventDoors";
 import { ResumeGuidance } from "../../components/guide/ResumeGuidance";
 import { LayersPanel } from "../../components/layers/LayersPanel";
 import { MapStage } from "../../components/map/MapStage";
@@ -59,6 +60,7 @@ export function MapScreen(): ReactNode {
               <RoundButton icon="layers" label={t("map.layers.title")} onPress={() => setChoosingLayers(true)} />
             </View>
             <ResumeGuidance />
+            <ResumeEvent />
           </>
         )
       }

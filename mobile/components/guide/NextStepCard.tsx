@@ -5,22 +5,34 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import type { Guidance } from "../../services/guide/guide";
-import { nextStepOf } from "../../services/guide/nextStep";
+import { type NextStep, nextStepOf } from "../../services/guide/nextStep";
 import type { Viewpoint } from "../../services/maps/viewpoint";
 import { Gradient, Icon, Label, layout } from "../ui";
 import { ManoeuvreArrow } from "./ManoeuvreArrow";
 
 export function NextStepCard({ guidance, viewpoint }: { guidance: Guidance; viewpoint: Viewpoint }): ReactNode {
   const { fix } = useWatch(useServices().locator);
+  return <StepCard step={nextStepOf(useWords(), guidance, fix)} viewpoint={viewpoint} />;
+}
+
+interface StepCardProps {
+  step: NextStep;
+  viewpoint: Viewpoint;
+  /** The headline is a distance, as it is with any manoeuvre. */
+  figure?: boolean;
+  children?: ReactNode;
+}
+
+export function StepCard({ step, viewpoint, figure, children }: StepCardProps): ReactNode {
   const mapHeading = useWatch(viewpoint, ({ view }) => Math.round(view.heading));
-  const { tone, headline, text, note, manoeuvre, bearing, icon } = nextStepOf(useWords(), guidance, fix);
+  const { tone, headline, text, note, manoeuvre, bearing, icon } = step;
   return (
     <Gradient kind={tone} role={tone ? "alert" : undefined} testID="next-step" style={[layout.row, styles.card]}>
       {manoeuvre && <ManoeuvreArrow {...manoeuvre} />}
       {bearing !== undefined && <ManoeuvreArrow kind="straight" turned={bearing - mapHeading} />}
       {icon && <Icon name={icon} size={48} tone="white" />}
       <View style={layout.fill}>
-        <Label kind={manoeuvre ? "figure" : "title"} tone="white">
+        <Label kind={manoeuvre || figure ? "figure" : "title"} tone="white">
           {headline}
         </Label>
         <Label kind={icon ? "body" : "heading"} tone="white" numberOfLines={icon ? 1 : 3}>
@@ -31,6 +43,7 @@ export function NextStepCard({ guidance, viewpoint }: { guidance: Guidance; view
             {note}
           </Label>
         ) : null}
+        {children}
       </View>
     </Gradient>
   );

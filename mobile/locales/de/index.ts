@@ -4,6 +4,7 @@ export { check } from "./check";
 export { cloud } from "./cloud";
 export { common } from "./common";
 export { convoy } from "./convoy";
+export { events } from "./events";
 export { gpx } from "./gpx";
 export { guide } from "./guide";
 export { map } from "./map";

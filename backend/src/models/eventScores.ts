@@ -1,0 +1,73 @@
+import type { DrivenScore, Ledger, Ruling, TracePoint } from "@twotrack/core/contract/score";
+import { packTrace, unpackTrace } from "@twotrack/core/scoring/trace";
+import { ENTRY } from "./eventEntries";
+import type { Database } from "../config/database";
+
+export type Card = Ledger["cards"][number];
+
+const CARDS = `SELECT ${ENTRY}, rescored,
+  (SELECT json_strip_nulls(coalesce(json_agg(score), '[]')) FROM (
+     SELECT id, type, target_id AS "targetId", at, course_version AS "courseVersion", started_at AS "startedAt",
+       credit_m AS "creditM", broken, left_at AS "leftAt"
+     FROM event_scores WHERE entry_id = event_entries.id) score) AS scores,
+  (SELECT json_strip_nulls(coalesce(json_agg(ruling), '[]')) FROM (
+     SELECT id, kind, points, score_id AS "scoreId", reason, at
+     FROM event_rulings WHERE entry_id = event_entries.id) ruling) AS rulings
+  FROM event_entries`;
+
+export async function cardOf(db: Database, entryId: string): Promise<Card> {
+  return (await db.query<Card>(`${CARDS} WHERE id = $1`, [entryId])).rows[0];
+}
+
+export async function cardsOf(db: Database, eventId: string): Promise<Card[]> {
+  return (await db.query<Card>(`${CARDS} WHERE event_id = $1 ORDER BY number`, [eventId])).rows;
+}
+
+/** One statement, however many there are. */
+export async function putScores(db: Database, entryId: string, scores: DrivenScore[]): Promise<void> {
+  await db.query(
+    `INSERT INTO event_scores (entry_id, id, type, target_id, at, course_version, started_at, credit_m, broken, left_at)
+     SELECT $1, * FROM json_to_recordset($2) score(id uuid, type text, "targetId" uuid, at bigint,
+       "courseVersion" integer, "startedAt" bigint, "creditM" float8, broken boolean, "leftAt" bigint)
+     ON CONFLICT (entry_id, id) DO UPDATE SET at = excluded.at, course_version = excluded.course_version,
+       started_at = excluded.started_at, credit_m = excluded.credit_m, broken = excluded.broken,
+       left_at = excluded.left_at`,
+    [entryId, JSON.stringify(scores)],
+  );
+}
+
+export async function replaceScores(db: Database, entryId: string, scores: DrivenScore[]): Promise<void> {
+  await db.query("DELETE FROM event_scores WHERE entry_id = $1", [entryId]);
+  await putScores(db, entryId, scores);
+}
+
+export async function insertRuling(db: Database, entryId: string, ruling: Ruling): Promise<void> {
+  await db.query(
+    `INSERT INTO event_rulings (entry_id, id, kind, points, score_id, reason, at)
+     SELECT $1, * FROM json_to_record($2) ruling(id uuid, kind text, points integer, "scoreId" uuid, reason text, at bigint)`,
+    [entryId, ruling],
+  );
+}
+
+export async function tracePointCount(db: Database, entryId: string): Promise<number> {
+  const { rows } = await db.query<{ count: number }>(
+    "SELECT coalesce(sum(point_count), 0)::integer AS count FROM event_traces WHERE entry_id = $1",
+    [entryId],
+  );
+  return rows[0].count;
+}
+
+/** The first copy stands: a trace is evidence. */
+export async function insertTracePiece(db: Database, entryId: string, points: TracePoint[]): Promise<void> {
+  await db.query(
+    "INSERT INTO event_traces (entry_id, began_at, point_count, points) VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING",
+    [entryId, points[0].t, points.length, packTrace(points)],
+  );
+}
+
+export async function tracePiecesOf(db: Database, entryId: string): Promise<TracePoint[][]> {
+  const { rows } = await db.query<{ points: Uint8Array }>("SELECT points FROM event_traces WHERE entry_id = $1", [
+    entryId,
+  ]);
+  return rows.map(({ points }) => unpackTrace(points));
+}

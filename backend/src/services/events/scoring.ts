@@ -1,0 +1,78 @@
+import type { Event, Readiness } from "@twotrack/core/contract/event";
+import { type CheckIn, type Ruling, SCORE_LIMITS, type ScoreBatch } from "@twotrack/core/contract/score";
+import { tallying } from "@twotrack/core/scoring/leaderboard";
+import { takeScores } from "@twotrack/core/scoring/merge";
+import { slipKeyOf } from "@twotrack/core/scoring/slip";
+import type { Pool } from "pg";
+import { Refusal } from "../../middlewares/errors";
+import { changeEntries } from "../../models/eventEntries";
+import { markFinished, slipSecretOf } from "../../models/events";
+import { cardOf, cardsOf, insertRuling, putScores } from "../../models/eventScores";
+import { type Database, transaction } from "../../config/database";
+import { type EntryRequest, type EventRequest, heldEntry, organisedEvent, requireOrganiser } from "./access";
+
+/** After a change of what scores are worth. */
+export async function retally(db: Database, event: Event): Promise<void> {
+  const tallyOf = tallying(event);
+  const cards = await cardsOf(db, event.id);
+  await changeEntries(
+    db,
+    cards.map((card) => ({ id: card.entry.id, tally: tallyOf(card) })),
+  );
+}
+
+/** From the competitor's phone, or from a time slip by way of the organiser's. */
+export function acceptScores(pool: Pool, asked: EntryRequest, batch: ScoreBatch): Promise<void> {
+  return transaction(pool, async (db) => {
+    const { event, entry } = await heldEntry(db, asked);
+    const targets = new Set(event.targets);
+    if (batch.scores.some(({ targetId, courseVersion }) => !targets.has(targetId) || courseVersion > event.version))
+      throw new Refusal(400, "events.unknownTarget");
+    const card = await cardOf(db, entry.id);
+    const { scores, changed } = takeScores(card, batch.scores);
+    if (scores.length > SCORE_LIMITS.perEntry) throw new Refusal(413, "events.tooManyScores");
+    if (changed.length > 0) await putScores(db, entry.id, changed);
+    await changeEntries(db, [
+      {
+        id: entry.id,
+        tally: changed.length > 0 ? tallying(event)({ ...card, scores }) : undefined,
+        syncedAt: entry.competitorId === asked.userId ? Date.now() : undefined,
+        finishedAt: batch.finishedAt,
+      },
+    ]);
+  });
+}
+
+/** A competitor's phone says what it holds, and hears what is on record. */
+export function checkIn(pool: Pool, asked: EntryRequest, readiness: Readiness): Promise<CheckIn> {
+  return transaction(pool, async (db) => {
+    const { event, entry } = await heldEntry(db, asked);
+    if (entry.competitorId === asked.userId)
+      await changeEntries(db, [{ ...readiness, id: entry.id, syncedAt: Date.now() }]);
+    const slipKey = slipKeyOf(await slipSecretOf(db, event.id), entry.id);
+    return { version: event.version, finishedAt: event.finishedAt, card: await cardOf(db, entry.id), slipKey };
+  });
+}
+
+export function acceptRuling(pool: Pool, asked: EntryRequest, ruling: Ruling): Promise<void> {
+  return transaction(pool, async (db) => {
+    const { event, entry } = await heldEntry(db, asked);
+    requireOrganiser(event, asked.userId);
+    const card = await cardOf(db, entry.id);
+    if (card.rulings.some(({ id }) => id === ruling.id.toLowerCase())) return;
+    if (card.rulings.length >= SCORE_LIMITS.rulingsPerEntry) throw new Refusal(413, "events.tooManyScores");
+    await insertRuling(db, entry.id, ruling);
+    await changeEntries(db, [
+      { id: entry.id, tally: tallying(event)({ ...card, rulings: [...card.rulings, ruling] }) },
+    ]);
+  });
+}
+
+/** `at` is when the organiser finished it, which may be long before their phone had a signal to say so. */
+export function finishEvent(pool: Pool, asked: EventRequest, at: number): Promise<void> {
+  return transaction(pool, async (db) => {
+    const { id } = await organisedEvent(db, asked, "change");
+    const finished = await markFinished(db, id, at);
+    if (finished) await retally(db, finished);
+  });
+}

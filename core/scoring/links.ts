@@ -1,0 +1,21 @@
+import { eventCodeSchema } from "../contract/event";
+
+const LINK = /^(?:twotrack:\/\/\/?|https?:\/\/\S+\/)event\/([^/?#]+)/i;
+
+/** Null for any other link. */
+export function eventCodeIn(link: string): string | null {
+  return eventCodeSchema.safeParse(LINK.exec(link.trim())?.[1]).data ?? null;
+}
+
+export function appEventLink(code: string): string {
+  return `twotrack://event/${code}`;
+}
+
+/** The spectators' link does not give away the code. */
+export function webEventLinks(
+  serverUrl: string,
+  { id, code }: { id: string; code: string },
+): { invite: string; live: string } {
+  const server = serverUrl.replace(/\/$/, "");
+  return { invite: `${server}/event/${code}`, live: `${server}/live/${id}` };
+}

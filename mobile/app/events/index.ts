@@ -1,0 +1,12 @@
+export { EventDriveScreen as EventDrive } from "./EventDriveScreen";
+export { EventEditorScreen as EventEditor } from "./EventEditorScreen";
+export { EventEntriesScreen as EventEntries } from "./EventEntriesScreen";
+export { EventEntryScreen as EventEntry } from "./EventEntryScreen";
+export { EventInviteScreen as EventInvite } from "./EventInviteScreen";
+export { EventJoinScreen as EventJoin } from "./EventJoinScreen";
+export { EventScreen as Event } from "./EventScreen";
+export { EventTraceScreen as EventTrace } from "./EventTraceScreen";
+export { LeaderboardScreen as Leaderboard } from "./LeaderboardScreen";
+export { ScoreLogScreen as ScoreLog } from "./ScoreLogScreen";
+export { SlipDeskScreen as SlipDesk } from "./SlipDeskScreen";
+export { TimeSlipScreen as TimeSlip } from "./TimeSlipScreen";

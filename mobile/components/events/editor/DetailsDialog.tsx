@@ -1,0 +1,104 @@
+import { AppError } from "@twotrack/core/contract/error";
+import { type EventDetails, eventDetailsSchema } from "@twotrack/core/contract/event";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
+import { type ReactNode, useState } from "react";
+import { useInputs } from "../../../hooks/events/useInputs";
+import { type Input, useForm } from "../../../hooks/useForm";
+import { useWords } from "../../../hooks/useWords";
+import { Label, Segmented } from "../../ui";
+import { Calendar } from "../../ui/Calendar";
+import { FormDialog, SideBySide } from "../FormDialog";
+import { Unfolding } from "../Unfolding";
+
+const DAY = "yyyy-MM-dd";
+
+function typedTime(text: string): string | undefined {
+  const [, hours, minutes = "00"] = /^([01]?\d|2[0-3])(?:[:.,]?([0-5]\d))?$/.exec(text.trim()) ?? [];
+  return hours && `${hours.padStart(2, "0")}:${minutes}`;
+}
+
+function DayRow({ title, day, onChange }: { title: string; day: string; onChange: (day: string) => void }): ReactNode {
+  return (
+    <Unfolding icon="calendar" title={title} value={useWords().format.date(parseISO(day).getTime())}>
+      {(fold) => (
+        <Calendar
+          value={day}
+          onChange={(picked) => {
+            onChange(picked);
+            fold();
+          }}
+        />
+      )}
+    </Unfolding>
+  );
+}
+
+interface DetailsDialogProps {
+  title: string;
+  details: EventDetails;
+  act: (details: EventDetails) => unknown;
+  onClose: () => void;
+}
+
+export function DetailsDialog({ details, act, ...dialog }: DetailsDialogProps): ReactNode {
+  const { t, format } = useWords();
+  const inputs = useInputs();
+  const [mode, setMode] = useState(details.mode);
+  const [firstDay, setFirstDay] = useState(lightFormat(details.startsAt, DAY));
+  const [lastDay, setLastDay] = useState(lightFormat(details.endsAt, DAY));
+  const time = (label: string, at: number): Input<string> => ({
+    label,
+    initial: format.time(at),
+    inputMode: "decimal",
+    read: typedTime,
+    error: t("events.form.time"),
+  });
+  const form = useForm({
+    name: inputs.name(details.name),
+    from: time(t("events.details.startTime"), details.startsAt),
+    until: time(t("events.details.endTime"), details.endsAt),
+    startIntervalS: inputs.number(
+      t("events.details.interval"),
+      details.startIntervalS,
+      eventDetailsSchema.shape.startIntervalS,
+    ),
+  });
+
+  function moveStart(day: string): void {
+    if (lastDay === firstDay || lastDay < day) setLastDay(day);
+    setFirstDay(day);
+  }
+
+  return (
+    <FormDialog
+      {...dialog}
+      form={form}
+      act={({ from, until, ...typed }) => {
+        const [startsAt, endsAt] = [`${firstDay}T${from}`, `${lastDay}T${until}`].map((text) =>
+          parseISO(text).getTime(),
+        );
+        if (endsAt <= startsAt) throw new AppError("events.endsBeforeStart");
+        return act({ ...typed, mode, startsAt, endsAt });
+      }}
+    >
+      {form.fields.name}
+      <Segmented
+        label={t("events.details.kind")}
+        options={t("events.modes", { returnObjects: true })}
+        value={mode}
+        onChange={setMode}
+      />
+      <Label kind="small" tone="muted">
+        {t(`events.modeHints.${mode}`)}
+      </Label>
+      <DayRow title={t("events.details.firstDay")} day={firstDay} onChange={moveStart} />
+      <DayRow title={t("events.details.lastDay")} day={lastDay} onChange={setLastDay} />
+      <SideBySide>
+        {form.fields.from}
+        {form.fields.until}
+      </SideBySide>
+      {form.fields.startIntervalS}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,76 @@
+import {
+  type Category,
+  type Checkpoint,
+  checkpointSchema,
+  type Penalty,
+  penaltySchema,
+} from "@twotrack/core/contract/event";
+import { parseCoordinates } from "@twotrack/core/places/coordinates";
+import type { ReactNode } from "react";
+import { useInputs } from "../../../hooks/events/useInputs";
+import { useForm } from "../../../hooks/useForm";
+import { useWords } from "../../../hooks/useWords";
+import { FormDialog, SideBySide } from "../FormDialog";
+
+export interface PartFormProps<Part> {
+  title: string;
+  part: Part;
+  save: (part: Part) => unknown;
+  below: ReactNode;
+  onClose: () => void;
+}
+
+export function CheckpointForm({ part, save, ...dialog }: PartFormProps<Checkpoint>): ReactNode {
+  const { t, format } = useWords();
+  const inputs = useInputs();
+  const { shape } = checkpointSchema;
+  const order = inputs.number(t("events.form.order"), part.order, shape.order.unwrap());
+  const form = useForm({
+    name: inputs.name(part.name),
+    place: {
+      label: t("events.form.coordinates"),
+      initial: format.coordinates(part),
+      error: t("events.form.coordinatesNeeded"),
+      read: (text) => parseCoordinates(text) ?? undefined,
+    },
+    radiusM: inputs.number(t("events.form.radius"), part.radiusM, shape.radiusM, "short"),
+    points: inputs.number(t("events.columns.points"), part.points, shape.points),
+    order: { ...order, read: (text) => (text.trim() ? order.read(text) : null) },
+  });
+  return (
+    <FormDialog {...dialog} form={form} act={({ place, ...typed }) => save({ ...part, ...place, ...typed })}>
+      {form.fields.name}
+      {form.fields.place}
+      <SideBySide>
+        {form.fields.radiusM}
+        {form.fields.points}
+      </SideBySide>
+      {form.fields.order}
+    </FormDialog>
+  );
+}
+
+/** For a named penalty, and for a no-go zone. */
+export function PenaltyForm<Part extends Penalty>({ part, save, ...dialog }: PartFormProps<Part>): ReactNode {
+  const { t } = useWords();
+  const inputs = useInputs();
+  const form = useForm({
+    name: inputs.name(part.name),
+    penaltyPoints: inputs.number(t("events.form.penaltyPoints"), part.penaltyPoints, penaltySchema.shape.penaltyPoints),
+  });
+  return (
+    <FormDialog {...dialog} form={form} act={(typed) => save({ ...part, ...typed })}>
+      {form.fields.name}
+      {form.fields.penaltyPoints}
+    </FormDialog>
+  );
+}
+
+export function CategoryForm({ part, save, ...dialog }: PartFormProps<Category>): ReactNode {
+  const form = useForm({ name: useInputs().name(part.name) });
+  return (
+    <FormDialog {...dialog} form={form} act={(typed) => save({ ...part, ...typed })}>
+      {form.fields.name}
+    </FormDialog>
+  );
+}

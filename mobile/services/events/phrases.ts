@@ -1,0 +1,38 @@
+import type { Entry, Event } from "@twotrack/core/contract/event";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import { isSameDay } from "date-fns/isSameDay";
+import { de } from "date-fns/locale/de";
+import { enGB } from "date-fns/locale/en-GB";
+import type { TFunction } from "i18next";
+import type { Wording } from "../base/words";
+
+export function timing(t: TFunction, lateS: number): string {
+  const count = Math.round(Math.abs(lateS));
+  return count === 0
+    ? t("events.timing.onTime")
+    : t(lateS > 0 ? "events.timing.late" : "events.timing.early", { count });
+}
+
+export function signed({ format }: Wording, points: number): string {
+  return `${points > 0 ? "+" : points < 0 ? "−" : ""}${format.number(Math.abs(points))}`;
+}
+
+export function ago({ t, language }: Wording, at: number, now: number): string {
+  if (now - at < 60_000) return t("events.justNow");
+  return formatDistanceStrict(at, now, { addSuffix: true, locale: language === "de" ? de : enGB });
+}
+
+export function eventTimes({ format }: Wording, { startsAt, endsAt }: Pick<Event, "startsAt" | "endsAt">): string {
+  const endDay = isSameDay(startsAt, endsAt) ? "" : `${format.date(endsAt)}, `;
+  return `${format.date(startsAt)}, ${format.time(startsAt)} – ${endDay}${format.time(endsAt)}`;
+}
+
+export function entryLine({ categories }: Event, entry: Pick<Entry, "number" | "vehicleLabel" | "categoryId">): string {
+  return `#${entry.number} · ${entry.vehicleLabel} · ${categories.find(({ id }) => id === entry.categoryId)?.name ?? ""}`;
+}
+
+export function lastSync(wording: Wording, { syncedAt }: Pick<Entry, "syncedAt">, now: number): string {
+  return syncedAt === null
+    ? wording.t("events.neverSynced")
+    : wording.t("events.synced", { ago: ago(wording, syncedAt, now) });
+}

@@ -1,0 +1,121 @@
+import { AppError, hasCode } from "@twotrack/core/contract/error";
+import {
+  entrySchema,
+  eventCodeSchema,
+  type EventInvitation,
+  eventInvitationSchema,
+  type OwnEvent,
+  ownEventsSchema,
+  type Registration,
+} from "@twotrack/core/contract/event";
+import { DAY_MS } from "@twotrack/core/premium/limits";
+import { closingTime } from "@twotrack/core/scoring/timetable";
+import pLimit from "p-limit";
+import type { EventBase } from ".";
+import type { Stop } from "../../device/types/system";
+import { Errand } from "../account/errand";
+import type { EventDesk } from "./desk";
+import type { OwnEntries } from "./entries";
+import { eventPath, type ListedEvent } from "./shelf";
+
+const SYNC_EVERY_MS = 60_000;
+
+/** Keeps the events on this phone in step with the server: when the signal or the app comes back, and each minute round an event. */
+export class EventSync {
+  private readonly inTurn = pLimit(1);
+  private readonly errand: Errand;
+  private stopWaiting?: Stop;
+
+  constructor(
+    private readonly given: EventBase,
+    private readonly entries: OwnEntries,
+    private readonly desk: EventDesk,
+  ) {
+    const { run } = (this.errand = new Errand(given, () => this.refresh()));
+    given.account.store.subscribe(({ token }, before) => token !== before.token && run());
+    given.areas.store.subscribe(
+      ({ sheets }, before) => Object.keys(sheets).length !== Object.keys(before.sheets).length && run(),
+    );
+    run();
+  }
+
+  /** Events that are long over are left alone, but for the one named. */
+  refresh(eventId?: string): Promise<void> {
+    return this.inTurn(async () => {
+      const { account, shelf, api, device, schedule } = this.given;
+      if (!account.state.token) return;
+      const listed = await shelf.list();
+      if (!account.isSignedIn && listed.length === 0) return;
+      const own = await api.call(ownEventsSchema, { url: "/api/events" });
+      const now = device.clock.now();
+      const isPast = (event?: ListedEvent): boolean =>
+        event !== undefined && !event.gone && closingTime(event) < now - DAY_MS;
+      for (const { id, published } of listed)
+        if (published && !own.some((event) => event.id === id)) await shelf.note(id, { gone: true });
+      for (const event of own) {
+        const wanted = eventId ? event.id === eventId : !isPast(listed.find(({ id }) => id === event.id));
+        if (wanted) await this.update(event);
+      }
+      this.stopWaiting?.();
+      if (
+        (await shelf.list()).some(
+          (event) => event.published && !event.gone && !isPast(event) && event.startsAt < now + DAY_MS,
+        )
+      )
+        this.stopWaiting = schedule.after(SYNC_EVERY_MS, this.errand.run);
+    });
+  }
+
+  async invitation(code: string): Promise<EventInvitation> {
+    return this.given.api.call(eventInvitationSchema, { url: await this.codePath(code) });
+  }
+
+  /** Stores the whole event on this phone, and resolves to its id. */
+  register(code: string, data: Registration): Promise<string> {
+    return this.inTurn(async () => {
+      const { id, eventId } = await this.given.api.call(entrySchema, {
+        method: "put",
+        url: `${await this.codePath(code)}/entry`,
+        data,
+      });
+      await this.entries.checkIn(await this.entries.fetch(eventId), id);
+      await this.given.shelf.note(eventId, { entryId: id });
+      return eventId;
+    });
+  }
+
+  /** Takes back an entry that has not scored. */
+  withdraw({ id, entryId, organises }: ListedEvent): Promise<void> {
+    return this.inTurn(async () => {
+      const { api, shelf } = this.given;
+      this.entries.requireAllSent(id);
+      if (entryId) await api.send({ method: "delete", url: eventPath(id, entryId) });
+      await (organises ? this.update({ id, organises, entryId: null }) : shelf.forget(id));
+    });
+  }
+
+  private async codePath(typed: string): Promise<string> {
+    const code = eventCodeSchema.safeParse(typed).data;
+    if (!code) throw new AppError("events.unknownCode");
+    await this.given.account.identity();
+    return `/api/event-codes/${code}`;
+  }
+
+  private async update({ id, organises, entryId: firstEntryId }: OwnEvent): Promise<void> {
+    const { shelf } = this.given;
+    try {
+      const held = organises ? null : await shelf.published.find(id).catch(() => null);
+      const event = held ?? (await this.entries.fetch(id));
+      if (organises) await this.desk.refresh(id);
+      const own = await shelf.entries.find(id);
+      // Who registered as a guest and as the account that they then signed in to goes on with this phone's entry.
+      const entryId = firstEntryId && (own?.card.entry.id ?? firstEntryId);
+      await shelf.keep(event, { organises, entryId });
+      if (!entryId) return await shelf.entries.put(id, null);
+      if (own?.unsent.length) await this.entries.queue(id);
+      await this.entries.checkIn(event, entryId);
+    } catch (error) {
+      if (!hasCode(error, "events.gone")) throw error;
+    }
+  }
+}
