@@ -7,7 +7,7 @@ export const account: typeof en.account = {
   guestHint: "Navigieren, aufzeichnen und Konvois beitreten kannst du auch ohne Konto.",
   unnamed: "Noch kein Name",
   name: "Dein Name",
-  nameHint: "So sehen dich andere in Konvois und Events",
+  nameHint: "Wird in Konvois als Spitzname vorgeschlagen",
   signIn: "Anmelden",
   signInHint: "Alles, was du erstellt hast, bleibt erhalten.",
   endedHint: "Deine Sitzung ist beendet. Auf diesem Handy geht nichts verloren.",

@@ -5,7 +5,7 @@ export const account = {
   guestHint: "You can navigate, record and join convoys without an account.",
   unnamed: "No name yet",
   name: "Your name",
-  nameHint: "What others see in convoys and events",
+  nameHint: "Offered as your nickname in convoys",
   signIn: "Sign in",
   signInHint: "All that you have made stays with you.",
   endedHint: "Your session has ended. Nothing on this phone is lost.",

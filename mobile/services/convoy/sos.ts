@@ -44,12 +44,22 @@ export class Sos extends Observable<{ alerts: Alert[]; inFront: boolean }> {
   ) {
     super({ alerts, inFront: alerts.some(isActive) });
     const { outbox } = given;
-    outbox.register("sos", { priority: PRIORITY.sos, schema: queuedSchema, send: (queued) => this.deliver(queued) });
+    outbox.register("sos", {
+      priority: PRIORITY.sos,
+      needsNoAccount: true,
+      schema: queuedSchema,
+      send: (queued) => this.deliver(queued),
+    });
     for (const [event, priority] of [
       ["sos_resolved", PRIORITY.sos],
       ["sos_seen", PRIORITY.scores],
     ] as const)
-      outbox.register(event, { priority, schema: aboutAlertSchema, send: (about) => this.report(event, about) });
+      outbox.register(event, {
+        priority,
+        needsNoAccount: true,
+        schema: aboutAlertSchema,
+        send: (about) => this.report(event, about),
+      });
     this.soundAlarm();
   }
 

@@ -28,6 +28,7 @@ export class Talk extends Observable<{ since: number | null }> {
   constructor(private readonly given: Given) {
     super({ since: null });
     given.outbox.register(VOICE_KIND, {
+      needsNoAccount: true,
       priority: PRIORITY.voice,
       schema: queuedSchema,
       send: (queued, { id, signal }) => this.upload(queued, id, signal),

@@ -108,7 +108,7 @@ export class Realtime extends Observable<{ connected: boolean }> {
     const attempt: { line?: SocketLine } = (this.attempt = {});
     this.stopTimer?.();
     this.stopTimer = schedule.after(PATIENCE_MS, () => this.drop());
-    const session = await account.identity().catch(() => null);
+    const session = await account.anyIdentity().catch(() => null);
     if (this.attempt !== attempt) return;
     if (!session) return this.drop();
     attempt.line = device.socket(device.serverUrl, session.token, {

@@ -1,6 +1,7 @@
 import { DAY_MS, isOnTrial, LIMITS, premiumDaysLeft } from "@twotrack/core/premium/limits";
 import { expect, test } from "vitest";
-import { callerOf, signIn } from "../../support/accounts";
+import { callerOf, newEmail, newUser, signIn } from "../../support/accounts";
+import { found } from "../../support/convoys";
 import { testPhone } from "../../support/phone";
 import { testServer } from "../../support/server";
 
@@ -14,6 +15,26 @@ test("a guest stays the same across a relaunch, and a refused token is renewed u
   const { account } = await first.relaunch();
   await account.rename("Sweep");
   expect(account.state.user).toMatchObject({ id: session.user.id, isGuest: true, displayName: "Sweep" });
+});
+
+test("a guest's convoy goes on through signing in, a 401 and signing out", async () => {
+  const { inviteCode } = (await found(await newUser(url))).convoy;
+  const app = await testPhone(url);
+  await app.convoys.join({ code: inviteCode, nickname: "Sweep", vehicleLabel: "Enduro" });
+  async function sosArrives() {
+    const id = await app.sos.raise(app.convoys.state.ride);
+    await expect.poll(() => app.sos.state.alerts.find((alert) => alert.id === id)).toMatchObject({ delivered: true });
+  }
+  const email = newEmail();
+  const known = await newUser(url, email);
+  await signIn(app, { email });
+  expect((await known.http.get("/api/convoys")).body).toHaveLength(1);
+  await sosArrives();
+  await app.api.send({ method: "delete", url: "/api/session" });
+  await expect(app.account.rename("Sweep")).rejects.toThrow("account.sessionEnded");
+  await sosArrives();
+  await app.account.signOut();
+  await sosArrives();
 });
 
 test("signing out works offline, and the token is revoked when the signal returns", async () => {
