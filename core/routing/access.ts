@@ -111,8 +111,16 @@ export function isWrongWay(way: Tags, backward: boolean, trip: Trip): boolean {
   const direction = backward ? ":backward" : ":forward";
   const signed = ACCESS_KEYS[trip.vehicle.kind].map((mode) => way[mode + direction]).find(Boolean);
   if (signed && accessOfValue(signed) === "closed") return true;
-  const oneway = forVehicle(way, "oneway", trip) ?? (isRoundabout(way) || way.highway === "motorway" ? "yes" : "no");
-  return (backward ? ["yes", "true", "1"] : ["-1", "reverse"]).includes(oneway);
+  return isAgainstTraffic(way, backward, forVehicle(way, "oneway", trip));
+}
+
+export function isAgainstTraffic(way: Tags, backward: boolean, oneway: string | undefined = way.oneway): boolean {
+  const implied = isRoundabout(way) || way.highway === "motorway" ? "yes" : "no";
+  return (backward ? ["yes", "true", "1"] : ["-1", "reverse"]).includes(oneway ?? implied);
+}
+
+export function isClosedToAll(way: Tags): boolean {
+  return accessOfValue(way.motor_vehicle ?? way.vehicle ?? way.access ?? "yes") === "closed";
 }
 
 /** `turn` has a key for each restriction on the turn: the mode that it names, or `vehicle`, then its exceptions. */

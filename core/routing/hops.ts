@@ -1,48 +1,71 @@
-import type { TrailGraph } from "../cells/graph";
+import type { ArcFacts, TrailGraph } from "../cells/graph";
 import { KIND_BACKWARD } from "../cells/graphFormat";
-import { type NearbyTrails, type Trail, trailOf, type TrailPlace } from "./nearbyTrails";
+import { isAgainstTraffic, isClosedToAll, isFootpath } from "./access";
+import { Costing } from "./costs";
+import { type NearbyTrails, type Trail, trailId, type TrailPlace } from "./nearbyTrails";
 
 /** The last step of a short drive. Its metres count along the edge as drawn, so `toM` may be the smaller. */
-export interface Hop {
-  trail: Trail;
+export interface Hop extends Trail {
   fromM: number;
   toM: number;
   /** The whole drive's length. */
   totalM: number;
+  /** The same, but with unlikely metres counting for more. */
+  weight: number;
+  rate: number;
   before: Hop | undefined;
 }
 
-function hopAlong(trail: Trail, fromM: number, toM: number, before?: Hop): Hop {
-  return { trail, fromM, toM, before, totalM: (before?.totalM ?? 0) + Math.abs(toM - fromM) };
+/** Where a road has a pavement or an oncoming lane beside it, a line that fits both was on the road. */
+function unlikeliness({ way, backward }: ArcFacts): number {
+  if (isAgainstTraffic(way, backward)) return 1.7;
+  return isFootpath(way) ? 1.3 : isClosedToAll(way) ? 1.1 : 1;
+}
+
+function hopAlong({ id, graph, edge }: Trail, fromM: number, toM: number, rate: number, before?: Hop): Hop {
+  const lengthM = toM > fromM ? toM - fromM : fromM - toM;
+  const totalM = before ? before.totalM + lengthM : lengthM;
+  return { id, graph, edge, fromM, toM, totalM, weight: (before ? before.weight : 0) + lengthM * rate, rate, before };
 }
 
 /** Every short drive from one place, by any way and in any direction: what was driven need not be allowed. */
 export class Hops {
-  /** By trail: the drives along the whole of it. */
-  private readonly entering = new Map<number, Hop[]>();
+  private readonly costing = new Costing(unlikeliness);
+  /** The likeliest drive along the whole of a trail, by twice its id, and one more when backward. */
+  private readonly through = new Map<number, Hop>();
+  private first: Hop[] = [];
+  private limitM = 0;
 
-  constructor(
-    private readonly nearby: NearbyTrails,
-    private readonly from: TrailPlace,
-    private readonly limitM: number,
-  ) {
-    this.goOn(hopAlong(from, from.alongM, 0), true);
-    this.goOn(hopAlong(from, from.alongM, from.graph.columns.edgeLengthM[from.edge]), false);
+  constructor(private readonly nearby: NearbyTrails) {}
+
+  startFrom(place: TrailPlace, limitM: number): void {
+    const { graph, edge, alongM } = place;
+    this.through.clear();
+    this.limitM = limitM;
+    this.first = [false, true].map((backward) => {
+      const rate = this.costing.rateOfArc(graph, graph.arcAlong(edge, backward));
+      const hop = hopAlong(place, alongM, backward ? 0 : graph.columns.edgeLengthM[edge], rate);
+      this.goOn(hop, backward);
+      return hop;
+    });
   }
 
-  /** The shortest of them that ends there. */
+  /** The likeliest of them that ends there. */
   to(place: TrailPlace): Hop | undefined {
-    let best = place.id === this.from.id ? hopAlong(place, this.from.alongM, place.alongM) : undefined;
-    for (const { fromM, before } of this.entering.get(place.id) ?? []) {
-      const hop = hopAlong(place, fromM, place.alongM, before);
-      if (!best || hop.totalM < best.totalM) best = hop;
+    const { id, fromM } = this.first[0];
+    const { alongM } = place;
+    let best = place.id === id ? hopAlong(place, fromM, alongM, this.first[alongM < fromM ? 1 : 0].rate) : undefined;
+    for (let backward = 0; backward < 2; backward++) {
+      const whole = this.through.get(2 * place.id + backward);
+      const hop = whole && hopAlong(place, whole.fromM, alongM, whole.rate, whole.before);
+      if (hop && (!best || hop.weight < best.weight)) best = hop;
     }
     return best && best.totalM <= this.limitM ? best : undefined;
   }
 
   private goOn(hop: Hop, backward: boolean): void {
     if (hop.totalM > this.limitM) return;
-    const { graph, edge } = hop.trail;
+    const { graph, edge } = hop;
     const node = graph.startOf(edge, !backward);
     const { portalCell, portalKey } = graph.columns;
     if (node >= portalCell.length) return this.leave(graph, node, hop);
@@ -54,14 +77,16 @@ export class Hops {
   private leave(graph: TrailGraph, node: number, before: Hop): void {
     const { nodeFirstArc, arcEdge, arcKind, kindFlags, edgeLengthM } = graph.columns;
     for (let arc = nodeFirstArc[node]; arc < nodeFirstArc[node + 1]; arc++) {
-      const trail = trailOf(graph, arcEdge[arc]);
-      if (trail.id === before.trail.id) continue;
+      const edge = arcEdge[arc];
+      const id = trailId(graph, edge);
+      if (id === before.id) continue;
       const backward = (kindFlags[arcKind[arc]] & KIND_BACKWARD) !== 0;
-      const lengthM = edgeLengthM[trail.edge];
-      const hop = hopAlong(trail, backward ? lengthM : 0, backward ? 0 : lengthM, before);
-      const known = this.entering.get(trail.id) ?? [];
-      if (known.some(({ fromM, totalM }) => fromM === hop.fromM && totalM <= hop.totalM)) continue;
-      this.entering.set(trail.id, known.concat(hop));
+      const lengthM = edgeLengthM[edge];
+      const rate = this.costing.rateOfArc(graph, arc);
+      const hop = hopAlong({ id, graph, edge }, backward ? lengthM : 0, backward ? 0 : lengthM, rate, before);
+      const key = backward ? 2 * id + 1 : 2 * id;
+      if (hop.weight >= (this.through.get(key)?.weight ?? Infinity)) continue;
+      this.through.set(key, hop);
       this.goOn(hop, backward);
     }
   }

@@ -4,9 +4,8 @@ import type { MeasuredLine } from "../geo/line";
 import { between, distanceM, type LatLon } from "../geo/point";
 import { sumOf } from "../work/collections";
 import type { Pace } from "../work/pace";
-import { isFootpath } from "./access";
 import { type Hop, Hops } from "./hops";
-import { NearbyTrails, type TrailPlace } from "./nearbyTrails";
+import { NearbyTrails, type Trail, type TrailPlace } from "./nearbyTrails";
 import { type Stretch, stretchLengthM } from "./stretch";
 
 export interface MatchedStretch extends Stretch {
@@ -27,12 +26,10 @@ const SAMPLES_PER_WINDOW = 10;
 const GUESSES_PER_SAMPLE = 6;
 /** Costs are in metres of disagreement. This one is for a jump between trails that don't meet. */
 const BREAK_COST = 150;
-/** So that a recording that drifts is not put on the pavement beside its road. */
-const FOOTPATH_COST = 10;
 /** A turn into a side trail and straight back that is shorter than this is noise. */
 const SPUR_M = 20;
 /** A line that follows trails for less than this only crosses them. */
-const SHORTEST_RUN_M = 50;
+const SHORTEST_RUN_M = 120;
 
 interface Sample {
   place: LatLon;
@@ -50,7 +47,7 @@ interface Guess {
   hop: Hop | undefined;
 }
 
-type Drive = Pick<Hop, "trail" | "fromM" | "toM"> & { along: Span };
+type Drive = Span & { trail: Trail; along: Span };
 
 /** The line's own points where it has enough, since a sparse line cuts the bends between them. */
 async function samplesOf({ points, alongM }: MeasuredLine, pace: Pace): Promise<Sample[]> {
@@ -65,38 +62,38 @@ async function samplesOf({ points, alongM }: MeasuredLine, pace: Pace): Promise<
       if (atM - last.atM < leastM) continue;
       const place = step === steps ? points[i] : between(points[i - 1], points[i], step / steps);
       const stepM = distanceM(last.place, place);
-      if (stepM >= leastM && samples.push((last = { place, atM, stepM })) % 500 === 0) await pace();
+      if (stepM >= leastM / 2 && samples.push((last = { place, atM, stepM })) % 500 === 0) await pace();
     }
   }
   return samples;
 }
 
-function guessesAt({ place, atM, stepM }: Sample, earlier: Guess[], nearby: NearbyTrails): Guess[] {
-  const guesses = nearby.around(place).map((near): Guess => {
-    const cost = near.offM + (isFootpath(near.graph.wayOf(near.edge)) ? FOOTPATH_COST : 0);
-    return { place: near, atM, cost, before: earlier[0], hop: undefined };
-  });
-  if (guesses.length > GUESSES_PER_SAMPLE) guesses.sort(byCost).length = GUESSES_PER_SAMPLE;
-  const costsToCome = guesses.map(() => (earlier[0]?.cost ?? 0) + BREAK_COST);
+/** The likeliest first. */
+function guessesAt({ atM, stepM }: Sample, places: TrailPlace[], earlier: Guess[], hops: Hops): Guess[] {
+  const afterBreak = (earlier[0]?.cost ?? 0) + BREAK_COST;
+  const guesses = places.map((place): Guess => ({
+    place,
+    atM,
+    cost: afterBreak + place.offM,
+    before: earlier[0],
+    hop: undefined,
+  }));
   for (const before of earlier) {
+    if (before.cost > earlier[0].cost + BREAK_COST / 2) break;
     const lineM = Math.min(atM - before.atM, 2 * LONGEST_STEP_M);
-    let hops: Hops | undefined;
-    for (let i = 0; i < guesses.length; i++) {
-      if (before.cost >= costsToCome[i]) continue;
-      const hop = (hops ??= new Hops(nearby, before.place, 1.5 * lineM + 2 * REACH_M)).to(guesses[i].place);
-      const cost = hop ? before.cost + Math.max(hop.totalM - lineM, stepM - hop.totalM, 0) : Infinity;
-      if (cost >= costsToCome[i]) continue;
-      costsToCome[i] = cost;
-      guesses[i].before = before;
-      guesses[i].hop = hop;
+    hops.startFrom(before.place, 1.5 * lineM + 2 * REACH_M);
+    for (const guess of guesses) {
+      const hop = hops.to(guess.place);
+      if (!hop) continue;
+      const misfitM = Math.max(hop.totalM - lineM, stepM - hop.totalM, 0);
+      const cost = before.cost + guess.place.offM + misfitM + hop.weight - hop.totalM;
+      if (cost >= guess.cost) continue;
+      guess.cost = cost;
+      guess.before = before;
+      guess.hop = hop;
     }
   }
-  guesses.forEach((guess, i) => (guess.cost += costsToCome[i]));
-  return guesses.sort(byCost);
-}
-
-function byCost(a: Guess, b: Guess): number {
-  return a.cost - b.cost;
+  return guesses.length > 1 ? guesses.sort((a, b) => a.cost - b.cost).slice(0, GUESSES_PER_SAMPLE) : guesses;
 }
 
 /** The unbroken drives that lead to a guess, each hop with its share of the line. */
@@ -108,7 +105,7 @@ function drivesTo(last: Guess): Drive[][] {
     if (!guess.hop) runs.push([]);
     for (let hop = guess.hop, endM = guess.atM; hop; hop = hop.before) {
       const along = { fromM: startM + scale * (hop.before?.totalM ?? 0), toM: endM };
-      runs[runs.length - 1].push({ trail: hop.trail, fromM: hop.fromM, toM: hop.toM, along });
+      runs[runs.length - 1].push({ trail: hop, fromM: hop.fromM, toM: hop.toM, along });
       endM = along.fromM;
     }
   }
@@ -181,24 +178,25 @@ export async function matchLine(
 ): Promise<MatchedRun[]> {
   const samples = await samplesOf(line, pace);
   const nearby = new NearbyTrails(reader, REACH_M);
+  const hops = new Hops(nearby);
   const ends: Guess[] = [];
   let guesses: Guess[] = [];
   for (let first = 0; first < samples.length; first += SAMPLES_PER_WINDOW) {
     const end = first + SAMPLES_PER_WINDOW;
     await nearby.moveTo(samples.slice(Math.max(first - 1, 0), end).map(({ place }) => place));
     for (const sample of samples.slice(first, end)) {
-      const next = guessesAt(sample, guesses, nearby);
+      const next = guessesAt(sample, nearby.around(sample.place), guesses, hops);
       if (next.length === 0 && guesses.length > 0) ends.push(guesses[0]);
       guesses = next;
+      await pace();
     }
     onProgress?.(first / samples.length);
-    await pace();
   }
 
   const runs: MatchedRun[] = [];
-  for (const hops of ends.concat(guesses.slice(0, 1)).flatMap(drivesTo)) {
+  for (const drives of ends.concat(guesses.slice(0, 1)).flatMap(drivesTo)) {
     await pace();
-    if (hops.length > 0) runs.push(runOf(hops));
+    if (drives.length > 0) runs.push(runOf(drives));
   }
   const shortestM = Math.min(SHORTEST_RUN_M, line.lengthM / 2);
   return runs.filter(({ stretches }) => sumOf(stretches, stretchLengthM) > shortestM);

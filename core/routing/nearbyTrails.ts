@@ -7,7 +7,7 @@ import { type LatLon, RADIANS } from "../geo/point";
 import { tilesIn } from "../geo/tiles";
 import { getOrMake } from "../work/collections";
 
-/** An edge of any cell. `id` tells it from every other. */
+/** An edge of any cell. */
 export interface Trail {
   id: number;
   graph: TrailGraph;
@@ -26,10 +26,10 @@ interface Piece {
 }
 
 const SEGMENTS_PER_PIECE = 6;
-const EDGES_PER_CELL = 2 ** 24;
 
-export function trailOf(graph: TrailGraph, edge: number): Trail {
-  return { id: graph.cell * EDGES_PER_CELL + edge, graph, edge };
+/** Tells an edge from all others within four cells, and stays a small integer. */
+export function trailId({ cell }: TrailGraph, edge: number): number {
+  return (edge << 4) | (((cell >> CELL_ZOOM) & 3) << 2) | (cell & 3);
 }
 
 /** The trails round a window that moves along a line. It holds no more of the map than that, however long the line. */
@@ -56,7 +56,7 @@ export class NearbyTrails {
       this.graphs.set(cellNumber(cell), graph);
       if (!graph) continue;
       for (const edge of graph.edgesIn(window)) {
-        const trail = trailOf(graph, edge);
+        const trail = { id: trailId(graph, edge), graph, edge };
         for (const piece of getOrMake(this.pieces, trail.id, () => pieces.get(trail.id) ?? this.piecesOf(trail))) {
           const { box } = piece;
           if (box[0] >= south && box[1] <= north && box[2] >= west && box[3] <= east) this.inWindow.push(piece);

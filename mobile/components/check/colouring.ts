@@ -1,3 +1,4 @@
+import { TRAIL_MARKS } from "@twotrack/core/cartography/trailMarks";
 import type { Span } from "@twotrack/core/contract/route";
 import type { RouteCheck } from "@twotrack/core/routing/check";
 import type { Section } from "@twotrack/core/routing/findings";
@@ -18,7 +19,7 @@ const COLORS = {
     unpaved: "#EA580C",
     unknown: NOT_SAID,
   },
-  difficulty: { 1: "#16A34A", 2: "#2563EB", 3: "#EA580C", 4: "#DC2626", 5: "#86198F", unrated: NOT_SAID },
+  difficulty: Object.fromEntries(TRAIL_MARKS.map(({ day }, step) => [step || "unrated", day])),
 };
 const UNCHECKED = "#A8B1BF";
 

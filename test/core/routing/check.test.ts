@@ -75,6 +75,12 @@ test("a recording keeps to its road past side tracks, a bridge and a footpath be
   expect(turns(result)).toEqual(["arrive 12"]);
 });
 
+test("a recording between two carriageways is put on the one that runs its way", async () => {
+  const lane = { highway: "primary", oneway: "yes" };
+  const reader = groundOf({ "0,-8 1000,-8": lane, "1000,4 0,4": lane }).reader();
+  expect(listed(await check(reader, recorded("0,0 1000,0")))).toEqual([]);
+});
+
 test("what follows no trail or has no map is unchecked, and never clear", async () => {
   const reader = groundOf({ "0,0 2000,0": { access: "yes" } }).reader();
   const detour = await check(reader, lineOf("0,0 500,0 500,-400 1000,-400 1000,0 2000,0"));
