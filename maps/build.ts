@@ -101,6 +101,8 @@ export async function buildMaps(options: BuildOptions): Promise<Tile[]> {
     minThreads: Math.min(threads, 3),
     maxThreads: threads,
     idleTimeout: 60_000,
+    // A cell is millions of short-lived points, which a roomy nursery need not copy.
+    resourceLimits: { maxYoungGenerationSizeMb: 96 },
   });
   try {
     const fresh: Source[] = [];

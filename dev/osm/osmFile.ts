@@ -118,7 +118,7 @@ export class OsmFile {
     });
     const ways = blocksOf(this.ways, 3, ({ id, refs }, pbf) => {
       pbf.writeVarintField(1, id);
-      pbf.writePackedSVarint(8, steps(refs));
+      pbf.writePackedSVarint(8, steps([...refs]));
     });
     const relations = blocksOf(this.relations, 4, ({ id, members }, pbf, textIndex) => {
       pbf.writeVarintField(1, id);

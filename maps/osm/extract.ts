@@ -1,15 +1,14 @@
-import { createReadStream } from "node:fs";
-import type { TransformCallback } from "node:stream";
-import { pipeline } from "node:stream/promises";
+import { readFile } from "node:fs/promises";
+import { inflateSync } from "node:zlib";
 import type { Tags } from "@twotrack/core/cells/graphFormat";
 import type { Bbox } from "@twotrack/core/geo/bbox";
-import { OSMTransform } from "osm-pbf-parser-node";
 import { BuildError } from "../buildError";
 import { NodeStore } from "./nodeStore";
+import { eachField, readDataBlock, readHeaderBlock } from "./pbfBlock";
 
 export interface OsmWay {
   id: number;
-  refs: number[];
+  refs: number[] | Float64Array;
   tags?: Tags;
 }
 
@@ -32,51 +31,36 @@ export interface Extract {
   relations: OsmRelation[];
 }
 
-type Item =
-  | { type: "node"; id: number; lat: number; lon: number; tags?: Tags }
-  | ({ type: "way" } & OsmWay)
-  | ({ type: "relation" } & OsmRelation)
-  | {
-      type: undefined;
-      osmosis_replication_timestamp?: number;
-      bbox?: { top: number; bottom: number; right: number; left: number } | null;
-    };
-
-function reportingTo(done: TransformCallback, work: () => void): void {
-  try {
-    work();
-  } catch (error) {
-    done(error as Error);
+function* blocksIn(file: Buffer): Generator<{ type: string; content: Uint8Array }> {
+  let offset = 0;
+  function next(length: number): Buffer {
+    if (offset + length > file.length) throw new RangeError("The file ends inside a block");
+    return file.subarray(offset, (offset += length));
   }
-}
-
-/** The parser throws where a stream must call back, which would end the process. */
-class Parser extends OSMTransform {
-  override _transform(chunk: Buffer, encoding: BufferEncoding, done: TransformCallback): void {
-    reportingTo(done, () => super._transform(chunk, encoding, done));
-  }
-
-  override _flush(done: TransformCallback): void {
-    reportingTo(done, () => super._flush(done));
+  while (offset < file.length) {
+    let [type, size] = ["", 0];
+    eachField(next(next(4).readUInt32BE()), (field, pbf) => {
+      if (field === 1) type = pbf.readString();
+      else if (field === 3) size = pbf.readVarint();
+    });
+    let content: Uint8Array | undefined;
+    eachField(next(size), (field, pbf) => {
+      if (field === 1) content = pbf.readBytes();
+      else if (field === 3) content = inflateSync(pbf.readBytes());
+    });
+    if (!content) throw new RangeError("A block is neither plain nor zlib");
+    yield { type, content };
   }
 }
 
 export async function readExtract(file: string): Promise<Extract & Header> {
   const extract: Extract & Header = { bbox: null, dated: 0, nodes: new NodeStore(), ways: new Map(), relations: [] };
-  function take(item: Item): void {
-    if (item.type === "node") extract.nodes.add(item);
-    else if (item.type === "way") extract.ways.set(item.id, item);
-    else if (item.type === "relation") extract.relations.push(item);
-    else {
-      const { bbox, osmosis_replication_timestamp: seconds = 0 } = item;
-      extract.bbox = bbox ? [bbox.top / 1e9, bbox.bottom / 1e9, bbox.right / 1e9, bbox.left / 1e9] : null;
-      extract.dated = seconds * 1000;
-    }
-  }
+  const bytes = await readFile(file);
   try {
-    await pipeline(createReadStream(file), new Parser(), async (batches: AsyncIterable<Item[]>) => {
-      for await (const batch of batches) batch.forEach(take);
-    });
+    for (const { type, content } of blocksIn(bytes)) {
+      if (type === "OSMHeader") Object.assign(extract, readHeaderBlock(content));
+      else if (type === "OSMData") readDataBlock(content, extract);
+    }
   } catch (cause) {
     throw new BuildError(`${file} is cut short, or is not an OpenStreetMap .osm.pbf file.`, { cause });
   }

@@ -74,7 +74,7 @@ export class NodeStore {
   }
 
   /** A way's unbroken runs. An extract may lack the nodes outside it, and no line is drawn across such a gap. */
-  runsOf(refs: number[]): OsmNode[][] {
+  runsOf(refs: Iterable<number>): OsmNode[][] {
     const { lats, lons } = this.columns;
     const runs: OsmNode[][] = [[]];
     for (const id of refs) {

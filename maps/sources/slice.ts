@@ -1,6 +1,5 @@
-import { promisify } from "node:util";
 import { deserialize, serialize } from "node:v8";
-import { deflate, inflateSync } from "node:zlib";
+import { sumOf } from "@twotrack/core/work/collections";
 import type { Extract, OsmRelation, OsmWay } from "../osm/extract";
 import { type NodeColumns, NodeStore, type OsmNode } from "../osm/nodeStore";
 
@@ -12,8 +11,29 @@ export interface Slice {
   relations: OsmRelation[];
 }
 
-export function encodeSlice(slice: Slice): Promise<Uint8Array> {
-  return promisify(deflate)(serialize(slice), { level: 1 });
+/** Ways travel as columns and one text, which is quicker than as objects. */
+interface PackedSlice extends Omit<Slice, "ways"> {
+  refs: Float64Array;
+  ways: string;
+}
+
+export function encodeSlice({ ways, ...rest }: Slice): Uint8Array {
+  const refs = new Float64Array(sumOf(ways, (way) => way.refs.length));
+  let end = 0;
+  const heads = ways.map((way) => {
+    refs.set(way.refs, end);
+    return [way.id, end, (end += way.refs.length), way.tags];
+  });
+  return serialize({ ...rest, refs, ways: JSON.stringify(heads) } satisfies PackedSlice);
+}
+
+function decodeSlice(file: Uint8Array): Slice {
+  const { refs, ways, ...rest } = deserialize(file) as PackedSlice;
+  const heads = JSON.parse(ways) as [id: number, start: number, end: number, tags: OsmWay["tags"] | null][];
+  return {
+    ...rest,
+    ways: heads.map(([id, start, end, tags]) => ({ id, refs: refs.subarray(start, end), tags: tags ?? undefined })),
+  };
 }
 
 function byId<Element extends { id: number }>(lists: Element[][]): Map<number, Element> {
@@ -27,7 +47,7 @@ function byId<Element extends { id: number }>(lists: Element[][]): Map<number, E
 
 /** Joins by OpenStreetMap id. Where slices differ about an element, the later one is right. */
 export function unionOf(files: Uint8Array[]): Extract {
-  const slices = files.map((file) => deserialize(inflateSync(file)) as Slice);
+  const slices = files.map(decodeSlice);
   const nodes = new NodeStore();
   for (const slice of slices) nodes.addColumns(slice.nodes);
   for (const [id, node] of byId(slices.map(({ tagged }) => tagged))) nodes.tagged.set(id, node);

@@ -17,12 +17,18 @@ import type { Extract, OsmRelation, OsmWay } from "../osm/extract";
 import { type NodeStore, type OsmNode, pickRows, STEPS_PER_DEGREE } from "../osm/nodeStore";
 import type { Slice } from "./slice";
 
+/** A way with the rows of its nodes, which are looked up only once. */
+interface Located {
+  way: OsmWay;
+  rows: number[];
+}
+
 interface Share {
   cell: Tile;
   /** Something lies in the cell itself, and not only in its margin. */
   inhabited: boolean;
   points: OsmNode[];
-  ways: Set<OsmWay>;
+  ways: Set<Located>;
   relations: OsmRelation[];
 }
 
@@ -35,12 +41,11 @@ function reachOf(label: Classified | undefined, [lat, , lon]: Bbox): number {
     : MARGIN_M;
 }
 
-function bboxOfWays(ways: OsmWay[], nodes: NodeStore): Bbox | undefined {
+function bboxOfWays(ways: Located[], nodes: NodeStore): Bbox | undefined {
   const { lats, lons } = nodes.columns;
   let [north, south, east, west] = [-Infinity, Infinity, -Infinity, Infinity];
-  for (const { refs } of ways) {
-    for (const ref of refs) {
-      const row = nodes.rowOf(ref);
+  for (const { rows } of ways) {
+    for (const row of rows) {
       if (row < 0) continue;
       north = Math.max(north, lats[row]);
       south = Math.min(south, lats[row]);
@@ -57,6 +62,9 @@ function isArea(tags: Tags): boolean {
 
 function shareOut({ nodes, ways, relations }: Extract): Share[] {
   const shares = new Map<number, Share>();
+  const located = new Map<OsmWay, Located>();
+  const locate = (way: OsmWay): Located =>
+    getOrMake(located, way, () => ({ way, rows: [...way.refs].map((ref) => nodes.rowOf(ref)) }));
   const shareOf = (cell: Tile): Share =>
     getOrMake(shares, cellNumber(cell), () => ({ cell, inhabited: false, points: [], ways: new Set(), relations: [] }));
   function reachedFrom(bbox: Bbox | undefined, label: Classified | undefined): Share[] {
@@ -71,12 +79,15 @@ function shareOut({ nodes, ways, relations }: Extract): Share[] {
   }
   for (const way of ways.values()) {
     if (!way.tags || !(wayClassOf(way.tags) || isArea(way.tags) || classifyLine(way.tags))) continue;
-    for (const share of reachedFrom(bboxOfWays([way], nodes), classifyMiddle(way.tags))) share.ways.add(way);
+    for (const share of reachedFrom(bboxOfWays([locate(way)], nodes), classifyMiddle(way.tags)))
+      share.ways.add(locate(way));
   }
   for (const relation of relations) {
     const { tags = {} } = relation;
     if (!tags.type?.startsWith("restriction") && !isArea(tags)) continue;
-    const members = relation.members.flatMap(({ type, ref }) => (type === "way" ? (ways.get(ref) ?? []) : []));
+    const members = relation.members
+      .flatMap(({ type, ref }) => (type === "way" ? (ways.get(ref) ?? []) : []))
+      .map(locate);
     for (const share of reachedFrom(bboxOfWays(members, nodes), classifyMiddle(tags))) {
       share.relations.push(relation);
       for (const member of members) share.ways.add(member);
@@ -85,27 +96,33 @@ function shareOut({ nodes, ways, relations }: Extract): Share[] {
   return [...shares.values()];
 }
 
-function sliceOf({ points, ways, relations }: Share, nodes: NodeStore): Slice {
-  const rows: number[] = [];
+function sliceOf({ points, ways, relations }: Share, nodes: NodeStore, taken: Uint8Array): Slice {
+  const distinct: number[] = [];
   const tagged = new Set(points);
-  for (const { refs, tags } of ways) {
-    for (const ref of refs) {
-      rows.push(nodes.rowOf(ref));
-      const node = tags?.highway && nodes.tagged.get(ref);
-      if (node) tagged.add(node);
+  for (const { way, rows } of ways) {
+    for (const row of rows) {
+      if (taken[row] !== 0) continue;
+      taken[row] = 1;
+      distinct.push(row);
     }
+    for (const node of way.tags?.highway ? [...way.refs].map((ref) => nodes.tagged.get(ref)) : [])
+      if (node) tagged.add(node);
   }
-  const distinct = Int32Array.from(rows)
-    .sort()
-    .filter((row, i, sorted) => row >= 0 && row !== sorted[i + 1]);
-  return { nodes: pickRows(nodes.columns, distinct), tagged: [...tagged], ways: [...ways], relations };
+  for (const row of distinct) taken[row] = 0;
+  return {
+    nodes: pickRows(nodes.columns, new Int32Array(distinct).sort()),
+    tagged: [...tagged],
+    ways: [...ways].map(({ way }) => way),
+    relations,
+  };
 }
 
 /** Each slice is made only when asked for, so that they are never all in memory. */
 export function slicesOf(extract: Extract): { cell: Tile; inhabited: boolean; make: () => Slice }[] {
+  const taken = new Uint8Array(extract.nodes.columns.ids.length);
   return shareOut(extract).map((share) => ({
     cell: share.cell,
     inhabited: share.inhabited,
-    make: () => sliceOf(share, extract.nodes),
+    make: () => sliceOf(share, extract.nodes, taken),
   }));
 }

@@ -46,16 +46,12 @@ async function sliceBlock(source: Source, { file, tile, header }: Block): Promis
   const { bbox, dated } = header ?? extract;
   // An extract that ends on a cell's border does not cover the cell beyond.
   const covered = bbox && widened(bbox, -50);
-  let writing: Promise<void> | undefined;
   for (const { cell, inhabited, make } of slicesOf(extract)) {
     if (tile && tileKey(ancestorOf(cell, tile.z)) !== tileKey(tile)) continue;
-    const encoding = encodeSlice(make());
-    await writing;
-    writing = encoding.then((bytes) => writeWhole(slicePath(source, cellNumber(cell)), bytes));
+    await writeWhole(slicePath(source, cellNumber(cell)), encodeSlice(make()));
     source.sliced.push(cellNumber(cell));
     if (inhabited && (!covered || bboxesMeet(covered, tileBbox(cell)))) source.cells.push(cellNumber(cell));
   }
-  await writing;
   source.dated = dated;
   source.blocksDone.push(tile ? tileKey(tile) : WHOLE);
   await writeWhole(join(source.folder, NOTE), JSON.stringify({ ...source, folder: undefined }));

@@ -6,72 +6,81 @@ import { descendantsOf, type Tile } from "@twotrack/core/geo/tiles";
 import { getOrMake } from "@twotrack/core/work/collections";
 import type { Feature } from "geojson";
 import { TileType } from "pmtiles";
-import { COVER_TAGS, firstZoomOf, type LayerName } from "../osm/classify";
+import { type Classified, COVER_TAGS, firstZoomOf, type LayerName } from "../osm/classify";
 import type { Drawable } from "../osm/features";
 import { archiveOf, type TileData } from "./archive";
 
 const FULL_DETAIL_ZOOM = 14;
+const EXTENT = 4096;
 const COVER_ORDER = Object.keys(COVER_TAGS);
 
-function propertiesAt({ layer, properties }: Drawable, zoom: number): Properties {
+type Pair = [number, number];
+
+function propertiesAt({ layer, properties }: Classified, zoom: number): Properties {
   if (zoom === FULL_DETAIL_ZOOM || layer === "point") return properties;
   const { name: _name, ...unnamed } = properties;
   return unnamed;
 }
 
-/** Features that are tagged alike become one, which the painter then styles once. */
-function merged({ features }: GeoJSONVTTile): GeoJSONVTTile {
-  const groups = new Map<string, GeoJSONVTFeature[]>();
-  for (const feature of features) getOrMake(groups, JSON.stringify(feature.tags), () => []).push(feature);
-  const joined = [...groups.values()].map(
-    (group) => ({ ...group[0], geometry: group.flatMap<unknown>(({ geometry }) => geometry) }) as GeoJSONVTFeature,
-  );
-  const order = ({ tags }: GeoJSONVTFeature): number => COVER_ORDER.indexOf(tags?.class as string);
-  return { features: joined.sort((a, b) => order(a) - order(b)) };
+/** Tiles that are never drawn much larger need only half the precision. */
+function halved({ type, geometry }: GeoJSONVTFeature): unknown[] {
+  const halve = (points: Pair[]): Pair[] => points.map(([x, y]) => [Math.round(x / 2), Math.round(y / 2)]);
+  return type === 1 ? halve(geometry) : geometry.map(halve);
 }
 
-function cutZoom(sheet: Tile, zoom: number, drawables: Drawable[]): TileData[] {
-  const extent = zoom === FULL_DETAIL_ZOOM ? 4096 : 2048;
-  const layers = new Map<LayerName, Feature[]>();
-  for (const drawable of drawables) {
-    if (firstZoomOf(drawable) > zoom) continue;
-    getOrMake(layers, drawable.layer, () => []).push({
-      type: "Feature",
-      geometry: drawable.geometry,
-      properties: propertiesAt(drawable, zoom),
-    });
+/** Features that are tagged alike become one, which the painter then styles once. */
+function merged(layer: LayerName, features: GeoJSONVTFeature[], zoom: number): GeoJSONVTTile {
+  const groups = new Map<string, GeoJSONVTFeature>();
+  for (const feature of features) {
+    const tags = propertiesAt({ layer, properties: feature.tags as Properties }, zoom);
+    const parts: unknown[] = getOrMake(groups, JSON.stringify(tags), () => ({
+      type: feature.type,
+      tags,
+      geometry: [],
+    })).geometry;
+    for (const part of zoom === FULL_DETAIL_ZOOM ? feature.geometry : halved(feature)) parts.push(part);
   }
-  const indexes = [...layers].map(([name, features]) => {
-    // Labels reach far across a seam, and so do the rivals that can crowd them out.
-    const buffer = name === "point" ? extent : extent / 64;
-    const options = {
-      extent,
-      buffer,
-      tolerance: name === "cover" ? 4 : 1.5,
-      maxZoom: zoom + 1,
-      indexMaxZoom: 0,
-      wrap: false,
-    };
-    return { name, index: new GeoJSONVT({ type: "FeatureCollection", features }, options) };
-  });
-  return descendantsOf(sheet, zoom).flatMap((tile) => {
-    const filled = indexes.flatMap(({ name, index }) => {
-      const layer = index.getTile(tile.z, tile.x, tile.y);
-      return layer?.features.length ? [[name, merged(layer)] as const] : [];
-    });
-    return filled.length > 0
-      ? [{ tile, bytes: fromGeojsonVt(Object.fromEntries(filled), { version: 2, extent }) }]
-      : [];
-  });
+  const order = ({ tags }: GeoJSONVTFeature): number => COVER_ORDER.indexOf(tags?.class as string);
+  return { features: [...groups.values()].sort((a, b) => order(a) - order(b)) };
+}
+
+function indexesOf(drawables: Drawable[], deepestZoom: number): Map<LayerName, GeoJSONVT> {
+  const layers = new Map<LayerName, Feature[]>();
+  for (const { layer, geometry, properties } of drawables)
+    getOrMake(layers, layer, () => []).push({ type: "Feature", geometry, properties });
+  return new Map(
+    [...layers].map(([layer, features]) => {
+      // Labels reach far across a seam, and so do the rivals that can crowd them out.
+      const buffer = layer === "point" ? EXTENT : EXTENT / 64;
+      const options = {
+        extent: EXTENT,
+        buffer,
+        tolerance: layer === "cover" ? 7 : 2,
+        maxZoom: deepestZoom + 1,
+        indexMaxZoom: 0,
+        wrap: false,
+      };
+      return [layer, new GeoJSONVT({ type: "FeatureCollection", features }, options)];
+    }),
+  );
+}
+
+function cutTile(tile: Tile, indexes: Map<LayerName, GeoJSONVT>): TileData[] {
+  const layers: Record<string, GeoJSONVTTile> = {};
+  for (const [layer, index] of indexes) {
+    const features = index
+      .getTile(tile.z, tile.x, tile.y)
+      ?.features.filter(({ tags }) => firstZoomOf({ layer, properties: tags as Properties }) <= tile.z);
+    if (features?.length) layers[layer] = merged(layer, features, tile.z);
+  }
+  const extent = tile.z === FULL_DETAIL_ZOOM ? EXTENT : EXTENT / 2;
+  return Object.keys(layers).length > 0 ? [{ tile, bytes: fromGeojsonVt(layers, { version: 2, extent }) }] : [];
 }
 
 /** The vector tiles of a cell or an overview. */
 export function cutTiles(sheet: Tile, drawables: Drawable[]): Uint8Array {
   const zooms = VECTOR_ZOOMS[sheet.z];
-  return archiveOf(
-    sheet,
-    zooms,
-    TileType.Mvt,
-    zooms.flatMap((zoom) => cutZoom(sheet, zoom, drawables)),
-  );
+  const indexes = indexesOf(drawables, Math.max(...zooms));
+  const tiles = zooms.flatMap((zoom) => descendantsOf(sheet, zoom)).flatMap((tile) => cutTile(tile, indexes));
+  return archiveOf(sheet, zooms, TileType.Mvt, tiles);
 }

@@ -1,6 +1,7 @@
 import type { Device } from "../device/device";
 import { type AccountServices, createAccountServices } from "./account";
 import { type BaseServices, createBaseServices } from "./base";
+import { serveCar } from "./car";
 import { type CrashServices, createCrashServices } from "./crashes";
 import { type CloudServices, createCloudServices } from "./cloud";
 import { type ConvoyServices, createConvoyServices } from "./convoy";
@@ -48,6 +49,7 @@ export async function createServices(device: Device): Promise<Services> {
     .then(adding(createCloudServices))
     .then(adding(createConvoyServices))
     .then(adding(createEventServices));
+  serveCar(services);
   await services.locator.start();
   return services;
 }

@@ -7,8 +7,9 @@ import { GpxSection } from "./GpxSection";
 import { PhoneSection } from "./PhoneSection";
 import type { Simulator } from "./simulator";
 import { VehicleSection } from "./VehicleSection";
+import { CarSection } from "./CarSection";
 
-const SECTIONS = [VehicleSection, PhoneSection, GpxSection, AccountSection, ConvoySection, CameraSection];
+const SECTIONS = [VehicleSection, PhoneSection, GpxSection, AccountSection, ConvoySection, CameraSection, CarSection];
 
 export function Panel(simulator: Simulator): ReactNode {
   const onScreen = useSwitch(simulator.phone.onScreen);

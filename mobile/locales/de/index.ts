@@ -17,3 +17,4 @@ export { route } from "./route";
 export { settings } from "./settings";
 export { vehicles } from "./vehicles";
 export { crashes } from "./crashes";
+export { car } from "./car";

@@ -24,6 +24,7 @@ interface Styled {
 
 /** The folder of painted tiles that the flat map shows. Those who show it say which tiles they want. */
 export class TileFolder extends Observable<{ folder: string; pixels: number; revision: number }> {
+  options?: MapOptions;
   private readonly wishes = new Map<string, { tiles: Tile[]; urgent: boolean }>();
   /** The data version of each file, the least recently wanted first. */
   private readonly painted = new Map<string, string>();
@@ -44,7 +45,14 @@ export class TileFolder extends Observable<{ folder: string; pixels: number; rev
   }
 
   /** Tiles have two pixels to a point, or three on a screen that is finer than that. */
+  /** Undefined until the tile is painted. */
+  uriOf(tile: Tile): string | undefined {
+    const path = `${this.state.folder}/${tileKey(tile)}`;
+    return this.painted.has(path) ? this.base.device.files.uri(path) : undefined;
+  }
+
   restyle(options: MapOptions, pixelRatio: number = 2): void {
+    this.options = options;
     const pixels = TILE_POINTS * (pixelRatio > 2 ? 3 : 2);
     const key = JSON.stringify([options, pixels]);
     if (key === this.styled?.key) return;
