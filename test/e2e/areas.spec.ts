@@ -6,8 +6,8 @@ test("a free user's corridor replaces their one area, and a country needs Premiu
   server,
 }) => {
   await app.downloadView("West coast");
-  await app.panTo(server.samples.route[1], 11);
-  await app.plan(server.samples.route.slice(0, 2));
+  await app.panTo(server.samples.route.waypoints[1], 11);
+  await app.plan(server.samples.route.waypoints.slice(0, 2));
   await app.saveRoute("Hill climb");
   if (!(await app.button("Download along this route").isVisible())) await app.tap("Details");
   await app.button("Download along this route").dispatchEvent("click");

@@ -17,6 +17,10 @@ export function folderLayer(disk: Disk, tiles: () => FlatMapProps["tiles"]): Lay
   const bitmaps = new QuickLRU<Uint8Array, ImageBitmap | null>({ maxSize: 80 });
   Object.assign(canvas.style, { position: "absolute", width: "100%", height: "100%" });
 
+  // Handed a bare canvas, OpenLayers would draw the layers above into it.
+  const frame = document.createElement("div");
+  frame.append(canvas);
+
   function bitmapOf(tile: Tile): ImageBitmap | null | undefined {
     const bytes = disk.bytesOf(`${tiles().folderUri}/${tileKey(tile)}`);
     if (bytes && !bitmaps.has(bytes)) {
@@ -66,7 +70,7 @@ export function folderLayer(disk: Disk, tiles: () => FlatMapProps["tiles"]): Lay
             edge(tile.y + 1, middle.y) - top + overlap,
           );
       }
-      return canvas;
+      return frame;
     },
   });
   return layer;
