@@ -15,7 +15,14 @@ export async function startWorker(context: JobContext): Promise<RunningWorker> {
   const stopping = new AbortController();
   const log = ({ stack }: Error): void => void (stopping.signal.aborted || logger.error(stack));
   await migrate(pool);
-  const boss = await openQueue(context, { supervise: true, schedule: true, maintenanceIntervalSeconds: 30 });
+  // With connections of its own, pg-boss drops the writes that trail its stop. On ours they would throw.
+  const ownPool = { db: undefined, connectionString: pool.options.connectionString, max: 3 };
+  const boss = await openQueue(context, {
+    ...ownPool,
+    supervise: true,
+    schedule: true,
+    maintenanceIntervalSeconds: 30,
+  });
   await boss.expire();
 
   await boss.work<{ id: string }>(FLYOVER.name, { pollingIntervalSeconds: 1 }, ([{ data }]) =>

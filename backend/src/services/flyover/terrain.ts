@@ -15,8 +15,10 @@ import { ease, FOCAL_LENGTH, HEIGHT, type Pose, type Projected, type Shot, WIDTH
  * ground costs one height and every pixel is coloured once. A colour is 0xBBGGRR, which is RGBA in memory.
  */
 
-// Copies, because the compiler folds a module's own constants into the loops below, but not imported ones.
-const [COLUMNS, TEXELS, STRIDE, STEPS, ACROSS] = [WIDTH, TILE_PIXELS, ROW_STRIDE, HEIGHT_STEPS, HEIGHTS_ACROSS];
+const COLUMNS = WIDTH;
+/** Places on the ground are whole numbers: the bits of a tile, then of its pixel, then 8 of a fraction. */
+const TILE_SHIFT = Math.log2(TILE_PIXELS) + 8;
+const STEP_SHIFT = TILE_SHIFT - Math.log2(HEIGHT_STEPS);
 const OPAQUE = 0xff << 24;
 const HAZE = 0xf3e8dc;
 const ZENITH = 0xd8863f;
@@ -25,64 +27,78 @@ const SLICE_RATIO = 1.007;
 /** Something is hidden only by ground this many slices nearer, so that a slope never hides what stands on it. */
 const OWN_SLICES = 5;
 
-/** `share` counts from 0 to 256. Red and blue are mixed in one multiplication. */
-const mixColors = (from: number, to: number, share: number): number => {
-  const redBlue = Math.imul(from & 0xff00ff, 256 - share) + Math.imul(to & 0xff00ff, share);
-  const green = Math.imul(from & 0xff00, 256 - share) + Math.imul(to & 0xff00, share);
-  return ((redBlue >>> 8) & 0xff00ff) | ((green >>> 8) & 0xff00);
-};
+const RED_BLUE = 0xff00ff;
+const GREEN = 0xff00;
+
+/** `share` counts from 0 to 256. Red and blue lie far enough apart to be mixed in one multiplication. */
+const mixChannels = (from: number, to: number, share: number, mask: number): number =>
+  (from + (Math.imul(to - from, share) >> 8)) & mask;
+
+const mixColors = (from: number, to: number, share: number): number =>
+  mixChannels(from & RED_BLUE, to & RED_BLUE, share, RED_BLUE) | mixChannels(from & GREEN, to & GREEN, share, GREEN);
 
 /** One level as one camera sees it. Places are given by column and depth. */
 class Ground {
-  private readonly colors: Int32Array;
-  private readonly heights: Float32Array;
-  private readonly slots: Int32Array;
-  private readonly columns: number;
-  /** In tiles: where the camera is, then how far east and south each column's line runs in a metre of depth. */
-  private readonly rays = new Float64Array(2 + 2 * COLUMNS);
+  /** Where the camera is, then how far east and south each column's line runs in a metre of depth. */
+  private readonly rays = new Float64Array(2 + 2 * (COLUMNS + 1));
 
-  constructor({ colors, heights }: Landscape, { slots, columns, tileM, west, north }: Level, { x, y, ahead }: Pose) {
-    this.colors = colors;
-    this.heights = heights;
-    this.slots = slots;
-    this.columns = columns;
-    this.rays.set([x / tileM - west, y / tileM - north]);
-    for (let column = 0; column < COLUMNS; column++) {
-      const aside = (column + 0.5 - COLUMNS / 2) / FOCAL_LENGTH;
-      this.rays[2 + 2 * column] = (ahead.x - aside * ahead.y) / tileM;
-      this.rays[3 + 2 * column] = (ahead.y + aside * ahead.x) / tileM;
+  constructor(
+    private readonly landscape: Landscape,
+    private readonly level: Level,
+    { x, y, ahead }: Pose,
+  ) {
+    const unit = 2 ** TILE_SHIFT / level.tileM;
+    this.rays.set([(x - level.west * level.tileM) * unit, (y - level.north * level.tileM) * unit]);
+    for (let column = 0; column <= COLUMNS; column++) {
+      const aside = (column - COLUMNS / 2) / FOCAL_LENGTH;
+      this.rays[2 + 2 * column] = (ahead.x - aside * ahead.y) * unit;
+      this.rays[3 + 2 * column] = (ahead.y + aside * ahead.x) * unit;
     }
   }
 
-  /** The row in which the ground at this depth shows, for every column. */
+  /** The row in which the ground at this depth shows, for every column. Heights are too coarse to need each looked up. */
   findRows(rows: Float32Array, depthM: number, { z, horizon }: Pose): void {
-    const { rays, heights, slots, columns } = this;
+    const { rays } = this;
+    const { heights } = this.landscape;
+    const { slots, columns } = this.level;
+    const across = HEIGHTS_ACROSS | 0;
+    const lastStep = (HEIGHT_STEPS - 1) | 0;
     const scale = FOCAL_LENGTH / depthM;
-    for (let column = 0; column < COLUMNS; column++) {
-      const x = (rays[0] + rays[2 + 2 * column] * depthM) * STEPS;
-      const y = (rays[1] + rays[3 + 2 * column] * depthM) * STEPS;
-      const left = x | 0;
-      const top = y | 0;
-      const slot = slots[((top / STEPS) | 0) * columns + ((left / STEPS) | 0)];
-      const at = (slot * ACROSS + (top & (STEPS - 1))) * ACROSS + (left & (STEPS - 1));
-      const upper = heights[at] + (heights[at + 1] - heights[at]) * (x - left);
-      const lower = heights[at + ACROSS] + (heights[at + ACROSS + 1] - heights[at + ACROSS]) * (x - left);
-      rows[column] = horizon + (z - upper - (lower - upper) * (y - top)) * scale;
+    const step = 1 << STEP_SHIFT;
+    for (let column = 0; column <= COLUMNS; column += 2) {
+      const x = (rays[0] + rays[2 + 2 * column] * depthM) | 0;
+      const y = (rays[1] + rays[3 + 2 * column] * depthM) | 0;
+      const slot = slots[(y >> TILE_SHIFT) * columns + (x >> TILE_SHIFT)];
+      const at = (slot * across + ((y >> STEP_SHIFT) & lastStep)) * across + ((x >> STEP_SHIFT) & lastStep);
+      const right = (x & (step - 1)) / step;
+      const upper = heights[at] + (heights[at + 1] - heights[at]) * right;
+      const lower = heights[at + across] + (heights[at + across + 1] - heights[at + across]) * right;
+      rows[column] = horizon + (z - upper - ((lower - upper) * (y & (step - 1))) / step) * scale;
     }
+    for (let column = 1; column < COLUMNS; column += 2) rows[column] = (rows[column - 1] + rows[column + 1]) / 2;
   }
 
   /** Mixes this level's colour into the first `count` samples, by `share` of 256. */
   color({ column, depthM, color }: Samples, count: number, share: number): void {
-    const { rays, colors, slots, columns } = this;
+    const { rays } = this;
+    const { colors } = this.landscape;
+    const { slots, columns } = this.level;
+    const stride = ROW_STRIDE | 0;
+    const lastPixel = (TILE_PIXELS - 1) | 0;
+    const tileLength = Math.imul(stride, TILE_PIXELS);
+    const fromX = rays[0];
+    const fromY = rays[1];
     for (let i = 0; i < count; i++) {
-      const x = rays[0] + rays[2 + 2 * column[i]] * depthM[i];
-      const y = rays[1] + rays[3 + 2 * column[i]] * depthM[i];
-      const right = ((x - (x | 0)) * (TEXELS - 1) * 256) | 0;
-      const down = ((y - (y | 0)) * (TEXELS - 1) * 256) | 0;
-      const at = (slots[(y | 0) * columns + (x | 0)] * TEXELS + (down >> 8)) * STRIDE + (right >> 8);
-      const upper = mixColors(colors[at], colors[at + 1], right & 255);
-      const lower = mixColors(colors[at + STRIDE], colors[at + STRIDE + 1], right & 255);
-      const own = mixColors(upper, lower, down & 255);
+      const x = (fromX + rays[2 + 2 * column[i]] * depthM[i]) | 0;
+      const y = (fromY + rays[3 + 2 * column[i]] * depthM[i]) | 0;
+      const slot = slots[Math.imul(y >> TILE_SHIFT, columns) + (x >> TILE_SHIFT)];
+      const left = (x >> 8) & lastPixel;
+      const top = (y >> 8) & lastPixel;
+      const above = (Math.imul(slot, tileLength) + Math.imul(top, stride) + left) | 0;
+      const below = top < lastPixel ? above + stride : above;
+      const next = left < lastPixel ? 1 : 0;
+      const upper = mixColors(colors[above], colors[above + next], x & 255);
+      const own = mixColors(upper, mixColors(colors[below], colors[below + next], x & 255), y & 255);
       color[i] = share === 256 ? own : mixColors(color[i], own, share);
     }
   }
@@ -152,7 +168,7 @@ export class TerrainRenderer {
       return mixColors(HAZE, ZENITH, Math.round(256 * clamp((pose.horizon + 60 - row) / 420, 0, 1)));
     });
     const tops = new Float32Array(COLUMNS).fill(HEIGHT);
-    let [nearRows, farRows] = [tops.slice(), tops.slice()];
+    let [nearRows, farRows] = [0, 1].map(() => new Float32Array(COLUMNS + 1).fill(HEIGHT));
     let slices = 0;
     for (let depthM = nearM, level = 0; depthM < farM; depthM *= SLICE_RATIO) {
       while (depthM > levels[level].reachM) level++;
