@@ -1,5 +1,5 @@
 import type { HeightGrid } from "../cells/heights";
-import { partOf, type TileFeature, type TileLayer } from "../cells/vectorTile";
+import type { TileFeature, TileLayer } from "../cells/vectorTile";
 import type { Units } from "../contract/settings";
 import type { Tile, Xy } from "../geo/tiles";
 import { METRES_PER_FOOT } from "../geo/units";
@@ -90,7 +90,7 @@ export function contourLayer(heights: HeightGrid, tile: Tile, units: Units, show
       features.push({
         type: 2,
         properties: { ele: level * interval, major: level % MAJOR_EVERY === 0 },
-        parts: lines.map(partOf),
+        parts: lines.map((points) => ({ points, left: 0, top: 0, right: steps, bottom: steps })),
       });
   }
   return { tile, extent: steps, features };

@@ -1,17 +1,11 @@
 import { SHADE_PIXELS } from "../cells/sheets";
-import type { Part, TileFeature, TileLayer } from "../cells/vectorTile";
+import type { Part, TileLayer } from "../cells/vectorTile";
 import { TILE_POINTS } from "../geo/camera";
 import type { Tile } from "../geo/tiles";
 import type { Canvas, Ink, Placement, Surface } from "./canvas";
-import type { Look, Rule } from "./rules";
+import type { Look, Rule, Shown } from "./rules";
 
 export type Box = Omit<Part, "points">;
-
-export interface Shown {
-  feature: TileFeature;
-  look: Look;
-  parts: Part[];
-}
 
 export function boxesMeet(a: Box, b: Box): boolean {
   return a.left < b.right && a.right > b.left && a.top < b.bottom && a.bottom > b.top;
@@ -41,7 +35,7 @@ export class Frame {
   constructor(
     readonly tile: Tile,
     readonly pixels: number,
-    readonly canvas: Canvas,
+    readonly widthOf: Canvas["textWidth"],
     readonly surface: Surface,
   ) {
     this.ratio = pixels / TILE_POINTS;
@@ -53,6 +47,9 @@ export class Frame {
 
   /** What a rule draws of a layer within `marginPoints` of the tile. */
   shown(layer: TileLayer, rule: Rule, marginPoints: number): Shown[] {
+    const styled = rule.styled(layer, this.tile.z);
+    // A layer that was cut for this very tile holds next to nothing else.
+    if (layer.tile.z === this.tile.z && layer.features[0].type !== 1) return styled;
     const { x, y, scale } = this.placementOf(layer);
     const margin = marginPoints * this.ratio;
     const left = (-margin - x) / scale;
@@ -62,10 +59,9 @@ export class Frame {
     const inView = (part: Part): boolean =>
       part.left <= right && part.right >= left && part.top <= bottom && part.bottom >= top;
     const shown: Shown[] = [];
-    for (const feature of layer.features) {
+    for (const { feature, look } of styled) {
       const parts = feature.parts.filter(inView);
-      const look = parts.length > 0 && rule.lookOf(this.tile.z, feature);
-      if (look) shown.push({ feature, look, parts });
+      if (parts.length > 0) shown.push({ feature, look, parts });
     }
     return shown;
   }

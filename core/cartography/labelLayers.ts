@@ -30,13 +30,19 @@ export function labelLayers(
 ): LayerSpecification[] {
   const name: ExpressionSpecification = ["coalesce", ["get", `name:${language}`], ["get", "name"]];
   const height: ExpressionSpecification = ["round", ["/", ["get", "ele"], units === "metric" ? 1 : METRES_PER_FOOT]];
-  const alongLine = { "symbol-placement": "line", "text-size": 10.5, "symbol-spacing": 160 } as const;
+  const alongLine = {
+    "symbol-placement": "line",
+    "text-pitch-alignment": "viewport",
+    "text-size": 10.5,
+    "symbol-spacing": 160,
+  } as const;
   const settlement = (kind: Settlement["kind"], size: number, face: "regular" | "bold"): LayerSpecification =>
     labelled(drawn(kind, "point", FIRST_POINT_ZOOM[kind], classIs(kind)), palette, palette.text, face, {
       "text-field": name,
       "text-size": byZoom({ 8: size - 2, 15: size + 2 }),
       "symbol-sort-key": ["-", 0, ["coalesce", ["get", "population"], 0]],
     });
+  const kinds = POIS_BY_IMPORTANCE.filter((kind) => pois.includes(kind));
   return [
     labelled(drawn("contour-height", "contour", 13, ["get", "major"]), palette, palette.contourText, "italic", {
       ...alongLine,
@@ -53,16 +59,12 @@ export function labelLayers(
       type: "symbol",
       layout: { "icon-image": ["get", "class"] },
     },
-    ...POIS_BY_IMPORTANCE.filter((kind) => pois.includes(kind)).map((kind) =>
-      labelled(drawn(`poi-${kind}`, "point", FIRST_POINT_ZOOM[kind], classIs(kind)), palette, palette.text, "regular", {
-        "icon-image": kind,
-        "text-field": ["step", ["zoom"], "", styleZoom(POI_NAME_ZOOM), ["coalesce", ["get", "name"], ""]],
-        "text-size": 10,
-        "text-anchor": "top",
-        "text-offset": [0, 1.1],
-        "text-optional": true,
-      }),
-    ),
+    ...kinds.map((kind): LayerSpecification => ({
+      ...drawn(`${kind}-icon`, "point", FIRST_POINT_ZOOM[kind], classIs(kind)),
+      maxzoom: styleZoom(POI_NAME_ZOOM),
+      type: "symbol",
+      layout: { "icon-image": kind },
+    })),
     settlement("hamlet", 10.5, "regular"),
     labelled(drawn("peak", "point", FIRST_POINT_ZOOM.peak, classIs("peak")), palette, palette.peakText, "italic", {
       "icon-image": palette.peakIcon,
@@ -75,5 +77,15 @@ export function labelLayers(
     settlement("village", 12.5, "bold"),
     settlement("town", 14, "bold"),
     settlement("city", 15, "bold"),
+    // From close by, the well on the village square matters more than the village's name.
+    ...kinds.map((kind) =>
+      labelled(drawn(`${kind}-name`, "point", POI_NAME_ZOOM, classIs(kind)), palette, palette.text, "regular", {
+        "icon-image": kind,
+        "text-size": 10,
+        "text-anchor": "top",
+        "text-offset": [0, 1.1],
+        "text-optional": true,
+      }),
+    ),
   ];
 }

@@ -5,7 +5,7 @@ import type { Tile, Xy } from "../geo/tiles";
 import { getOrMake } from "../work/collections";
 import { loadOnce } from "../work/loadOnce";
 import type { Pace } from "../work/pace";
-import type { Canvas, Picture, Surface } from "./canvas";
+import type { Canvas, Font, Picture, Surface } from "./canvas";
 import { contourLayer, FIRST_CONTOUR_ZOOM } from "./contours";
 import { Frame, shadePlacement } from "./frame";
 import { drawLineLabels } from "./lineLabels";
@@ -15,6 +15,7 @@ import { type MapOptions, mapStyle } from "./style";
 
 /** Half the widest line, which shows on a tile though its middle lies outside. */
 const LINE_REACH_POINTS = 14;
+const MAX_WIDTHS = 5000;
 
 function drawShapes(frame: Frame, layer: TileLayer, rule: Rule): void {
   const paths = new Map<Look, Xy[][]>();
@@ -41,6 +42,7 @@ export interface Photo {
 /** Draws raster tiles from the cells, in one style. */
 export class Painter {
   private readonly rules: Rule[];
+  private readonly widths = new Map<string, number>();
   private readonly pictures = loadOnce<Picture>(4);
 
   constructor(
@@ -50,6 +52,12 @@ export class Painter {
   ) {
     this.rules = rulesOf(mapStyle(options));
   }
+
+  /** Neighbouring tiles measure the same names, and every name along a line the same letters. */
+  private readonly widthOf = (text: string, { face, size }: Font): number => {
+    if (this.widths.size > MAX_WIDTHS) this.widths.clear();
+    return size * getOrMake(this.widths, face + text, () => this.canvas.textWidth(text, { face, size: 64 }) / 64);
+  };
 
   /** Null where there is no map. `photos` are for the satellite style, and later ones lie on top. */
   async paint(tile: Tile, pixels: number, pace: Pace, photos: Photo[] = []): Promise<Surface | null> {
@@ -65,7 +73,7 @@ export class Painter {
     await pace();
     const contours = heights && contourLayer(heights, tile, this.options.units);
 
-    const frame = new Frame(tile, pixels, this.canvas, await this.canvas.surface(pixels, pixels));
+    const frame = new Frame(tile, pixels, this.widthOf, await this.canvas.surface(pixels, pixels));
     let pointLabels: PointLabel[] = [];
     const lineLabels: [TileLayer, Rule][] = [];
     for (const [order, rule] of rules.entries()) {
@@ -90,7 +98,10 @@ export class Painter {
       }
     }
     const taken = drawPointLabels(frame, pointLabels);
-    for (const [layer, rule] of lineLabels) drawLineLabels(frame, layer, rule, taken);
+    for (const [layer, rule] of lineLabels) {
+      await pace();
+      drawLineLabels(frame, layer, rule, taken);
+    }
     return frame.surface;
   }
 }

@@ -40,13 +40,13 @@ function wrapped(text: string): string[] {
 }
 
 export function pointLabelsOf(frame: Frame, layer: TileLayer, rule: Rule, layerOrder: number): PointLabel[] {
-  const { ratio, canvas, tile } = frame;
+  const { ratio, tile } = frame;
   const placement = frame.placementOf(layer);
   const padding = PADDING_POINTS * ratio;
   return frame.shown(layer, rule, RIVAL_REACH_POINTS).flatMap(({ feature, look, parts }) => {
     const ink = frame.inkOf(look);
     const lines = wrapped(rule.textOf(tile.z, feature));
-    const natural = Math.max(0, ...lines.map((line) => canvas.textWidth(line, ink)));
+    const natural = Math.max(0, ...lines.map((line) => frame.widthOf(line, ink)));
     const width = Math.min(natural, WIDEST_POINTS * ratio);
     if (width < natural) ink.size *= width / natural;
     const icon = MAP_ICONS[look["icon-image"] ?? ""];

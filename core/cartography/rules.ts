@@ -7,7 +7,7 @@ import {
   type StylePropertySpecification,
   type StyleSpecification,
 } from "@maplibre/maplibre-gl-style-spec";
-import type { TileFeature } from "../cells/vectorTile";
+import type { Part, TileFeature, TileLayer } from "../cells/vectorTile";
 import { getOrMake } from "../work/collections";
 
 /** The MapLibre properties that the painter honours, evaluated for one kind of feature at one zoom. */
@@ -30,7 +30,15 @@ export interface Look {
   "text-halo-width"?: number;
 }
 
+export interface Shown {
+  feature: TileFeature;
+  look: Look;
+  parts: Part[];
+}
+
 type Styled = Pick<TileFeature, "type" | "properties">;
+/** A tree with a level for each property that a rule reads. */
+type KnownLooks = { byValue: Map<unknown, KnownLooks>; look?: Look | null };
 type Evaluator = (zoom: number, feature: Styled) => unknown;
 
 /** MapLibre counts zoom in tiles twice as wide as the map's, so its number for the same view is one less. */
@@ -65,7 +73,8 @@ export class Rule {
   private readonly textField?: Evaluator;
   private readonly sortKey?: Evaluator;
   private readonly reads: { name: string; presenceOnly: boolean }[];
-  private readonly looks = new Map<string, Look | null>();
+  private readonly looks: KnownLooks[] = [];
+  private readonly styledLayers = new WeakMap<TileLayer, { zoom: number; shown: Shown[] }>();
   private readonly distinctLooks = new Map<string, Look>();
 
   constructor(private readonly layer: LayerSpecification) {
@@ -99,12 +108,29 @@ export class Rule {
 
   /** Features that look alike get the same object. Null when the rule leaves the feature out. */
   lookOf(zoom: number, feature: Styled = { type: 0, properties: {} }): Look | null {
-    let key = `${zoom}`;
-    for (const { name, presenceOnly } of this.reads)
-      key += `|${presenceOnly ? name in feature.properties : feature.properties[name]}`;
-    let look = this.looks.get(key);
-    if (look === undefined) this.looks.set(key, (look = this.evaluate(zoom, feature)));
-    return look;
+    const { reads } = this;
+    let known = (this.looks[zoom] ??= { byValue: new Map() });
+    for (let at = 0; at < reads.length; at++) {
+      const value = feature.properties[reads[at].name];
+      const key = reads[at].presenceOnly ? value !== undefined : value;
+      let next = known.byValue.get(key);
+      if (!next) known.byValue.set(key, (next = { byValue: new Map() }));
+      known = next;
+    }
+    return known.look === undefined ? (known.look = this.evaluate(zoom, feature)) : known.look;
+  }
+
+  /** What the rule draws of a layer, which is the same for all the tiles that are painted from it. */
+  styled(layer: TileLayer, zoom: number): Shown[] {
+    const known = this.styledLayers.get(layer);
+    if (known?.zoom === zoom) return known.shown;
+    const shown: Shown[] = [];
+    for (const feature of layer.features) {
+      const look = this.lookOf(zoom, feature);
+      if (look) shown.push({ feature, look, parts: feature.parts });
+    }
+    this.styledLayers.set(layer, { zoom, shown });
+    return shown;
   }
 
   textOf(zoom: number, feature: Styled): string {

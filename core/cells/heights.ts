@@ -123,12 +123,16 @@ export class HeightGrid {
   private unpackBandOf(wanted: number): Float32Array {
     const { width, height } = this.lattice;
     const top = wanted - (wanted % BAND_ROWS);
-    const reader = new PbfReader(inflateSync(this.bands[top / BAND_ROWS]));
+    const bytes = inflateSync(this.bands[top / BAND_ROWS]);
+    const reader = new PbfReader(bytes);
     const metres = new Int32Array(width);
     for (let index = top; index < Math.min(top + BAND_ROWS, height); index++) {
       const row = new Float32Array(width);
       for (let column = 0, rise = 0; column < width; column++) {
-        rise += reader.readSVarint();
+        // Nearly every difference fits one byte, and without a JIT a call for each would double the time.
+        const byte = bytes[reader.pos];
+        if (byte < 128) reader.pos++;
+        rise += byte < 128 ? (byte >> 1) ^ -(byte & 1) : reader.readSVarint();
         const value = (metres[column] += rise);
         row[column] = value === NO_HEIGHT ? NaN : value;
       }

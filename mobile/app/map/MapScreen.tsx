@@ -1,6 +1,7 @@
 import type { LatLon } from "@twotrack/core/geo/point";
 import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
+import { ConvoyBar } from "../../components/convoy/ConvoyBar";
 import { FindingPanel } from "../../components/finder/FindingPanel";
 import { SearchBar } from "../../components/finder/SearchBar";
 import { ResumeEvent } from "../../components/events/EventDoors";
@@ -12,16 +13,19 @@ import { TouchLock } from "../../components/map/TouchLock";
 import { RecordButton } from "../../components/recording/RecordButton";
 import { layout, RoundButton } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
+import { useConvoyScene } from "../../hooks/useConvoyScene";
 import { useFindingScene } from "../../hooks/useFindingScene";
 import { useHomeViewpoint } from "../../hooks/useHomeViewpoint";
 import { useOpenPlanner } from "../../hooks/useOpenPlanner";
 import { useRecordingScene } from "../../hooks/useRecordingScene";
+import { useRide } from "../../hooks/useRide";
 import { useShownRoutes } from "../../hooks/useShownRoutes";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import { isActive } from "../../services/convoy/sos";
 
 export function MapScreen(): ReactNode {
-  const { finder, mapChoices, faults } = useServices();
+  const { finder, mapChoices, sos, faults } = useServices();
   const { t } = useWords();
   const openPlanner = useOpenPlanner();
   const viewpoint = useHomeViewpoint();
@@ -30,7 +34,9 @@ export function MapScreen(): ReactNode {
   const routes = useShownRoutes(viewpoint);
   const recording = useRecordingScene();
   const found = useFindingScene(viewpoint);
-  const scene = useMemo(() => joinedScenes(routes, recording, found), [routes, recording, found]);
+  const scene = useConvoyScene(useMemo(() => joinedScenes(routes, recording, found), [routes, recording, found]));
+  const riding = useRide() !== null;
+  const alarmed = useWatch(sos, ({ alerts }) => alerts.some(isActive));
 
   function tap(place: LatLon): void {
     if (choosingLayers) setChoosingLayers(false);
@@ -52,6 +58,7 @@ export function MapScreen(): ReactNode {
       onTap={tap}
       onLongPress={(place) => openPlanner([place])}
       sheet={panel ? { summary: panel } : undefined}
+      bottom={!panel && (riding || alarmed) && <ConvoyBar />}
       top={
         !panel && (
           <>

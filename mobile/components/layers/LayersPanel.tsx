@@ -1,12 +1,13 @@
+import { POI_BADGES } from "@twotrack/core/cartography/icons";
 import { POI_KINDS } from "@twotrack/core/contract/mapLayers";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { SOLID, TOUCH } from "../../constants/theme";
+import { Path, Svg } from "react-native-svg";
+import { SOLID, TOUCH, WHITE } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { useColors } from "../../contexts/ThemeContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
-import { SPOT_ICONS } from "../finder/spotWords";
 import { PanelHeader } from "../map/PanelHeader";
 import { Icon, type IconName, Label, Touchable } from "../ui";
 import { BaseChoice } from "./BaseChoice";
@@ -25,12 +26,13 @@ function Toggle({
   on,
   onPress,
 }: {
-  icon: IconName;
+  /** One of the app's icons, or a glyph as the map draws it. */
+  icon: IconName | { glyph: string };
   label: string;
   on: boolean;
   onPress: () => unknown;
 }): ReactNode {
-  const { inset } = useColors();
+  const { inset, muted } = useColors();
   return (
     <Touchable
       role="switch"
@@ -39,7 +41,13 @@ function Toggle({
       onPress={onPress}
       style={[styles.toggle, { backgroundColor: on ? SOLID.blue : inset }]}
     >
-      <Icon name={on ? icon : (`${icon}-outline` as IconName)} tone={on ? "white" : "muted"} />
+      {typeof icon === "string" ? (
+        <Icon name={icon} tone={on ? "white" : "muted"} />
+      ) : (
+        <Svg width={24} height={24} viewBox="-7 -7 14 14">
+          <Path d={icon.glyph} fill={on ? WHITE : muted} />
+        </Svg>
+      )}
       <Label kind="small" tone={on ? "white" : "muted"} centred style={styles.label}>
         {label}
       </Label>
@@ -71,7 +79,7 @@ export function LayersPanel({ onClose }: { onClose: () => void }): ReactNode {
         {POI_KINDS.map((kind) => (
           <Toggle
             key={kind}
-            icon={SPOT_ICONS[kind]}
+            icon={POI_BADGES[kind]}
             label={t(`map.kinds.${kind}`)}
             on={pois.includes(kind)}
             onPress={() =>

@@ -24,10 +24,9 @@ export interface ViewProps extends Required<Scene>, MapGestures {
   options: MapOptions;
 }
 
-export function joinedScenes(...scenes: Scene[]): Scene {
+export function joinedScenes(...scenes: Pick<Scene, "lines" | "markers">[]): Scene {
   return {
     lines: scenes.flatMap(({ lines = [] }) => lines),
-    polygons: scenes.flatMap(({ polygons = [] }) => polygons),
     markers: scenes.flatMap(({ markers = [] }) => markers),
   };
 }

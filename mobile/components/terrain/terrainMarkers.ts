@@ -23,7 +23,7 @@ export class TerrainMarkers {
       const marker = getOrMake(this.shown, id, () => this.create(id).setLngLat(position).addTo(this.map));
       if (id !== this.dragged) marker.setLngLat(position).setDraggable(draggable);
       const image = Object.assign(marker.getElement(), { alt: label, ariaLabel: label, ...markerSize(look) });
-      Object.assign(image.style, { zIndex });
+      Object.assign(image.style, { zIndex, pointerEvents: id === "vehicle" ? "none" : "auto" });
       const key = JSON.stringify(look);
       if (image.dataset.look === key) return;
       image.dataset.look = key;
