@@ -3,6 +3,7 @@ import { openPool } from "./src/config/database";
 import { consoleLogger } from "./src/config/logger";
 import { readSatelliteSettings } from "./src/config/satellite";
 import { readEnvironment } from "./src/config/settings";
+import { readWeatherSources } from "./src/config/weather";
 import { ffmpegConverter } from "./src/services/convoy/voiceConverter";
 import { smtpMailer } from "./src/services/mailer";
 import { startServer } from "./src/start";
@@ -18,6 +19,7 @@ async function main(): Promise<void> {
       logger,
       mapsDir: environment.MAPS_DIR,
       satellite: readSatelliteSettings(process.env),
+      weather: readWeatherSources(process.env),
       appleTeamId: environment.APPLE_TEAM_ID,
       androidCertificates: environment.ANDROID_CERTIFICATES,
       tokenSecret: environment.TOKEN_SECRET,

@@ -14,6 +14,7 @@ import type { LiveContext } from "./socket/hub";
 import { satelliteRoutes } from "./routes/satellite";
 import { appLinkRoutes } from "./routes/appLinks";
 import { videoRoutes } from "./routes/videos";
+import { weatherRoutes } from "./routes/weather";
 
 export function createApp(context: LiveContext): Express {
   // No address is logged: even a map file's name tells where someone is.
@@ -32,6 +33,7 @@ export function createApp(context: LiveContext): Express {
     .use("/maps/satellite", satelliteRoutes(context))
     .use("/.well-known", appLinkRoutes(context))
     .use("/maps", mapRoutes(context))
+    .use("/api", weatherRoutes(context))
     .use("/api", accountRoutes(context))
     .use("/api", cloudRouteRoutes(context))
     .use(videoRoutes(context))

@@ -5,6 +5,7 @@ import type { VoiceConverter } from "./services/convoy/voiceConverter";
 import type { SatelliteSettings } from "./config/satellite";
 import type { Mailer } from "./services/mailer";
 import type { ReceiptVerifier } from "./services/premium";
+import type { WeatherSources } from "./config/weather";
 
 /** All that the server takes from outside. The entry point builds one and hands it in. */
 export interface Context {
@@ -15,6 +16,7 @@ export interface Context {
   appleTeamId?: string;
   androidCertificates?: string[];
   satellite?: SatelliteSettings;
+  weather?: WeatherSources;
   tokenSecret: string;
   /** How many reverse proxies stand in front, whose word on the client's address is taken. */
   proxyHops?: number;

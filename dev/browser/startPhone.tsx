@@ -18,6 +18,7 @@ import { Panel } from "./simulator/Panel";
 import { addSampleRoute } from "./simulator/sampleRoute";
 import { addSampleTrack } from "./simulator/sampleTrack";
 import { keepTime, remember, type Simulator } from "./simulator/simulator";
+import { addToolSamples, equipForTools } from "./simulator/tools";
 
 const query = new URLSearchParams(location.search);
 const serverUrl = query.get("server") ?? `http://${location.hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT}`;
@@ -63,6 +64,7 @@ export async function startPhone(): Promise<void> {
   Object.assign(phone.device, socketPush(phone.device));
   const isNew = new Switch(true);
   remember(name, { isNew, signal, clock: clock.offsetMs, position: vehicle.position, ...receiver.permissions });
+  equipForTools(name, phone);
 
   // As on a phone, where the screens that are not in front are detached.
   enableScreens();
@@ -74,6 +76,7 @@ export async function startPhone(): Promise<void> {
   keepTime(simulator);
   if (!query.has("bare")) showPanel(simulator);
   if (isNew.current() && !query.has("bare")) await addSampleRoute(simulator).then(() => addSampleTrack(simulator));
+  if (isNew.current() && !query.has("bare")) await addToolSamples(simulator);
   isNew.set(false);
   window.simulator = simulator;
 }

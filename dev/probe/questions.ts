@@ -4,3 +4,5 @@ export { guide } from "./guide";
 export { record } from "./record";
 export { route } from "./route";
 export { score } from "./score";
+export { area } from "./area";
+export { obd } from "./obd";

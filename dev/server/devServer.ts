@@ -9,11 +9,15 @@ import { accountStandIns } from "./accounts";
 import { convoyStandIns } from "./convoys";
 import type { DevMaps } from "./devMaps";
 import { startSatelliteSource } from "./satellite";
+import type { WeatherSources } from "@twotrack/backend/config/weather";
+import { weatherStandIn } from "../weather/standIn";
 
 export interface DevServerOptions {
   databaseUrl: string;
   maps: DevMaps;
   port: number;
+  /** In place of the stand-in. */
+  weather?: WeatherSources;
   /** Also runs the jobs. */
   worker?: boolean;
   /** In place of the stand-in. Null is no source at all. */
@@ -23,6 +27,7 @@ export interface DevServerOptions {
 /** The real server, with stand-ins handed in and the simulator's routes under `/dev`. */
 export async function startDevServer({
   databaseUrl,
+  weather,
   maps,
   port,
   worker,
@@ -33,12 +38,14 @@ export async function startDevServer({
   const imagery = await startSatelliteSource(maps.folder);
   const host = express().use("/dev", cors());
   host.get("/dev/samples", (_request, response) => void response.json(maps.samples));
+  const sky = await weatherStandIn(host, maps.samples);
   const server: RunningServer = await startServer(
     {
       pool,
       logger,
       mapsDir: maps.folder,
       satellite: satellite === null ? undefined : (satellite ?? imagery.settings),
+      weather: weather ?? sky.sources,
       ...accountStandIns(host, pool),
       ...convoyStandIns(() => server.hub),
     },
@@ -48,6 +55,12 @@ export async function startDevServer({
   const jobs = worker ? await startWorker({ pool, logger, mapsDir: maps.folder }) : null;
   return {
     ...server,
-    stop: () => Promise.all([server.stop(), jobs?.stop()]).then(() => pool.end().then(imagery.stop)),
+    stop: () =>
+      Promise.all([server.stop(), jobs?.stop()]).then(() =>
+        pool
+          .end()
+          .then(imagery.stop)
+          .then(() => sky.stop()),
+      ),
   };
 }

@@ -13,6 +13,8 @@ import { Switch } from "./switch";
 import { SimulatedVehicle } from "./vehicle";
 import { notingPlayer, type RealRecorder, SimulatedMicrophone } from "./voice";
 import { SimulatedCar } from "./car";
+import { SimulatedBluetooth } from "./bluetooth";
+import { SimulatedMotion } from "./motion";
 
 /** What differs between a phone simulated in a browser and one in a test's process. */
 export interface Host extends Pick<Device, "serverUrl" | "http" | "canvas" | "FlatMap" | "VideoPlayer"> {
@@ -36,6 +38,8 @@ export class SimulatedPhone {
   readonly notifications = new SimulatedNotifications(this.clock, (line) => this.note(line));
   readonly camera = new SimulatedCamera();
   readonly vehicle = new SimulatedVehicle(this.clock, this.receiver);
+  readonly motion = new SimulatedMotion();
+  readonly bluetooth = new SimulatedBluetooth(this.vehicle.driving);
   readonly otherApps: OtherApps = new OtherApps(this);
   readonly microphone: SimulatedMicrophone;
   readonly car = new SimulatedCar();
@@ -63,6 +67,8 @@ export class SimulatedPhone {
       receiver: this.receiver,
       notifications: this.notifications,
       camera: this.camera,
+      motion: this.motion,
+      bluetooth: this.bluetooth,
       crypto: {
         uuid: () => crypto.randomUUID(),
         sha256: (bytes) => crypto.subtle.digest("SHA-256", new Uint8Array(bytes)),

@@ -8,4 +8,5 @@ export * from "./recording";
 export * from "./map";
 export * from "./routes";
 export * from "./settings";
+export * from "./tools";
 export * from "./vehicles";

@@ -16,6 +16,8 @@ import type { Microphone, VoicePlayer } from "./types/voice";
 import type { VideoPlayerProps } from "./types/video";
 import type { CrashReporter } from "./types/crashReports";
 import type { CarScreen } from "./types/car";
+import type { Bluetooth } from "./types/bluetooth";
+import type { Motion } from "./types/motion";
 
 /** All that the app takes from the phone. The entry point builds one and hands it in. */
 export interface Device {
@@ -39,6 +41,8 @@ export interface Device {
   receiver: Receiver;
   notifications: Notifications;
   camera: PhoneCamera;
+  motion: Motion;
+  bluetooth: Bluetooth;
   speaker: Speaker;
   microphone: Microphone;
   voicePlayer: VoicePlayer;

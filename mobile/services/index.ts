@@ -12,6 +12,7 @@ import { createMapServices, type MapServices } from "./maps";
 import { createRealtimeServices, type RealtimeServices } from "./realtime";
 import { createRecordingServices, type RecordingServices } from "./recording";
 import { createRouteServices, type RouteServices } from "./routes";
+import { createToolServices, type ToolServices } from "./tools";
 import { createVehicleServices, type VehicleServices } from "./vehicles";
 
 export type Services = BaseServices &
@@ -26,7 +27,8 @@ export type Services = BaseServices &
   EventServices &
   RecordingServices &
   ConvoyServices &
-  CloudServices;
+  CloudServices &
+  ToolServices;
 
 function adding<Needed, Added>(
   create: (given: Needed) => Promise<Added>,
@@ -48,7 +50,8 @@ export async function createServices(device: Device): Promise<Services> {
     .then(adding(createRecordingServices))
     .then(adding(createCloudServices))
     .then(adding(createConvoyServices))
-    .then(adding(createEventServices));
+    .then(adding(createEventServices))
+    .then(adding(createToolServices));
   serveCar(services);
   await services.locator.start();
   return services;

@@ -8,8 +8,18 @@ import { PhoneSection } from "./PhoneSection";
 import type { Simulator } from "./simulator";
 import { VehicleSection } from "./VehicleSection";
 import { CarSection } from "./CarSection";
+import { ToolsSection } from "./ToolsSection";
 
-const SECTIONS = [VehicleSection, PhoneSection, GpxSection, AccountSection, ConvoySection, CameraSection, CarSection];
+const SECTIONS = [
+  VehicleSection,
+  PhoneSection,
+  GpxSection,
+  AccountSection,
+  ConvoySection,
+  CameraSection,
+  ToolsSection,
+  CarSection,
+];
 
 export function Panel(simulator: Simulator): ReactNode {
   const onScreen = useSwitch(simulator.phone.onScreen);

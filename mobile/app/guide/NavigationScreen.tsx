@@ -8,7 +8,9 @@ import { TripSummary } from "../../components/guide/TripSummary";
 import { LocationPrompt } from "../../components/map/LocationPrompt";
 import { MapStage } from "../../components/map/MapStage";
 import { TouchLock } from "../../components/map/TouchLock";
+import { EngineStrip } from "../../components/obd/EngineStrip";
 import { RoundButton } from "../../components/ui";
+import { AlertButton } from "../../components/weather/AlertButton";
 import { useServices } from "../../contexts/ServicesContext";
 import { useConvoyScene } from "../../hooks/useConvoyScene";
 import { useGuideScene } from "../../hooks/useGuideScene";
@@ -44,6 +46,7 @@ export function NavigationScreen(): ReactNode {
           <Live show={(guidance) => <NextStepCard guidance={guidance} viewpoint={viewpoint} />} />
           <Live show={(guidance) => <GuideAdvice guidance={guidance} />} />
           <LocationPrompt />
+          <EngineStrip />
           <ConvoyNews />
         </>
       }
@@ -61,6 +64,7 @@ export function NavigationScreen(): ReactNode {
             onPress={() => guide.mute(!muted)}
           />
           <TouchLock />
+          <AlertButton />
           <RoundButton
             icon="map-outline"
             label={t("map.title")}

@@ -7,6 +7,9 @@ const ENTRIES = [
   { screen: "Tracks", words: "tracks", icon: "analytics", tone: "danger" },
   { screen: "OfflineAreas", words: "areas", icon: "cloud-download", tone: "primary" },
   { screen: "Vehicles", words: "vehicles", icon: "car", tone: "secondary" },
+  { screen: "Weather", words: "weather", icon: "rainy", tone: "primary" },
+  { screen: "PeakFinder", words: "peaks", icon: "telescope", tone: "warning" },
+  { screen: "Surveys", words: "survey", icon: "shapes", tone: "success" },
   { screen: "Account", words: "account", icon: "person", tone: "secondary" },
   { screen: "Settings", words: "settings", icon: "settings", tone: "muted" },
 ] as const;

@@ -5,9 +5,13 @@ import { VehicleDetails } from "../../components/vehicles/VehicleDetails";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import { GaugesTab } from "../../components/obd/GaugesTab";
+import { RemindersTab } from "../../components/upkeep/RemindersTab";
 
 const TABS = {
   details: { words: "vehicles.details", Content: VehicleDetails },
+  gauges: { words: "obd.title", Content: GaugesTab },
+  reminders: { words: "reminders.title", Content: RemindersTab },
 } as const;
 
 type Tab = keyof typeof TABS;

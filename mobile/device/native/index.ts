@@ -18,6 +18,8 @@ import { VideoPlayer } from "./VideoPlayer";
 import { watchWifi } from "./wifi";
 import { createCrashReporter } from "./crashReporter";
 import type * as HeadUnit from "./car/headUnit";
+import { createBluetooth } from "./bluetooth";
+import { motion } from "./motion";
 
 export function createPhone(): Device {
   return {
@@ -39,6 +41,8 @@ export function createPhone(): Device {
     receiver,
     notifications: createNotifications(),
     camera,
+    motion,
+    bluetooth: createBluetooth(),
     speaker: createSpeaker(),
     microphone,
     voicePlayer,

@@ -1,0 +1,16 @@
+import { Router } from "express";
+import type { Context } from "../context";
+import { listAlerts, listFrames, sendRadarTile } from "../controllers/weather";
+import { rateLimited } from "../middlewares/rateLimit";
+import { AlertDesk } from "../services/weather/alerts";
+import { RadarTiles } from "../services/weather/radar";
+
+export function weatherRoutes(context: Context): Router {
+  const radar = context.weather?.radar && new RadarTiles(context, context.weather.radar);
+  const lists = rateLimited(context, { name: "weather", limit: 300, windowS: 60 });
+  const tiles = rateLimited(context, { name: "radarTiles", limit: 1500, windowS: 60 });
+  return Router()
+    .get("/weather/alerts", lists, listAlerts(new AlertDesk(context)))
+    .get("/weather/radar", lists, listFrames(radar))
+    .get("/weather/radar/:frame/:z/:x/:y", tiles, sendRadarTile(radar));
+}

@@ -1,0 +1,49 @@
+import simplify from "simplify-js";
+import { distinctCorners, findCrossing } from "../geo/crossing";
+import { lastAtMost, MeasuredLine } from "../geo/line";
+import { distanceM, type LatLon, METRES_PER_DEGREE, RADIANS } from "../geo/point";
+import { leastBy } from "../work/collections";
+import { meanWidthM, measureRing, type Measures } from "./area";
+
+const JITTER_M = 2;
+const BACK_AT_START_M = 10;
+/** The return to the start is looked for after this share of the walk. */
+const HOME_STRETCH = 0.6;
+
+/** Without the points that lie within a receiver's jitter of the line through the others. */
+export function straightened<Point extends LatLon>(walk: readonly Point[]): Point[] {
+  const lonScale = Math.cos((walk[0]?.lat ?? 0) * RADIANS);
+  const flat = walk.map((point) => ({ x: point.lon * lonScale, y: point.lat, point }));
+  return (simplify(flat, JITTER_M / METRES_PER_DEGREE, true) as typeof flat).map(({ point }) => point);
+}
+
+function withoutOvershoot(walk: readonly LatLon[]): readonly LatLon[] {
+  const { alongM, lengthM } = new MeasuredLine(walk);
+  const homeStretch = walk.slice(lastAtMost(alongM, lengthM * HOME_STRETCH) + 1);
+  const nearest = leastBy(homeStretch, (point) => distanceM(point, walk[0]));
+  const cameBack = nearest && distanceM(nearest, walk[0]) <= Math.min(BACK_AT_START_M, lengthM / 10);
+  return cameBack ? walk.slice(0, walk.lastIndexOf(nearest) + 1) : walk;
+}
+
+function isSlip(loop: Measures, rest: Measures): boolean {
+  const share = loop.areaM2 / rest.areaM2;
+  const widthM = meanWidthM(loop);
+  return widthM <= JITTER_M || (widthM <= BACK_AT_START_M && share <= 0.1);
+}
+
+/** Takes out jitter, the steps past the start, and the small loops that both leave. A true figure of eight stays. */
+export function tidyWalk(walk: readonly LatLon[]): LatLon[] {
+  let ring = distinctCorners(straightened(withoutOvershoot(walk)));
+  for (let crossing = findCrossing(ring); crossing; crossing = findCrossing(ring)) {
+    const [first, second] = crossing.edges;
+    const [loop, rest] = [
+      [crossing.at, ...ring.slice(first + 1, second + 1)],
+      [...ring.slice(0, first + 1), crossing.at, ...ring.slice(second + 1)],
+    ]
+      .map((points) => ({ points, ...measureRing(points) }))
+      .sort((a, b) => a.areaM2 - b.areaM2);
+    if (!isSlip(loop, rest)) break;
+    ring = distinctCorners(rest.points);
+  }
+  return ring;
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useEffect, useMemo } from "react";
+import { MapStage } from "../../components/map/MapStage";
+import { MapTitle } from "../../components/map/MapTitle";
+import { courseLines } from "../../components/routes/courseLines";
+import { Card } from "../../components/ui";
+import { OutlookRow } from "../../components/weather/OutlookRow";
+import { RadarControls } from "../../components/weather/RadarControls";
+import { useServices } from "../../contexts/ServicesContext";
+import { useRadar } from "../../hooks/useRadar";
+import { useViewpoint } from "../../hooks/useViewpoint";
+import { useWatch } from "../../hooks/useWatch";
+import { useWords } from "../../hooks/useWords";
+
+const WEATHER_ZOOM = 9;
+
+export function WeatherScreen(): ReactNode {
+  const { radar, guide, locator } = useServices();
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const viewpoint = useViewpoint();
+  const player = useRadar(viewpoint);
+  const credit = useWatch(radar, ({ film }) => film?.credit);
+  const course = useWatch(guide, ({ guidance }) => guidance?.course);
+  useEffect(() => {
+    const { center, zoom } = viewpoint.state.view;
+    const { lat, lon } = locator.state.fix ?? center;
+    viewpoint.goTo({ lat, lon }, Math.min(zoom, WEATHER_ZOOM));
+  }, [locator, viewpoint]);
+
+  return (
+    <MapStage
+      viewpoint={viewpoint}
+      images={player.images}
+      lines={useMemo(() => course && courseLines(course), [course])}
+      top={
+        <MapTitle
+          title={t("weather.title")}
+          subtitle={credit ? t("weather.credit", { credit }) : t("weather.subtitle")}
+        />
+      }
+      bottom={
+        <Card floating>
+          <RadarControls {...player} />
+          <OutlookRow onPress={() => navigation.navigate("WeatherAlerts")} />
+        </Card>
+      }
+    />
+  );
+}

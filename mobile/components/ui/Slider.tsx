@@ -1,0 +1,20 @@
+import NativeSlider, { type SliderProps } from "@react-native-community/slider";
+import type { ReactNode } from "react";
+import { SOLID, TOUCH } from "../../constants/theme";
+import { useColors } from "../../contexts/ThemeContext";
+
+export function Slider({ label, ...slider }: Omit<SliderProps, "ref"> & { label: string }): ReactNode {
+  const { primary, muted } = useColors();
+  return (
+    <NativeSlider
+      accessibilityLabel={label}
+      step={1}
+      tapToSeek
+      minimumTrackTintColor={primary}
+      maximumTrackTintColor={`${muted}66`}
+      thumbTintColor={SOLID.blue}
+      style={{ height: TOUCH.thumb }}
+      {...slider}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { isCurrent } from "@twotrack/core/weather/outlook";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useServices } from "../../contexts/ServicesContext";
+import { useMinute } from "../../hooks/useMinute";
+import type { RadarPlayer } from "../../hooks/useRadar";
+import { useWatch } from "../../hooks/useWatch";
+import { useWords } from "../../hooks/useWords";
+import { Label, layout, Loading, Notice, RoundButton } from "../ui";
+import { Slider } from "../ui/Slider";
+import { ageText, momentText } from "./moments";
+
+export function RadarControls({ index, playing, setPlaying, seek }: RadarPlayer): ReactNode {
+  const { film, problem } = useWatch(useServices().radar);
+  const wording = useWords();
+  const { t, explain } = wording;
+  const now = useMinute();
+  if (!film)
+    return problem ? (
+      <Notice icon="rainy" tone="warning" text={explain(problem)} />
+    ) : (
+      <Loading label={t("weather.loadingRadar")} />
+    );
+
+  const newest = film.frames[film.frames.length - 1];
+  const shown = film.frames[index];
+  return (
+    <>
+      <View style={layout.row}>
+        <RoundButton
+          large
+          kind="inset"
+          icon={playing ? "pause" : "play"}
+          label={t(playing ? "weather.pause" : "weather.play")}
+          onPress={() => setPlaying(!playing)}
+        />
+        <View style={layout.fill}>
+          <Label kind="heading" role="timer">
+            {momentText(wording, shown, now)} <Label tone="muted">{ageText(wording, shown, now)}</Label>
+          </Label>
+          <Slider
+            label={t("weather.time")}
+            maximumValue={Math.max(film.frames.length - 1, 1)}
+            value={index}
+            onSlidingStart={() => setPlaying(false)}
+            onValueChange={seek}
+          />
+        </View>
+      </View>
+      {(problem || !isCurrent({ ...film, checkedAt: newest }, now)) && (
+        <Notice
+          icon="time"
+          tone="warning"
+          title={t("weather.radarUpdated", {
+            time: momentText(wording, newest, now),
+            age: ageText(wording, newest, now),
+          })}
+          text={problem ? explain(problem) : t("weather.errors.sourceDown")}
+        />
+      )}
+    </>
+  );
+}

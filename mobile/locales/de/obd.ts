@@ -1,0 +1,48 @@
+import type * as en from "../en";
+
+export const obd: typeof en.obd = {
+  title: "Anzeigen",
+  measures: {
+    speed: "Tempo",
+    rpm: "Drehzahl",
+    coolant: "Kühlmittel",
+    battery: "Batterie",
+  },
+  perMinute: "U/min",
+  radios: {
+    off: "Schalte Bluetooth ein",
+    offHint: "Die Werte kommen per Bluetooth von einem OBD-II-Adapter.",
+    refused: "Twotrack darf Bluetooth nicht nutzen",
+    refusedHint: "Erlaube Bluetooth in den Einstellungen, unter Android „Geräte in der Nähe“ und den genauen Standort.",
+    missing: "Dieses Handy hat kein Bluetooth LE",
+    missingHint: "Nimm für die Anzeigen ein anderes Handy.",
+  },
+  unpaired: "Kein Adapter gekoppelt",
+  unpairedHint: "Stecke einen ELM327-Adapter in die OBD-II-Buchse und schalte die Zündung ein.",
+  scan: "Adapter suchen",
+  scanning: "Suche Adapter",
+  tapToPair: "Zum Koppeln tippen",
+  onlyLowEnergy: "Es erscheinen nur Adapter mit Bluetooth LE (ab 4.0), keine mit klassischem Bluetooth oder WLAN.",
+  unpair: "Adapter entkoppeln",
+  links: {
+    connecting: "Verbinde mit dem Adapter",
+    connected: "Adapter verbunden",
+    lost: "Der Adapter antwortet nicht. Prüfe, ob er steckt. Twotrack versucht es weiter.",
+    notAnAdapter: "Dieses Gerät ist kein OBD-Adapter. Entkopple es unten und wähle ein anderes.",
+  },
+  faults: "Fehlercodes",
+  noFaults: "Keine Fehlercodes",
+  faultsUnknown: "Das Fahrzeug hat nicht geantwortet. Schalte die Zündung ein.",
+  readAgain: "Neu auslesen",
+  onNavigation: "Beim Navigieren zeigen",
+  onNavigationHint: "Kühlmittel, Batterie und Alarm",
+  alarm: "Überhitzungsalarm",
+  alarmHint: "Ertönt ab dieser Kühlmitteltemperatur",
+  overheating: "Motor überhitzt",
+  overheatingHint: "Das Kühlmittel hat {{coolant}}. Halte an, wo es sicher ist.",
+  overheatingAdvice: "Halte an, wo es sicher ist, und lass ihn abkühlen. Öffne keinen heißen Kühler.",
+  errors: {
+    lost: "Die Verbindung zum Adapter ist abgerissen.",
+    notAnAdapter: "Dieses Gerät ist kein OBD-Adapter.",
+  },
+};
