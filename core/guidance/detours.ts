@@ -11,7 +11,7 @@ import { Router } from "../routing/router";
 import type { Stretch } from "../routing/stretch";
 import type { Pace } from "../work/pace";
 import type { Drive } from "./drive";
-import { type DetourKind, type DetourPlan, type Guidance, routeOf } from "./journey";
+import { type DetourKind, type DetourPlan, type Guidance, routeOf, withoutDetour } from "./journey";
 import type { RouteLine } from "./routeLine";
 
 /** "Blocked ahead" means this stretch, measured from the vehicle. */
@@ -110,7 +110,12 @@ export async function planDetour(
     facing(from.heading, await courseOf([], [await router.leg(from, route.line.pointAt(routeM), pace)], profile, pace));
 
   const { alongM } = route.state.progress;
-  if (kind === "back") return rejoining(route.line, wayBackM(route, from), courseTo);
+  if (kind === "back")
+    return rejoining(
+      route.line,
+      wayBackM(guidance.detour?.kind === "back" ? withoutDetour(guidance) : route, from),
+      courseTo,
+    );
   if (kind === "start" || guidance.detour?.kind === "start") return { course: await courseTo(0), rejoinM: 0 };
   return rejoining(route.line, guidance.detour ? alongM - RUN_IN_M : alongM + BLOCKED.toM + ON_ROUTE_M, courseTo);
 }

@@ -18,7 +18,12 @@ export interface DetourPlan {
 
 /** The line being followed. On a detour, the driver's own route waits at the place where the detour ends. */
 export interface Guidance extends Drive {
-  detour?: { kind: DetourKind; route: Drive };
+  detour?: {
+    kind: DetourKind;
+    route: Drive;
+    /** Null when the driver had not been on the route yet. */
+    leftAtM: number | null;
+  };
 }
 
 /** The driver's own tempo counts for half once they have driven this long. */
@@ -30,13 +35,20 @@ export function routeOf(guidance: Guidance): Drive {
   return guidance.detour?.route ?? guidance;
 }
 
-export function onDetour(route: Drive, kind: DetourKind, { course, rejoinM }: DetourPlan): Guidance {
-  const waiting = placedAt(route, rejoinM, Math.min(route.state.joinedAtM ?? rejoinM, rejoinM));
-  return {
-    ...placedAt(startDrive({ ...course, name: route.course.name }), 0),
-    setOut: true,
-    detour: { kind, route: waiting },
-  };
+export function onDetour(before: Guidance, kind: DetourKind, { course, rejoinM }: DetourPlan): Guidance {
+  const { joinedAtM, progress } = routeOf(before).state;
+  const leftAtM = before.detour ? before.detour.leftAtM : joinedAtM === null ? null : progress.alongM;
+  const route = placedAt(routeOf(before), rejoinM, Math.min(joinedAtM ?? rejoinM, rejoinM));
+  const drive = placedAt(startDrive({ ...course, name: route.course.name }), 0);
+  return { ...drive, setOut: true, detour: { kind, route, leftAtM } };
+}
+
+/** The route as it was when the detour began. */
+export function withoutDetour(guidance: Guidance): Guidance {
+  if (!guidance.detour) return guidance;
+  const { route, leftAtM } = guidance.detour;
+  if (leftAtM === null) return startDrive(route.course);
+  return placedAt(route, leftAtM, route.state.joinedAtM ?? leftAtM);
 }
 
 function drivesLeft(guidance: Guidance): Drive[] {

@@ -40,7 +40,7 @@ test("a track is driven with turns, trip figures, a way round and a way back, ac
   await expect.poll(() => app.figure("Trip")).toMatch(/^0\sm/);
 
   await app.tap("Blocked ahead");
-  await expect(app.text("Going round the blocked stretch")).toBeVisible();
+  await expect(app.text(/^Detour: .* to your route/)).toBeVisible();
   await app.shot("guide-detour");
   await app.pass(1);
   await app.relaunch();
@@ -51,5 +51,5 @@ test("a track is driven with turns, trip figures, a way round and a way back, ac
   await app.pass(16);
   await app.shot("guide-off");
   await app.tap("Route me back");
-  await expect(app.text("On the way to your route")).toBeVisible();
+  await expect(app.text(/^\d+\sm to your route/)).toBeVisible();
 });

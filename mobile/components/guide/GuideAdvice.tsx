@@ -70,7 +70,7 @@ function HazardBanner({ guidance }: { guidance: Guidance }): ReactNode {
 /** What goes under the next step: the way to the route, the detour being driven, or what lies ahead. */
 export function GuideAdvice({ guidance }: { guidance: Guidance }): ReactNode {
   const { guide } = useServices();
-  const { t } = useWords();
+  const { t, format } = useWords();
   const routing = useWatch(guide, (status) => status.routing);
   const { state, detour } = guidance;
   if (state.arrived) return null;
@@ -84,7 +84,9 @@ export function GuideAdvice({ guidance }: { guidance: Guidance }): ReactNode {
       {(routing || detour) && (
         <Advice
           icon={routing ? "hourglass" : "git-branch"}
-          text={t(`guide.onDetour.${routing || !detour ? "routing" : detour.kind}`)}
+          text={t(`guide.onDetour.${routing || !detour ? "routing" : detour.kind}`, {
+            distance: format.distance(state.remainingM, 10),
+          })}
         >
           <RoundButton kind="inset" icon="close" label={t("guide.dropDetour")} onPress={() => guide.dropDetour()} />
         </Advice>

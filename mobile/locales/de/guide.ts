@@ -42,9 +42,9 @@ export const guide: typeof en.guide = {
   },
   onDetour: {
     routing: "Weg wird gesucht",
-    back: "Auf dem Weg zu deiner Route",
-    start: "Auf dem Weg zum Start",
-    blocked: "Die Sperre wird umfahren",
+    back: "{{distance}} bis zu deiner Route",
+    start: "{{distance}} bis zum Start",
+    blocked: "Umweg: {{distance}} bis zur Route",
   },
   hazards: {
     ford: "Furt",

@@ -40,9 +40,9 @@ export const guide = {
   },
   onDetour: {
     routing: "Finding a way",
-    back: "On the way to your route",
-    start: "On the way to the start",
-    blocked: "Going round the blocked stretch",
+    back: "{{distance}} to your route",
+    start: "{{distance}} to the start",
+    blocked: "Detour: {{distance}} to your route",
   },
   hazards: {
     ford: "Ford",

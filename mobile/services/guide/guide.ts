@@ -7,13 +7,21 @@ import { distinctTiles, tilesIn } from "@twotrack/core/geo/tiles";
 import { reversedCourse } from "@twotrack/core/gpx/reshape";
 import { planDetour, stretchAhead } from "@twotrack/core/guidance/detours";
 import { type GuidedCourse, lengthened, startDrive, withOutlook } from "@twotrack/core/guidance/drive";
-import { type DetourKind, type Guidance, journeyStep, onDetour, routeOf } from "@twotrack/core/guidance/journey";
+import {
+  type DetourKind,
+  type Guidance,
+  journeyStep,
+  onDetour,
+  routeOf,
+  withoutDetour,
+} from "@twotrack/core/guidance/journey";
 import { lookAt, spanToLookAt } from "@twotrack/core/guidance/outlook";
 import { countTrip, type TripCount } from "@twotrack/core/guidance/tripCount";
 import { type RouteStop, stopsAlong } from "@twotrack/core/guidance/waypoints";
 import type { Pace } from "@twotrack/core/work/pace";
 import type { Stop } from "../../device/types/system";
 import type { BaseServices } from "../base";
+import { announce } from "../base/announce";
 import { Observable } from "../base/observable";
 import { paceOn } from "../base/pacing";
 import type { MapServices } from "../maps";
@@ -55,6 +63,9 @@ export class Guide extends Observable<GuideStatus> {
         this.announce({ text: given.words.state.t("map.gpsLost"), sound: "warning" });
     });
     given.areas.store.subscribe(({ sheets }, before) => sheets !== before.sheets && (this.lookedAt = null));
+    given.mapServer.store.subscribe(
+      ({ reachable }, before) => reachable && !before.reachable && (this.lookedAt = null),
+    );
     given.vehicles.store.subscribe(() => (this.lookedAt = null));
   }
 
@@ -107,7 +118,7 @@ export class Guide extends Observable<GuideStatus> {
       const plan = await planDetour(reader, { kind, guidance, from: fix, profile: trip.profileNow(), blocked }, pace);
       if (signal.aborted || !this.state.guidance) return;
       this.set({ blocked });
-      await this.follow(onDetour(routeOf(this.state.guidance), kind, plan));
+      await this.follow(onDetour(this.state.guidance, kind, plan));
     } finally {
       if (!signal.aborted) this.set({ routing: false });
     }
@@ -118,7 +129,7 @@ export class Guide extends Observable<GuideStatus> {
     const { guidance, routing } = this.state;
     this.work.get("detour")?.abort();
     this.set({ routing: false });
-    if (!routing && guidance?.detour) await this.follow(guidance.detour.route);
+    if (!routing && guidance?.detour) await this.follow(withoutDetour(guidance));
   }
 
   mute(muted: boolean): Promise<void> {
@@ -214,10 +225,6 @@ export class Guide extends Observable<GuideStatus> {
   }
 
   private announce({ text, sound }: Announcement): void {
-    const { device, settings, words, faults } = this.given;
-    if (this.state.muted) return;
-    if (sound) device.speaker.play(sound).catch(faults.report);
-    if (sound === "warning") device.system.haptic("alarm");
-    if (settings.state.voice) device.speaker.say(text, words.state.language);
+    if (!this.state.muted) announce(this.given, text, sound);
   }
 }

@@ -19,7 +19,7 @@ const ENTRY = {
   name: "guide",
   schema: z.object({
     route: placeSchema,
-    detour: placeSchema.extend({ kind: detourKindSchema }).optional(),
+    detour: placeSchema.extend({ kind: detourKindSchema, leftAtM: z.number().nullable() }).optional(),
     blocked: z.array(z.array(linePointSchema)),
     tripM: z.number(),
     muted: z.boolean(),
@@ -49,14 +49,16 @@ export class Logbook {
     const route = await this.driveAt(place);
     return {
       ...rest,
-      guidance: detour ? { ...(await this.driveAt(detour)), detour: { kind: detour.kind, route } } : route,
+      guidance: detour
+        ? { ...(await this.driveAt(detour)), detour: { kind: detour.kind, leftAtM: detour.leftAtM, route } }
+        : route,
     };
   }
 
   write({ guidance, blocked, tripM, muted }: LogbookEntry): Promise<void> {
     return this.inOrder(async () => {
       const route = await this.placeOn(routeOf(guidance));
-      const detour = guidance.detour && { ...(await this.placeOn(guidance)), kind: guidance.detour.kind };
+      const detour = guidance.detour && { ...(await this.placeOn(guidance)), ...guidance.detour };
       await this.base.records.put(ENTRY, { route, detour, blocked, tripM, muted });
     });
   }

@@ -110,6 +110,7 @@ test("the way back and the way to the start follow trails, and can be given up",
   expect(distanceM(guide.state.guidance.course.geometry.at(-1), at(0, 0))).toBeLessThan(2);
   expect(remainingM(guide.state.guidance)).toBeCloseTo(2300 + 3000, -2);
   await guide.dropDetour();
+  expect(remainingM(guide.state.guidance)).toBeCloseTo(2500, -1);
   await drive("1700,600 2000,600 2000,0 2200,0");
   expect(remainingM(guide.state.guidance)).toBeCloseTo(800, -1);
 });
