@@ -51,13 +51,15 @@ function byCause({ fromM, toM }: Span, withoutMap: Span[]): Unchecked[] {
     .filter((span) => spanLengthM(span) > 0);
 }
 
-/** The ground's heights, but level over bridges and through tunnels. */
+/** The line's own heights, unless they are all one filler. The rest are the ground's, but not at a bridge or tunnel. */
 async function reliefOf(reader: MapReader, probes: Probes, sections: Section[], pace: Pace): Promise<LinePoint[]> {
   const { points, stepM } = probes;
-  if (points.some(({ ele }) => ele !== undefined && ele !== points[0].ele)) return points;
+  const hasOwn = points.some(({ ele }) => ele !== undefined && ele !== points[0].ele);
+  if (hasOwn && points.every(({ ele }) => ele !== undefined)) return points;
   const relief = await draped(reader, points, pace);
   const startsM = sections.map(({ fromM }) => fromM);
   return relief.map((point, i) => {
+    if (hasOwn && points[i].ele !== undefined) return points[i];
     const section: Section | undefined = sections[lastAtMost(startsM, i * stepM)];
     return section?.offGround && i * stepM < section.toM ? { lat: point.lat, lon: point.lon } : point;
   });

@@ -2,7 +2,7 @@ import { expect, test } from "./support/test";
 
 const VIEW = { lat: 44.585, lon: -24.68 };
 
-/** Saves the sample tour, and the same line as an import that goes on into the sea. */
+/** Saves the sample tour, and the same line as an import that goes on across country. */
 function saveSamples(app, { waypoints }) {
   return app.page.evaluate(async (waypoints) => {
     const { planner, routes } = window.simulator.services;
@@ -66,15 +66,15 @@ test("the check says what it could not check, and shows a finding on the map", a
   await saveSamples(app, server.samples.route);
   await app.tab("Routes");
   await app.tap(/^Côte track/);
-  await expect(app.button(/^Only partly checked/)).toBeVisible();
+  await expect(app.button(/km not checked/)).toBeVisible();
   await app.shot("route");
-  await app.tap(/^Only partly checked/);
+  await app.tap(/km not checked/);
   expect(parseFloat(await app.figure("Not checked"))).toBeGreaterThan(1);
   expect(parseFloat(await app.figure("Paved"))).toBeGreaterThan(0);
   await app.shot("check");
   await app.page.getByRole("radio", { name: "Difficulty" }).click();
   await expect(app.page.getByRole("group", { name: /^Paved:/ })).toBeHidden();
-  await app.tap(/^Only partly checked/);
+  await app.tap(/km not checked/);
   await app.shot("findings");
   await app.tap(/^Steepest: \d+/);
   await expect(app.map.getByAltText(/^Steepest/)).toBeInViewport();
