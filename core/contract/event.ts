@@ -141,9 +141,7 @@ export const entrySchema = partOfEvent.extend({
 export type Entry = z.infer<typeof entrySchema>;
 
 /** The events that a user organises or competes in. */
-export const ownEventsSchema = z.array(
-  z.object({ id: z.uuid(), organises: z.boolean(), entryId: z.uuid().nullable() }),
-);
+export const ownEventsSchema = z.array(z.object({ id: z.uuid(), organises: z.boolean(), entryIds: z.array(z.uuid()) }));
 export type OwnEvent = z.infer<typeof ownEventsSchema>[number];
 
 export const finishSchema = z.object({ at: eventTimeSchema });

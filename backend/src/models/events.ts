@@ -74,11 +74,11 @@ export async function slipSecretOf(db: Database, id: string): Promise<string> {
 
 export async function eventsOfUser(db: Database, userId: string): Promise<OwnEvent[]> {
   const { rows } = await db.query<OwnEvent>(
-    `SELECT id, organised.id IS NOT NULL AS organises, entered.entry_id AS "entryId"
+    `SELECT id, organised.id IS NOT NULL AS organises, coalesce(entry_ids, '{}') AS "entryIds"
      FROM (SELECT id FROM events WHERE organiser_id = $1) organised
      FULL JOIN (
-       SELECT DISTINCT ON (event_id) event_id AS id, id AS entry_id
-       FROM event_entries WHERE competitor_id = $1 ORDER BY event_id, number
+       SELECT event_id AS id, array_agg(id ORDER BY number) AS entry_ids
+       FROM event_entries WHERE competitor_id = $1 GROUP BY event_id
      ) entered USING (id)`,
     [userId],
   );

@@ -3,6 +3,7 @@ import { AccountSection } from "./AccountSection";
 import { CameraSection } from "./CameraSection";
 import { Section, useSwitch } from "./controls";
 import { ConvoySection } from "./ConvoySection";
+import { EventSection } from "./EventSection";
 import { GpxSection } from "./GpxSection";
 import { PhoneSection } from "./PhoneSection";
 import type { Simulator } from "./simulator";
@@ -16,6 +17,7 @@ const SECTIONS = [
   GpxSection,
   AccountSection,
   ConvoySection,
+  EventSection,
   CameraSection,
   ToolsSection,
   CarSection,

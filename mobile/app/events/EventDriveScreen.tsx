@@ -29,6 +29,7 @@ function Drive({ event, own }: Competing): ReactNode {
     <MapStage
       {...useMemo(() => courseScene(event, { done }), [event, done])}
       driving
+      onMarkerTap={(id) => events.coDriver.choose(id)}
       viewpoint={viewpoint}
       top={
         <>

@@ -28,9 +28,10 @@ function NextCheckpoint({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   const { t, format } = wording;
   const { run } = useWatch(events.run);
   const { fix } = useWatch(locator);
+  const chosenId = useWatch(events.coDriver, (state) => state.chosenId);
   if (!run) return null;
   const { event } = run;
-  const [next, ...further] = openCheckpoints(event, run.scoring.done, fix);
+  const [next, ...further] = openCheckpoints(event, run.scoring.done, fix, chosenId);
   if (!next)
     return (
       <StepCard

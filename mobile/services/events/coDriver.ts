@@ -28,8 +28,12 @@ export interface StagePace {
 interface CoDriverState {
   pace: StagePace | null;
   danger: { zone: NoGoZone; metres: number } | null;
+  /** The checkpoint that the driver tapped, to be led there next. */
+  chosenId: string | undefined;
   muted: boolean;
 }
+
+const IDLE: CoDriverState = { pace: null, danger: null, chosenId: undefined, muted: false };
 
 /** What a competitor is told on the way: checkpoints, zones ahead, and on a stage the turns and the time. */
 export class CoDriver extends Observable<CoDriverState> {
@@ -39,9 +43,9 @@ export class CoDriver extends Observable<CoDriverState> {
     private readonly given: EventBase,
     eventRun: EventRun,
   ) {
-    super({ pace: null, danger: null, muted: false });
+    super(IDLE);
     eventRun.store.subscribe(({ run, latest }, before) => {
-      if (!run) return this.set({ pace: null, danger: null, muted: false });
+      if (!run) return this.set(IDLE);
       if (before.run && before.run.course !== run.course) this.call(given.words.state.t("events.changed"), "warning");
       if (!latest || latest === before.latest) return;
       for (const passage of latest.passages) this.callPassage(run, passage);
@@ -52,6 +56,10 @@ export class CoDriver extends Observable<CoDriverState> {
       if (gpsLost && !before.gpsLost && eventRun.state.run && !guideSaysIt)
         this.call(given.words.state.t("map.gpsLost"), "warning");
     });
+  }
+
+  choose(chosenId: string): void {
+    this.set({ chosenId });
   }
 
   mute(muted: boolean): void {

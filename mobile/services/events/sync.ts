@@ -90,7 +90,7 @@ export class EventSync {
       const { api, shelf } = this.given;
       this.entries.requireAllSent(id);
       if (entryId) await api.send({ method: "delete", url: eventPath(id, entryId) });
-      await (organises ? this.update({ id, organises, entryId: null }) : shelf.forget(id));
+      await (organises ? this.update({ id, organises, entryIds: [] }) : shelf.forget(id));
     });
   }
 
@@ -101,7 +101,7 @@ export class EventSync {
     return `/api/event-codes/${code}`;
   }
 
-  private async update({ id, organises, entryId: firstEntryId }: OwnEvent): Promise<void> {
+  private async update({ id, organises, entryIds }: OwnEvent): Promise<void> {
     const { shelf } = this.given;
     try {
       const held = organises ? null : await shelf.published.find(id).catch(() => null);
@@ -109,7 +109,7 @@ export class EventSync {
       if (organises) await this.desk.refresh(id);
       const own = await shelf.entries.find(id);
       // Who registered as a guest and as the account that they then signed in to goes on with this phone's entry.
-      const entryId = firstEntryId && (own?.card.entry.id ?? firstEntryId);
+      const entryId = entryIds.find((other) => other === own?.card.entry.id) ?? entryIds.at(0) ?? null;
       await shelf.keep(event, { organises, entryId });
       if (!entryId) return await shelf.entries.put(id, null);
       if (own?.unsent.length) await this.entries.queue(id);

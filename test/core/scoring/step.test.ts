@@ -52,8 +52,9 @@ describe("a checkpoint", () => {
       checkpointAt(500, { order: 2 }),
       checkpointAt(0),
     ];
-    const offered = (mode) =>
-      openCheckpoints({ mode, checkpoints: all }, { [all[3].id]: true }, spot(0)).map(({ order }) => order);
+    const offered = (mode, chosenId?) =>
+      openCheckpoints({ mode, checkpoints: all }, { [all[3].id]: true }, spot(0), chosenId).map(({ order }) => order);
+    expect(offered("competition", all[2].id)).toEqual([2, 3, 1]);
     expect([offered("hunt"), offered("competition")]).toEqual([
       [3, 2, 1],
       [1, 2, 3],
