@@ -87,10 +87,10 @@ export function WayAhead({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   );
 }
 
-function StageTime({ pace: { stage, lateS } }: { pace: StagePace }): ReactNode {
+function StageTime({ pace: { stage, guidance, lateS } }: { pace: StagePace }): ReactNode {
   const wording = useWords();
   const { t, format } = wording;
-  const target = `${stage.name} · ${format.speed(stage.targetKmh / 3.6)}`;
+  const target = `${stage.name} · ${format.speed(stage.targetKmh / 3.6)} · ${format.distance(guidance.state.remainingM, 10)}`;
   if (lateS === null) return <Label tone="muted">{t("events.drive.stageWaits", { stage: target })}</Label>;
   const seconds = Math.round(lateS);
   const state = Math.abs(seconds) <= ON_TIME_S ? "onTime" : seconds > 0 ? "late" : "early";
