@@ -1,20 +1,33 @@
 import simplify from "simplify-js";
 import { distinctCorners, findCrossing } from "../geo/crossing";
 import { lastAtMost, MeasuredLine } from "../geo/line";
-import { distanceM, type LatLon, METRES_PER_DEGREE, RADIANS } from "../geo/point";
+import { clamp, distanceM, type LatLon, METRES_PER_DEGREE, RADIANS } from "../geo/point";
 import { leastBy } from "../work/collections";
 import { meanWidthM, measureRing, type Measures } from "./area";
 
-const JITTER_M = 2;
+const JITTER_M = { least: 0.5, usual: 2, most: 8 };
+/** Points further apart than this were not walked one after the other. */
+const LONGEST_STRIDES_M = 30;
 const BACK_AT_START_M = 10;
 /** The return to the start is looked for after this share of the walk. */
 const HOME_STRETCH = 0.6;
+
+/** How far this walk's fixes stray, judged by how far each lies off the line between its neighbours. */
+function jitterM(walk: readonly LatLon[]): number {
+  const line = new MeasuredLine(walk.filter((_, index) => index % 2 === 0));
+  const offsets: number[] = [];
+  for (let pair = 0; pair < line.points.length - 1; pair++)
+    if (line.alongM[pair + 1] - line.alongM[pair] < LONGEST_STRIDES_M)
+      offsets.push(line.matchSegment(walk[pair * 2 + 1], pair).offM);
+  const median = offsets.sort((a, b) => a - b)[offsets.length >> 1] ?? 0;
+  return clamp(4 * median, JITTER_M.least, clamp(line.lengthM / 50, JITTER_M.least, JITTER_M.most));
+}
 
 /** Without the points that lie within a receiver's jitter of the line through the others. */
 export function straightened<Point extends LatLon>(walk: readonly Point[]): Point[] {
   const lonScale = Math.cos((walk[0]?.lat ?? 0) * RADIANS);
   const flat = walk.map((point) => ({ x: point.lon * lonScale, y: point.lat, point }));
-  return (simplify(flat, JITTER_M / METRES_PER_DEGREE, true) as typeof flat).map(({ point }) => point);
+  return (simplify(flat, jitterM(walk) / METRES_PER_DEGREE, true) as typeof flat).map(({ point }) => point);
 }
 
 function withoutOvershoot(walk: readonly LatLon[]): readonly LatLon[] {
@@ -28,7 +41,7 @@ function withoutOvershoot(walk: readonly LatLon[]): readonly LatLon[] {
 function isSlip(loop: Measures, rest: Measures): boolean {
   const share = loop.areaM2 / rest.areaM2;
   const widthM = meanWidthM(loop);
-  return widthM <= JITTER_M || (widthM <= BACK_AT_START_M && share <= 0.1);
+  return widthM <= JITTER_M.usual || (widthM <= BACK_AT_START_M && share <= 0.1);
 }
 
 /** Takes out jitter, the steps past the start, and the small loops that both leave. A true figure of eight stays. */

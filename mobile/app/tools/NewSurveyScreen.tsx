@@ -75,6 +75,7 @@ export function NewSurveyScreen(): ReactNode {
     const { walking, points } = surveyor.state;
     if (walking) viewpoint.follow(WALK_ZOOM);
     else if (points.length > 0) viewpoint.fit(bboxOf(points));
+    else viewpoint.goTo(viewpoint.state.view.center);
   }, [surveyor, viewpoint]);
 
   function askClear(): void {

@@ -3,14 +3,17 @@ import { Card, Failure, List, Notice, Page, RoundButton } from "../../components
 import { AlertCard } from "../../components/weather/AlertCard";
 import { OutlookRow } from "../../components/weather/OutlookRow";
 import { useServices } from "../../contexts/ServicesContext";
+import { usePermission } from "../../hooks/usePermission";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 
 export function WeatherAlertsScreen(): ReactNode {
-  const { weatherAlerts, locator } = useServices();
+  const { weatherAlerts, locator, device } = useServices();
   const { outlook, reviewedAt, fetching, problem } = useWatch(weatherAlerts);
   const located = useWatch(locator, ({ fix }) => fix !== null);
   const { t } = useWords();
+  // So that a severe alert can reach the driver on the way.
+  usePermission(device.notifications, { ask: true });
   const refresh = (): Promise<void> => weatherAlerts.refresh();
   return (
     <Page

@@ -29,7 +29,7 @@ function Scan({ vehicle, onCancel }: { vehicle: Vehicle; onCancel: () => void })
           tone={ADAPTER_NAME.test(name) ? "primary" : "muted"}
           title={name}
           description={t("obd.tapToPair")}
-          onPress={() => vehicles.change(vehicle.id, { obdDeviceId: id })}
+          onPress={() => vehicles.change(vehicle.id, { obdDeviceId: id }).then(() => device.notifications.ask())}
         />
       ))}
       <Notice icon="information-circle" text={t("obd.onlyLowEnergy")} />

@@ -35,8 +35,11 @@ export class CapFeed {
     );
     const read = outcomes.flatMap((outcome) => (outcome.status === "fulfilled" ? [outcome.value] : []));
     const whole = read.length === listed.length;
-    // The unread message may be the update of one that has left the list, so those stay for now.
-    const all = [...(whole ? [] : (before?.messages ?? [])), ...read.filter((message) => message !== null)];
+    // The unread message may be the update of one that has left the list, so those stay until they expire.
+    const carried = whole
+      ? []
+      : before?.messages.filter(({ infos }) => infos.en.some(({ expires }) => (expires ?? 0) > Date.now()));
+    const all = [...(carried ?? []), ...read.filter((message) => message !== null)];
     const messages = [...new Map(all.map((message) => [message.id, message])).values()];
     const replaced = new Set([...(before?.replaced ?? []), ...messages.flatMap(({ replaces }) => replaces)]);
     return { messages, replaced: messages.map(({ id }) => id).filter((id) => replaced.has(id)), whole };
