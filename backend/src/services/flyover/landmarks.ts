@@ -104,7 +104,7 @@ export function drawSigns(pen: Pen, signs: Sign[], trail: Trail, shot: Shot, cle
     for (const other of taken) {
       const apartX = Math.abs(other.x - at.x) - (other.width + sign.width) / 2;
       const apartY = Math.abs(other.y - middle) - (other.height + sign.height) / 2;
-      opacity *= mix(1, ease(-4, 10, Math.max(apartX, apartY)), Math.min(2 * other.opacity, 1));
+      opacity *= mix(1, ease(0, 8, Math.max(apartX, apartY)), Math.min(8 * other.opacity, 1));
     }
     if (opacity < 0.01) continue;
     taken.push({ ...sign, x: at.x, y: middle, opacity });
