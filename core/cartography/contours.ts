@@ -6,7 +6,7 @@ import { METRES_PER_FOOT } from "../geo/units";
 import { getOrMake } from "../work/collections";
 
 export const FIRST_CONTOUR_ZOOM = 11;
-const GRID_STEPS = 64;
+const GRID_STEPS = 48;
 const MAJOR_EVERY = 5;
 /** From the first zoom on; the last holds for all deeper ones. */
 const INTERVALS: Record<Units, number[]> = { metric: [100, 100, 50, 20], imperial: [400, 400, 200, 100, 50] };
@@ -70,7 +70,7 @@ export function traceContours(grid: Float32Array, size: number): Map<number, Xy[
   }
   // What is left are rings, and every ring enters some square from above.
   for (let y = 1; y < last; y++) {
-    for (let x = 0, at = y * size; x < last; x++, at++) if (grid[at] < grid[at + 1]) followAllAcross(x, y, 0);
+    for (let x = 0, at = y * size; x < last; x++, at++) if (grid[at] < (grid[at + 1] | 0)) followAllAcross(x, y, 0);
   }
   return levels;
 }

@@ -75,8 +75,6 @@ export function labelLayers(
       "symbol-sort-key": ["-", 0, ["get", "ele"]],
     }),
     settlement("village", 12.5, "bold"),
-    settlement("town", 14, "bold"),
-    settlement("city", 15, "bold"),
     // From close by, the well on the village square matters more than the village's name.
     ...kinds.map((kind) =>
       labelled(drawn(`${kind}-name`, "point", POI_NAME_ZOOM, classIs(kind)), palette, palette.text, "regular", {
@@ -87,5 +85,7 @@ export function labelLayers(
         "text-optional": true,
       }),
     ),
+    settlement("town", 14, "bold"),
+    settlement("city", 15, "bold"),
   ];
 }

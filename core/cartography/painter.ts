@@ -9,13 +9,13 @@ import type { Canvas, Font, Picture, Surface } from "./canvas";
 import { contourLayer, FIRST_CONTOUR_ZOOM } from "./contours";
 import { Frame, shadePlacement } from "./frame";
 import { drawLineLabels } from "./lineLabels";
-import { drawPointLabels, type PointLabel, pointLabelsOf } from "./pointLabels";
+import { drawPointLabels, type PointLabel, pointLabelsOf, type Typeset } from "./pointLabels";
 import { type Look, type Rule, rulesOf } from "./rules";
 import { type MapOptions, mapStyle } from "./style";
 
 /** Half the widest line, which shows on a tile though its middle lies outside. */
 const LINE_REACH_POINTS = 14;
-const MAX_WIDTHS = 5000;
+const MAX_REMEMBERED = 5000;
 
 function drawShapes(frame: Frame, layer: TileLayer, rule: Rule): void {
   const paths = new Map<Look, Xy[][]>();
@@ -42,6 +42,7 @@ export interface Photo {
 /** Draws raster tiles from the cells, in one style. */
 export class Painter {
   private readonly rules: Rule[];
+  private readonly labels = new Map<string, Typeset>();
   private readonly widths = new Map<string, number>();
   private readonly pictures = loadOnce<Picture>(4);
 
@@ -55,12 +56,12 @@ export class Painter {
 
   /** Neighbouring tiles measure the same names, and every name along a line the same letters. */
   private readonly widthOf = (text: string, { face, size }: Font): number => {
-    if (this.widths.size > MAX_WIDTHS) this.widths.clear();
     return size * getOrMake(this.widths, face + text, () => this.canvas.textWidth(text, { face, size: 64 }) / 64);
   };
 
   /** Null where there is no map. `photos` are for the satellite style, and later ones lie on top. */
   async paint(tile: Tile, pixels: number, pace: Pace, photos: Photo[] = []): Promise<Surface | null> {
+    for (const known of [this.widths, this.labels]) if (known.size > MAX_REMEMBERED) known.clear();
     const rules = this.rules.filter((rule) => rule.showsAt(tile.z));
     const wantsContours = tile.z >= FIRST_CONTOUR_ZOOM && rules.some((rule) => rule.sourceLayer === "contour");
     const [vectors, shade, heights] = await Promise.all([
@@ -77,7 +78,7 @@ export class Painter {
     let pointLabels: PointLabel[] = [];
     const lineLabels: [TileLayer, Rule][] = [];
     for (const [order, rule] of rules.entries()) {
-      await pace();
+      if (rule.type !== "symbol") await pace();
       const layer = rule.sourceLayer === "contour" ? contours : vectors.layer(rule.sourceLayer);
       if (rule.type === "background") {
         frame.surface.flood(rule.lookOf(tile.z)?.["background-color"] ?? "white");
@@ -93,7 +94,7 @@ export class Painter {
       } else if (layer?.features.length) {
         if (rule.type !== "symbol") drawShapes(frame, layer, rule);
         else if (layer.features[0].type === 1)
-          pointLabels = pointLabels.concat(pointLabelsOf(frame, layer, rule, order));
+          pointLabels = pointLabels.concat(pointLabelsOf(frame, layer, rule, order, this.labels));
         else lineLabels.unshift([layer, rule]);
       }
     }

@@ -3,15 +3,20 @@ import type { Xy } from "../geo/tiles";
 import type { Ink } from "./canvas";
 import { type Box, boxesMeet, type Frame } from "./frame";
 import { type Icon, MAP_ICONS } from "./icons";
-import type { Rule } from "./rules";
+import type { Rule, Shown } from "./rules";
 
-export interface PointLabel extends Box, Xy {
-  layerOrder: number;
+/** A label as it would lie round the origin. */
+export interface Typeset extends Box {
   rank: number;
   lines: string[];
   ink: Ink;
   icon?: Icon;
   firstBaseline: number;
+}
+
+export interface PointLabel extends Box, Xy {
+  layerOrder: number;
+  set: Typeset;
 }
 
 const WIDEST_POINTS = 150;
@@ -39,34 +44,63 @@ function wrapped(text: string): string[] {
   return lines.slice(0, MAX_LINES);
 }
 
-export function pointLabelsOf(frame: Frame, layer: TileLayer, rule: Rule, layerOrder: number): PointLabel[] {
+function typeset(frame: Frame, rule: Rule, { feature, look }: Shown): Typeset {
   const { ratio, tile } = frame;
-  const placement = frame.placementOf(layer);
   const padding = PADDING_POINTS * ratio;
-  return frame.shown(layer, rule, RIVAL_REACH_POINTS).flatMap(({ feature, look, parts }) => {
-    const ink = frame.inkOf(look);
-    const lines = wrapped(rule.textOf(tile.z, feature));
-    const natural = Math.max(0, ...lines.map((line) => frame.widthOf(line, ink)));
-    const width = Math.min(natural, WIDEST_POINTS * ratio);
-    if (width < natural) ink.size *= width / natural;
-    const icon = MAP_ICONS[look["icon-image"] ?? ""];
-    const radius = (icon?.radius ?? 0) * ratio;
-    const height = lines.length * ink.size * LEADING;
-    const halfWidth = Math.max(width / 2, radius) + padding;
-    const rank = rule.rankOf(tile.z, feature);
-    return parts.map(({ points: [point] }) => {
-      const x = point.x * placement.scale + placement.x;
-      const y = point.y * placement.scale + placement.y;
-      const textTop = icon ? y + radius : y - height / 2;
-      const box = {
-        left: x - halfWidth,
-        right: x + halfWidth,
-        top: Math.min(textTop, y - radius) - padding,
-        bottom: textTop + height + padding,
-      };
-      return { ...box, x, y, layerOrder, rank, lines, ink, icon, firstBaseline: textTop + 0.95 * ink.size };
-    });
-  });
+  const ink = frame.inkOf(look);
+  const lines = wrapped(rule.textOf(tile.z, feature));
+  const natural = Math.max(0, ...lines.map((line) => frame.widthOf(line, ink)));
+  const width = Math.min(natural, WIDEST_POINTS * ratio);
+  if (width < natural) ink.size *= width / natural;
+  const icon = MAP_ICONS[look["icon-image"] ?? ""];
+  const radius = (icon?.radius ?? 0) * ratio;
+  const height = lines.length * ink.size * LEADING;
+  const right = Math.max(width / 2, radius) + padding;
+  const textTop = icon ? radius : -height / 2;
+  const top = Math.min(textTop, -radius) - padding;
+  const rank = rule.rankOf(tile.z, feature);
+  return {
+    left: -right,
+    right,
+    top,
+    bottom: textTop + height + padding,
+    rank,
+    lines,
+    ink,
+    icon,
+    firstBaseline: textTop + 0.95 * ink.size,
+  };
+}
+
+/** Nine tiles weigh each label, so it is typeset once and kept in `known`. */
+export function pointLabelsOf(
+  frame: Frame,
+  layer: TileLayer,
+  rule: Rule,
+  layerOrder: number,
+  known: Map<string, Typeset>,
+): PointLabel[] {
+  const placement = frame.placementOf(layer);
+  const scope = `${rule.id} ${frame.tile.z} ${frame.pixels}`;
+  const labels: PointLabel[] = [];
+  for (const shown of frame.shown(layer, rule, RIVAL_REACH_POINTS)) {
+    const set = getOrMake(known, scope + JSON.stringify(shown.feature.properties), () => typeset(frame, rule, shown));
+    for (const { left, top } of shown.parts) {
+      const x = left * placement.scale + placement.x;
+      const y = top * placement.scale + placement.y;
+      labels.push({
+        left: x + set.left,
+        right: x + set.right,
+        top: y + set.top,
+        bottom: y + set.bottom,
+        x,
+        y,
+        layerOrder,
+        set,
+      });
+    }
+  }
+  return labels;
 }
 
 /**
@@ -75,13 +109,14 @@ export function pointLabelsOf(frame: Frame, layer: TileLayer, rule: Rule, layerO
  */
 export function drawPointLabels({ surface, pixels, ratio }: Frame, labels: PointLabel[]): Box[] {
   const tile: Box = { left: 0, top: 0, right: pixels, bottom: pixels };
-  labels.sort((a, b) => b.layerOrder - a.layerOrder || a.rank - b.rank || a.y - b.y || a.x - b.x);
+  labels.sort((a, b) => b.layerOrder - a.layerOrder || a.set.rank - b.set.rank || a.y - b.y || a.x - b.x);
   const drawn = labels.filter(
     (label) => boxesMeet(label, tile) && labels.find((rival) => boxesMeet(rival, label)) === label,
   );
-  for (const { x, y, icon, lines, ink, firstBaseline } of drawn) {
+  for (const { x, y, set } of drawn) {
+    const { icon, lines, ink, firstBaseline } = set;
     for (const { path, color } of icon?.shapes ?? []) surface.shape(path, { x, y, scale: ratio }, 0, color);
-    lines.forEach((line, row) => surface.text(line, { x, y: firstBaseline + row * ink.size * LEADING }, 0, ink));
+    lines.forEach((line, row) => surface.text(line, { x, y: y + firstBaseline + row * ink.size * LEADING }, 0, ink));
   }
   return drawn;
 }

@@ -1,4 +1,4 @@
-import { VectorTile } from "@mapbox/vector-tile";
+import { VectorTile, type VectorTileFeature } from "@mapbox/vector-tile";
 import { PbfReader } from "pbf";
 import type { Tile, Xy } from "../geo/tiles";
 import { getOrMake } from "../work/collections";
@@ -42,6 +42,22 @@ export function partOf(points: Xy[]): Part {
   return { points, left, top, right, bottom };
 }
 
+/** Its geometry is decoded when first drawn, which at some zooms is never. */
+class StoredFeature implements TileFeature {
+  readonly type: TileFeature["type"];
+  readonly properties: Properties;
+  private decoded?: Part[];
+
+  constructor(private readonly stored: VectorTileFeature) {
+    this.type = stored.type;
+    this.properties = stored.properties;
+  }
+
+  get parts(): Part[] {
+    return (this.decoded ??= this.stored.loadGeometry().map(partOf));
+  }
+}
+
 /** A vector tile whose layers are each decoded once, when first drawn. */
 export class DecodedTile {
   readonly source: VectorTile;
@@ -64,10 +80,7 @@ export class DecodedTile {
     return getOrMake(this.layers, name, () => ({
       tile: this.tile,
       extent: layer.extent,
-      features: Array.from({ length: layer.length }, (_, index) => {
-        const feature = layer.feature(index);
-        return { type: feature.type, properties: feature.properties, parts: feature.loadGeometry().map(partOf) };
-      }),
+      features: Array.from({ length: layer.length }, (_, index) => new StoredFeature(layer.feature(index))),
     }));
   }
 }

@@ -26,8 +26,8 @@ const environment = {
 const server = await testServer({ satellite: readSatelliteSettings(environment) });
 const get = (path: string) => supertest(server.url).get(`/maps/satellite${path}`);
 
-test("phones learn the attribution, and never the source's address", () =>
-  get("").expect(200, { source: { attribution: "© Pictures", maxZoom: 18, offline: false } }));
+test("phones learn the attribution, and never the source's address", async () =>
+  expect((await get("")).body).toEqual({ source: { attribution: "© Pictures", maxZoom: 18, offline: false } }));
 
 test("a tile is fetched once, until others have pushed it out of the cache", async () => {
   await Promise.all([1, 2, 3].map(() => get("/5/1/2").expect("Content-Type", "image/jpeg").expect(200, JPEG)));
@@ -45,7 +45,7 @@ test.each([
   ["/2/4/0", 400],
   ["/2/-1/0", 400],
   ["/2/1/one", 400],
-])("%s is answered with %i", (path, status) => get(path).expect(status));
+])("%s is answered with %i", async (path, status) => expect((await get(path)).status).toBe(status));
 
 test("a source needs its attribution and a whole template", () => {
   expect(readSatelliteSettings({})).toBeUndefined();

@@ -2,7 +2,7 @@ import { AppError } from "@twotrack/core/contract/error";
 import type { Pace } from "@twotrack/core/work/pace";
 import type { Clock } from "../../device/types/system";
 
-const SLICE_MS = 20;
+export const SLICE_MS = 20;
 
 export function paceOn(clock: Clock, signal?: AbortSignal): Pace {
   let sliceBegan = Date.now();

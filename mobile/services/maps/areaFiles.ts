@@ -1,6 +1,6 @@
 import { CELL_ZOOM, filesOf } from "@twotrack/core/cells/sheets";
 import { type Sheets, sheetsSchema } from "@twotrack/core/contract/catalogue";
-import { AppError } from "@twotrack/core/contract/error";
+import { AppError, hasCode } from "@twotrack/core/contract/error";
 import type { StoredArea } from "@twotrack/core/contract/offlineArea";
 import { tileFromKey } from "@twotrack/core/geo/tiles";
 import { sumOf } from "@twotrack/core/work/collections";
@@ -72,7 +72,13 @@ export class AreaFiles {
     if (!sheets) throw new AppError("common.unreadable");
     const mapBytes = sizeOf(sheets);
     await this.shelf.fetch(filesOf(sheets), signal, report);
-    return mapBytes + (await this.photos.fetch(photos, signal, (bytes) => report(mapBytes + bytes)));
+    try {
+      return mapBytes + (await this.photos.fetch(photos, signal, (bytes) => report(mapBytes + bytes)));
+    } catch (error) {
+      // Or the queue would try again at once, for ever.
+      if (hasCode(error, "common.unreachable")) this.server.lost();
+      throw error;
+    }
   }
 
   /** What areas share counts once. */

@@ -73,6 +73,13 @@ export class MapServer extends Observable<{ reachable: boolean }> {
     throw new AppError("map.replaced");
   }
 
+  /** For when a request has not got through. */
+  lost(): void {
+    if (this.state.reachable) this.set({ reachable: false });
+    this.stopProbe?.();
+    this.stopProbe = this.base.schedule.after(PROBE_EVERY_MS, () => this.probe());
+  }
+
   private async attempt<Reply>(request: () => Promise<Reply>): Promise<Reply | null> {
     if (!this.base.connection.state.online) throw new AppError("common.unreachable");
     try {
@@ -84,9 +91,7 @@ export class MapServer extends Observable<{ reachable: boolean }> {
       return reply;
     } catch (cause) {
       if (hasCode(cause, "common.cancelled")) throw cause;
-      if (this.state.reachable) this.set({ reachable: false });
-      this.stopProbe?.();
-      this.stopProbe = this.base.schedule.after(PROBE_EVERY_MS, () => this.probe());
+      this.lost();
       throw new AppError("common.unreachable", {}, { cause });
     }
   }

@@ -167,3 +167,16 @@ test("a satellite tile painted without its pictures is painted again when the si
   expect(after).toBe(whole);
   expect(app.tiles.state.pixels).toBe(768);
 });
+
+test("a sign-in page in place of a picture is not stored, and the download waits", async () => {
+  const page = new TextEncoder().encode("<h1>Campsite Wi-Fi</h1>").buffer;
+  const http = async (request) =>
+    request.url.includes("/satellite/")
+      ? { status: 200, data: page, headers: {}, config: request }
+      : getAdapter("http")(request);
+  const app = await testPhone(url, { http });
+  await add(app, { photos: { blocks: [tileKey(tileAt(start, 12))], zoom: 13 } });
+  await expect.poll(() => app.downloadLink.state.waitsFor).toBe("signal");
+  await statuses(app).toEqual(["queued"]);
+  expect(stored(app, "satellite")).toEqual([]);
+});
