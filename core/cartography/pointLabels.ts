@@ -1,5 +1,6 @@
 import type { TileLayer } from "../cells/vectorTile";
 import type { Xy } from "../geo/tiles";
+import { getOrMake } from "../work/collections";
 import type { Ink } from "./canvas";
 import { type Box, boxesMeet, type Frame } from "./frame";
 import { type Icon, MAP_ICONS } from "./icons";
