@@ -1,11 +1,13 @@
 import simplify from "simplify-js";
 import { distinctCorners, findCrossing } from "../geo/crossing";
 import { lastAtMost, MeasuredLine } from "../geo/line";
-import { clamp, distanceM, type LatLon, METRES_PER_DEGREE, RADIANS } from "../geo/point";
+import { between, distanceM, type LatLon, METRES_PER_DEGREE, RADIANS } from "../geo/point";
 import { leastBy } from "../work/collections";
 import { meanWidthM, measureRing, type Measures } from "./area";
 
-const JITTER_M = { least: 0.5, usual: 2, most: 8 };
+const FINEST_M = 0.5;
+const SLIVER_M = 2;
+const MOST_SMOOTHINGS = 6;
 /** Points further apart than this were not walked one after the other. */
 const LONGEST_STRIDES_M = 30;
 const BACK_AT_START_M = 10;
@@ -19,15 +21,27 @@ function jitterM(walk: readonly LatLon[]): number {
   for (let pair = 0; pair < line.points.length - 1; pair++)
     if (line.alongM[pair + 1] - line.alongM[pair] < LONGEST_STRIDES_M)
       offsets.push(line.matchSegment(walk[pair * 2 + 1], pair).offM);
-  const median = offsets.sort((a, b) => a - b)[offsets.length >> 1] ?? 0;
-  return clamp(4 * median, JITTER_M.least, clamp(line.lengthM / 50, JITTER_M.least, JITTER_M.most));
+  return offsets.sort((a, b) => a - b)[offsets.length >> 1] ?? 0;
 }
 
-/** Without the points that lie within a receiver's jitter of the line through the others. */
+/** Averages each fix with its neighbours, the more often the more they stray. Picking some of them would bias the area. */
+function smoothed(walk: readonly LatLon[]): readonly LatLon[] {
+  let points = walk;
+  for (let left = Math.min(Math.floor(jitterM(walk) / FINEST_M), MOST_SMOOTHINGS); left > 0; left--) {
+    points = points.map((point, index, all) => {
+      const [before, after] = [all[index - 1], all[index + 1]];
+      const wasWalked = before && after && distanceM(before, point) + distanceM(point, after) < LONGEST_STRIDES_M;
+      return wasWalked ? between(point, between(before, after, 0.5), 0.5) : point;
+    });
+  }
+  return points;
+}
+
+/** Without the points that lie all but on the line through the others. */
 export function straightened<Point extends LatLon>(walk: readonly Point[]): Point[] {
   const lonScale = Math.cos((walk[0]?.lat ?? 0) * RADIANS);
   const flat = walk.map((point) => ({ x: point.lon * lonScale, y: point.lat, point }));
-  return (simplify(flat, jitterM(walk) / METRES_PER_DEGREE, true) as typeof flat).map(({ point }) => point);
+  return (simplify(flat, FINEST_M / METRES_PER_DEGREE, true) as typeof flat).map(({ point }) => point);
 }
 
 function withoutOvershoot(walk: readonly LatLon[]): readonly LatLon[] {
@@ -41,12 +55,12 @@ function withoutOvershoot(walk: readonly LatLon[]): readonly LatLon[] {
 function isSlip(loop: Measures, rest: Measures): boolean {
   const share = loop.areaM2 / rest.areaM2;
   const widthM = meanWidthM(loop);
-  return widthM <= JITTER_M.usual || (widthM <= BACK_AT_START_M && share <= 0.1);
+  return widthM <= SLIVER_M || (widthM <= BACK_AT_START_M && share <= 0.1);
 }
 
 /** Takes out jitter, the steps past the start, and the small loops that both leave. A true figure of eight stays. */
 export function tidyWalk(walk: readonly LatLon[]): LatLon[] {
-  let ring = distinctCorners(straightened(withoutOvershoot(walk)));
+  let ring = distinctCorners(straightened(withoutOvershoot(smoothed(walk))));
   for (let crossing = findCrossing(ring); crossing; crossing = findCrossing(ring)) {
     const [first, second] = crossing.edges;
     const [loop, rest] = [

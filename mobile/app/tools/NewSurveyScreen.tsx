@@ -13,6 +13,7 @@ import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 
+const TAP_ZOOM = 15;
 const WALK_ZOOM = 17;
 
 function SurveyorPanel({ onWalk }: { onWalk: () => void }): ReactNode {
@@ -75,7 +76,7 @@ export function NewSurveyScreen(): ReactNode {
     const { walking, points } = surveyor.state;
     if (walking) viewpoint.follow(WALK_ZOOM);
     else if (points.length > 0) viewpoint.fit(bboxOf(points));
-    else viewpoint.goTo(viewpoint.state.view.center);
+    else viewpoint.goTo(viewpoint.state.view.center, Math.max(viewpoint.state.view.zoom, TAP_ZOOM));
   }, [surveyor, viewpoint]);
 
   function askClear(): void {

@@ -48,15 +48,13 @@ export function RadarControls({ index, playing, setPlaying, seek }: RadarPlayer)
         </View>
       </View>
       {(problem || !isCurrent({ ...film, checkedAt: newest }, now)) && (
-        <Notice
-          icon="time"
-          tone="warning"
-          title={t("weather.radarUpdated", {
+        <Label kind="small" tone="warning" role="status">
+          {t("weather.radarUpdated", {
             time: momentText(wording, newest, now),
             age: ageText(wording, newest, now),
           })}
-          text={problem ? explain(problem) : t("weather.errors.sourceDown")}
-        />
+          . {problem ? explain(problem) : t("weather.errors.sourceDown")}
+        </Label>
       )}
     </>
   );

@@ -7,7 +7,7 @@ export const survey: typeof en.survey = {
   resume: "Messung fortsetzen",
   empty: "Noch keine Messungen",
   emptyHint: "Geh eine Grenze ab oder tippe ihre Ecken auf der Karte an. Das geht auch ohne Empfang.",
-  tapHint: "Ecken antippen oder abgehen",
+  tapHint: "Antippen oder abgehen",
   walkHint: "Geh die Grenze entlang",
   walk: "Gehen",
   pause: "Pause",

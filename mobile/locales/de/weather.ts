@@ -16,7 +16,7 @@ export const weather: typeof en.weather = {
   hoursAgo: "vor {{hours}} Std.",
   daysAgo: "vor {{days}} Tagen",
   alertsTitle: "Warnungen",
-  alertsSubtitle: "Für deinen Standort und deine Route",
+  alertsSubtitle: "Für Standort und Route",
   refresh: "Neu abrufen",
   alerts_one: "1 Wetterwarnung",
   alerts_other: "{{count}} Wetterwarnungen",
