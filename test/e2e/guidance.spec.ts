@@ -52,4 +52,8 @@ test("a track is driven with turns, trip figures, a way round and a way back, ac
   await app.shot("guide-off");
   await app.tap("Route me back");
   await expect(app.text(/^\d+\sm to your route/)).toBeVisible();
+
+  await app.tap("Trip and detours");
+  await app.tap("Reverse direction");
+  await expect(app.text(/^Next fuel in/)).toBeAttached();
 });

@@ -1,5 +1,5 @@
 import type { Route, Span } from "@twotrack/core/contract/route";
-import { bboxOf } from "@twotrack/core/geo/bbox";
+import { bboxOf, widened } from "@twotrack/core/geo/bbox";
 import { partsOf } from "@twotrack/core/gpx/reshape";
 import { type ReactNode, useEffect, useMemo } from "react";
 import { SOLID } from "../../constants/theme";
@@ -37,7 +37,8 @@ export function CutStage({ title, route, cuts, badges, parts, save, summary, det
   const showSaved = useShowSavedRoutes();
   const viewpoint = useViewpoint();
   const { line } = cuts;
-  useEffect(() => viewpoint.fit(bboxOf(line.points)), [viewpoint, line]);
+  // With a margin, so that the markers at the ends can be grabbed.
+  useEffect(() => viewpoint.fit(widened(bboxOf(line.points), Math.min(line.lengthM / 20, 20_000))), [viewpoint, line]);
   const lines = useMemo(
     () => [
       { id: "whole", points: line.points, color: SOLID.slate, width: 4, dashed: true },

@@ -124,12 +124,14 @@ export class Guide extends Observable<GuideStatus> {
     }
   }
 
-  /** Gives up the search for a detour, or else the detour itself. */
+  /** Gives up the search for a detour, or else the detour itself and with it the block that it went round. */
   async dropDetour(): Promise<void> {
-    const { guidance, routing } = this.state;
+    const { guidance, routing, blocked } = this.state;
     this.work.get("detour")?.abort();
     this.set({ routing: false });
-    if (!routing && guidance?.detour) await this.follow(withoutDetour(guidance));
+    if (routing || !guidance?.detour) return;
+    if (guidance.detour.kind === "blocked") this.set({ blocked: blocked.slice(0, -1) });
+    await this.follow(withoutDetour(guidance));
   }
 
   mute(muted: boolean): Promise<void> {
