@@ -62,6 +62,8 @@ export async function startPhone(): Promise<void> {
   const { signal, clock, vehicle, receiver } = phone;
   phone.otherApps.desktop = desktop;
   Object.assign(phone.device, socketPush(phone.device));
+  const link = query.get("link");
+  if (link) phone.openLink(link);
   const isNew = new Switch(true);
   remember(name, { isNew, signal, clock: clock.offsetMs, position: vehicle.position, ...receiver.permissions });
   equipForTools(name, phone);

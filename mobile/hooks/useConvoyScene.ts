@@ -1,10 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { isGrey, placeOf } from "@twotrack/core/convoy/presence";
 import { useMemo } from "react";
-import type { MapMarker, Scene } from "../components/map/scene";
+import { joinedScenes, type MapMarker, type Scene } from "../components/map/scene";
 import { SOLID } from "../constants/theme";
 import { useServices } from "../contexts/ServicesContext";
-import type { MapLine } from "../device/types/flatMap";
 import { isActive } from "../services/convoy/sos";
 import { useRide, useWatchIfAny } from "./useRide";
 import { useWatch } from "./useWatch";
@@ -13,7 +12,7 @@ import { useWords } from "./useWords";
 const GREY = "#6B7280";
 
 /** Adds the other vehicles, the calls for help and the leader's trail to what a screen shows. */
-export function useConvoyScene(own: Scene = {}): { markers: MapMarker[]; lines: MapLine[] } {
+export function useConvoyScene(own: Scene = {}): Scene {
   const { t } = useWords();
   const ride = useRide();
   const shown = useIsFocused() ? ride : null;
@@ -41,8 +40,8 @@ export function useConvoyScene(own: Scene = {}): { markers: MapMarker[]; lines: 
     });
     return [...vehicles, ...calls];
   }, [roster, ride, alerts, t]);
-  return {
-    markers: useMemo(() => [...(own.markers ?? []), ...markers], [own.markers, markers]),
-    lines: useMemo(() => [...lines, ...(own.lines ?? [])], [own.lines, lines]),
-  };
+  return useMemo(
+    () => joinedScenes({ lines }, { lines: own.lines, markers: own.markers }, { markers }),
+    [lines, own.lines, own.markers, markers],
+  );
 }

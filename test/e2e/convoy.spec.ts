@@ -1,6 +1,10 @@
+import AxeBuilder from "@axe-core/playwright";
 import { createCanvas, loadImage } from "@napi-rs/canvas";
 import { travel } from "@twotrack/core/geo/point";
 import jsQR from "jsqr";
+import { common, convoy as de, map } from "../../mobile/locales/de/index";
+import { newUser } from "../support/accounts";
+import { A_ROUTE, found } from "../support/convoys";
 import { answerSignIn } from "./support/accounts";
 import { App } from "./support/app";
 import { expect, test } from "./support/test";
@@ -148,4 +152,59 @@ test("the sample convoy drives, talks and calls for help", async ({ page, server
   await expect(app.button("Hold to talk")).toBeDisabled();
   await expect(app.button("Microphone not allowed")).toBeVisible();
   await app.shot("convoy-home");
+});
+
+test.describe("in German, dark and narrow", () => {
+  test.use({ colorScheme: "dark", locale: "de-DE", viewport: { width: 360, height: 680 } });
+
+  test("a link opens the app from cold, and the leader's route comes with an offer of its map", async ({
+    page,
+    server,
+  }) => {
+    const leader = await newUser(server.url);
+    const { id, inviteCode } = (await found(leader, "Sonntagsausfahrt über den Grat")).convoy;
+    await leader.http
+      .put(`/api/convoys/${id}/route`)
+      .send({ ...A_ROUTE, geometry: server.samples.route.waypoints })
+      .expect(204);
+    const app = new App(page);
+    await page.goto(`${process.env.APP_URL}/?server=${server.url}&bare&link=twotrack://join/${inviteCode}`);
+    async function look(screen: string) {
+      await page.waitForTimeout(600);
+      await app.shot(`convoy-german-${screen}`);
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
+      expect.soft(serious.map(({ id, nodes }) => `${screen}: ${id} ${nodes[0].html.slice(0, 200)}`)).toEqual([]);
+    }
+
+    await app.tap(de.joinAction);
+    await expect(app.text(de.nicknameNeeded)).toBeVisible();
+    await look("join");
+    await type(app, de.nickname, "Besenwagen");
+    await app.tap(de.joinAction);
+    await expect(app.text(de.route.received)).toBeVisible();
+    await look("map");
+    await app.tap(de.route.download);
+    await expect(app.text(/Downloadgröße: \d/)).toBeVisible();
+    await app.tap(common.back);
+    await app.tap(de.options.title);
+    await look("options");
+    await app.tap(common.back);
+
+    await hold(app, "SOS", () => expect(app.text(de.sos.confirm)).toBeVisible());
+    await app.tap(de.sos.send);
+    await expect(app.text(de.sos.delivered)).toBeVisible();
+    await look("sos");
+    await app.tap(de.sos.putAside);
+    await page.setViewportSize({ width: 740, height: 360 });
+    await app.shot("convoy-german-landscape");
+    await page.evaluate(() => {
+      const { phone } = window.simulator;
+      phone.inSettings(() => phone.receiver.permissions.foreground.set("refused"));
+    });
+    await app.tap(map.locationRefused);
+    expect(await app.heard()).toContain("opened: Settings");
+    await app.shot("convoy-german-refused");
+    await expect(app.button("SOS")).toBeInViewport({ ratio: 0.9 });
+  });
 });

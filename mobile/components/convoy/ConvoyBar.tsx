@@ -29,7 +29,15 @@ export function SosReminder(): ReactNode {
   return <Button large kind="danger" icon="warning" label={label} onPress={() => sos.bringToFront()} />;
 }
 
-function TappableBanner({ icon, text, onPress }: { icon: IconName; text: string; onPress: () => unknown }): ReactNode {
+export function TappableBanner({
+  icon,
+  text,
+  onPress,
+}: {
+  icon: IconName;
+  text: string;
+  onPress: () => unknown;
+}): ReactNode {
   return (
     <Touchable aria-label={text} onPress={onPress} style={styles.tappable}>
       <Banner icon={icon} text={text} color={SOLID.amber} />

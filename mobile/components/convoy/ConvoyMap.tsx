@@ -9,13 +9,12 @@ import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { isFollowing, trailCourse } from "../../services/convoy/ride";
-import { LocationPrompt } from "../map/LocationPrompt";
 import { MapStage } from "../map/MapStage";
 import { TouchLock } from "../map/TouchLock";
 import { Button, layout, RoundButton, toast } from "../ui";
 import { ConvoyBar } from "./ConvoyBar";
 import { ConvoyHeader } from "./ConvoyHeader";
-import { ConvoyRoute } from "./ConvoyRoute";
+import { ConvoyPrompts } from "./ConvoyPrompts";
 import type { RideProps } from "./WithRide";
 
 const ROOM_AROUND_M = 150;
@@ -55,10 +54,13 @@ export function ConvoyMap({ ride }: RideProps): ReactNode {
   const openMember = useMemberActions(ride);
   const leads = useWatch(ride.roster, () => ride.roster.leads);
   const laying = useWatch(ride.trail, (trail) => trail.laying);
-  useEffect(() => viewpoint.follow(), [viewpoint]);
+  useEffect(() => {
+    viewpoint.track(locator.state.fix);
+    viewpoint.follow();
+  }, [viewpoint, locator]);
 
   function fitEveryone(): void {
-    const places = scene.markers.map(({ position }) => position).concat(locator.state.fix ?? []);
+    const places = (scene.markers ?? []).map(({ position }) => position).concat(locator.state.fix ?? []);
     if (places.length > 0) viewpoint.fit(widened(bboxOf(places), ROOM_AROUND_M));
   }
   function openMarker(id: string): void {
@@ -76,8 +78,7 @@ export function ConvoyMap({ ride }: RideProps): ReactNode {
       top={
         <>
           <ConvoyHeader ride={ride} />
-          <LocationPrompt />
-          <ConvoyRoute ride={ride} asNews />
+          <ConvoyPrompts ride={ride} />
         </>
       }
       bottom={<ConvoyBar>{leads ? !laying && <GoButton ride={ride} /> : <FollowButton ride={ride} />}</ConvoyBar>}

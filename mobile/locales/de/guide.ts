@@ -5,6 +5,7 @@ export const guide: typeof en.guide = {
   speed: "Tempo",
   height: "Höhe",
   offTrack: "Abseits der Route",
+  headFor: "Kein Weg: Richtung {{direction}} ({{degrees}}°)",
   wayBack: "Die Route liegt {{distance}} Richtung {{direction}}",
   backOnTrack: "Wieder auf der Route",
   arrived: "Du bist am Ziel",

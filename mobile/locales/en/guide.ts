@@ -3,6 +3,7 @@ export const guide = {
   speed: "Speed",
   height: "Height",
   offTrack: "Off track",
+  headFor: "No trail: head {{direction}} ({{degrees}}°)",
   wayBack: "The route is {{distance}} to the {{direction}}",
   backOnTrack: "Back on track",
   arrived: "You have arrived",

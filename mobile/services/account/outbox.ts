@@ -90,7 +90,7 @@ export class Outbox extends Observable<{ items: OutboxItem[] }> {
   /** Resolves to the id once the item is stored. An id that is queued already has its item replaced. */
   add(kind: string, payload: unknown, id: string = this.base.device.crypto.uuid()): Promise<string> {
     const { device, records, faults } = this.base;
-    const ownerId = this.account.accountId;
+    const ownerId = this.carriers.get(kind)?.needsNoAccount ? null : this.account.accountId;
     return this.inOrder(async () => {
       const order = this.all.find((item) => item.id === id)?.order ?? (this.all[this.all.length - 1]?.order ?? 0) + 1;
       const item = { id, kind, payload, ownerId, order, addedAt: device.clock.now(), refused: null };

@@ -54,6 +54,7 @@ export class Convoys extends Observable<Membership & { ride: Ride | null }> {
     given.outbox.register(LEAVE, {
       priority: PRIORITY.voice,
       schema: seatedSchema,
+      needsNoAccount: true,
       send: (seated) =>
         given.realtime
           .request(LEAVE, seated, z.unknown())
@@ -140,8 +141,13 @@ export class Convoys extends Observable<Membership & { ride: Ride | null }> {
   }
 
   private async askToJoin(join: Join): Promise<Seat> {
-    await this.given.account.identity();
-    return this.given.api.call(seatSchema, { method: "post", url: "/api/convoys/join", data: join });
+    const { outbox, account, api } = this.given;
+    await outbox.loaded;
+    // A leave that is still on its way would undo a join of the same convoy.
+    if (outbox.state.items.some(({ kind, refused }) => kind === LEAVE && !refused))
+      throw new AppError("common.unreachable");
+    await account.identity();
+    return api.call(seatSchema, { method: "post", url: "/api/convoys/join", data: join });
   }
 
   private async joinQueued(): Promise<void> {

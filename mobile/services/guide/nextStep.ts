@@ -1,5 +1,5 @@
 import type { Manoeuvre } from "@twotrack/core/contract/route";
-import { bearing, type LatLon } from "@twotrack/core/geo/point";
+import { bearing, distanceM, type LatLon } from "@twotrack/core/geo/point";
 import { type Guidance, nextManoeuvre } from "@twotrack/core/guidance/journey";
 import { isOffTrack } from "@twotrack/core/guidance/step";
 import type { Wording } from "../base/words";
@@ -31,6 +31,14 @@ export function nextStepOf(wording: Wording, guidance: Guidance, fix: LatLon | n
       headline: t(isOffTrack(state) ? "guide.offTrack" : "guide.joinRoute"),
       text: t("guide.wayBack", { distance: format.distance(nearest.offM, 5), direction: compassPoint(wording, back) }),
     };
+  }
+  const { alongM } = state.progress;
+  const crossCountry = course.straightSpans.find(({ fromM, toM }) => fromM <= alongM && alongM < toM);
+  if (crossCountry) {
+    const end = line.pointAt(crossCountry.toM);
+    const ahead = bearing(fix, end);
+    const text = t("guide.headFor", { direction: compassPoint(wording, ahead), degrees: Math.round(ahead) });
+    return { bearing: ahead, headline: format.distance(distanceM(fix, end), 10), text };
   }
   const manoeuvre = state.joinedAtM === null ? undefined : nextManoeuvre(guidance);
   if (!manoeuvre) return { icon: "navigate", headline: t("guide.followLine"), text: course.name };

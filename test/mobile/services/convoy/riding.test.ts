@@ -167,6 +167,17 @@ test("a seat outlasts signing in and out, and leaving needs no signal", async ()
   await eventually(() => expect(rideOf(leader).roster.state.members).toHaveLength(1));
 });
 
+test("leaving and joining again with no signal ends up in the convoy", async () => {
+  const leader = await leaderOn(url);
+  const member = await memberOf(leader);
+  member.phone.signal.set(false);
+  await member.convoys.leave();
+  await member.convoys.join(inviteOf(leader, "Back again"));
+  member.phone.signal.set(true);
+  await eventually(() => expect(seenBy(member, member).nickname).toBe("Back again"));
+  expect(await member.convoys.seats()).toHaveLength(1);
+});
+
 test("the lead can be handed over, and the new leader can end the convoy", async () => {
   const leader = await leaderOn(url);
   const heir = await memberOf(leader);

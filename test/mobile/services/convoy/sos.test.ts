@@ -1,6 +1,7 @@
 import { planRescue } from "@twotrack/core/convoy/rescue";
 import { distanceM, travel } from "@twotrack/core/geo/point";
 import { flatOut } from "@twotrack/core/work/pace";
+import { nextStepOf } from "@twotrack/mobile/services/guide/nextStep";
 import { expect, inject, test, vi } from "vitest";
 import { socketPush } from "../../../../dev/standins/push";
 import { mumble } from "../../../../dev/standins/voice";
@@ -86,6 +87,28 @@ test("one that is called off before it was sent alarms nobody", async () => {
   const id = await sender.sos.raise(rideOf(sender));
   sender.phone.signal.set(true);
   await eventually(() => expect(leader.sos.state.alerts).toMatchObject([{ id }]));
+});
+
+test("one that waits for a signal is still sent after signing out", async () => {
+  const sender = await leaderOn(url);
+  const member = await memberOf(sender);
+  sender.phone.signal.set(false);
+  await sender.sos.raise(rideOf(sender));
+  await sender.account.signOut();
+  sender.phone.signal.set(true);
+  await eventually(() => expect(activeAlerts(member)).toHaveLength(1));
+});
+
+test("beyond the trails, guidance gives a bearing and a distance", async () => {
+  const { reader, trip, guide, phone, words } = await testPhone(url);
+  const { course } = await planRescue(reader, trip.profileNow(), CAMP, travel(CAMP, 45, 400), flatOut);
+  await guide.start({ ...course, name: "Sweep" });
+  await eventually(() => expect(phone.receiver.mode).toBe("background"));
+  await phone.vehicle.place(CAMP);
+  expect(nextStepOf(words.state, guide.state.guidance, CAMP)).toMatchObject({
+    headline: "400\u00A0m",
+    text: expect.stringContaining("(45°)"),
+  });
 });
 
 test("with a push gateway, the push and the app's own notification are one", async () => {
