@@ -1,4 +1,4 @@
-import { type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { MapStage } from "../../components/map/MapStage";
 import { MapTitle } from "../../components/map/MapTitle";
 import { TouchLock } from "../../components/map/TouchLock";

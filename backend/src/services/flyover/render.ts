@@ -8,7 +8,7 @@ import { type Film, planFilm } from "./film";
 import { HEIGHT, WIDTH } from "./lens";
 import type { Studio } from "./tasks";
 
-/** Each takes about 120 MB, and beyond this many ffmpeg can't keep up. */
+/** With more, a job would need over 1 GB of memory. */
 const MOST_THREADS = 3;
 
 /** Told the share that is done. By throwing it ends the work. */
@@ -52,6 +52,8 @@ export async function renderFlyover(trip: FilmedTrip, mapsDir: string, onProgres
     maxThreads: threads,
     // A thread that waits for work without its event loop never frees what the canvas has let go of.
     atomics: "disabled",
+    // Collecting often keeps spent frames from piling up.
+    resourceLimits: { maxYoungGenerationSizeMb: 4 },
     execArgv: [],
   });
   // A thread's failure also fails its task, which is where it is reported.

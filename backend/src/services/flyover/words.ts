@@ -12,7 +12,7 @@ const CAPTIONS = {
   de: {
     distance: "Strecke",
     height: "Höhe",
-    ascent: "Anstieg",
+    ascent: "Aufstieg",
     movingTime: "Fahrzeit",
     attribution: "Karte © OpenStreetMap-Mitwirkende",
   },
