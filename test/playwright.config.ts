@@ -1,10 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import which from "which";
-
-const NAMES = ["chromium", "chromium-browser", "google-chrome"];
-const executablePath =
-  process.env.CHROMIUM_PATH ?? NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-if (!executablePath) throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
+import { chromiumPath } from "../dev/chromium";
 
 export default defineConfig({
   testDir: "e2e",
@@ -22,6 +17,6 @@ export default defineConfig({
     locale: "en-GB",
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath },
+    launchOptions: { executablePath: chromiumPath() },
   },
 });
