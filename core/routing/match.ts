@@ -6,6 +6,7 @@ import { sumOf } from "../work/collections";
 import type { Pace } from "../work/pace";
 import { type Hop, Hops } from "./hops";
 import { NearbyTrails, type Trail, type TrailPlace } from "./nearbyTrails";
+import { spanLengthM } from "./spans";
 import { type Stretch, stretchLengthM } from "./stretch";
 
 export interface MatchedStretch extends Stretch {
@@ -199,5 +200,5 @@ export async function matchLine(
     if (drives.length > 0) runs.push(runOf(drives));
   }
   const shortestM = Math.min(SHORTEST_RUN_M, line.lengthM / 2);
-  return runs.filter(({ stretches }) => sumOf(stretches, stretchLengthM) > shortestM);
+  return runs.filter((run) => Math.min(spanLengthM(run), sumOf(run.stretches, stretchLengthM)) > shortestM);
 }
