@@ -8,8 +8,8 @@ import type { Pose } from "./pose";
 export const LABEL: Size = { width: 136, height: 42 };
 const GAP = 6;
 const SHORTEST_STEM = 28;
-/** What the title covers. */
-const HEADROOM = 120;
+/** The least room above the top row. Upright, the title is there. */
+const HEADROOM = { upright: 160, sideways: 30 };
 const RAYS_PER_POINT = 2;
 
 export interface Lens extends Size {
@@ -85,7 +85,8 @@ export function placeOverlay(
     ),
   );
   const rowHeight = LABEL.height + GAP;
-  const ceiling = HEADROOM - lens.height / 2 + rowHeight * (slots[slots.length - 1]?.row ?? 0);
+  const headroom = lens.height > lens.width ? HEADROOM.upright : HEADROOM.sideways;
+  const ceiling = headroom - lens.height / 2 + rowHeight * (slots[slots.length - 1]?.row ?? 0);
   const lowestRow = clamp(highest - SHORTEST_STEM - LABEL.height / 2, ceiling, lens.height);
   const labels = inView
     .filter(({ summit }) => summit.y > -lens.height / 2)

@@ -1,17 +1,21 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "../../hooks/useWords";
 import { MapTitle } from "../map/MapTitle";
 import { Card, layout } from "../ui";
 
-/** The title above the camera's picture, and a card below it. */
+/** The title above the camera's picture, and a card below it. In landscape both lie below, to leave the sky free. */
 export function OverCamera({ subtitle, children }: { subtitle?: string; children: ReactNode }): ReactNode {
   const { t } = useWords();
+  const { width, height } = useWindowDimensions();
+  const sideways = width > height;
   return (
-    <View style={[styles.frame, layout.seeThrough, useSafeAreaInsets()]}>
-      <MapTitle title={t("peaks.title")} subtitle={subtitle} />
-      <Card floating style={styles.card}>
+    <View style={[styles.frame, sideways && styles.sideways, layout.seeThrough, useSafeAreaInsets()]}>
+      <View style={[layout.seeThrough, sideways && styles.title]}>
+        <MapTitle title={t("peaks.title")} subtitle={subtitle} />
+      </View>
+      <Card floating style={[styles.card, sideways && layout.fill]}>
         {children}
       </Card>
     </View>
@@ -19,6 +23,8 @@ export function OverCamera({ subtitle, children }: { subtitle?: string; children
 }
 
 const styles = StyleSheet.create({
-  frame: { position: "absolute", maxWidth: 440, padding: 12, justifyContent: "space-between" },
+  frame: { position: "absolute", padding: 12, justifyContent: "space-between" },
+  sideways: { flexDirection: "row", alignItems: "flex-end", gap: 8 },
+  title: { width: 270 },
   card: { paddingVertical: 10 },
 });
