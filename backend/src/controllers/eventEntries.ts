@@ -5,7 +5,7 @@ import type { Context } from "../context";
 import type { BodyHandler } from "../middlewares/body";
 import type { EntryRequest } from "../services/events/access";
 import { withdraw } from "../services/events/registration";
-import { acceptRuling, acceptScores, checkIn } from "../services/events/scoring";
+import { acceptRuling, checkIn, scoreIntake } from "../services/events/scoring";
 import { acceptTracePiece, reviewTrace } from "../services/events/traces";
 import { asked } from "./events";
 
@@ -21,7 +21,7 @@ function onEntry<Body>(
 }
 
 export const takeReadiness = onEntry<Readiness>(checkIn);
-export const takeScoreBatch = onEntry<ScoreBatch>(acceptScores);
+export const takeScoreBatch = (context: Context): BodyHandler<ScoreBatch> => onEntry(scoreIntake())(context);
 export const takeRuling = onEntry<Ruling>(acceptRuling);
 export const takeTracePiece = onEntry<{ points: string }>((pool, request, { points }) =>
   acceptTracePiece(pool, request, Buffer.from(points, "base64")),

@@ -1,5 +1,6 @@
 import type { Event, EventPlan, OwnEvent } from "@twotrack/core/contract/event";
 import { statusAt } from "@twotrack/core/scoring/timetable";
+import QuickLRU from "quick-lru";
 import type { Database } from "../config/database";
 
 type EventRow = Omit<Event, keyof EventPlan | "status"> & { plan: EventPlan };
@@ -7,8 +8,11 @@ type EventRow = Omit<Event, keyof EventPlan | "status"> & { plan: EventPlan };
 const EVENT = `id, organiser_id AS "organiserId", code, free, version, plan, targets,
   finished_at::float8 AS "finishedAt", spectators`;
 
-/** `keep` holds off a change of the course while scores are tallied by it. `change` waits for those to end. */
-const LOCKS = { none: "", keep: "FOR KEY SHARE", change: "FOR UPDATE" };
+const REMEMBERED_EVENTS = 20;
+const remembered = new QuickLRU<string, Event>({ maxSize: REMEMBERED_EVENTS });
+
+/** `change` waits for those who keep the event as it is. */
+const LOCKS = { none: "", change: "FOR UPDATE" };
 export type EventLock = keyof typeof LOCKS;
 
 async function oneEvent(db: Database, sql: string, values: unknown[]): Promise<Event | undefined> {
@@ -21,6 +25,18 @@ async function oneEvent(db: Database, sql: string, values: unknown[]): Promise<E
 
 export function findEvent(db: Database, id: string, lock: EventLock = "none"): Promise<Event | undefined> {
   return oneEvent(db, `SELECT ${EVENT} FROM events WHERE id = $1 ${LOCKS[lock]}`, [id]);
+}
+
+/** Holds off any change of the event until the transaction ends. Its course is read only when it has changed. */
+export async function keepEvent(db: Database, id: string): Promise<Event | undefined> {
+  const { rows } = await db.query<{ stamp: string }>(
+    "SELECT concat_ws('/', slip_secret, version, finished_at, spectators) AS stamp FROM events WHERE id = $1 FOR KEY SHARE",
+    [id],
+  );
+  const event = rows[0] && (remembered.get(rows[0].stamp) ?? (await findEvent(db, id)));
+  if (!event) return undefined;
+  remembered.set(rows[0].stamp, event);
+  return { ...event, status: statusAt(event, Date.now()) };
 }
 
 export function findEventByCode(db: Database, code: string, lock: EventLock = "none"): Promise<Event | undefined> {

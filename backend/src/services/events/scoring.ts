@@ -1,8 +1,11 @@
+import { hash } from "node:crypto";
 import type { Event, Readiness } from "@twotrack/core/contract/event";
 import { type CheckIn, type Ruling, SCORE_LIMITS, type ScoreBatch } from "@twotrack/core/contract/score";
 import { tallying } from "@twotrack/core/scoring/leaderboard";
 import { takeScores } from "@twotrack/core/scoring/merge";
 import { slipKeyOf } from "@twotrack/core/scoring/slip";
+import { loadOnce } from "@twotrack/core/work/loadOnce";
+import pLimit from "p-limit";
 import type { Pool } from "pg";
 import { Refusal } from "../../middlewares/errors";
 import { changeEntries } from "../../models/eventEntries";
@@ -10,6 +13,9 @@ import { markFinished, slipSecretOf } from "../../models/events";
 import { cardOf, cardsOf, insertRuling, putScores } from "../../models/eventScores";
 import { type Database, transaction } from "../../config/database";
 import { type EntryRequest, type EventRequest, heldEntry, organisedEvent, requireOrganiser } from "./access";
+
+const UPLOADS_AT_ONCE = 7;
+const REMEMBERED_BATCHES = 2000;
 
 /** After a change of what scores are worth. */
 export async function retally(db: Database, event: Event): Promise<void> {
@@ -21,8 +27,7 @@ export async function retally(db: Database, event: Event): Promise<void> {
   );
 }
 
-/** From the competitor's phone, or from a time slip by way of the organiser's. */
-export function acceptScores(pool: Pool, asked: EntryRequest, batch: ScoreBatch): Promise<void> {
+function acceptScores(pool: Pool, asked: EntryRequest, batch: ScoreBatch): Promise<void> {
   return transaction(pool, async (db) => {
     const { event, entry } = await heldEntry(db, asked);
     const targets = new Set(event.targets);
@@ -41,6 +46,17 @@ export function acceptScores(pool: Pool, asked: EntryRequest, batch: ScoreBatch)
       },
     ]);
   });
+}
+
+/**
+ * Takes batches from competitors' phones, and time slips from the organiser's. When a whole field reconnects they wait
+ * in line, which leaves connections for everyone else, and one that is sent again shares the first one's answer.
+ */
+export function scoreIntake(): typeof acceptScores {
+  const inLine = pLimit(UPLOADS_AT_ONCE);
+  const once = loadOnce<void>(REMEMBERED_BATCHES);
+  return (pool, asked, batch) =>
+    once(hash("sha256", JSON.stringify([asked, batch])), () => inLine(() => acceptScores(pool, asked, batch)));
 }
 
 /** A competitor's phone says what it holds, and hears what is on record. */
