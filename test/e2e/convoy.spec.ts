@@ -1,20 +1,12 @@
 import AxeBuilder from "@axe-core/playwright";
-import { createCanvas, loadImage } from "@napi-rs/canvas";
 import { travel } from "@twotrack/core/geo/point";
-import jsQR from "jsqr";
 import { common, convoy as de, map } from "../../mobile/locales/de/index";
 import { newUser } from "../support/accounts";
 import { A_ROUTE, found } from "../support/convoys";
 import { answerSignIn } from "./support/accounts";
 import { App } from "./support/app";
+import { qrOnScreen } from "./support/qr";
 import { expect, test } from "./support/test";
-
-async function qrOnScreen({ page }: App) {
-  const image = await loadImage(await page.screenshot());
-  const context = createCanvas(image.width, image.height).getContext("2d");
-  context.drawImage(image, 0, 0);
-  return jsQR(context.getImageData(0, 0, image.width, image.height).data, image.width, image.height)?.data;
-}
 
 async function hold(app: App, button: string, until: () => Promise<unknown>) {
   await app.button(button).hover();

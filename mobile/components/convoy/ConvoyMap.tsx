@@ -17,6 +17,7 @@ import { ConvoyHeader } from "./ConvoyHeader";
 import { ConvoyPrompts } from "./ConvoyPrompts";
 import type { RideProps } from "./WithRide";
 
+const FIRST_ZOOM = 14;
 const ROOM_AROUND_M = 150;
 
 function GoButton({ ride }: RideProps): ReactNode {
@@ -49,15 +50,12 @@ export function ConvoyMap({ ride }: RideProps): ReactNode {
   const { locator, sos } = useServices();
   const { t } = useWords();
   const navigation = useNavigation();
-  const viewpoint = useViewpoint();
+  const viewpoint = useViewpoint(FIRST_ZOOM);
   const scene = useConvoyScene();
   const openMember = useMemberActions(ride);
   const leads = useWatch(ride.roster, () => ride.roster.leads);
   const laying = useWatch(ride.trail, (trail) => trail.laying);
-  useEffect(() => {
-    viewpoint.track(locator.state.fix);
-    viewpoint.follow();
-  }, [viewpoint, locator]);
+  useEffect(() => viewpoint.setHeadingUp(false), [viewpoint]);
 
   function fitEveryone(): void {
     const places = (scene.markers ?? []).map(({ position }) => position).concat(locator.state.fix ?? []);
