@@ -3,7 +3,7 @@ import { getAdapter } from "axios";
 import { onTestFinished } from "vitest";
 import { Disk } from "../../dev/standins/disk";
 import { type Host, SimulatedPhone } from "../../dev/standins/phone";
-import { nodeCanvas } from "./nodeCanvas";
+import { nodeCanvas } from "@twotrack/backend/services/nodeCanvas";
 
 /** The app's real services on a simulated phone, until the test ends. `prepare` sets the phone up before they start. */
 export async function testPhone(

@@ -9,7 +9,7 @@ import { flatOut } from "@twotrack/core/work/pace";
 import { MapStore } from "@twotrack/maps/store";
 import { expect, inject, test } from "vitest";
 import { MIDDLE } from "../../../dev/island/grid";
-import { nodeCanvas } from "../../support/nodeCanvas";
+import { nodeCanvas } from "@twotrack/backend/services/nodeCanvas";
 
 const OPTIONS = { night: false, language: "en", units: "metric" };
 

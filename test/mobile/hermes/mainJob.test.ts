@@ -6,7 +6,7 @@ import { MIDDLE } from "../../../dev/island/grid";
 import { Disk } from "../../../dev/standins/disk";
 import { SimulatedPhone } from "../../../dev/standins/phone";
 import { importOnHermes } from "../../support/hermes";
-import { nodeCanvas } from "../../support/nodeCanvas";
+import { nodeCanvas } from "@twotrack/backend/services/nodeCanvas";
 import { testServer } from "../../support/server";
 
 const { url } = await testServer();

@@ -9,7 +9,7 @@ import { expect, onTestFinished, test } from "vitest";
 import { Disk } from "../../../dev/standins/disk";
 import { SimulatedPhone } from "../../../dev/standins/phone";
 import { at, Ground } from "../../support/ground";
-import { nodeCanvas } from "../../support/nodeCanvas";
+import { nodeCanvas } from "@twotrack/backend/services/nodeCanvas";
 
 /** Points in metres, as "east,north east,north". */
 const pairs = (text: string) => text.split(" ").map((pair) => pair.split(",").map(Number));

@@ -1,1 +1,0 @@
-export { nodeCanvas } from "@twotrack/backend/services/nodeCanvas";
