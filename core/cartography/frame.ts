@@ -1,5 +1,6 @@
 import { SHADE_PIXELS } from "../cells/sheets";
-import type { Part, TileLayer } from "../cells/vectorTile";
+import type { Part } from "../cells/tileGeometry";
+import type { TileLayer } from "../cells/vectorTile";
 import { TILE_POINTS } from "../geo/camera";
 import type { Tile } from "../geo/tiles";
 import type { Canvas, Ink, Placement, Surface } from "./canvas";

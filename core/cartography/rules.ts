@@ -7,7 +7,8 @@ import {
   type StylePropertySpecification,
   type StyleSpecification,
 } from "@maplibre/maplibre-gl-style-spec";
-import type { Part, TileFeature, TileLayer } from "../cells/vectorTile";
+import type { Part } from "../cells/tileGeometry";
+import type { TileFeature, TileLayer } from "../cells/vectorTile";
 import { getOrMake } from "../work/collections";
 
 /** The MapLibre properties that the painter honours, evaluated for one kind of feature at one zoom. */
