@@ -1,7 +1,7 @@
 import { type Camera, MAX_ZOOM, MIN_ZOOM, metresPerPoint, type Size } from "@twotrack/core/geo/camera";
 import { type LatLon, RADIANS } from "@twotrack/core/geo/point";
 import { memo, type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
-import { Platform } from "react-native";
+import { PixelRatio, Platform } from "react-native";
 import MapView, {
   type LatLng,
   Marker,
@@ -17,6 +17,8 @@ import type { FlatMapProps, MapLine } from "../types/flatMap";
 const VIEW_PER_ALTITUDE = 2 * Math.tan(15 * RADIANS);
 const MIDDLE = { x: 0.5, y: 0.5 };
 const MOVE_MS = 300;
+/** Android takes a line's width in points, but its dashes in pixels. */
+const DASH_UNIT = Platform.OS === "android" ? PixelRatio.get() : 1;
 
 function toNative({ lat, lon }: LatLon): LatLng {
   return { latitude: lat, longitude: lon };
@@ -44,7 +46,7 @@ function ownCamera({ center, heading, zoom = MIN_ZOOM, altitude = 1 }: NativeCam
 }
 
 const Line = memo(function Line({ points, color, width, dashed, order }: MapLine & { order: number }): ReactNode {
-  const dash = dashed ? [width, 2 * width] : undefined;
+  const dash = dashed ? [width * DASH_UNIT, 2 * width * DASH_UNIT] : undefined;
   return (
     <Polyline
       coordinates={points.map(toNative)}
@@ -79,7 +81,12 @@ export function FlatMap({
   }, [camera, ready]);
 
   function reportView(): void {
-    if (ready) void map.current?.getCamera().then((shown) => on.onView(ownCamera(shown, size)));
+    if (!ready) return;
+    map.current?.getCamera().then(
+      (shown) => on.onView(ownCamera(shown, size)),
+      // The map has left the screen meanwhile.
+      () => undefined,
+    );
   }
 
   return (
@@ -112,22 +119,25 @@ export function FlatMap({
         shouldReplaceMapContent
         zIndex={-1}
       />
-      {images.map(({ id, uri, bbox: [north, south, east, west], opacity }) => (
-        <Overlay
-          key={id}
-          image={{ uri }}
-          bounds={[
-            [north, east],
-            [south, west],
-          ]}
-          opacity={opacity}
-        />
-      ))}
+      {/* Neither platform heeds an overlay's opacity. Keyed by place, one keeps its picture until the next has loaded. */}
+      {images
+        .filter(({ opacity }) => opacity > 0)
+        .map(({ uri, bbox: [north, south, east, west] }) => (
+          <Overlay
+            key={[north, south, east, west].join()}
+            image={{ uri }}
+            bounds={[
+              [north, east],
+              [south, west],
+            ]}
+          />
+        ))}
       {polygons.map(({ id, points, fill, outline }) => (
         <Polygon key={id} coordinates={points.map(toNative)} fillColor={fill} strokeColor={outline} strokeWidth={2} />
       ))}
       {lines.map((line, index) => (
-        <Line key={line.id} {...line} order={index + 1} />
+        // Android never takes the dashes off a line again.
+        <Line key={`${line.id} ${line.dashed}`} {...line} order={index + 1} />
       ))}
       {markers.map(({ id, position, label, draggable, imageUri }, index) => (
         <Marker

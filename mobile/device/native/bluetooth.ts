@@ -1,7 +1,7 @@
 import { AppError } from "@twotrack/core/contract/error";
 import { serialPair } from "@twotrack/core/obd/serialPair";
 import { PermissionsAndroid, Platform } from "react-native";
-import { BleManager, type Device, State } from "react-native-ble-plx";
+import { BleManager, type Device, ScanMode, State } from "react-native-ble-plx";
 import type { Bluetooth, Radio, SerialLink, SerialListener } from "../types/bluetooth";
 import { onScreen } from "./system";
 
@@ -15,10 +15,21 @@ const RADIOS: Partial<Record<State, Radio>> = {
 
 async function isAllowed({ ask }: { ask: boolean }): Promise<boolean> {
   if (Platform.OS !== "android") return true;
-  const { ACCESS_FINE_LOCATION, BLUETOOTH_CONNECT, BLUETOOTH_SCAN } = PermissionsAndroid.PERMISSIONS;
-  const needed = [ACCESS_FINE_LOCATION, ...(Platform.Version >= 31 ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT] : [])];
+  const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION, BLUETOOTH_CONNECT, BLUETOOTH_SCAN } =
+    PermissionsAndroid.PERMISSIONS;
+  // Android 12 ignores a request for the fine location alone.
+  const needed = [
+    ACCESS_COARSE_LOCATION,
+    ACCESS_FINE_LOCATION,
+    ...(Platform.Version >= 31 ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT] : []),
+  ];
   if (ask) await PermissionsAndroid.requestMultiple(needed);
   return (await Promise.all(needed.map((permission) => PermissionsAndroid.check(permission)))).every(Boolean);
+}
+
+/** The library refuses to end a connection that has already broken. */
+async function disconnect(device: Device): Promise<void> {
+  await device.cancelConnection().catch(() => undefined);
 }
 
 async function openSerial(device: Device, listener: SerialListener): Promise<SerialLink> {
@@ -26,9 +37,16 @@ async function openSerial(device: Device, listener: SerialListener): Promise<Ser
   const pair = serialPair((await Promise.all(services.map((service) => service.characteristics()))).flat());
   if (!pair) throw new AppError("obd.notAnAdapter");
   const { notify, write } = pair;
+  let open = true;
+  // A break is reported by both subscriptions, and closing ends the monitor with an error too.
+  function lose(): void {
+    if (!open) return;
+    open = false;
+    listener.onLost();
+  }
   const subscriptions = [
-    device.onDisconnected(() => listener.onLost()),
-    notify.monitor((error, changed) => (error ? listener.onLost() : listener.onText(atob(changed?.value ?? "")))),
+    device.onDisconnected(lose),
+    notify.monitor((error, changed) => (error ? lose() : listener.onText(atob(changed?.value ?? "")))),
   ];
   return {
     async write(text) {
@@ -37,8 +55,9 @@ async function openSerial(device: Device, listener: SerialListener): Promise<Ser
         : write.writeWithoutResponse(btoa(text)));
     },
     async close() {
+      open = false;
       for (const subscription of subscriptions) subscription.remove();
-      await device.cancelConnection();
+      await disconnect(device);
     },
   };
 }
@@ -66,7 +85,7 @@ export function createBluetooth(): Bluetooth {
     },
     scan(onFound, onFailure) {
       manager()
-        .startDeviceScan(null, null, (error, device) => {
+        .startDeviceScan(null, { scanMode: ScanMode.LowLatency }, (error, device) => {
           const name = device?.localName ?? device?.name;
           if (error) onFailure(error);
           else if (device && name) onFound({ id: device.id, name });
@@ -79,7 +98,7 @@ export function createBluetooth(): Bluetooth {
       try {
         return await openSerial(device, listener);
       } catch (error) {
-        await device.cancelConnection();
+        await disconnect(device);
         throw error;
       }
     },

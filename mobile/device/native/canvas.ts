@@ -1,5 +1,6 @@
 import {
   BlendMode,
+  FontHinting,
   ImageFormat,
   loadData,
   PaintStyle,
@@ -39,6 +40,13 @@ function pathOf(lines: Xy[][]): SkPath {
   const builder = Skia.PathBuilder.Make();
   for (const line of lines) builder.addPoly(line, false);
   return builder.detach();
+}
+
+/** By default Skia rounds each letter's width to whole pixels. Its `setSubpixel` would throw on a phone. */
+function unhinted(font: SkFont): SkFont {
+  font.setHinting(FontHinting.None);
+  font.setLinearMetrics(true);
+  return font;
 }
 
 function widthOf(text: string, font: SkFont): number {
@@ -121,7 +129,7 @@ export function createCanvas(): Canvas {
     }),
   );
   const fontOf: FontOf = ({ face, size }) => {
-    const font = getOrMake(fonts, face, () => Skia.Font(typefaces.get(face) ?? undefined, size));
+    const font = getOrMake(fonts, face, () => unhinted(Skia.Font(typefaces.get(face) ?? undefined, size)));
     font.setSize(size);
     return font;
   };

@@ -9,6 +9,7 @@ import { files } from "./storage";
 
 function pickedAt(uri: string, name?: string): PickedFile {
   const file = new File(uri);
+  if (!file.exists) throw new Error("The file is gone, or the app may not read it");
   return { name: name ?? file.name, size: file.size, read: () => file.bytes() };
 }
 

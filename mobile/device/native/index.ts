@@ -12,19 +12,21 @@ import { secrets } from "./secrets";
 import { openSocket } from "./socket";
 import { createSpeaker } from "./speaker";
 import { files, keyValues } from "./storage";
-import { clock, crypto, onScreen, system, watchConnection } from "./system";
+import { createClock, crypto, onScreen, system } from "./system";
 import { microphone, voicePlayer } from "./voice";
 import { VideoPlayer } from "./VideoPlayer";
-import { watchWifi } from "./wifi";
+import { watchNetwork } from "./network";
 import { createCrashReporter } from "./crashReporter";
 import type * as HeadUnit from "./car/headUnit";
 import { createBluetooth } from "./bluetooth";
 import { motion } from "./motion";
 
 export function createPhone(): Device {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- only a car build may load it
+  const headUnit = BUILT_WITH.carScreen ? (require("./car/headUnit") as typeof HeadUnit) : undefined;
   return {
     serverUrl: SERVER_URL,
-    clock,
+    clock: createClock(headUnit?.watchPhoneScene() ?? onScreen),
     crypto,
     system,
     keyValues,
@@ -33,8 +35,7 @@ export function createPhone(): Device {
     picker,
     sharing,
     links,
-    connected: watchConnection(),
-    onWifi: watchWifi(),
+    ...watchNetwork(),
     onScreen,
     http: getAdapter("xhr"),
     socket: openSocket,
@@ -48,8 +49,7 @@ export function createPhone(): Device {
     voicePlayer,
     VideoPlayer,
     crashReporter: BUILT_WITH.crashReports ? createCrashReporter() : undefined,
-    // eslint-disable-next-line @typescript-eslint/no-require-imports -- only a car build may load it
-    car: BUILT_WITH.carScreen ? (require("./car/headUnit") as typeof HeadUnit).createCarScreen() : undefined,
+    car: headUnit?.createCarScreen(),
     canvas: createCanvas(),
     FlatMap,
   };

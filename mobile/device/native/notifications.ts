@@ -55,10 +55,19 @@ export function createNotifications(): Notifications {
     });
   }
 
+  let asked = false;
   return {
-    permission: async () => permissionOf(await Native.getPermissionsAsync()),
-    // Android asks only once a channel exists.
-    ask: async () => permissionOf(await channelsMade.then(() => Native.requestPermissionsAsync())),
+    async permission() {
+      const answer = await Native.getPermissionsAsync();
+      // Android 13 and later say "denied" before they have ever asked.
+      return !answer.granted && answer.canAskAgain && !asked ? "unasked" : permissionOf(answer);
+    },
+    async ask() {
+      // Android asks only once a channel exists.
+      await channelsMade;
+      asked = true;
+      return permissionOf(await Native.requestPermissionsAsync());
+    },
     show: (notification) => request(notification),
     schedule: request,
     async cancel(id) {

@@ -12,8 +12,10 @@ const TASK = "twotrack-fixes";
 const EVERY_SECOND = { accuracy: Location.Accuracy.BestForNavigation, timeInterval: 1000, distanceInterval: 0 };
 
 function fixOf({ coords, timestamp }: Location.LocationObject, ellipsoidal: boolean): RawFix {
-  const { latitude: lat, longitude: lon, altitude, accuracy, speed, heading } = coords;
-  const ele = altitude === null ? null : altitude - (ellipsoidal ? geoidHeight({ lat, lon }) : 0);
+  const { latitude: lat, longitude: lon, altitude, altitudeAccuracy, accuracy, speed, heading } = coords;
+  // An unknown height is 0 on Android, and has a negative accuracy on iOS.
+  const ele =
+    !altitude || (altitudeAccuracy ?? 0) < 0 ? null : altitude - (ellipsoidal ? geoidHeight({ lat, lon }) : 0);
   // Android reports an unknown heading as 0.
   return { lat, lon, ele, t: Math.round(timestamp), accuracy: accuracy ?? NaN, speed, heading: heading || null };
 }

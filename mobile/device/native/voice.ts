@@ -8,8 +8,9 @@ import {
 } from "expo-audio";
 import { File } from "expo-file-system";
 import { Platform } from "react-native";
+import type { Stop } from "../types/system";
 import type { Microphone, VoicePlayer } from "../types/voice";
-import { PLAYBACK_MODE } from "./speaker";
+import { discard, duckMusic, PLAYBACK_MODE } from "./speaker";
 import { files } from "./storage";
 import { permissionOf } from "./system";
 
@@ -22,12 +23,15 @@ export const microphone: Microphone = {
   async record() {
     // The native constructor takes the platform's options flattened, as `useAudioRecorder` passes them.
     const recorder = new AudioModule.AudioRecorder({ ...SPEECH, ...(Platform.OS === "ios" ? ios : android) });
+    let stopDucking: Stop | undefined;
     const release = (): Promise<void> => {
       recorder.release();
+      stopDucking?.();
       return setAudioModeAsync(PLAYBACK_MODE);
     };
     try {
       await setAudioModeAsync({ ...PLAYBACK_MODE, allowsRecording: true });
+      stopDucking = duckMusic();
       await recorder.prepareToRecordAsync();
       recorder.record();
     } catch (error) {
@@ -57,10 +61,7 @@ export const voicePlayer: VoicePlayer = {
     player.play();
     return () => {
       subscription.remove();
-      // Pausing is what lets the music come back up.
-      player.pause();
-      player.remove();
-      player.release();
+      discard(player);
     };
   },
 };

@@ -1,4 +1,6 @@
 import {
+  AutoPlayModules,
+  ErrorUtil,
   HybridAutoPlay,
   HybridVoice,
   type ImageButton,
@@ -8,11 +10,15 @@ import {
   type RootComponentInitialProps,
   setIconFont,
 } from "@iternio/react-native-auto-play";
+import { AppError } from "@twotrack/core/contract/error";
 import type { Size } from "@twotrack/core/geo/camera";
 import { type ReactNode, useEffect } from "react";
+import { Platform } from "react-native";
 import { createStore, useStore } from "zustand";
 import { CarMap } from "../../../components/car/CarMap";
 import type { CarButton, CarDisplay, CarScreen } from "../../types/car";
+import type { Watched } from "../../types/system";
+import { watched } from "../watched";
 import { BUTTON_GLYPHS, glyph, maneuverOf, tripPoints } from "./parts";
 
 const ALERT_MS = 10 * 60_000;
@@ -72,6 +78,33 @@ function showList({ list }: CarDisplay, before?: CarDisplay): void {
   }).push();
 }
 
+async function listen(maxSeconds: number, listeningText: string): Promise<Uint8Array> {
+  if (!HybridVoice.hasVoiceInputPermission() && !(await HybridVoice.requestVoiceInputPermission()))
+    throw new AppError("convoy.microphoneRefused");
+  const limitMs = maxSeconds * 1000;
+  try {
+    // A pause for thought must not end the message.
+    const { audio } = await HybridVoice.startVoiceInput({
+      listeningText,
+      maxDurationMs: limitMs,
+      silenceThresholdMs: limitMs,
+      preferSpeechToText: false,
+    });
+    return new Uint8Array(audio ?? new ArrayBuffer(0));
+  } catch (error) {
+    if (ErrorUtil.isVoiceInputCanceledError(error)) return new Uint8Array();
+    throw error;
+  }
+}
+
+/** While CarPlay shows the app, iOS calls it active on a locked phone too, though its timers stand still. */
+export function watchPhoneScene(): Watched<boolean> | undefined {
+  if (Platform.OS !== "ios") return undefined;
+  return watched(false, (set) =>
+    HybridAutoPlay.addListenerRenderState(AutoPlayModules.App, (state) => set(state !== "didDisappear")),
+  );
+}
+
 /** CarPlay and Android Auto. Importing this module creates native objects, so only a car build may. */
 export function createCarScreen(): CarScreen {
   const store = createStore<{ size: Size | null; display?: CarDisplay }>(() => ({ size: null }));
@@ -127,18 +160,7 @@ export function createCarScreen(): CarScreen {
       showAlert(display, before);
       showList(display, before);
     },
-    async listen(maxSeconds, listeningText) {
-      if (!HybridVoice.hasVoiceInputPermission()) await HybridVoice.requestVoiceInputPermission();
-      const limitMs = maxSeconds * 1000;
-      // A pause for thought must not end the message.
-      const { audio } = await HybridVoice.startVoiceInput({
-        listeningText,
-        maxDurationMs: limitMs,
-        silenceThresholdMs: limitMs,
-        preferSpeechToText: false,
-      });
-      return new Uint8Array(audio ?? new ArrayBuffer(0));
-    },
+    listen,
     stopListening: () => HybridVoice.stopVoiceInput(),
   };
 }
