@@ -64,6 +64,13 @@ export async function ensureDatabase(name?: string): Promise<string> {
   return url;
 }
 
+/** Not WITH (FORCE), which is refused to an ordinary role while autovacuum is at work. */
 export function dropDatabase(name: string): Promise<void> {
-  return administer((client) => client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`));
+  return administer(async (client) => {
+    await client.query(
+      "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user",
+      [name],
+    );
+    await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
+  });
 }
