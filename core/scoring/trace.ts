@@ -3,7 +3,7 @@ import { filterFix, FRESH_FILTER } from "../fixes/filter";
 import type { Fix } from "../fixes/fix";
 
 /** A time (8 bytes), two coordinates (4 each) and whether a break came before. */
-const POINT_BYTES = 17;
+export const POINT_BYTES = 17;
 const STEPS_PER_DEGREE = 1e7;
 
 /** A good fix as a trace keeps it. The phone scores this, not the fix, so that a replay sees the very same numbers. */

@@ -89,15 +89,14 @@ export class Outbox extends Observable<{ items: OutboxItem[] }> {
 
   /** Resolves to the id once the item is stored. An id that is queued already has its item replaced. */
   add(kind: string, payload: unknown, id: string = this.base.device.crypto.uuid()): Promise<string> {
-    const { device, records, faults } = this.base;
+    const { device, records, arrears, faults } = this.base;
     const ownerId = this.carriers.get(kind)?.needsNoAccount ? null : this.account.accountId;
     return this.inOrder(async () => {
       const order = this.all.find((item) => item.id === id)?.order ?? (this.all[this.all.length - 1]?.order ?? 0) + 1;
       const item = { id, kind, payload, ownerId, order, addedAt: device.clock.now(), refused: null };
-      await records.put(ITEM, item, id).catch((error: unknown) => {
-        if (this.carriers.get(kind)?.priority !== PRIORITY.sos) throw error;
-        faults.report(error);
-      });
+      const stored = records.put(ITEM, item, id);
+      if (this.carriers.get(kind)?.priority !== PRIORITY.sos) await stored;
+      else await stored.catch(arrears.owing(id, () => this.storeIfWaiting(item))).catch(faults.report);
       this.replace(id, item);
       return id;
     });
@@ -187,6 +186,10 @@ export class Outbox extends Observable<{ items: OutboxItem[] }> {
     for (const item of adopted) item.ownerId = accountId;
     this.show(this.all);
     for (const item of adopted) await this.base.records.put(ITEM, item, item.id);
+  }
+
+  private async storeIfWaiting(item: OutboxItem): Promise<void> {
+    if (this.all.includes(item)) await this.base.records.put(ITEM, item, item.id);
   }
 
   private update(item: OutboxItem): Promise<void> {

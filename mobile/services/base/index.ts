@@ -1,6 +1,7 @@
 import { type Settings, settingsSchema } from "@twotrack/core/contract/settings";
 import type { Device } from "../../device/device";
 import { Locator } from "../location/locator";
+import { Arrears } from "../storage/arrears";
 import { Records } from "../storage/records";
 import { StoredValue } from "../storage/storedValue";
 import { Api } from "./api";
@@ -15,6 +16,7 @@ export interface BaseServices {
   faults: Faults;
   schedule: Schedule;
   records: Records;
+  arrears: Arrears;
   settings: StoredValue<Settings>;
   words: Words;
   connection: Connection;
@@ -26,9 +28,10 @@ export async function createBaseServices(device: Device): Promise<BaseServices> 
   const faults = new Faults();
   const schedule = new Schedule(device.clock, faults);
   const records = new Records(device);
+  const arrears = new Arrears(schedule);
   const settings = await StoredValue.open(records, { name: "settings", schema: settingsSchema });
   const words = new Words(settings, device.system);
   const connection = new Connection(device.connected, schedule);
   const locator = new Locator({ device, schedule, faults, words });
-  return { device, faults, schedule, records, settings, words, connection, api: new Api(device), locator };
+  return { device, faults, schedule, records, arrears, settings, words, connection, api: new Api(device), locator };
 }

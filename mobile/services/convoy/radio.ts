@@ -40,11 +40,13 @@ export class Radio extends Observable<{ notes: VoiceNote[]; playing: VoiceNote |
   }
 
   async take(arrived: VoiceNote[]): Promise<void> {
-    const { records, faults } = this.given;
+    const { arrears, records, faults } = this.given;
     const news = arrived.filter(({ revision }) => revision > this.revision);
     if (news.length > 0) {
       this.set({ notes: [...this.state.notes, ...news].slice(-LISTED_VOICE_MESSAGES) });
-      await records.put(NOTES, this.state.notes, this.seat.convoy.id).catch(faults.report);
+      await arrears
+        .insist(NOTES.name, () => records.put(NOTES, this.state.notes, this.seat.convoy.id))
+        .catch(faults.report);
     }
     for (const note of news) if (note.senderId !== this.seat.memberId) this.queue.push({ note, askedFor: false });
     void this.playOn();

@@ -219,9 +219,10 @@ export class Sos extends Observable<{ alerts: Alert[]; inFront: boolean }> {
   }
 
   private keep(all: Alert[]): Promise<void> {
+    const { arrears, records, faults } = this.given;
     const active = all.filter(isActive);
     const alerts = [...all.filter((alert) => !isActive(alert)).slice(-RESOLVED_KEPT), ...active];
     this.set({ alerts, inFront: this.state.inFront && active.length > 0 });
-    return this.given.records.put(ALERTS, alerts).catch(this.given.faults.report);
+    return arrears.insist(ALERTS.name, () => records.put(ALERTS, this.state.alerts)).catch(faults.report);
   }
 }

@@ -11,7 +11,7 @@ export class Documents<Value> extends Observable<{ open: Record<string, Value | 
   private readonly pointer: RecordKind<string>;
 
   constructor(
-    private readonly base: Pick<BaseServices, "device" | "records">,
+    private readonly base: Pick<BaseServices, "device" | "records" | "arrears">,
     private readonly kind: RecordKind<Value>,
   ) {
     super({ open: {} });
@@ -52,9 +52,15 @@ export class Documents<Value> extends Observable<{ open: Record<string, Value | 
 
   /** In memory first, so that a full disk stops no scoring and loses no edit. */
   private async write(id: string, value: Value | null): Promise<void> {
-    const { records, device } = this.base;
     if (value === this.state.open[id]) return;
     this.show(id, value);
+    const saveInTurn = (): Promise<void> => this.inOrder(() => this.save(id));
+    await this.save(id).catch(this.base.arrears.owing(`${this.kind.name}/${id}`, saveInTurn));
+  }
+
+  private async save(id: string): Promise<void> {
+    const { records, device } = this.base;
+    const value = this.state.open[id] ?? null;
     const replaced = await records.get(this.pointer, id);
     if (value === null) await records.remove(this.pointer, id);
     else await records.put(this.pointer, await records.putFile(this.kind, value), id);

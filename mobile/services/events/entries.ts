@@ -93,8 +93,10 @@ export class OwnEntries {
   }
 
   private async report(eventId: string, change: (own: OwnEntry) => Partial<OwnEntry>): Promise<void> {
-    await this.given.shelf.entries.change(eventId, (own) => ({ ...own, ...change(own) }));
-    await this.queue(eventId);
+    const { shelf, arrears } = this.given;
+    await shelf.entries
+      .change(eventId, (own) => ({ ...own, ...change(own) }))
+      .finally(() => arrears.insist(`${SCORES}/${eventId}`, () => this.queue(eventId)));
   }
 
   private async upload(eventId: string): Promise<void> {

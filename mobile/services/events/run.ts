@@ -131,7 +131,7 @@ export class EventRun extends Observable<RunState> {
     const point = tracePointOf({ ...fix, afterBreak: this.justResumed ? !goesOnFrom(last, fix) : fix.afterBreak });
     this.justResumed = false;
     const overlap = before.scored === 0 && last ? [last] : [];
-    await this.traces.append(before.piece, [...overlap, point]).catch(this.given.faults.report);
+    await this.traces.append(before.piece, before.scored, [...overlap, point]).catch(this.given.faults.report);
     const { run, passages } = await this.score({ ...before, scored: before.scored + overlap.length }, point);
     this.set({ latest: { fix, passages } });
     if (run.scored >= PIECE_POINTS) await this.nextPiece(run);
@@ -166,11 +166,18 @@ export class EventRun extends Observable<RunState> {
         Math.max(Math.round(this.given.device.clock.now()), run.scoring.last?.t ?? 0),
       );
       await this.nextPiece(run, false);
+    } catch (error) {
+      this.given.arrears.owing(run.piece.path, () => this.inOrder(() => this.endOnDisk(run)))(error);
     } finally {
       this.release?.();
       this.stopEndWatch?.();
       this.set({ run: null, latest: null });
     }
+  }
+
+  private async endOnDisk(run: Run): Promise<void> {
+    await this.traces.close(run.piece);
+    if (!this.state.run) await this.bookmark(run, false);
   }
 
   private bookmark({ piece, scored, scoring }: Run, running: boolean = true): Promise<void> {
