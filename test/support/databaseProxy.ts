@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { connect, createServer, type Socket } from "node:net";
+import { type AddressInfo, connect, createServer, type Socket } from "node:net";
 import { pipeline } from "node:stream";
 import pg from "pg";
 
@@ -13,7 +13,9 @@ export async function databaseProxy(connectionString: string) {
     pipeline(socket, database, socket, () => undefined);
   });
   await once(proxy.listen(0, "127.0.0.1"), "listening");
-  const address = Object.assign(new URL(connectionString), { host: `127.0.0.1:${proxy.address().port}` });
+  const address = Object.assign(new URL(connectionString), {
+    host: `127.0.0.1:${(proxy.address() as AddressInfo).port}`,
+  });
   return {
     url: address.href,
     down() {

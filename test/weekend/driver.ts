@@ -1,0 +1,161 @@
+import { hasCode } from "@twotrack/core/contract/error";
+import type { Event } from "@twotrack/core/contract/event";
+import type { Route } from "@twotrack/core/contract/route";
+import type { MeasuredLine } from "@twotrack/core/geo/line";
+import type { LinePoint } from "@twotrack/core/geo/point";
+import type { Ride } from "@twotrack/mobile/services/convoy/ride";
+import { isActive } from "@twotrack/mobile/services/convoy/sos";
+import { Disk } from "../../dev/standins/disk";
+import { mumble } from "../../dev/standins/voice";
+import { type App, killApp, launchApp } from "../support/app";
+import type { Cluster } from "./cluster";
+import type { Deed, Mishap } from "./script";
+import type { Traffic } from "./traffic";
+
+export const SPEED = 8;
+const MOST_SKEW_MS = 3 * 3_600_000;
+
+export interface World {
+  cluster: Cluster;
+  traffic: Traffic;
+  /** How far the simulation's true time is ahead of the machine's. */
+  aheadMs: number;
+}
+
+/** Only a full disk may refuse a driver, and it says so. */
+function unlessDiskFull(error: unknown): void {
+  if (!hasCode(error, "common.diskFull")) throw error;
+}
+
+/** One person and their phone. It notes what they did and what they were told, for the audit. */
+export class Driver implements Record<Deed | Mishap, () => unknown> {
+  app!: App;
+  readonly spoke: string[] = [];
+  readonly called: string[] = [];
+  readonly played: string[] = [];
+  readonly alarmed: string[] = [];
+  readonly faults: string[] = [];
+  private skewMs = 0;
+  private stopNoting?: () => void;
+
+  constructor(
+    private readonly world: World,
+    readonly number: number,
+    readonly random: () => number,
+  ) {}
+
+  get ride(): Ride {
+    return this.app.convoys.state.ride!;
+  }
+
+  get name(): string {
+    return `Car ${this.number}`;
+  }
+
+  /** Up and down the line all day. */
+  placeAt(line: MeasuredLine, second: number): LinePoint {
+    const drivenM = (this.number + second * SPEED) % (2 * line.lengthM);
+    return line.pointAt(line.lengthM - Math.abs(line.lengthM - drivenM));
+  }
+
+  async launch(disk: Disk = new Disk(), hasSignal: boolean = true): Promise<void> {
+    const { cluster, traffic, aheadMs } = this.world;
+    const url = (): string => cluster.urlFor(this.number);
+    const host = { disk, serverUrl: url(), http: traffic.http(url), socket: traffic.socket(url) };
+    this.app = await launchApp(host, ({ signal, clock, log, notifications }) => {
+      signal.set(hasSignal);
+      clock.move(aheadMs + this.skewMs);
+      log.watch((lines) => this.played.push(...(/^played: .*\/(.*)\./.exec(lines.at(-1)!)?.slice(1) ?? [])));
+      const show = notifications.show.bind(notifications);
+      notifications.show = (notice) => {
+        if (notice.channel === "alarm") this.alarmed.push(notice.id);
+        return show(notice);
+      };
+    });
+    const { faults, convoys } = this.app;
+    const note = ({ latest }: typeof faults.state): void => {
+      if (latest && latest.problem.code !== "common.diskFull") this.faults.push(`${(latest.error as Error).stack}`);
+    };
+    note(faults.state);
+    this.stopNoting = faults.store.subscribe(note);
+    await convoys.askPermissions();
+  }
+
+  /** The phone then rides in a pocket, with its screen off. */
+  async setOff(route: Route, { id, code, categories }: Event): Promise<void> {
+    const { events, recorder, guide, phone } = this.app;
+    await events.sync.register(code, { driverName: this.name, vehicleLabel: "4x4", categoryId: categories[0].id });
+    await events.run.start(id);
+    await recorder.start();
+    phone.onScreen.set(false);
+    await guide.start(route);
+  }
+
+  /** Half of the phones stamp a fix with the satellites' time, and the others with their own. */
+  async drive(line: MeasuredLine, second: number): Promise<void> {
+    const { phone, guide, sos } = this.app;
+    const t = phone.clock.now() - (this.number % 4 < 2 ? 0 : this.skewMs);
+    await phone.receiver.deliver([{ ...this.placeAt(line, second), t, accuracy: 5, speed: SPEED, heading: null }]);
+    if (!guide.state.guidance) throw new Error(`${this.name} is no longer guided`);
+    if (guide.state.guidance.state.arrived) await guide.reverse();
+    if (sos.state.inFront) await sos.putAside().catch(unlessDiskFull);
+  }
+
+  async makeCamp(): Promise<void> {
+    const { events, recorder, guide, phone } = this.app;
+    await guide.stop();
+    phone.onScreen.set(true);
+    await events.run.finish();
+    await recorder.stop();
+  }
+
+  async talk(): Promise<void> {
+    await this.app.talk.send(this.ride.seat.key, mumble(1)).then((id) => this.spoke.push(id), unlessDiskFull);
+  }
+
+  async callForHelp(): Promise<void> {
+    const { sos } = this.app;
+    if (!sos.state.alerts.some((alert) => alert.mine && isActive(alert))) this.called.push(await sos.raise(this.ride));
+  }
+
+  /** An SOS stands until it has reached the whole convoy. */
+  async callOffOnceHeard(convoy: Driver[]): Promise<void> {
+    const { sos } = this.app;
+    const own = sos.state.alerts.find((alert) => alert.mine && isActive(alert));
+    if (own && convoy.every((other) => other === this || other.alarmed.includes(own.id)))
+      await sos.resolve(own).catch(unlessDiskFull);
+  }
+
+  loseSignal(): void {
+    this.app.phone.signal.set(false);
+  }
+
+  findSignal(): void {
+    this.app.phone.signal.set(true);
+  }
+
+  fillDisk(): void {
+    this.app.phone.disk.freeBytes = 0;
+  }
+
+  freeDisk(): void {
+    this.app.phone.disk.freeBytes = new Disk().freeBytes;
+  }
+
+  misadjustClock(): void {
+    const skewMs = Math.round((2 * this.random() - 1) * MOST_SKEW_MS);
+    this.app.phone.clock.move(skewMs - this.skewMs);
+    this.skewMs = skewMs;
+  }
+
+  switchOff(): void {
+    if (this.app) killApp(this.app.phone);
+  }
+
+  async kill(): Promise<void> {
+    const hasSignal = this.app.phone.signal.current();
+    this.stopNoting?.();
+    await this.launch(killApp(this.app.phone), hasSignal);
+    this.app.phone.onScreen.set(false);
+  }
+}
