@@ -2,6 +2,7 @@ import { MAX_NAME_LENGTH, nameSchema } from "@twotrack/core/contract/basics";
 import { reasonSchema, SCORE_LIMITS } from "@twotrack/core/contract/score";
 import { METRES_PER_FOOT, METRES_PER_MILE } from "@twotrack/core/geo/units";
 import type { z } from "zod";
+import { readDecimal, typedDecimal } from "../../services/base/typedDecimal";
 import type { Input } from "../useForm";
 import { useWords } from "../useWords";
 
@@ -12,10 +13,6 @@ const UNITS: Record<"metric" | "imperial", Record<Measure, [string, number]>> = 
   metric: { short: ["m", 1], long: ["km", 1000], speed: ["km/h", 1] },
   imperial: { short: ["ft", METRES_PER_FOOT], long: ["mi", METRES_PER_MILE], speed: ["mph", METRES_PER_MILE / 1000] },
 };
-
-function typedNumber(text: string): number {
-  return /^\d*[.,]?\d+$/.test(text.trim()) ? Number(text.replace(",", ".")) : NaN;
-}
 
 interface Inputs {
   name(initial: string, label?: string): Input<string>;
@@ -44,14 +41,13 @@ export function useInputs(): Inputs {
     number(label, value, schema, measure) {
       const [unit, worth] = measure ? UNITS[format.units][measure] : ["", 1];
       const [least, most] = [Math.ceil((schema.minValue ?? 0) / worth), Math.floor((schema.maxValue ?? 0) / worth)];
-      const shown = value === null ? "" : String(Number((value / worth).toFixed(measure === "short" ? 0 : 3)));
-      const initial = format.language === "de" ? shown.replace(".", ",") : shown;
+      const initial = value === null ? "" : typedDecimal(value / worth, measure === "short" ? 0 : 3, format);
       return {
         label: unit ? `${label} (${unit})` : label,
         initial,
         inputMode: schema.isInt ? "numeric" : "decimal",
         error: t(schema.isInt ? "events.form.whole" : "events.form.number", { least, most }),
-        read: (text) => (value !== null && text === initial ? value : schema.safeParse(typedNumber(text) * worth).data),
+        read: (text) => (value !== null && text === initial ? value : schema.safeParse(readDecimal(text) * worth).data),
       };
     },
   };

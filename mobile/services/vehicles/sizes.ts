@@ -1,6 +1,7 @@
 import { VEHICLE_RANGES } from "@twotrack/core/contract/vehicle";
 import { METRES_PER_FOOT } from "@twotrack/core/geo/units";
 import type { Format } from "../base/format";
+import { readDecimal, typedDecimal } from "../base/typedDecimal";
 
 export type Size = keyof typeof VEHICLE_RANGES;
 export const SIZES = Object.keys(VEHICLE_RANGES) as Size[];
@@ -13,18 +14,16 @@ export function sizeUnit(size: Size, { units }: Format): { name: string; worth: 
   return size === "weightT" ? { name: "lb", worth: TONNES_PER_POUND } : { name: "ft", worth: METRES_PER_FOOT };
 }
 
-/** As a driver would type it: no unit, no grouping and no idle zeros. */
 export function typedSize(size: Size, value: number, format: Format): string {
   const { name, worth } = sizeUnit(size, format);
-  const text = String(Number((value / worth).toFixed(name === "lb" ? 0 : name === "ft" ? 1 : 2)));
-  return format.language === "de" ? text.replace(".", ",") : text;
+  return typedDecimal(value / worth, name === "lb" ? 0 : name === "ft" ? 1 : 2, format);
 }
 
 export function sizeText(size: Size, value: number, format: Format): string {
   return `${typedSize(size, value, format)}\u00A0${sizeUnit(size, format).name}`;
 }
 
-/** Takes a comma or a point. NaN for anything that is not a plain number. */
+/** Metres or tonnes, or NaN. */
 export function readSize(size: Size, typed: string, format: Format): number {
-  return /^\s*\d*[.,]?\d+\s*$/.test(typed) ? Number(typed.replace(",", ".")) * sizeUnit(size, format).worth : NaN;
+  return readDecimal(typed) * sizeUnit(size, format).worth;
 }
