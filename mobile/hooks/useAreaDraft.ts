@@ -26,9 +26,11 @@ export function useAreaDraft(viewpoint: Viewpoint): AreaDraft {
   const { reader } = useServices();
   const { t } = useWords();
   const [bbox, setBbox] = useState<Bbox | null>(null);
-  const fitToView = (): void => setBbox(bboxOf([viewpoint.placeAt(0.16, 0.18), viewpoint.placeAt(0.86, 0.68)]));
+  const fitDownTo = (share: number): void =>
+    setBbox(bboxOf([viewpoint.placeAt(0.16, 0.18), viewpoint.placeAt(0.86, share)]));
   const laidOut = useWatch(viewpoint, ({ frame }) => frame !== null);
-  if (laidOut && !bbox) fitToView();
+  // The panel is not measured yet, and must not come to hide the lower corners.
+  if (laidOut && !bbox) fitDownTo(0.55);
 
   const outline = useCallback((zoom: number) => (bbox ? tilesIn(bbox, zoom) : []), [bbox]);
 
@@ -48,7 +50,7 @@ export function useAreaDraft(viewpoint: Viewpoint): AreaDraft {
   return {
     bbox,
     outline,
-    fitToView,
+    fitToView: () => fitDownTo(0.8),
     suggestName,
     moveCorner: (corner, to) => bbox && setBbox(bboxOf([to, cornersOf(bbox)[(corner + 2) % 4]])),
   };

@@ -38,8 +38,11 @@ export function DrawAreaScreen(): ReactNode {
       flat
       viewpoint={viewpoint}
       onMarkerDrop={(id, place) => moveCorner(Number(id), place)}
-      top={<MapTitle title={t("areas.draw")} subtitle={t("areas.drawHint")} />}
-      leftButtons={<RoundButton icon="scan" label={t("areas.fitToView")} onPress={fitToView} />}
+      top={
+        <MapTitle title={t("areas.draw")} subtitle={t("areas.drawHint")}>
+          <RoundButton icon="scan" label={t("areas.fitToView")} onPress={fitToView} />
+        </MapTitle>
+      }
       sheet={{ summary: <AreaOffer outline={outline} sheets={offered} onDownload={download} /> }}
     />
   );

@@ -5,7 +5,7 @@ import { CourseParts } from "@twotrack/core/scoring/courseIndex";
 import { type ReactNode, useMemo, useState } from "react";
 import { StandingRow } from "../../components/events/StandingRow";
 import { WithEvent } from "../../components/events/WithEvent";
-import { EmptyState, List, Loading, Page, RoundButton, Segmented } from "../../components/ui";
+import { EmptyState, Label, List, Loading, Page, RoundButton, Segmented } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useStandings } from "../../hooks/events/useStandings";
 import { useNow } from "../../hooks/useNow";
@@ -40,6 +40,8 @@ function Standings({ event }: { event: Event }): ReactNode {
     [ALL, t("events.board.all")],
     ...event.categories.map(({ id, name }) => [id, name]),
   ]);
+  const shown = board?.standings.filter((standing) => categoryId === ALL || standing.categoryId === categoryId) ?? [];
+  const mixed = categoryId === ALL && event.categories.length > 1;
   const waiting = online ? (
     <Loading />
   ) : (
@@ -63,10 +65,17 @@ function Standings({ event }: { event: Event }): ReactNode {
       }
     >
       <List
-        items={board?.standings.filter((standing) => categoryId === ALL || standing.categoryId === categoryId) ?? []}
+        items={shown}
         keyOf={({ id }) => id}
-        show={(standing) => (
-          <StandingRow standing={standing} notes={notesOn(standing)} isOwn={standing.id === listed?.entryId} />
+        show={(standing, index) => (
+          <>
+            {mixed && standing.categoryId !== shown[index - 1]?.categoryId && (
+              <Label kind="heading" role="heading">
+                {categories[standing.categoryId]}
+              </Label>
+            )}
+            <StandingRow standing={standing} notes={notesOn(standing)} isOwn={standing.id === listed?.entryId} />
+          </>
         )}
         above={
           event.categories.length > 1 && (

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
+import { View } from "react-native";
 import { ConvoyButtons, ConvoyNews } from "../../components/convoy/ConvoyBar";
 import { GuideAdvice } from "../../components/guide/GuideAdvice";
 import { NextStepCard } from "../../components/guide/NextStepCard";
@@ -9,11 +10,12 @@ import { LocationPrompt } from "../../components/map/LocationPrompt";
 import { MapStage } from "../../components/map/MapStage";
 import { TouchLock } from "../../components/map/TouchLock";
 import { EngineStrip } from "../../components/obd/EngineStrip";
-import { RoundButton } from "../../components/ui";
+import { Button, layout, RoundButton } from "../../components/ui";
 import { AlertButton } from "../../components/weather/AlertButton";
 import { useServices } from "../../contexts/ServicesContext";
 import { useConvoyScene } from "../../hooks/useConvoyScene";
 import { useGuideScene } from "../../hooks/useGuideScene";
+import { useRide } from "../../hooks/useRide";
 import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
@@ -32,10 +34,21 @@ export function NavigationScreen(): ReactNode {
   const viewpoint = useViewpoint(GUIDE_ZOOM);
   const course = useWatch(guide, ({ guidance }) => guidance?.course);
   const muted = useWatch(guide, (state) => state.muted);
+  const riding = useRide() !== null;
   useEffect(() => {
     if (!course && navigation.isFocused()) navigation.goBack();
   }, [course, navigation]);
 
+  const mute = {
+    icon: muted ? "volume-mute" : "volume-high",
+    label: t(muted ? "guide.unmute" : "guide.mute"),
+    onPress: () => guide.mute(!muted),
+  } as const;
+  const toMap = {
+    icon: "map-outline",
+    label: t("map.title"),
+    onPress: () => navigation.navigate("Tabs", { screen: "Map" }, { pop: true }),
+  } as const;
   return (
     <MapStage
       driving
@@ -46,30 +59,36 @@ export function NavigationScreen(): ReactNode {
           <Live show={(guidance) => <NextStepCard guidance={guidance} viewpoint={viewpoint} />} />
           <Live show={(guidance) => <GuideAdvice guidance={guidance} />} />
           <LocationPrompt />
-          <EngineStrip />
+        </>
+      }
+      notices={
+        <>
           <ConvoyNews />
+          <EngineStrip />
         </>
       }
       sheet={{
         summary: <Live show={(guidance) => <TripSummary guidance={guidance} />} />,
-        details: <Live show={(guidance) => <TripDetails guidance={guidance} />} />,
+        details: (
+          <>
+            {/* In a convoy, Talk and SOS take the place of these two on the map. */}
+            {riding && (
+              <View style={layout.row}>
+                <Button large kind="quiet" {...mute} style={layout.fill} />
+                <Button large kind="quiet" {...toMap} style={layout.fill} />
+              </View>
+            )}
+            <Live show={(guidance) => <TripDetails guidance={guidance} />} />
+          </>
+        ),
       }}
       leftButtons={
         <>
           <ConvoyButtons />
-          <RoundButton
-            icon={muted ? "volume-mute" : "volume-high"}
-            label={t(muted ? "guide.unmute" : "guide.mute")}
-            active={muted}
-            onPress={() => guide.mute(!muted)}
-          />
+          {!riding && <RoundButton {...mute} active={muted} />}
           <TouchLock />
           <AlertButton />
-          <RoundButton
-            icon="map-outline"
-            label={t("map.title")}
-            onPress={() => navigation.navigate("Tabs", { screen: "Map" }, { pop: true })}
-          />
+          {!riding && <RoundButton {...toMap} />}
         </>
       }
     />

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
+import { useLowWindow } from "../../hooks/useLowWindow";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { LocationPrompt } from "../map/LocationPrompt";
@@ -9,14 +9,12 @@ import { TappableBanner } from "./ConvoyBar";
 import { ConvoyRoute } from "./ConvoyRoute";
 import type { RideProps } from "./WithRide";
 
-const LOW_WINDOW = 600;
-
 /** One at a time, and in a low window only as a banner, so that SOS is never pushed off the screen. */
 export function ConvoyPrompts({ ride }: RideProps): ReactNode {
   const { locator, device } = useServices();
   const { t } = useWords();
   const navigation = useNavigation();
-  const low = useWindowDimensions().height < LOW_WINDOW;
+  const low = useLowWindow();
   const refused = useWatch(locator, ({ foreground }) => foreground === "refused");
   const { isNews } = useWatch(ride.route);
   if (!low) return refused ? <LocationPrompt /> : <ConvoyRoute ride={ride} asNews />;

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { SOLID } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { useDownloadCorridor } from "../../hooks/useDownloadCorridor";
+import { useLowWindow } from "../../hooks/useLowWindow";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import type { Guidance } from "../../services/guide/guide";
@@ -27,7 +28,7 @@ function Advice({ icon, text, children }: { icon: IconName; text: string; childr
   );
 }
 
-function MapWarning({ guidance }: { guidance: Guidance }): ReactNode {
+function MapWarning({ guidance, crowdedOut }: { guidance: Guidance; crowdedOut: boolean }): ReactNode {
   const { areas, guide } = useServices();
   const { t } = useWords();
   const download = useDownloadCorridor();
@@ -37,7 +38,7 @@ function MapWarning({ guidance }: { guidance: Guidance }): ReactNode {
   const sheets = useWatch(areas, (state) => state.sheets);
   const metres = useMemo(() => (due ? unmappedM(line, sheets) : 0), [due, line, sheets]);
   if (!due && !dismissed) setDismissed(true);
-  if (metres === 0) return null;
+  if (metres === 0 || crowdedOut) return null;
   return (
     <Advice icon="cloud-offline" text={t("guide.unmapped", { metres })}>
       <RoundButton
@@ -72,6 +73,7 @@ export function GuideAdvice({ guidance }: { guidance: Guidance }): ReactNode {
   const { guide } = useServices();
   const { t, format } = useWords();
   const routing = useWatch(guide, (status) => status.routing);
+  const low = useLowWindow();
   const { state, detour } = guidance;
   if (state.arrived) return null;
   const away = state.joinedAtM === null ? state.offSince !== null : isOffTrack(state);
@@ -91,7 +93,7 @@ export function GuideAdvice({ guidance }: { guidance: Guidance }): ReactNode {
           <RoundButton kind="inset" icon="close" label={t("guide.dropDetour")} onPress={() => guide.dropDetour()} />
         </Advice>
       )}
-      <MapWarning guidance={guidance} />
+      <MapWarning guidance={guidance} crowdedOut={low && Boolean(away || routing || detour)} />
       {!away && state.joinedAtM !== null && <HazardBanner guidance={guidance} />}
     </>
   );

@@ -16,6 +16,8 @@ import { SceneView, type SceneViewProps } from "./SceneView";
 interface MapStageProps extends SceneViewProps {
   /** Cards above the map, or in landscape at its upper left. */
   top?: ReactNode;
+  /** Small news that floats over the map, and so takes no room from the cards and buttons. */
+  notices?: ReactNode;
   /** A card below the map, or in landscape at its lower left. */
   bottom?: ReactNode;
   /** A panel in place of `bottom`. */
@@ -33,6 +35,8 @@ interface MapStageProps extends SceneViewProps {
 
 const GAP = 12;
 const SIDE_COLUMN = 340;
+/** On less map than this, the buttons at both sides reach up to the banners. */
+const ROOMY_HEIGHT = 480;
 
 /** A screen that is hidden measures as nothing, which is no news. */
 function onMeasured(take: (size: Size) => void): (event: LayoutChangeEvent) => void {
@@ -46,6 +50,7 @@ function onMeasured(take: (size: Size) => void): (event: LayoutChangeEvent) => v
 /** A full-bleed map with floating cards and controls, which every map screen is. */
 export function MapStage({
   top,
+  notices,
   bottom,
   sheet,
   rightButtons,
@@ -72,6 +77,7 @@ export function MapStage({
     bottom: beside || !(bottom || sheet) ? safeBottom : bottomHeight,
     left: safe.left + (inColumn ? SIDE_COLUMN : 0),
   };
+  const cramped = size !== undefined && size.height - covered.top - covered.bottom < ROOMY_HEIGHT;
   useEffect(() => {
     if (size)
       viewpoint.laidOut(size, {
@@ -86,7 +92,15 @@ export function MapStage({
     <View style={styles.stage} onLayout={onMeasured(setSize)}>
       {size && <SceneView {...scene} size={size} />}
       <View style={[styles.over, layout.seeThrough, covered]}>
-        <View style={[styles.banners, layout.seeThrough, beside && !inColumn && { marginTop: topHeight - safe.top }]}>
+        <View
+          style={[
+            styles.banners,
+            layout.seeThrough,
+            cramped && !bare && styles.betweenButtons,
+            beside && !inColumn && { marginTop: topHeight - safe.top },
+          ]}
+        >
+          {notices}
           <MapBanners viewpoint={viewpoint} />
         </View>
         <View style={[styles.buttons, layout.seeThrough]}>
@@ -133,6 +147,7 @@ const styles = StyleSheet.create({
   stage: { flex: 1, overflow: "hidden" },
   over: { position: "absolute" },
   banners: { gap: 6, padding: GAP },
+  betweenButtons: { paddingHorizontal: GAP + TOUCH.glove + 6 },
   buttons: { position: "absolute", inset: GAP, flexDirection: "column-reverse", alignContent: "flex-start", gap: 8 },
   stack: { flex: 1, flexDirection: "column-reverse", flexWrap: "wrap", alignContent: "flex-start", gap: 8 },
   abreast: { flexDirection: "row", alignContent: "flex-end" },

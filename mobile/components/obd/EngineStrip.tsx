@@ -48,6 +48,15 @@ export function EngineStrip(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  strip: { alignSelf: "center", flexDirection: "row", gap: 18, paddingVertical: 6 },
+  strip: {
+    alignSelf: "center",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    maxWidth: "100%",
+    gap: 8,
+    paddingHorizontal: 8,
+    paddingVertical: 6,
+  },
   reading: { gap: 4 },
 });

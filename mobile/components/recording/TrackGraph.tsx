@@ -9,7 +9,7 @@ import { useColors } from "../../contexts/ThemeContext";
 import { useWords } from "../../hooks/useWords";
 import { Icon, type IconName, Label } from "../ui";
 
-const HEIGHT = 84;
+const HEIGHT = 68;
 /** So that a flat trip does not look like mountains. */
 const LEAST_RANGE_M = 60;
 const STEPS_BY_READER = 5;

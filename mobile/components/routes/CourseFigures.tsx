@@ -1,13 +1,16 @@
 import { climbOf } from "@twotrack/core/geo/climb";
 import type { LinePoint } from "@twotrack/core/geo/point";
 import { type ReactNode, useMemo } from "react";
+import { useLowWindow } from "../../hooks/useLowWindow";
 import { useWords } from "../../hooks/useWords";
 import { Stats } from "../ui";
 import { HeightChart } from "./HeightChart";
 
+/** In a low window the chart gives way to the panel's main button. */
 export function CourseFigures({ geometry, distanceM }: { geometry: LinePoint[]; distanceM: number }): ReactNode {
   const { t, format } = useWords();
   const { ascentM, descentM } = useMemo(() => climbOf(geometry), [geometry]);
+  const low = useLowWindow();
   return (
     <>
       <Stats
@@ -17,7 +20,7 @@ export function CourseFigures({ geometry, distanceM }: { geometry: LinePoint[]; 
           { icon: "trending-down", tone: "warning", label: t("route.descent"), value: format.height(descentM) },
         ]}
       />
-      <HeightChart geometry={geometry} />
+      {!low && <HeightChart geometry={geometry} />}
     </>
   );
 }

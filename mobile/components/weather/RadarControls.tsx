@@ -36,7 +36,9 @@ export function RadarControls({ index, playing, setPlaying, seek }: RadarPlayer)
         />
         <View style={layout.fill}>
           <Label kind="heading" role="timer">
-            {momentText(wording, shown, now)} <Label tone="muted">{ageText(wording, shown, now)}</Label>
+            {momentText(wording, shown, now)}
+            {"\n"}
+            <Label tone="muted">{ageText(wording, shown, now)}</Label>
           </Label>
           <Slider
             label={t("weather.time")}

@@ -27,7 +27,7 @@ export const common: typeof en.common = {
     serverTrouble: "Der Server hat gerade Probleme. Versuche es gleich noch einmal.",
     notFound: "Das gibt es auf dem Server nicht.",
     badRequest: "Der Server hat die Anfrage nicht verstanden.",
-    diskFull: "Der Speicher des Telefons ist voll. Gib Platz frei und versuche es erneut.",
+    diskFull: "Der Speicher des Handys ist voll. Gib Platz frei und versuche es erneut.",
     notSaved: "Das konnte nicht gespeichert werden. Bitte versuche es erneut.",
     unreadable: "Die gespeicherten Daten sind nicht lesbar. Sie wurden nicht gelöscht.",
   },

@@ -18,7 +18,7 @@ export const events: typeof en.events = {
   penaltyPoints_other: "{{count}} Strafpunkte",
   modes: {
     club: "Ausfahrt",
-    hunt: "Suche",
+    hunt: "Suchfahrt",
     competition: "Wettbewerb",
   },
   modeHints: {
@@ -103,7 +103,7 @@ export const events: typeof en.events = {
     checkpoints: {
       tab: "Checkpoints",
       one: "Checkpoint",
-      hint: "Tippe auf die Karte für einen neuen. Tippe einen an oder ziehe ihn.",
+      hint: "Ein Tipp auf die Karte setzt einen Checkpoint. Zum Ändern antippen oder ziehen.",
       numbered: "Checkpoint {{number}}",
       add: "Checkpoint hinzufügen",
       here: "An meiner Position",

@@ -2,7 +2,7 @@ import type * as en from "../en";
 
 export const route: typeof en.route = {
   title: "Routen",
-  subtitle: "Auf dem Telefon geplant, bereit ohne Empfang",
+  subtitle: "Auf dem Handy geplant, bereit ohne Empfang",
   empty: "Noch keine Routen",
   emptyHint: "Plane hier eine oder halte einen Punkt auf der Karte gedrückt.",
   distance: "Strecke",
