@@ -124,7 +124,7 @@ test("the sample convoy drives, talks and calls for help", async ({ page, server
 
   await page.waitForFunction(() => window.simulator.services.convoys.state.ride.trail.state.points.length > 1);
   await app.tap("Follow leader");
-  await expect(app.button("Mute")).toBeVisible();
+  await expect(app.button("Trip and detours")).toBeVisible();
   await expect(app.button("SOS")).toBeVisible();
   await expect(app.map.getByAltText("Ibex")).toBeAttached();
   await app.shot("convoy-follow");
@@ -136,6 +136,7 @@ test("the sample convoy drives, talks and calls for help", async ({ page, server
   expect(await page.evaluate(() => window.simulator.services.guide.state.guidance.course.name)).toBe("Marmot");
   await app.shot("convoy-rescue");
 
+  await app.tap("Trip and detours");
   await app.tap("Map");
   await page.evaluate(() => {
     const { phone } = window.simulator;
