@@ -155,6 +155,7 @@ test("acceptance 10: a free organiser runs one event, to results with no signal,
   await competitor.tap("Start");
   await competitor.place(route.waypoints[0]);
   await expect(competitor.text("10 points")).toBeVisible();
+  await competitor.pass(5);
   await competitor.tap("Finish");
   await save(competitor, "Finish");
   await competitor.tap(/^Time slip/);

@@ -13,6 +13,7 @@ import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { GUIDE_ZOOM } from "../../services/guide/guide";
+import { ConvoyButtons } from "../../components/convoy/ConvoyBar";
 
 function Drive({ event, own }: Competing): ReactNode {
   const { events, locator } = useServices();
@@ -41,6 +42,7 @@ function Drive({ event, own }: Competing): ReactNode {
       bottom={<ScoreCard event={event} own={own} />}
       leftButtons={
         <>
+          <ConvoyButtons />
           <RoundButton
             icon={muted ? "volume-mute" : "volume-high"}
             label={t(muted ? "guide.unmute" : "guide.mute")}

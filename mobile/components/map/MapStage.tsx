@@ -22,8 +22,7 @@ interface MapStageProps extends SceneViewProps {
   bottom?: ReactNode;
   /** A panel in place of `bottom`. */
   sheet?: SheetContent;
-  /** Round buttons above the map's own, and on the opposite side. */
-  rightButtons?: ReactNode;
+  /** Round buttons opposite the map's own. */
   leftButtons?: ReactNode;
   /** `top` is one low row, so in landscape the map and its buttons go on beneath it. */
   lowTop?: boolean;
@@ -53,7 +52,6 @@ export function MapStage({
   notices,
   bottom,
   sheet,
-  rightButtons,
   leftButtons,
   lowTop,
   bare,
@@ -111,7 +109,6 @@ export function MapStage({
         </View>
         <View style={[styles.buttons, styles.right, layout.seeThrough]}>
           {!bare && <MapControls viewpoint={viewpoint} />}
-          {!bare && rightButtons}
         </View>
       </View>
       <View
