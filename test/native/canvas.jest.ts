@@ -13,7 +13,7 @@ import { server } from "./modules/system";
 
 // Expo's preset reads `import.meta` from here, and the server finds its fonts by it.
 Object.defineProperty(globalThis, "__ExpoImportMetaRegistry", { value: { url: __filename } });
-const { nodeCanvas } = jest.requireActual("../support/nodeCanvas");
+const { nodeCanvas } = jest.requireActual("@twotrack/backend/services/nodeCanvas");
 const skia = createCanvas();
 
 async function pixelsOf(encoded: Uint8Array) {

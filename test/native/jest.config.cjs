@@ -27,5 +27,7 @@ module.exports = {
   globalSetup: "./runner/startServer.cjs",
   globalTeardown: "./runner/stopServer.cjs",
   maxWorkers: 2,
-  testTimeout: 180_000,
+  // An app on a phone has no way to quit, so the one under test keeps its socket open.
+  forceExit: true,
+  testTimeout: 120_000,
 };

@@ -19,6 +19,11 @@ expoModule("ExpoCamera", {
   requestCameraPermissionsAsync: cameraPermission.request,
 });
 
+// A view gets its methods straight from the modules that Expo has installed.
+globalThis.expo.modules.ExpoDomWebViewModule = {
+  ViewPrototypes: { ExpoDomWebViewModule: { async injectJavaScript() {} } },
+};
+
 export const videosPlaying: unknown[] = [];
 expoModule("ExpoVideo", {
   VideoPlayer: class extends globalThis.expo.SharedObject {
