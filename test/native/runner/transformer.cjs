@@ -8,7 +8,7 @@ const FOR_THE_PRESET = /^(?!.*node_modules)|node_modules\/(@?react-native|react-
 const NEEDS_THE_PRESET = /@flow|codegenNative|jest\.mock\(|from ['"]react-native-reanimated/;
 const ES_MODULE = /(^|[;}])\s*(import|export)[\s{*]/m;
 const BY_PLATFORM = /EXPO_OS|use dom/;
-const THIS_FILE = readFileSync(__filename, "utf8");
+const THIS_FILE = readFileSync(module.filename, "utf8");
 
 /** Metro resolves `import()` itself, so the preset leaves it in. */
 function importAsRequire({ template }) {
