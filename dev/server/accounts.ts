@@ -7,7 +7,12 @@ import type { Pool } from "pg";
 import { z } from "zod";
 
 const MOST_MAILS = 500;
-const purchaseSchema = z.object({ id: z.string(), product: productSchema, startedAt: z.number(), expiresAt: z.number() });
+const purchaseSchema = z.object({
+  id: z.string(),
+  product: productSchema,
+  startedAt: z.number(),
+  expiresAt: z.number(),
+});
 
 async function verify(receipt: string): Promise<Purchase | null> {
   try {
@@ -18,7 +23,10 @@ async function verify(receipt: string): Promise<Purchase | null> {
 }
 
 /** A mailbox and a store, with the simulator's routes to them. */
-export function accountStandIns(host: Express, pool: Pool): Pick<Context, "tokenSecret" | "mailer" | "receiptVerifier"> {
+export function accountStandIns(
+  host: Express,
+  pool: Pool,
+): Pick<Context, "tokenSecret" | "mailer" | "receiptVerifier"> {
   let mails: Mail[] = [];
   host.get("/dev/mailbox", (_request, response) => void response.json(mails));
   host.delete("/dev/premium/:userId", async ({ params }, response) => {

@@ -26,7 +26,9 @@ function servedRoutes() {
   const routers = mounts.flatMap(({ parent, children }) => [parent, ...children]).filter(({ stack }) => stack);
   const routes = routers.flatMap((router) =>
     router.stack.flatMap(({ route }) =>
-      (route?.stack ?? []).map(({ method }) => `${method.toUpperCase()} ${pathOf(router)}${route.path}`.replace(/\/$/, "")),
+      (route?.stack ?? []).map(({ method }) =>
+        `${method.toUpperCase()} ${pathOf(router)}${route.path}`.replace(/\/$/, ""),
+      ),
     ),
   );
   return [...new Set(routes)].filter((route) => route.includes(" /api/"));

@@ -30,7 +30,10 @@ test("one receipt serves one account, also when two show it at once", async () =
 test("the trial lasts 14 days and works once, also for two requests at once", async () => {
   const caller = await newUser(url);
   const replies = await Promise.all([redeem(caller), redeem(caller)]);
-  expect(replies.map((reply) => reply.code ?? reply.premiumUntil - reply.trialStartedAt).sort()).toEqual([14 * DAY_MS, "premium.trialUsed"]);
+  expect(replies.map((reply) => reply.code ?? reply.premiumUntil - reply.trialStartedAt).sort()).toEqual([
+    14 * DAY_MS,
+    "premium.trialUsed",
+  ]);
 });
 
 test("a renewal prolongs Premium, and an older receipt takes nothing away", async () => {
@@ -61,20 +64,32 @@ test("another Premium user can neither change nor delete a cloud route", async (
   const [owner, other, route] = [await newPremiumUser(url), await newPremiumUser(url), someRoute()];
   await upload(owner, route).expect(200);
   await upload(other, { ...route, name: "Mine", ownerId: owner.user.id }, [route.updatedAt]).expect(200);
-  await other.http.delete(`/api/routes/${route.id}`).send({ replaces: [route.updatedAt] }).expect(204);
-  expect((await owner.http.get(`/api/routes/${route.id}`)).body).toEqual({ ...route, ownerId: owner.user.id, cloud: true });
+  await other.http
+    .delete(`/api/routes/${route.id}`)
+    .send({ replaces: [route.updatedAt] })
+    .expect(204);
+  expect((await owner.http.get(`/api/routes/${route.id}`)).body).toEqual({
+    ...route,
+    ownerId: owner.user.id,
+    cloud: true,
+  });
 });
 
 test("the cloud takes a route of the most points, and no longer one", async () => {
   const owner = await newPremiumUser(url);
   const point = { lat: -42.123456789012344, lon: -101.12345678901234, ele: 2345.1234567890124 };
-  const statusFor = async (points: number) => (await upload(owner, { ...someRoute(), geometry: Array(points).fill(point) })).status;
+  const statusFor = async (points: number) =>
+    (await upload(owner, { ...someRoute(), geometry: Array(points).fill(point) })).status;
   expect([await statusFor(CLOUD_LIMITS.points), await statusFor(CLOUD_LIMITS.points + 1)]).toEqual([200, 400]);
 });
 
 test("a full cloud refuses another route, and still takes changes", async () => {
   const [owner, route] = [await newPremiumUser(url), someRoute()];
-  await sql("INSERT INTO cloud_routes SELECT $1, gen_random_uuid(), 1, '{}' FROM generate_series(2, $2)", owner.user.id, CLOUD_LIMITS.routes);
+  await sql(
+    "INSERT INTO cloud_routes SELECT $1, gen_random_uuid(), 1, '{}' FROM generate_series(2, $2)",
+    owner.user.id,
+    CLOUD_LIMITS.routes,
+  );
   await upload(owner, route).expect(200);
   expect((await upload(owner, someRoute())).body.code).toBe("cloud.full");
   await upload(owner, { ...route, updatedAt: 2000 }, [route.updatedAt]).expect(200);

@@ -12,7 +12,10 @@ const sql = sqlOn(databaseUrl);
 beforeEach(async () => void (await sql("DELETE FROM rate_counts")));
 
 function post(path: string, body: object | string, turn = 0) {
-  return supertest(nodes[turn % 2]).post(`/api/${path}`).type("json").send(body);
+  return supertest(nodes[turn % 2])
+    .post(`/api/${path}`)
+    .type("json")
+    .send(body);
 }
 
 /** Sends them all at once, to both nodes, and counts the replies by error code or status. */
@@ -29,13 +32,20 @@ test("a code is stored hashed, and is good once", async () => {
   expect(await tally(4, "session", () => body)).toEqual({ 200: 1, "account.codeExpired": 3 });
 });
 
-test.each([[9.5, 200], [10, 400]])("after %d minutes a code gives %d", async (minutes, status) => {
+test.each([
+  [9.5, 200],
+  [10, 400],
+])("after %d minutes a code gives %d", async (minutes, status) => {
   const body = await signInBody(url);
   await sql("UPDATE sign_in_codes SET expires_at = expires_at - make_interval(secs => $1)", minutes * 60);
   expect((await post("session", body)).status).toBe(status);
 });
 
-test.each([[4, 200], [5, 400], [20, 400]])("after %d wrong tries at once the right code gives %d", async (tries, status) => {
+test.each([
+  [4, 200],
+  [5, 400],
+  [20, 400],
+])("after %d wrong tries at once the right code gives %d", async (tries, status) => {
   const body = await signInBody(url);
   const wrong = { ...body, code: body.code === "000000" ? "000001" : "000000" };
   expect((await tally(tries, "session", () => wrong))["account.wrongCode"]).toBe(Math.min(tries, 5));
@@ -62,10 +72,15 @@ test("one address gets five mails, however many nodes are asked", async () => {
 test("150 people behind one IP address can sign in, and a client that goes on is stopped", async () => {
   const campers = [];
   while (campers.length < 150)
-    campers.push(...(await Promise.all(Array.from({ length: 15 }, async () => newUser(url, newEmail(), await newGuest(url))))));
+    campers.push(
+      ...(await Promise.all(Array.from({ length: 15 }, async () => newUser(url, newEmail(), await newGuest(url))))),
+    );
   expect(new Set(campers.map(({ user }) => user.id)).size).toBe(150);
   await sql("UPDATE rate_counts SET hits = hits + 448 WHERE key LIKE 'codes:%'");
-  expect(await tally(4, "codes", () => ({ email: newEmail(), language: "en" }))).toEqual({ 204: 2, "account.tooManyRequests": 2 });
+  expect(await tally(4, "codes", () => ({ email: newEmail(), language: "en" }))).toEqual({
+    204: 2,
+    "account.tooManyRequests": 2,
+  });
 });
 
 test("a device id is worth nothing without its secret, and no reply holds either", async () => {
@@ -83,10 +98,16 @@ test("a guest who signs up keeps their id, and the guest's token ends", async ()
 });
 
 test("a guest who signs in to an account brings their rows, except where it has its own", async () => {
-  await sql(`CREATE TABLE "Seats" (club text, holder uuid REFERENCES users ON DELETE CASCADE, note text, UNIQUE (club, holder))`);
+  await sql(
+    `CREATE TABLE "Seats" (club text, holder uuid REFERENCES users ON DELETE CASCADE, note text, UNIQUE (club, holder))`,
+  );
   const email = newEmail();
   const [{ user }, guest] = [await newUser(url, email), await newGuest(url)];
-  await sql(`INSERT INTO "Seats" VALUES ('a', $1, 'account'), ('a', $2, 'guest'), ('b', $2, 'guest')`, user.id, guest.user.id);
+  await sql(
+    `INSERT INTO "Seats" VALUES ('a', $1, 'account'), ('a', $2, 'guest'), ('b', $2, 'guest')`,
+    user.id,
+    guest.user.id,
+  );
   await newUser(url, email, guest);
   expect(await sql(`SELECT * FROM "Seats" ORDER BY club`)).toEqual([
     { club: "a", holder: user.id, note: "account" },
@@ -110,7 +131,9 @@ test("signing out revokes that token on every node, and no other", async () => {
 });
 
 test("no table can keep an account from being deleted", async () => {
-  const blockers = await sql("SELECT conname FROM pg_constraint WHERE confrelid = 'users'::regclass AND confdeltype NOT IN ('c', 'n')");
+  const blockers = await sql(
+    "SELECT conname FROM pg_constraint WHERE confrelid = 'users'::regclass AND confdeltype NOT IN ('c', 'n')",
+  );
   expect(blockers).toEqual([]);
 });
 

@@ -7,7 +7,15 @@ import express from "express";
 import { onTestFinished } from "vitest";
 import { someRoute } from "./cloudRoutes";
 
-const guest = { id: "guest", isGuest: true, displayName: "", premiumUntil: null, trialStartedAt: null, eventsCreated: 0, language: "en" };
+const guest = {
+  id: "guest",
+  isGuest: true,
+  displayName: "",
+  premiumUntil: null,
+  trialStartedAt: null,
+  eventsCreated: 0,
+  language: "en",
+};
 const user = { ...guest, id: "user", isGuest: false, premiumUntil: Date.UTC(2100, 0) };
 const route = someRoute({ ownerId: user.id, cloud: true });
 

@@ -29,5 +29,6 @@ export function removeAccount(context: Context): RequestHandler {
 }
 
 export function takeReceipt(context: Context): BodyHandler<{ receipt: string }> {
-  return async ({ body }, response) => void response.json(await redeemReceipt(context, userOf(response).id, body.receipt));
+  return async ({ body }, response) =>
+    void response.json(await redeemReceipt(context, userOf(response).id, body.receipt));
 }

@@ -22,7 +22,8 @@ type Failure = Error & { status?: number; code?: string; syscall?: string };
 /** The socket's codes, and PostgreSQL's for a lost connection, a shutdown and too many clients. */
 const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|EAI_AGAIN|08|57P|53300)/;
 /** pg gives these no code. */
-const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout)|not queryable$/;
+const OUTAGE_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout)|not queryable$/;
 /** PostgreSQL's class for values that it can't hold, such as text with a NUL in it. */
 const BAD_VALUE_CODE = /^22/;
 

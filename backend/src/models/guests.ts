@@ -34,7 +34,9 @@ async function unlessColliding(client: Database, sql: string, values: string[]):
 /** Gives the account all that the guest has, and deletes the guest. Where both have one of a kind, the account's stays. */
 export async function mergeGuest(client: Database, guestId: string, accountId: string): Promise<void> {
   for (const { table, column } of await referencesToUsers(client)) {
-    const owned = await client.query<{ ctid: string }>(`SELECT ctid FROM ${table} WHERE ${column} = $1 FOR UPDATE`, [guestId]);
+    const owned = await client.query<{ ctid: string }>(`SELECT ctid FROM ${table} WHERE ${column} = $1 FOR UPDATE`, [
+      guestId,
+    ]);
     for (const { ctid } of owned.rows)
       await unlessColliding(client, `UPDATE ${table} SET ${column} = $1 WHERE ctid = $2`, [accountId, ctid]);
   }

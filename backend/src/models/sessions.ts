@@ -26,7 +26,9 @@ export async function findSessionUser(database: Database, id: string): Promise<U
 }
 
 export async function prolongSession(database: Database, id: string): Promise<void> {
-  await database.query("UPDATE sessions SET used_at = now() WHERE id = $1 AND used_at < now() - interval '1 day'", [id]);
+  await database.query("UPDATE sessions SET used_at = now() WHERE id = $1 AND used_at < now() - interval '1 day'", [
+    id,
+  ]);
 }
 
 export async function deleteSession(database: Database, id: string): Promise<void> {

@@ -30,6 +30,9 @@ export async function tryCode(database: Database, { emailHash, codeHash }: Hashe
 
 /** False when another request has used it first. */
 export async function spendCode(database: Database, { emailHash, codeHash }: HashedCode): Promise<boolean> {
-  const { rowCount } = await database.query("DELETE FROM sign_in_codes WHERE email_hash = $1 AND code_hash = $2", [emailHash, codeHash]);
+  const { rowCount } = await database.query("DELETE FROM sign_in_codes WHERE email_hash = $1 AND code_hash = $2", [
+    emailHash,
+    codeHash,
+  ]);
   return rowCount === 1;
 }

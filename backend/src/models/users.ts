@@ -68,5 +68,9 @@ export async function deleteAccount(client: Database, id: string, hashOf: (email
   );
   const spent = rows.find(({ trial, events }) => trial || events);
   if (spent)
-    await client.query("INSERT INTO spent_offers VALUES ($1, $2, $3)", [hashOf(spent.email), spent.trial, spent.events]);
+    await client.query("INSERT INTO spent_offers VALUES ($1, $2, $3)", [
+      hashOf(spent.email),
+      spent.trial,
+      spent.events,
+    ]);
 }

@@ -1,4 +1,11 @@
-import { type CodeRequest, codeRequestSchema, guestRequestSchema, profileSchema, receiptSchema, signInSchema } from "@twotrack/core/contract/user";
+import {
+  type CodeRequest,
+  codeRequestSchema,
+  guestRequestSchema,
+  profileSchema,
+  receiptSchema,
+  signInSchema,
+} from "@twotrack/core/contract/user";
 import { type Request, type RequestHandler, Router } from "express";
 import type { Context } from "../context";
 import { changeProfile, removeAccount, showAccount, takeReceipt } from "../controllers/account";

@@ -24,7 +24,11 @@ export function enforceLimit(user: User, limit: Limit, used: number = 0): void {
   if (!allowsAnother(limit, used, hasPremium(user, Date.now()))) throw new Refusal(402, limitCode(limit));
 }
 
-export async function redeemReceipt({ pool, receiptVerifier }: Context, userId: string, receipt: string): Promise<User> {
+export async function redeemReceipt(
+  { pool, receiptVerifier }: Context,
+  userId: string,
+  receipt: string,
+): Promise<User> {
   if (!receiptVerifier) throw new Refusal(409, "premium.unavailable");
   const purchase = await receiptVerifier.verify(receipt);
   if (!purchase) throw new Refusal(422, "premium.receiptRefused");

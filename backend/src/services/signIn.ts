@@ -1,6 +1,13 @@
 import { createHash, randomInt } from "node:crypto";
 import type { Language } from "@twotrack/core/contract/settings";
-import { CODE_LENGTH, CODE_MINUTES, type CodeRequest, type GuestRequest, type Session, type SignIn } from "@twotrack/core/contract/user";
+import {
+  CODE_LENGTH,
+  CODE_MINUTES,
+  type CodeRequest,
+  type GuestRequest,
+  type Session,
+  type SignIn,
+} from "@twotrack/core/contract/user";
 import { transaction } from "../config/database";
 import type { Context } from "../context";
 import { Refusal } from "../middlewares/errors";

@@ -26,7 +26,9 @@ function Benefits({ wanted }: { wanted?: Limit }): ReactNode {
   return LIMITS.map((limit) => (
     <View key={limit} style={layout.row}>
       <IconBadge name={ICONS[limit]} size={36} tone={limit === wanted ? "secondary" : "primary"} />
-      <Label kind={limit === wanted ? "strong" : "body"} style={layout.fill}>{t(`premium.benefits.${limit}`)}</Label>
+      <Label kind={limit === wanted ? "strong" : "body"} style={layout.fill}>
+        {t(`premium.benefits.${limit}`)}
+      </Label>
     </View>
   ));
 }
@@ -38,15 +40,29 @@ function Offer({ busy, onChoose }: { busy: boolean; onChoose: (deal: Deal) => un
   const { value: price } = useLoaded(useCallback(() => purchases.yearlyPrice(), [purchases]));
   return (
     <>
-      <Button icon="sparkles" label={t(`premium.buy.${product}`, { days: TRIAL_DAYS })} busy={busy} onPress={() => onChoose(() => purchases.buy(product))} />
-      {price ? <Label kind="small" tone="muted" centred>{t(`premium.terms.${product}`, { price })}</Label> : null}
+      <Button
+        icon="sparkles"
+        label={t(`premium.buy.${product}`, { days: TRIAL_DAYS })}
+        busy={busy}
+        onPress={() => onChoose(() => purchases.buy(product))}
+      />
+      {price ? (
+        <Label kind="small" tone="muted" centred>
+          {t(`premium.terms.${product}`, { price })}
+        </Label>
+      ) : null}
       <Button kind="quiet" label={t("premium.restore")} onPress={() => onChoose(() => purchases.restore())} />
     </>
   );
 }
 
 /** The one sheet for every limit. A guest signs in inside it. */
-export function PremiumSheet({ limit, extra, resume, onLeave }: Gate & { onLeave: (next?: () => unknown) => void }): ReactNode {
+export function PremiumSheet({
+  limit,
+  extra,
+  resume,
+  onLeave,
+}: Gate & { onLeave: (next?: () => unknown) => void }): ReactNode {
   const { account, device } = useServices();
   const { t } = useWords();
   const { run, busy, problem } = useAttempt();
@@ -58,7 +74,11 @@ export function PremiumSheet({ limit, extra, resume, onLeave }: Gate & { onLeave
     onLeave(resume);
   }
   return (
-    <Sheet title={t("premium.title")} subtitle={t(limit ? `premium.errors.${limit}` : "premium.subtitle")} onClose={() => onLeave()}>
+    <Sheet
+      title={t("premium.title")}
+      subtitle={t(limit ? `premium.errors.${limit}` : "premium.subtitle")}
+      onClose={() => onLeave()}
+    >
       {afterSignIn ? (
         <>
           <Label>{t("premium.signInFirst")}</Label>
@@ -69,7 +89,11 @@ export function PremiumSheet({ limit, extra, resume, onLeave }: Gate & { onLeave
         <>
           <Benefits wanted={limit} />
           {problem && <Failure problem={problem} />}
-          {device.billing ? <Offer busy={busy} onChoose={take} /> : <Notice icon="information-circle" text={t("premium.errors.unavailable")} />}
+          {device.billing ? (
+            <Offer busy={busy} onChoose={take} />
+          ) : (
+            <Notice icon="information-circle" text={t("premium.errors.unavailable")} />
+          )}
           {extra && <Button kind="quiet" label={extra.label} onPress={() => onLeave(extra.act)} />}
         </>
       )}

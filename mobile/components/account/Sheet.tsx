@@ -17,12 +17,25 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal aria-label={title} onRequestClose={onClose} supportedOrientations={["portrait", "landscape"]} animationType="fade" statusBarTranslucent transparent>
+    <Modal
+      aria-label={title}
+      onRequestClose={onClose}
+      supportedOrientations={["portrait", "landscape"]}
+      animationType="fade"
+      statusBarTranslucent
+      transparent
+    >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + 12 }]}>
-        <ScrollView bounces={false} keyboardShouldPersistTaps="handled" style={[styles.sheet, { backgroundColor: useColors().card }]}>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          style={[styles.sheet, { backgroundColor: useColors().card }]}
+        >
           <Gradient style={[layout.row, styles.padded]}>
             <View style={layout.fill}>
-              <Label kind="title" tone="white" role="heading">{title}</Label>
+              <Label kind="title" tone="white" role="heading">
+                {title}
+              </Label>
               <Label tone="white">{subtitle}</Label>
             </View>
             <RoundButton kind="glass" icon="close" label={t("common.close")} onPress={onClose} />
@@ -36,6 +49,12 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: "center", justifyContent: "flex-end", backgroundColor: SCRIM },
-  sheet: { flexGrow: 0, width: "100%", maxWidth: 520, borderTopLeftRadius: RADIUS.header, borderTopRightRadius: RADIUS.header },
+  sheet: {
+    flexGrow: 0,
+    width: "100%",
+    maxWidth: 520,
+    borderTopLeftRadius: RADIUS.header,
+    borderTopRightRadius: RADIUS.header,
+  },
   padded: { padding: 20 },
 });

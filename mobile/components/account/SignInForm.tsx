@@ -20,14 +20,36 @@ function AddressStep({ initial, onSent }: { initial: string; onSent: (email: str
   }
   return (
     <>
-      <Field label={t("account.email")} value={typed} error={problem && explain(problem)} inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} autoFocus returnKeyType="send" onChangeText={setTyped} onSubmitEditing={() => void run(send)} />
+      <Field
+        label={t("account.email")}
+        value={typed}
+        error={problem && explain(problem)}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        returnKeyType="send"
+        onChangeText={setTyped}
+        onSubmitEditing={() => void run(send)}
+      />
       <Button icon="mail" label={t("account.sendCode")} busy={busy} onPress={() => run(send)} />
-      <Label kind="small" tone="muted" centred>{t("account.noPassword")}</Label>
+      <Label kind="small" tone="muted" centred>
+        {t("account.noPassword")}
+      </Label>
     </>
   );
 }
 
-function CodeStep({ email, onBack, onSignedIn }: { email: string; onBack: () => void; onSignedIn?: () => void }): ReactNode {
+function CodeStep({
+  email,
+  onBack,
+  onSignedIn,
+}: {
+  email: string;
+  onBack: () => void;
+  onSignedIn?: () => void;
+}): ReactNode {
   const { account } = useServices();
   const { t, explain } = useWords();
   const { run, busy, problem } = useAttempt();
@@ -50,8 +72,20 @@ function CodeStep({ email, onBack, onSignedIn }: { email: string; onBack: () => 
   }
   return (
     <>
-      <Notice icon="mail-unread" text={t(resent ? "account.codeResent" : "account.codeSent", { email, minutes: CODE_MINUTES })} />
-      <Field label={t("account.code")} value={code} error={problem && explain(problem)} inputMode="numeric" autoComplete="one-time-code" autoFocus style={styles.code} onChangeText={type} />
+      <Notice
+        icon="mail-unread"
+        text={t(resent ? "account.codeResent" : "account.codeSent", { email, minutes: CODE_MINUTES })}
+      />
+      <Field
+        label={t("account.code")}
+        value={code}
+        error={problem && explain(problem)}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        style={styles.code}
+        onChangeText={type}
+      />
       <Button label={t("account.signIn")} busy={busy} onPress={() => run(() => signIn(code))} />
       <Button kind="quiet" label={t("account.resend")} onPress={() => run(resend)} />
       <Button kind="quiet" label={t("account.otherAddress")} onPress={onBack} />

@@ -11,7 +11,11 @@ export function SignInSheet({ onClose, onSignedIn }: { onClose: () => void; onSi
   const { t } = useWords();
   const ended = useWatch(account, () => account.sessionEnded);
   return (
-    <Sheet title={t("account.signIn")} subtitle={t(ended ? "account.endedHint" : "account.signInHint")} onClose={onClose}>
+    <Sheet
+      title={t("account.signIn")}
+      subtitle={t(ended ? "account.endedHint" : "account.signInHint")}
+      onClose={onClose}
+    >
       <SignInForm onSignedIn={onSignedIn} />
       {ended && <Button kind="quiet" label={t("account.stayGuest")} onPress={() => account.signOut().then(onClose)} />}
     </Sheet>

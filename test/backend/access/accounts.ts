@@ -7,7 +7,13 @@ const open = { nobody: 200, guest: 200, stranger: 200 };
 
 export const rows: AccessRow[] = [
   { route: "POST /api/guests", ...open, arrange: () => ({ body: newGuestKey() }) },
-  { route: "POST /api/codes", nobody: 204, guest: 204, stranger: 204, arrange: () => ({ body: { email: newEmail(), language: "en" } }) },
+  {
+    route: "POST /api/codes",
+    nobody: 204,
+    guest: 204,
+    stranger: 204,
+    arrange: () => ({ body: { email: newEmail(), language: "en" } }),
+  },
   { route: "POST /api/session", ...open, arrange: async ({ url }) => ({ body: await signInBody(url) }) },
   { route: "DELETE /api/session", nobody: 401, guest: 204, stranger: 204 },
   { route: "GET /api/me", ...open, nobody: 401 },
