@@ -25,6 +25,7 @@ export interface EventRules<Payload> {
 }
 
 const REMEMBERED_USERS = 50_000;
+const CHECK_TOKENS_EVERY_MS = 5 * 60_000;
 
 /** This node's Socket.IO server. Features add their events with `on`, and broadcast through `io`. */
 export class Hub {
@@ -35,7 +36,7 @@ export class Hub {
 
   constructor(
     private readonly context: Pick<Context, "pool" | "logger">,
-    identify: (token: string) => Promise<{ id: string }>,
+    private readonly identify: (token: string) => Promise<{ id: string }>,
   ) {
     this.link = linkNodes(context);
     this.io = new Server({
@@ -56,6 +57,17 @@ export class Hub {
         (error) => next(Object.assign(new Error("Refused"), { data: this.refusalOf(error) })),
       );
     });
+    this.every(CHECK_TOKENS_EVERY_MS, () => this.dropRevoked());
+  }
+
+  /** A socket shows its token only on connecting, so without this it would outlive a sign-out. */
+  async dropRevoked(): Promise<void> {
+    for (const client of [...this.io.sockets.sockets.values()]) {
+      await this.identify(client.handshake.auth.token as string).catch((error: unknown) => {
+        if (!(error instanceof Refusal && error.status === 401)) throw error;
+        client.disconnect(true);
+      });
+    }
   }
 
   /** What the handler returns, or the `Refusal` that it throws, goes back as the acknowledgement. */
