@@ -84,6 +84,8 @@ test("accounts: Premium runs out, and nothing is lost", async ({ app, server }) 
 
   await app.signal(false);
   await app.relaunch();
+  const [north, south, east, west] = await app.page.evaluate(() => window.simulator.services.areas.state.areas[0].bbox);
+  await app.panTo({ lat: (north + south) / 2, lon: (east + west) / 2 }, 14);
   await app.painted();
   await app.tab("Routes");
   await app.tap(/^Ridge/);
