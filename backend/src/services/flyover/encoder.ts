@@ -10,7 +10,7 @@ import { FPS, HEIGHT, WIDTH } from "./lens";
 const SETTINGS = [
   `-v error -f rawvideo -pix_fmt rgba -s ${WIDTH}x${HEIGHT} -r ${FPS} -i pipe:0`,
   "-vf scale=out_color_matrix=bt709:flags=fast_bilinear -colorspace bt709 -color_primaries bt709 -color_trc bt709",
-  "-c:v libx264 -preset veryfast -threads 2 -crf 23 -maxrate 5M -bufsize 10M -pix_fmt yuv420p -movflags +faststart",
+  "-c:v libx264 -preset superfast -threads 2 -crf 23 -maxrate 5M -bufsize 10M -pix_fmt yuv420p -movflags +faststart",
 ].flatMap((line) => line.split(" "));
 
 /** Makes an MP4 of RGBA frames. Each frame has left for ffmpeg before the next is asked for. */
