@@ -70,9 +70,11 @@ export async function startPhone(): Promise<void> {
 
   // As on a phone, where the screens that are not in front are detached.
   enableScreens();
-  const { App, services } = launch(phone.device);
+  // Up to here the browser has played the phone. From here on it is the app that starts.
+  performance.mark("launch");
+  const { App, services, navigation } = launch(phone.device);
   registerRootComponent(App);
-  const simulator: Simulator = { phone, number, samples, services: await services, pace: new Switch(1) };
+  const simulator: Simulator = { phone, number, samples, services: await services, navigation, pace: new Switch(1) };
   const position = vehicle.position.current() ?? samples?.start;
   if (position) await vehicle.place(position);
   keepTime(simulator);

@@ -1,4 +1,10 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type NavigatorScreenParams } from "@react-navigation/native";
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerRefWithCurrent,
+  type NavigatorScreenParams,
+} from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { type ComponentProps, type ComponentType, type ReactNode, useState } from "react";
 import { layout } from "../components/ui";
@@ -19,10 +25,12 @@ declare global {
   }
 }
 
+export type RootNavigation = NavigationContainerRefWithCurrent<ReactNavigation.RootParamList>;
+
 const Stack = createStackNavigator();
 
 /** `children` lie over every screen, and can navigate. */
-export function Navigator({ children }: { children: ReactNode }): ReactNode {
+export function Navigator({ ref, children }: { ref: RootNavigation; children: ReactNode }): ReactNode {
   const { guide } = useServices();
   const { background, card, text, border, primary } = useColors();
   const base = useIsDark() ? DarkTheme : DefaultTheme;
@@ -31,6 +39,7 @@ export function Navigator({ children }: { children: ReactNode }): ReactNode {
   }));
   return (
     <NavigationContainer
+      ref={ref}
       theme={{ ...base, colors: { ...base.colors, background, card, text, border, primary } }}
       initialState={initialState}
       documentTitle={{ enabled: false }}

@@ -1,3 +1,4 @@
+import { createNavigationContainerRef } from "@react-navigation/native";
 import { type ReactNode, useEffect, useState } from "react";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -15,9 +16,9 @@ import type { Device } from "../device/device";
 import { useWatch } from "../hooks/useWatch";
 import { createServices, type Services } from "../services";
 import { preferredLanguage, wordingFor } from "../services/base/words";
-import { Navigator } from "./Navigator";
+import { Navigator, type RootNavigation } from "./Navigator";
 
-function Running({ services }: { services: Services }): ReactNode {
+function Running({ services, navigation }: { services: Services; navigation: RootNavigation }): ReactNode {
   const chosen = useWatch(services.settings, ({ theme }) => theme);
   const system = useColorScheme() === "dark" ? "dark" : "light";
   return (
@@ -25,7 +26,7 @@ function Running({ services }: { services: Services }): ReactNode {
       <ThemeContext value={chosen === "system" ? system : chosen}>
         <AskProvider>
           <Gates>
-            <Navigator>
+            <Navigator ref={navigation}>
               <ArrivingGpx />
               <InviteLinks />
               <EventOpener />
@@ -45,13 +46,18 @@ function NotStarted({ device }: { device: Device }): ReactNode {
 }
 
 /** The services start at once, because a launch in the background never mounts `App`. */
-export function launch(device: Device): { App: () => ReactNode; services: Promise<Services> } {
+export function launch(device: Device): {
+  App: () => ReactNode;
+  services: Promise<Services>;
+  navigation: RootNavigation;
+} {
   const services = createServices(device);
+  const navigation = createNavigationContainerRef<ReactNavigation.RootParamList>();
   function App(): ReactNode {
     const [content, setContent] = useState<ReactNode>(null);
     useEffect(() => {
       services.then(
-        (ready) => setContent(<Running services={ready} />),
+        (ready) => setContent(<Running services={ready} navigation={navigation} />),
         () => setContent(<NotStarted device={device} />),
       );
     }, []);
@@ -61,5 +67,5 @@ export function launch(device: Device): { App: () => ReactNode; services: Promis
       </GestureHandlerRootView>
     );
   }
-  return { App, services };
+  return { App, services, navigation };
 }

@@ -1,3 +1,4 @@
+import type { RootNavigation } from "@twotrack/mobile/app/Navigator";
 import type { Services } from "@twotrack/mobile/services";
 import type { Samples } from "../../samples";
 import type { SimulatedPhone } from "../../standins/phone";
@@ -7,6 +8,7 @@ export interface Simulator {
   phone: SimulatedPhone;
   number: number;
   services: Services;
+  navigation: RootNavigation;
   samples: Samples | null;
   /** Simulated seconds to a real one, while the vehicle drives. */
   pace: Switch<number>;
