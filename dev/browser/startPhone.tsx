@@ -4,6 +4,7 @@ import { registerRootComponent } from "expo";
 import { createRoot } from "react-dom/client";
 import { enableScreens } from "react-native-screens";
 import type { Samples } from "../samples";
+import { Fleet } from "../standins/fleet";
 import { SimulatedPhone } from "../standins/phone";
 import { socketPush } from "../standins/push";
 import { Switch } from "../standins/switch";
@@ -15,9 +16,11 @@ import { browserSpeaker } from "./device/speaker";
 import { videoPlayerOn } from "./device/VideoPlayer";
 import { browserRecorder, browserVoicePlayer } from "./device/voice";
 import { Panel } from "./simulator/Panel";
+import { reserveSampleSeat, runFleet } from "./simulator/sampleConvoy";
+import { enterSampleRally } from "./simulator/sampleEvent";
 import { addSampleRoute } from "./simulator/sampleRoute";
 import { addSampleTrack } from "./simulator/sampleTrack";
-import { keepTime, remember, type Simulator } from "./simulator/simulator";
+import { keepTime, remember, type SampleRally, type Simulator } from "./simulator/simulator";
 import { addToolSamples, equipForTools } from "./simulator/tools";
 
 const query = new URLSearchParams(location.search);
@@ -41,11 +44,25 @@ function showPanel(simulator: Simulator): void {
   if (simulator.samples?.label) document.body.dataset.mapLabel = simulator.samples.label;
 }
 
+async function startDemo(simulator: Simulator, isNew: Switch<boolean>): Promise<void> {
+  const firstTime = isNew.current();
+  // A reload in the middle must not add the samples twice.
+  isNew.set(false);
+  showPanel(simulator);
+  await runFleet(simulator);
+  if (firstTime) for (const add of [addSampleRoute, addSampleTrack, addToolSamples]) await add(simulator);
+  if (!simulator.samples?.route || !simulator.phone.signal.current()) return;
+  const { convoyCode, rally } = simulator.shared;
+  if (firstTime || !convoyCode.current()) await reserveSampleSeat(simulator);
+  if (firstTime || (rally.current()?.endsAt ?? 0) < Date.now()) await enterSampleRally(simulator);
+}
+
 export async function startPhone(): Promise<void> {
   const samples = await fetchSamples();
   const number = Number(query.get("phone") ?? 1);
   // Each map has its own phones: one left on the island would be lost on another.
-  const name = `phone ${number} at ${samples?.start.lat.toFixed(2)},${samples?.start.lon.toFixed(2)}`;
+  const map = `${samples?.start.lat.toFixed(2)},${samples?.start.lon.toFixed(2)}`;
+  const name = `phone ${number} at ${map}`;
   const disk = await openDisk(name);
   const host = {
     disk,
@@ -74,13 +91,29 @@ export async function startPhone(): Promise<void> {
   performance.mark("launch");
   const { App, services, navigation } = launch(phone.device);
   registerRootComponent(App);
-  const simulator: Simulator = { phone, number, samples, services: await services, navigation, pace: new Switch(1) };
+  const { http, canvas, FlatMap, VideoPlayer } = host;
+  const fleet = new Fleet({ serverUrl, http, canvas, FlatMap, VideoPlayer, languages: [] }, (companion) =>
+    openDisk(`companion ${companion} of ${name}`),
+  );
+  const shared: Simulator["shared"] = {
+    convoyCode: new Switch<string | null>(null),
+    rally: new Switch<SampleRally | null>(null),
+  };
+  remember(name, { companions: fleet.size });
+  remember(map, shared);
+  const simulator: Simulator = {
+    phone,
+    number,
+    samples,
+    fleet,
+    shared,
+    services: await services,
+    navigation,
+    pace: new Switch(1),
+  };
   const position = vehicle.position.current() ?? samples?.start;
   if (position) await vehicle.place(position);
   keepTime(simulator);
-  if (!query.has("bare")) showPanel(simulator);
-  if (isNew.current() && !query.has("bare")) await addSampleRoute(simulator).then(() => addSampleTrack(simulator));
-  if (isNew.current() && !query.has("bare")) await addToolSamples(simulator);
-  isNew.set(false);
-  window.simulator = simulator;
+  if (!query.has("bare")) await startDemo(simulator, isNew).catch(simulator.services.faults.report);
+  window.simulator = window.parent.simulator = simulator;
 }

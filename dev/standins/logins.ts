@@ -24,6 +24,13 @@ export async function signInAs({ account, device }: Phone, email: string): Promi
   await account.signIn(email, await mailedCode(device.serverUrl, email));
 }
 
+/** A guest keeps what they made, and another account signs out first. */
+export async function switchAccount(phone: Phone, email: string): Promise<void> {
+  if (phone.account.isSignedIn && phone.account.state.email === email) return;
+  if (phone.account.accountId) await phone.account.signOut();
+  await signInAs(phone, email);
+}
+
 /** As when a subscription runs out, in the store and on the server. */
 export async function endPremium({ account, device }: Phone): Promise<void> {
   await device.secrets.remove(RECEIPT_KEY);

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { useStore } from "zustand";
-import { endPremium, type Letter, readMailbox, signInAs } from "../../standins/logins";
+import { endPremium, type Letter, readMailbox, switchAccount } from "../../standins/logins";
 import { Section } from "./controls";
 import type { Simulator } from "./simulator";
 
@@ -20,8 +20,7 @@ export function AccountSection({ services }: Simulator): ReactNode {
   const { account, purchases, api, device, faults } = services;
   const { isPremium } = useStore(account.store);
   async function logIn(plan: "free" | "premium"): Promise<void> {
-    if (account.accountId) await account.signOut();
-    await signInAs(services, `${plan}@example.org`);
+    await switchAccount(services, `${plan}@example.org`);
     if (plan === "premium" && !account.isPremium) await purchases.buy("premium");
   }
   async function revokeSession(): Promise<void> {

@@ -1,13 +1,11 @@
 import { type ReactNode, useState } from "react";
-import { Allow, Section } from "./controls";
+import { Section } from "./controls";
 import type { Simulator } from "./simulator";
 
 export function CameraSection({ phone }: Simulator): ReactNode {
   const [text, setText] = useState("");
   return (
-    <Section title="Camera and notifications">
-      <Allow label="Camera" phone={phone} permission={phone.camera.allowed} />
-      <Allow label="Notifications" phone={phone} permission={phone.notifications.allowed} />
+    <Section title="Camera">
       <label>
         QR code <input value={text} placeholder="Paste a link" onChange={({ target }) => setText(target.value)} />
       </label>

@@ -1,19 +1,16 @@
 import { openCheckpoints } from "@twotrack/core/scoring/next";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useStore } from "zustand";
-import { Section } from "./controls";
-import { addSampleEvent, wayThrough } from "./sampleEvent";
+import { switchAccount } from "../../standins/logins";
+import { Section, useSwitch } from "./controls";
+import { enterSampleRally, wayThrough } from "./sampleEvent";
 import type { Simulator } from "./simulator";
 
-export function EventSection({ phone, services, samples }: Simulator): ReactNode {
+export function EventSection(simulator: Simulator): ReactNode {
+  const { phone, services, samples, shared } = simulator;
   const { run } = useStore(services.events.run.store);
-  const [slip, setSlip] = useState<string[]>([]);
+  const rally = useSwitch(shared.rally);
   const { report } = services.faults;
-
-  async function addSample(): Promise<void> {
-    setSlip(await addSampleEvent(services, samples?.route?.waypoints ?? []));
-    phone.note("simulator: the sample rally is on the Events tab");
-  }
 
   async function drive(): Promise<void> {
     const here = phone.vehicle.position.current();
@@ -25,15 +22,23 @@ export function EventSection({ phone, services, samples }: Simulator): ReactNode
 
   return (
     <Section title="Events">
-      <button disabled={!samples?.route} onClick={() => addSample().catch(report)}>
-        Add a sample rally
-      </button>
       <button disabled={!run} title="Tap Start in an event first" onClick={() => drive().catch(report)}>
         Drive to the checkpoints
       </button>
-      <button disabled={slip.length === 0} onClick={() => slip.forEach((frame) => phone.camera.showCode(frame))}>
-        Hold up a time slip
-      </button>
+      {samples?.route && (
+        <button onClick={() => enterSampleRally(simulator, { fresh: true }).catch(report)}>New rally</button>
+      )}
+      {rally && (
+        <>
+          <button onClick={() => switchAccount(services, rally.organiser).catch(report)}>Be its organiser</button>
+          <button
+            title="For the organiser's “Scan time slips”"
+            onClick={() => rally.slip.forEach((frame) => phone.camera.showCode(frame))}
+          >
+            Hold up a time slip
+          </button>
+        </>
+      )}
     </Section>
   );
 }

@@ -4,8 +4,11 @@ import { Router } from "@twotrack/core/routing/router";
 import { flatOut } from "@twotrack/core/work/pace";
 import type { ReactNode } from "react";
 import { fileOf } from "../../standins/exchange";
+import { desktop } from "../device/desktop";
 import { Section } from "./controls";
 import type { Simulator } from "./simulator";
+
+const NAME = "Club weekend.gpx";
 
 /** The sample route as a club would send it: in three stages, one of them backwards, and with a gap. */
 async function sampleGpx({ samples, services: { reader, trip } }: Simulator): Promise<string> {
@@ -27,16 +30,17 @@ async function sampleGpx({ samples, services: { reader, trip } }: Simulator): Pr
 }
 
 export function GpxSection(simulator: Simulator): ReactNode {
-  const open = (length?: number) => (): void =>
-    void sampleGpx(simulator).then(
-      (text) => simulator.phone.otherApps.openWith(fileOf("Club weekend.gpx", text.slice(0, length))),
-      simulator.services.faults.report,
-    );
+  const withSample = (use: (text: string) => void) => (): void =>
+    void sampleGpx(simulator).then(use, simulator.services.faults.report);
+  const open = (text: string): void => simulator.phone.otherApps.openWith(fileOf(NAME, text));
+  const save = (text: string): void =>
+    desktop.download({ name: NAME, mimeType: "application/gpx+xml", bytes: new TextEncoder().encode(text) });
   if (!simulator.samples?.route) return null;
   return (
-    <Section title="Open with Twotrack">
-      <button onClick={open()}>A GPX file of three tracks</button>
-      <button onClick={open(2000)}>A damaged GPX file</button>
+    <Section title="A GPX file of three tracks">
+      <button onClick={withSample(open)}>Open with Twotrack</button>
+      <button onClick={withSample((text) => open(text.slice(0, 2000)))}>Open it damaged</button>
+      <button onClick={withSample(save)}>Save it, for Import GPX</button>
     </Section>
   );
 }

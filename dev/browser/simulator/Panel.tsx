@@ -5,19 +5,23 @@ import { Section, useSwitch } from "./controls";
 import { ConvoySection } from "./ConvoySection";
 import { EventSection } from "./EventSection";
 import { GpxSection } from "./GpxSection";
+import { PermissionsSection } from "./PermissionsSection";
 import { PhoneSection } from "./PhoneSection";
 import type { Simulator } from "./simulator";
+import { StartSection } from "./StartSection";
 import { VehicleSection } from "./VehicleSection";
 import { CarSection } from "./CarSection";
 import { ToolsSection } from "./ToolsSection";
 
 const SECTIONS = [
+  StartSection,
   VehicleSection,
-  PhoneSection,
+  EventSection,
   GpxSection,
   AccountSection,
   ConvoySection,
-  EventSection,
+  PhoneSection,
+  PermissionsSection,
   CameraSection,
   ToolsSection,
   CarSection,

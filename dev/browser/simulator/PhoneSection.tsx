@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { Allow, Section, Toggle, useSwitch } from "./controls";
+import { Section, Toggle, useSwitch } from "./controls";
 import type { Simulator } from "./simulator";
 
 const CLOCK_STEPS = { "−1 h": -3_600_000, "+2 min": 120_000, "+1 h": 3_600_000, "+1 day": 86_400_000 };
 
 export function PhoneSection({ phone, number }: Simulator): ReactNode {
-  const { clock, receiver } = phone;
+  const { clock } = phone;
   useSwitch(clock.offsetMs);
   const another = new URL(location.href);
   another.searchParams.set("phone", String(number + 1));
@@ -14,8 +14,6 @@ export function PhoneSection({ phone, number }: Simulator): ReactNode {
       <Toggle label="Signal" setting={phone.signal} />
       <Toggle label="Wi-Fi" setting={phone.wifi} />
       <Toggle label="Screen on" setting={phone.onScreen} />
-      <Allow label="Location" phone={phone} permission={receiver.permissions.foreground} />
-      <Allow label="Background location" phone={phone} permission={receiver.permissions.background} />
       <button onClick={() => location.reload()}>Kill and relaunch</button>
       {window.frameElement && (
         <button onClick={() => window.frameElement?.classList.toggle("landscape")}>Rotate</button>

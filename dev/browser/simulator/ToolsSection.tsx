@@ -49,7 +49,7 @@ function ObdSection({ phone: { bluetooth } }: Simulator): ReactNode {
   const { radio, adapter } = bluetooth;
   return (
     <Section title="OBD adapter">
-      <Tick label="Bluetooth" checked={useSwitch(radio) === "on"} onChange={(on) => radio.set(on ? "on" : "off")} />
+      <Tick label="Bluetooth on" checked={useSwitch(radio) === "on"} onChange={(on) => radio.set(on ? "on" : "off")} />
       <Toggle label="Plugged in" setting={bluetooth.pluggedIn} />
       <Toggle label="Ignition" setting={adapter.ignition} />
       <Toggle label="Stalled replies" setting={bluetooth.stalled} />

@@ -1,6 +1,4 @@
-import type { Permission } from "@twotrack/mobile/device/types/system";
 import { type ReactNode, useSyncExternalStore } from "react";
-import type { SimulatedPhone } from "../../standins/phone";
 import type { Switch } from "../../standins/switch";
 
 export function useSwitch<Value>(setting: Switch<Value>): Value {
@@ -34,17 +32,4 @@ export function Tick({
 
 export function Toggle({ label, setting }: { label: string; setting: Switch<boolean> }): ReactNode {
   return <Tick label={label} checked={useSwitch(setting)} onChange={(on) => setting.set(on)} />;
-}
-
-export function Allow({
-  label,
-  phone,
-  permission,
-}: {
-  label: string;
-  phone: SimulatedPhone;
-  permission: Switch<Permission>;
-}): ReactNode {
-  const change = (allowed: boolean): void => phone.inSettings(() => permission.set(allowed ? "granted" : "refused"));
-  return <Tick label={label} checked={useSwitch(permission) !== "refused"} onChange={change} />;
 }

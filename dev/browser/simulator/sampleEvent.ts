@@ -12,6 +12,7 @@ import { flatOut } from "@twotrack/core/work/pace";
 import type { Services } from "@twotrack/mobile/services";
 import { create } from "axios";
 import { signInAs } from "../../standins/logins";
+import type { SampleRally, Simulator } from "./simulator";
 
 const HOUR_MS = 3_600_000;
 const PLACES = ["Harbour gate", "Old quarry", "Sheepfold", "Beacon"];
@@ -73,13 +74,8 @@ function traceAlong(line: MeasuredLine, speed: number, from: number): TracePoint
   );
 }
 
-/** A rally that this phone organises and has entered, and that four others have driven. Resolves to a time slip. */
-export async function addSampleEvent(services: Services, waypoints: LatLon[]): Promise<string[]> {
-  const { account, purchases, events, device, vehicles } = services;
-  if (!account.isSignedIn) await signInAs(services, "premium@example.org");
-  if (!account.isPremium) await purchases.buy("premium");
-  const line = new MeasuredLine(await wayThrough(services, waypoints));
-  const event = await publishAlong(services, line);
+/** Resolves to the time slip of the last. */
+async function driveAsRivals({ device }: Services, event: Event, line: MeasuredLine): Promise<string[]> {
   let slip: string[] = [];
   for (const rival of RIVALS) {
     const http = create({ baseURL: `${device.serverUrl}/api` });
@@ -104,11 +100,27 @@ export async function addSampleEvent(services: Services, waypoints: LatLon[]): P
     await http.post(`${path}/scores`, batch);
     await http.post(`${path}/trace`, { points: toBase64(packTrace(trace)) });
   }
-  await events.sync.register(event.code, {
-    driverName: "This phone",
-    vehicleLabel: vehicles.active.name,
-    categoryId: event.categories[0].id,
-  });
-  await events.sync.refresh(event.id);
   return slip;
+}
+
+/** A rally along the sample route, with an organiser of its own, that four others have driven. */
+async function organise({ services, samples, fleet }: Simulator): Promise<SampleRally> {
+  const line = new MeasuredLine(await wayThrough(services, samples?.route?.waypoints.slice(0, 2) ?? []));
+  const organiser = `organiser-${services.device.crypto.uuid().slice(0, 8)}@example.org`;
+  const event = await fleet.withSparePhone((spare) => signInAs(spare, organiser).then(() => publishAlong(spare, line)));
+  return { code: event.code, endsAt: event.endsAt, organiser, slip: await driveAsRivals(services, event, line) };
+}
+
+/** Enters this phone in the sample rally. One that is over, or every one with `fresh`, gives way to a new one. */
+export async function enterSampleRally(simulator: Simulator, { fresh = false } = {}): Promise<void> {
+  const { events, vehicles } = simulator.services;
+  const known = simulator.shared.rally.current();
+  const rally = known && known.endsAt > Date.now() && !fresh ? known : await organise(simulator);
+  simulator.shared.rally.set(rally);
+  const { categories } = await events.sync.invitation(rally.code);
+  await events.sync.register(rally.code, {
+    driverName: `Phone ${simulator.number}`,
+    vehicleLabel: vehicles.active.name,
+    categoryId: categories[0].id,
+  });
 }

@@ -77,25 +77,54 @@ body.screen-off::after {
   list-style: inside disclosure-open;
 }
 #simulator details > div {
-  columns: 300px;
-  gap: 12px;
-  padding: 0 12px;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(300px, 1fr));
+  gap: 10px;
+  padding: 0 12px 12px;
 }
 body.desk #simulator {
   position: static;
-  flex: 0 1 680px;
+  flex: 0 1 1040px;
   max-width: none;
 }
 #simulator section {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 8px 10px;
-  margin-bottom: 12px;
+  align-content: start;
+  gap: 8px;
   padding: 14px;
   border-radius: 18px;
   background: #1e293b;
-  break-inside: avoid;
+}
+#simulator .start {
+  grid-column: 1 / -1;
+  background: linear-gradient(135deg, #1e3a8a, #4c1d95);
+}
+#simulator dl {
+  display: grid;
+  grid-template-columns: auto 1fr;
+  gap: 5px 14px;
+  margin: 0;
+}
+#simulator dt {
+  font-weight: 600;
+}
+#simulator dd {
+  margin: 0;
+}
+#simulator fieldset {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  width: 100%;
+  margin: 0;
+  padding: 0;
+  border: 0;
+}
+#simulator legend {
+  padding: 0;
+  color: #a9b6c9;
 }
 #simulator :is(h2, p, pre) {
   width: 100%;
@@ -123,6 +152,10 @@ body.desk #simulator {
   font: inherit;
   cursor: pointer;
 }
-#simulator button:hover {
+#simulator button:disabled {
+  opacity: 0.5;
+  cursor: default;
+}
+#simulator button:enabled:hover {
   background: #2563eb;
 }

@@ -1,8 +1,18 @@
 import type { RootNavigation } from "@twotrack/mobile/app/Navigator";
 import type { Services } from "@twotrack/mobile/services";
 import type { Samples } from "../../samples";
+import type { Fleet } from "../../standins/fleet";
 import type { SimulatedPhone } from "../../standins/phone";
 import type { Switch } from "../../standins/switch";
+
+export interface SampleRally {
+  code: string;
+  endsAt: number;
+  /** The address to sign in with. */
+  organiser: string;
+  /** The QR codes of a rival who finished with no signal. */
+  slip: string[];
+}
 
 export interface Simulator {
   phone: SimulatedPhone;
@@ -12,6 +22,9 @@ export interface Simulator {
   samples: Samples | null;
   /** Simulated seconds to a real one, while the vehicle drives. */
   pace: Switch<number>;
+  fleet: Fleet;
+  /** What all of this browser's phones take part in. */
+  shared: { convoyCode: Switch<string | null>; rally: Switch<SampleRally | null> };
 }
 
 declare global {

@@ -1,5 +1,6 @@
 import { travel } from "@twotrack/core/geo/point";
 import { boundaryOf } from "@twotrack/core/survey/area";
+import { ADAPTER } from "../../standins/bluetooth";
 import { Landscape } from "../device/Landscape";
 import { remember, type Simulator } from "./simulator";
 
@@ -21,6 +22,7 @@ export async function addToolSamples({ phone, services, samples }: Simulator): P
   const { odometers, reminders, surveys, vehicles } = services;
   const vehicleId = vehicles.active.id;
   const dueDate = new Date(phone.clock.now() + 9 * DAY_MS).toISOString().slice(0, 10);
+  await vehicles.change(vehicleId, { obdDeviceId: ADAPTER.id });
   await odometers.type(vehicleId, 84_200);
   await reminders.save({ vehicleId, type: "service", dueDate, dueKm: 85_000, notifyDaysBefore: 7 });
   await surveys.save(

@@ -1,12 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { VEHICLE_PRESETS } from "@twotrack/core/contract/vehicle";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { Button, Card, FadeIn, Notice, Page } from "../../components/ui";
 import { VehicleRow } from "../../components/vehicles/VehicleRow";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+
+const TOOLS = [
+  { tab: "gauges", icon: "speedometer", words: "obd.title" },
+  { tab: "reminders", icon: "alarm", words: "reminders.title" },
+] as const;
 
 export function VehiclesScreen(): ReactNode {
   const { vehicles: garage } = useServices();
@@ -30,6 +36,18 @@ export function VehiclesScreen(): ReactNode {
         <FadeIn key={vehicle.id} order={order}>
           <Card>
             <VehicleRow vehicle={vehicle} onPress={() => open(vehicle)} />
+            <View style={styles.tools}>
+              {TOOLS.map(({ tab, icon, words }) => (
+                <Button
+                  key={tab}
+                  kind="quiet"
+                  icon={icon}
+                  label={t(words)}
+                  style={styles.tool}
+                  onPress={() => navigation.navigate("Vehicle", { id: vehicle.id, tab })}
+                />
+              ))}
+            </View>
             {vehicle.id === activeId ? (
               <Notice icon="checkmark-circle" tone="success" text={t("vehicles.isActive")} />
             ) : (
@@ -42,3 +60,8 @@ export function VehiclesScreen(): ReactNode {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  tool: { flexGrow: 1 },
+});
