@@ -7,6 +7,7 @@ import { travel } from "@twotrack/core/geo/point";
 import { MapStore } from "@twotrack/maps/store";
 import { expect, inject, test } from "vitest";
 import { islandTrip } from "../../support/videos";
+import { rgbOf } from "./rgb";
 
 const { folder, samples } = inject("island");
 const reader = new MapReader(await MapStore.open(folder));
@@ -24,7 +25,7 @@ test.each([
   const { shots, trail, landscape } = await planFilm(reader, islandTrip({ segments: [line] }));
   const poses = shots.map(({ pose }) => pose);
   expect(shots.length / FPS).toSatisfy((seconds) => seconds >= 20 && seconds <= 30);
-  expect(landscape.colors.byteLength).toBeLessThan(250e6);
+  expect(landscape.colors.byteLength).toBeLessThan(100e6);
 
   const ground = await groundUnder(reader, trail, poses);
   expect(Math.min(...poses.map(({ z }, frame) => z - ground[frame]))).toBeGreaterThan(200);
@@ -51,15 +52,14 @@ test("frames show sky, ground and a line that grows, but not across a pause", as
   const draw = frameDrawer(film);
   function isRed(frame: number, progress: number) {
     const { x, y } = project(film.shots[frame].pose, spotAt(film.trail, progress));
-    const [red, green] = draw(frame).subarray(4 * (Math.round(y) * WIDTH + Math.round(x)));
+    const [red, green] = rgbOf(draw(frame), WIDTH, HEIGHT).subarray(3 * (Math.round(y) * WIDTH + Math.round(x)));
     return red > 240 && green < 90;
   }
 
   const last = film.shots.length - 1;
   expect([isRed(0, 0.2), isRed(last, 0.2), isRed(last, 0.55), isRed(last, 0.85)]).toEqual([false, true, false, true]);
-  const first = draw(0);
+  const first = rgbOf(draw(0), WIDTH, HEIGHT);
   expect(first[2] - first[0]).toBeGreaterThan(60);
-  expect(new Set(new Int32Array(first.buffer, first.byteOffset + 2 * WIDTH * HEIGHT, 50 * WIDTH)).size).toBeGreaterThan(
-    500,
-  );
+  const ground = Array.from({ length: 50 * WIDTH }, (_, at) => first.readUIntLE(3 * ((WIDTH * HEIGHT) / 2 + at), 3));
+  expect(new Set(ground).size).toBeGreaterThan(500);
 });

@@ -8,12 +8,14 @@ import { AppError } from "@twotrack/core/contract/error";
 import { FPS, HEIGHT, WIDTH } from "./lens";
 
 const SETTINGS = [
-  `-v error -f rawvideo -pix_fmt rgba -s ${WIDTH}x${HEIGHT} -r ${FPS} -i pipe:0`,
-  "-vf scale=out_color_matrix=bt709:flags=fast_bilinear -colorspace bt709 -color_primaries bt709 -color_trc bt709",
-  "-c:v libx264 -preset superfast -threads 2 -crf 23 -maxrate 5M -bufsize 10M -pix_fmt yuv420p -movflags +faststart",
+  `-v error -f rawvideo -pix_fmt yuv420p -s ${WIDTH}x${HEIGHT} -r ${FPS} -i pipe:0`,
+  "-colorspace bt709 -color_primaries bt709 -color_trc bt709",
+  "-c:v libx264 -preset superfast -threads 2 -crf 23 -maxrate 5M -bufsize 10M -movflags +faststart",
+  // One steady flight has no cuts or fades to search for.
+  "-x264-params scenecut=0:weightp=0:b-adapt=0",
 ].flatMap((line) => line.split(" "));
 
-/** Makes an MP4 of RGBA frames. Each frame has left for ffmpeg before the next is asked for. */
+/** Makes an MP4 of YUV frames. Each frame has left for ffmpeg before the next is asked for. */
 export async function encode(frames: AsyncIterable<Uint8Array>): Promise<Buffer> {
   // A file, because a video can only start playing early if ffmpeg can go back and put its index first.
   const folder = await mkdtemp(join(tmpdir(), "twotrack-video-"));

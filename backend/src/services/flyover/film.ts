@@ -1,4 +1,4 @@
-import { createCanvas, ImageData } from "@napi-rs/canvas";
+import { createCanvas } from "@napi-rs/canvas";
 import type { MapReader } from "@twotrack/core/cells/reader";
 import type { FilmedTrip } from "@twotrack/core/contract/video";
 import type { Tile } from "@twotrack/core/geo/tiles";
@@ -8,6 +8,7 @@ import { drawSigns, findLandmarks, type Landmark, signsFor } from "./landmarks";
 import { type Landscape, layOutLandscape } from "./landscape";
 import { HEIGHT, type Shot, WIDTH } from "./lens";
 import { drawLine } from "./line";
+import { layOver, pictureLength } from "./picture";
 import { TerrainRenderer } from "./terrain";
 import { layTrail, type Trail } from "./trail";
 import { videoWords } from "./words";
@@ -28,24 +29,23 @@ export async function planFilm(reader: MapReader, trip: FilmedTrip): Promise<Fil
   return { trip, trail, shots, landmarks: await findLandmarks(reader, trail), ...layOutLandscape(trail, shots) };
 }
 
-/** Draws frames of a film whose landscape is filled. Each is RGBA, and good until the next is drawn. */
+/** Draws frames of a film whose landscape is filled. Each is a YUV picture, and good until the next is drawn. */
 export function frameDrawer({ trip, trail, shots, landmarks, landscape }: Film): (frame: number) => Uint8Array {
   const bitmap = createCanvas(WIDTH, HEIGHT);
   const pen = bitmap.getContext("2d");
-  const ground = new ImageData(WIDTH, HEIGHT);
-  const pixels = new Int32Array(ground.data.buffer);
+  const picture = new Uint8Array(pictureLength(WIDTH, HEIGHT));
   const terrain = new TerrainRenderer();
   const words = videoWords(trip);
   const signs = signsFor(pen, landmarks, words);
   const captions = new Captions(pen, trip, trail, words);
   return (frame) => {
     const shot = shots[frame];
-    const clearance = terrain.draw(pixels, landscape, shot);
+    const clearance = terrain.draw(picture, landscape, shot);
     pen.reset();
-    pen.putImageData(ground, 0, 0);
     drawLine(pen, trail, shot, clearance);
     drawSigns(pen, signs, trail, shot, clearance);
     captions.draw(shot);
-    return bitmap.data();
+    layOver(picture, bitmap.data(), WIDTH);
+    return picture;
   };
 }

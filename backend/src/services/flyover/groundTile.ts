@@ -8,8 +8,9 @@ import { USUAL_LAYERS } from "@twotrack/core/contract/mapLayers";
 import { descendantsOf, type Tile } from "@twotrack/core/geo/tiles";
 import { flatOut } from "@twotrack/core/work/pace";
 import { nodeCanvas, surfaceOf } from "../nodeCanvas";
-import { HEIGHT_STEPS, HEIGHTS_ACROSS, type Landscape, ROW_STRIDE, TILE_PIXELS } from "./landscape";
+import { HEIGHT_STEPS, HEIGHTS_ACROSS, type Landscape, PIXELS_ACROSS, TILE_LENGTH, TILE_PIXELS } from "./landscape";
 import { mix } from "./lens";
+import { layOver } from "./picture";
 import type { Trail } from "./trail";
 
 /** A tile's heights and one more all round, for the slopes at its edge. */
@@ -55,16 +56,21 @@ function sunlightOn(heights: Float32Array, stepM: number): Float32Array {
 function lightUp(lit: Uint8ClampedArray, map: Uint8Array, sunlight: Float32Array): void {
   for (let y = 0, at = 0; y < TILE_PIXELS; y++) {
     const down = ((y % PIXELS_A_STEP) + 0.5) / PIXELS_A_STEP;
-    for (let x = 0, to = 4 * y * ROW_STRIDE; x < TILE_PIXELS; x++, at += 4, to += 4) {
-      const above = Math.floor(y / PIXELS_A_STEP) * HEIGHTS_ACROSS + Math.floor(x / PIXELS_A_STEP);
+    let to = 4 * y * PIXELS_ACROSS;
+    for (let step = 0; step < HEIGHT_STEPS; step++) {
+      const above = Math.floor(y / PIXELS_A_STEP) * HEIGHTS_ACROSS + step;
       const left = mix(sunlight[above], sunlight[above + HEIGHTS_ACROSS], down);
-      const right = mix(sunlight[above + 1], sunlight[above + HEIGHTS_ACROSS + 1], down);
-      const light = mix(left, right, ((x % PIXELS_A_STEP) + 0.5) / PIXELS_A_STEP);
-      lit[to] = map[at] * (0.94 + light * SHADING.red);
-      lit[to + 1] = map[at + 1] * (0.94 + light * SHADING.green);
-      lit[to + 2] = map[at + 2] * (0.88 + light * SHADING.blue);
+      const change = (mix(sunlight[above + 1], sunlight[above + HEIGHTS_ACROSS + 1], down) - left) / PIXELS_A_STEP;
+      for (let x = 0, light = left + change / 2; x < PIXELS_A_STEP; x++, light += change, at += 4, to += 4) {
+        lit[to] = map[at] * (0.94 + light * SHADING.red);
+        lit[to + 1] = map[at + 1] * (0.94 + light * SHADING.green);
+        lit[to + 2] = map[at + 2] * (0.88 + light * SHADING.blue);
+      }
     }
+    lit.copyWithin(to, to - 4, to).copyWithin(to + 4, to - 4, to);
   }
+  const [row, end] = [4 * PIXELS_ACROSS, 4 * PIXELS_ACROSS * TILE_PIXELS];
+  lit.copyWithin(end, end - row, end).copyWithin(end + row, end - row, end);
 }
 
 /** Lettering would be upside down half of the time, and bold lines would compete with the trail. */
@@ -85,6 +91,7 @@ function subdued(surface: Surface): Surface {
 /** Fills the landscape's slots with the app's own topo map, in sunlight. One tile at a time. */
 export class GroundPainter {
   private readonly bitmap = createCanvas(TILE_PIXELS, TILE_PIXELS);
+  private readonly lit = new Uint8ClampedArray(4 * PIXELS_ACROSS * PIXELS_ACROSS).fill(255);
   private readonly painter: Painter;
 
   constructor(private readonly reader: MapReader) {
@@ -101,8 +108,7 @@ export class GroundPainter {
     }
     this.bitmap.getContext("2d").reset();
     if (!(await this.painter.paint(tile, TILE_PIXELS, flatOut))) surfaceOf(this.bitmap).flood(TOPO_DAY.blank);
-    const map = this.bitmap.data();
-    const sunlight = sunlightOn(ground, scale.worldM / 2 ** tile.z / HEIGHT_STEPS);
-    lightUp(new Uint8ClampedArray(colors.buffer, 4 * slot * ROW_STRIDE * TILE_PIXELS), map, sunlight);
+    lightUp(this.lit, this.bitmap.data(), sunlightOn(ground, scale.worldM / 2 ** tile.z / HEIGHT_STEPS));
+    layOver(colors.subarray(slot * TILE_LENGTH), this.lit, PIXELS_ACROSS);
   }
 }

@@ -1,11 +1,13 @@
 import { clamp } from "@twotrack/core/geo/point";
 import { distinctTiles, type Tile } from "@twotrack/core/geo/tiles";
 import { FOCAL_LENGTH, type Shot, WIDTH } from "./lens";
+import { pictureLength } from "./picture";
 import type { Trail } from "./trail";
 
 export const TILE_PIXELS = 512;
-/** A little more than a row needs: rows that lie a power of two apart push each other out of the processor's cache. */
-export const ROW_STRIDE = TILE_PIXELS + 16;
+/** A tile's last row and column are repeated, so that every value in every plane has neighbours to mix with. */
+export const PIXELS_ACROSS = TILE_PIXELS + 2;
+export const TILE_LENGTH = pictureLength(PIXELS_ACROSS, PIXELS_ACROSS);
 export const HEIGHT_STEPS = 128;
 export const HEIGHTS_ACROSS = HEIGHT_STEPS + 1;
 /** From this share of its reach on, a level fades into the next. */
@@ -27,7 +29,8 @@ export interface Level {
 export interface Landscape {
   /** The finest first. */
   levels: Level[];
-  colors: Int32Array;
+  /** A picture for each tile. */
+  colors: Uint8Array;
   heights: Float32Array;
 }
 
@@ -77,8 +80,8 @@ export function layOutLandscape({ worldM, chaseM }: Trail, shots: Shot[]): { lan
     levels.push({ tileM, reachM, west, north, columns, slots });
     fromM = reachM * FADE_FROM;
   }
-  const shared = (each: number): SharedArrayBuffer => new SharedArrayBuffer(tiles.length * each * 4);
-  const colors = new Int32Array(shared(ROW_STRIDE * TILE_PIXELS));
-  const heights = new Float32Array(shared(HEIGHTS_ACROSS * HEIGHTS_ACROSS));
+  const shared = (bytesEach: number): SharedArrayBuffer => new SharedArrayBuffer(tiles.length * bytesEach);
+  const colors = new Uint8Array(shared(TILE_LENGTH));
+  const heights = new Float32Array(shared(HEIGHTS_ACROSS * HEIGHTS_ACROSS * Float32Array.BYTES_PER_ELEMENT));
   return { landscape: { levels, colors, heights }, tiles };
 }

@@ -6,10 +6,11 @@ import { Piscina } from "piscina";
 import { encode } from "./encoder";
 import { type Film, planFilm } from "./film";
 import { HEIGHT, WIDTH } from "./lens";
+import { pictureLength } from "./picture";
 import type { Studio } from "./tasks";
 
 /** With more, a job would need over 1 GB of memory. */
-const MOST_THREADS = 3;
+const MOST_THREADS = 4;
 
 /** Told the share that is done. By throwing it ends the work. */
 type OnProgress = (share: number) => Promise<void> | void;
@@ -33,7 +34,10 @@ async function* framesOf({ tiles, shots }: Film, pool: Piscina, onProgress: OnPr
   }
 
   for await (const slot of inOrder("paintTile", tiles.length, (index) => index)) await onProgress(slot / tasks);
-  const pictures = Array.from({ length: ahead }, () => new Uint8Array(new SharedArrayBuffer(WIDTH * HEIGHT * 4)));
+  const pictures = Array.from(
+    { length: ahead },
+    () => new Uint8Array(new SharedArrayBuffer(pictureLength(WIDTH, HEIGHT))),
+  );
   for await (const frame of inOrder("drawFrame", shots.length, (frame) => ({ frame, into: pictures[frame % ahead] }))) {
     yield pictures[frame % ahead];
     await onProgress((tiles.length + frame) / tasks);
