@@ -20,6 +20,10 @@ export const common: typeof en.common = {
   collapse: "Weniger anzeigen",
   notStarted: "Twotrack konnte nicht starten",
   notStartedHint: "Deine Daten sind unverändert. Gib Speicher frei, schließe die App und öffne sie erneut.",
+  storageFull: {
+    title: "Der Speicher des Handys ist voll",
+    body: "Tracks, Wertungen und Notrufe werden vorerst noch gespeichert. Gib bald Platz frei.",
+  },
   errors: {
     unexpected: "Etwas ist schiefgegangen. Bitte versuche es erneut.",
     cancelled: "Abgebrochen.",

@@ -18,6 +18,10 @@ export const common = {
   collapse: "Show less",
   notStarted: "Twotrack could not start",
   notStartedHint: "Your data is untouched. Free some storage, then close the app and open it again.",
+  storageFull: {
+    title: "The phone's storage is full",
+    body: "Tracks, scores and calls are still saved for now. Free some space soon.",
+  },
   errors: {
     unexpected: "Something went wrong. Please try again.",
     cancelled: "Cancelled.",
