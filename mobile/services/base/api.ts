@@ -1,4 +1,5 @@
 import { AppError, problemSchema } from "@twotrack/core/contract/error";
+import { checkPaced } from "@twotrack/core/work/pacedCheck";
 import {
   type AxiosInstance,
   type AxiosRequestConfig,
@@ -11,6 +12,7 @@ import {
 import axiosRetry, { exponentialDelay } from "axios-retry";
 import { z } from "zod";
 import type { Device } from "../../device/device";
+import { paceOn } from "./pacing";
 
 const TIMEOUT_MS = 15_000;
 const IDEMPOTENT_METHODS = ["get", "head", "put", "delete"];
@@ -60,9 +62,11 @@ export interface Bearer {
 /** Calls to the server. Whatever goes wrong is thrown as an `ApiError`. */
 export class Api {
   readonly http: AxiosInstance;
+  private readonly clock: Device["clock"];
   private bearer?: Bearer;
 
-  constructor({ serverUrl, http }: Pick<Device, "serverUrl" | "http">) {
+  constructor({ serverUrl, http, clock }: Pick<Device, "serverUrl" | "http" | "clock">) {
+    this.clock = clock;
     this.http = create({ baseURL: serverUrl, adapter: http, timeout: TIMEOUT_MS });
     axiosRetry(this.http, {
       retries: 3,
@@ -93,9 +97,10 @@ export class Api {
 
   /** A reply that does not fit the schema is not the server's: a campsite's sign-in page, say. */
   async call<Reply>(schema: z.ZodType<Reply>, request: AxiosRequestConfig): Promise<Reply> {
-    const reply = schema.safeParse((await this.send(request)).data);
-    if (!reply.success) throw new ApiError(reply.error);
-    return reply.data;
+    const { data } = await this.send(request);
+    return checkPaced(schema, data, paceOn(this.clock)).catch((misfit: unknown) => {
+      throw new ApiError(misfit);
+    });
   }
 
   private async sendWith<Data>(token: string | null, request: AxiosRequestConfig): Promise<AxiosResponse<Data>> {

@@ -8,10 +8,13 @@ import {
 } from "@twotrack/core/contract/route";
 import { climbOf } from "@twotrack/core/geo/climb";
 import { MeasuredLine } from "@twotrack/core/geo/line";
+import { loadOnce } from "@twotrack/core/work/loadOnce";
+import { checkPaced } from "@twotrack/core/work/pacedCheck";
 import pLimit from "p-limit";
 import { z } from "zod";
 import type { BaseServices } from "../base";
 import { Observable } from "../base/observable";
+import { paceOn } from "../base/pacing";
 
 const ROUTE = { name: "route", schema: routeSummarySchema.extend({ file: z.string() }) };
 const COURSE = { name: "routes", schema: routeCourseSchema };
@@ -23,6 +26,8 @@ export type RouteDraft = RouteCourse & Pick<Route, "name" | "source"> & { id?: s
 /** The saved routes: the latest first, and null until they have been read. */
 export class RouteLibrary extends Observable<{ routes: StoredRoute[] | null }> {
   private readonly inOrder = pLimit(1);
+  /** By file. A route's screens and actions each ask for it, one after the other. */
+  private readonly courses = loadOnce<RouteCourse>(1);
 
   constructor(private readonly base: Pick<BaseServices, "device" | "records">) {
     super({ routes: null });
@@ -35,7 +40,7 @@ export class RouteLibrary extends Observable<{ routes: StoredRoute[] | null }> {
   get(id: string): Promise<Route> {
     return this.inOrder(async () => {
       const { file, ...summary } = await this.stored(id);
-      return { ...summary, ...(await this.base.records.getFile(COURSE, file)) };
+      return { ...summary, ...(await this.courses(file, () => this.base.records.getFile(COURSE, file))) };
     });
   }
 
@@ -57,7 +62,7 @@ export class RouteLibrary extends Observable<{ routes: StoredRoute[] | null }> {
       const replaced = await records.get(ROUTE, route.id);
       await this.keep({
         ...routeSummarySchema.parse(route),
-        file: await records.putFile(COURSE, routeCourseSchema.parse(route)),
+        file: await records.putFile(COURSE, await checkPaced(routeCourseSchema, route, paceOn(device.clock))),
       });
       if (replaced) await device.files.remove(replaced.file);
     });

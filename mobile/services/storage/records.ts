@@ -1,8 +1,10 @@
 import { AppError } from "@twotrack/core/contract/error";
-import { strFromU8, strToU8 } from "fflate";
+import { checkPaced } from "@twotrack/core/work/pacedCheck";
+import { readJson, writeJson } from "@twotrack/core/work/pacedJson";
 import pLimit from "p-limit";
 import { z } from "zod";
 import type { Device } from "../../device/device";
+import { paceOn } from "../base/pacing";
 
 /** One kind of stored record or JSON file. */
 export interface RecordKind<Value> {
@@ -15,51 +17,75 @@ export interface RecordKind<Value> {
 const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown() });
 /** With less than this free, a failed write is put down to the disk. */
 const NEARLY_FULL_BYTES = 20e6;
+/** Android can't read a row of over 2 MB back, and a character takes up to three bytes. */
+const MOST_CHARACTERS = 650_000;
+const READ_AT_ONCE = 200;
 
-function seal<Value>({ upgrades = [] }: RecordKind<Value>, data: Value): string {
-  return JSON.stringify({ version: upgrades.length + 1, data });
+function sealed<Value>({ upgrades = [] }: RecordKind<Value>, data: Value): object {
+  return { version: upgrades.length + 1, data };
 }
 
-function unseal<Value>({ schema, upgrades = [] }: RecordKind<Value>, text: string): Value {
-  const { version, data } = envelopeSchema.parse(JSON.parse(text));
+/** In the form of today's version, and not yet checked. */
+function unsealed<Value>({ upgrades = [] }: RecordKind<Value>, envelope: unknown): unknown {
+  const { version, data } = envelopeSchema.parse(envelope);
   if (version > upgrades.length + 1) throw new AppError("common.unreadable");
-  return schema.parse(upgrades.slice(version - 1).reduce((stored, upgrade) => upgrade(stored), data));
+  return upgrades.slice(version - 1).reduce((stored, upgrade) => upgrade(stored), data);
 }
 
 /** Versioned records, one key each. One that can't be read is set aside under `unreadable/`, and the rest still open. */
 export class Records {
   private readonly inOrder = pLimit(1);
+  /** Asked for once, since the store can only list every key of every kind. */
+  private keys?: Set<string>;
 
-  constructor(private readonly device: Pick<Device, "keyValues" | "files" | "crypto">) {}
+  constructor(private readonly device: Pick<Device, "keyValues" | "files" | "crypto" | "clock">) {}
 
   async get<Value>(kind: RecordKind<Value>, id: string = "only"): Promise<Value | undefined> {
     return (await this.read(kind, [`${kind.name}/${id}`]))[0];
   }
 
   async all<Value>(kind: RecordKind<Value>): Promise<Value[]> {
-    const keys = await this.inOrder(() => this.device.keyValues.keys());
-    return this.read(
-      kind,
-      keys.filter((key) => key.startsWith(`${kind.name}/`)),
-    );
+    const { keyValues, clock } = this.device;
+    const prefix = `${kind.name}/`;
+    const stored = await this.inOrder(async () => [...(this.keys ??= new Set(await keyValues.keys()))]);
+    const keys = stored.filter((key) => key.startsWith(prefix));
+    const pace = paceOn(clock);
+    const values: Value[] = [];
+    for (let first = 0; first < keys.length; first += READ_AT_ONCE) {
+      await pace();
+      values.push(...(await this.read(kind, keys.slice(first, first + READ_AT_ONCE))));
+    }
+    return values;
   }
 
   /** Refuses a value that could not be read back. */
   async put<Value>(kind: RecordKind<Value>, value: Value, id: string = "only"): Promise<void> {
-    const text = seal(kind, kind.schema.parse(value));
-    await this.writing(() => this.inOrder(() => this.device.keyValues.set(`${kind.name}/${id}`, text)));
+    const key = `${kind.name}/${id}`;
+    const text = JSON.stringify(sealed(kind, kind.schema.parse(value)));
+    if (text.length > MOST_CHARACTERS) throw new AppError("common.notSaved");
+    await this.writing(() =>
+      this.inOrder(async () => {
+        await this.device.keyValues.set(key, text);
+        this.keys?.add(key);
+      }),
+    );
   }
 
   remove(kind: Pick<RecordKind<unknown>, "name">, id: string = "only"): Promise<void> {
-    return this.inOrder(() => this.device.keyValues.remove(`${kind.name}/${id}`));
+    const key = `${kind.name}/${id}`;
+    return this.inOrder(async () => {
+      await this.device.keyValues.remove(key);
+      this.keys?.delete(key);
+    });
   }
 
   /** For what is too large for a record. The name is new each time, so a kill never spoils the file that is in use. */
   async putFile<Value>(kind: RecordKind<Value>, value: Value): Promise<string> {
-    const { files, crypto } = this.device;
+    const { files, crypto, clock } = this.device;
     const path = `${kind.name}/${crypto.uuid()}.json`;
+    const bytes = await writeJson(sealed(kind, value), paceOn(clock));
     try {
-      await this.writing(() => files.write(path, strToU8(seal(kind, value))));
+      await this.writing(() => files.write(path, bytes));
     } catch (error) {
       await files.remove(path);
       throw error;
@@ -69,7 +95,9 @@ export class Records {
 
   async getFile<Value>(kind: RecordKind<Value>, path: string): Promise<Value> {
     try {
-      return unseal(kind, strFromU8(await this.device.files.read(path)));
+      const bytes = await this.device.files.read(path);
+      const pace = paceOn(this.device.clock);
+      return await checkPaced(kind.schema, unsealed(kind, await readJson(bytes, pace)), pace);
     } catch (cause) {
       throw new AppError("common.unreadable", {}, { cause });
     }
@@ -91,7 +119,7 @@ export class Records {
       for (const [index, text] of (await this.device.keyValues.getMany(keys)).entries()) {
         if (text === null) continue;
         try {
-          values.push(unseal(kind, text));
+          values.push(kind.schema.parse(unsealed(kind, JSON.parse(text))));
         } catch {
           await this.setAside(keys[index], text);
         }
