@@ -23,11 +23,24 @@ export class MeasuredLine {
   readonly alongM: Float64Array;
   readonly lengthM: number;
 
-  constructor(readonly points: readonly LinePoint[]) {
+  /** Where the points have only grown since `earlier`, just the new ones are measured. */
+  constructor(
+    readonly points: readonly LinePoint[],
+    earlier?: MeasuredLine,
+  ) {
     const alongM = new Float64Array(points.length);
-    for (let i = 1; i < points.length; i++) alongM[i] = alongM[i - 1] + distanceM(points[i - 1], points[i]);
+    const known = earlier?.grewInto(points) ? earlier.alongM : undefined;
+    if (known) alongM.set(known);
+    for (let i = known?.length ?? 1; i < points.length; i++)
+      alongM[i] = alongM[i - 1] + distanceM(points[i - 1], points[i]);
     this.alongM = alongM;
     this.lengthM = alongM[points.length - 1] ?? 0;
+  }
+
+  /** Whether these are this line's very points, with any number added at the end. */
+  grewInto(points: readonly LinePoint[]): boolean {
+    const last = this.points.length - 1;
+    return last >= 0 && points[0] === this.points[0] && points[last] === this.points[last];
   }
 
   pointAt(metres: number): LinePoint {

@@ -71,7 +71,7 @@ export function withOutlook<Driven extends Drive>(drive: Driven, outlook: Outloo
 }
 
 export function lengthened<Driven extends Drive>(drive: Driven, geometry: GuidedCourse["geometry"]): Driven {
-  const line = new RouteLine(geometry);
+  const line = new RouteLine(geometry, drive.line);
   const state = { ...drive.state, remainingM: line.lengthM - drive.state.progress.alongM };
   return { ...drive, course: { ...drive.course, geometry }, line, state };
 }

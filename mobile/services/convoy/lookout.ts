@@ -75,7 +75,7 @@ export class Lookout extends Observable<LookoutState> {
     const alongM = new Map<string, number>();
     if (points.length < 2) return alongM;
     if (this.line?.points !== points) {
-      this.line = new RouteLine(points);
+      this.line = new RouteLine(points, this.line);
       this.placed = new WeakMap();
     }
     for (const member of this.roster.state.members) {
