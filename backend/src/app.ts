@@ -6,15 +6,28 @@ import morgan from "morgan";
 import { health } from "./controllers/health";
 import { errorReplies, unknownPath } from "./middlewares/errors";
 import { accountRoutes } from "./routes/accounts";
+import { appLinkRoutes } from "./routes/appLinks";
 import { cloudRouteRoutes } from "./routes/cloudRoutes";
 import { convoyRoutes } from "./routes/convoys";
 import { eventRoutes } from "./routes/events";
 import { mapRoutes } from "./routes/maps";
-import type { LiveContext } from "./socket/hub";
 import { satelliteRoutes } from "./routes/satellite";
-import { appLinkRoutes } from "./routes/appLinks";
 import { videoRoutes } from "./routes/videos";
 import { weatherRoutes } from "./routes/weather";
+import type { LiveContext } from "./socket/hub";
+
+/** Each names its paths in full. */
+const FEATURES = [
+  mapRoutes,
+  satelliteRoutes,
+  weatherRoutes,
+  accountRoutes,
+  cloudRouteRoutes,
+  videoRoutes,
+  convoyRoutes,
+  eventRoutes,
+  appLinkRoutes,
+];
 
 export function createApp(context: LiveContext): Express {
   // No address is logged: even a map file's name tells where someone is.
@@ -30,14 +43,6 @@ export function createApp(context: LiveContext): Express {
       requestLog,
     )
     .get("/health", health(context))
-    .use("/maps/satellite", satelliteRoutes(context))
-    .use("/.well-known", appLinkRoutes(context))
-    .use("/maps", mapRoutes(context))
-    .use("/api", weatherRoutes(context))
-    .use("/api", accountRoutes(context))
-    .use("/api", cloudRouteRoutes(context))
-    .use(videoRoutes(context))
-    .use(convoyRoutes(context))
-    .use(eventRoutes(context))
+    .use(FEATURES.map((routes) => routes(context)))
     .use(unknownPath, errorReplies(context));
 }

@@ -31,12 +31,12 @@ export function accountRoutes(context: Context): Router {
   ];
   const receiptRate = rateLimited(context, { name: "receipts", limit: 60, windowS: QUARTER_HOUR_S, per: perUser });
   return Router()
-    .post("/guests", eachCamper("guests", 10), validBody(guestRequestSchema), startAsGuest(context))
-    .post("/codes", eachCamper("codes", 4), validBody(codeRequestSchema), ...mailRate, mailCode(context))
-    .post("/session", eachCamper("signIns", 10), validBody(signInSchema), startSession(context))
-    .delete("/session", identified(context), endSession(context))
-    .get("/me", identified(context), showAccount(context))
-    .put("/me", identified(context), validBody(profileSchema), changeProfile(context))
-    .delete("/me", signedIn(context), removeAccount(context))
-    .put("/me/receipt", signedIn(context), receiptRate, validBody(receiptSchema, 65_536), takeReceipt(context));
+    .post("/api/guests", eachCamper("guests", 10), validBody(guestRequestSchema), startAsGuest(context))
+    .post("/api/codes", eachCamper("codes", 4), validBody(codeRequestSchema), ...mailRate, mailCode(context))
+    .post("/api/session", eachCamper("signIns", 10), validBody(signInSchema), startSession(context))
+    .delete("/api/session", identified(context), endSession(context))
+    .get("/api/me", identified(context), showAccount(context))
+    .put("/api/me", identified(context), validBody(profileSchema), changeProfile(context))
+    .delete("/api/me", signedIn(context), removeAccount(context))
+    .put("/api/me/receipt", signedIn(context), receiptRate, validBody(receiptSchema, 65_536), takeReceipt(context));
 }

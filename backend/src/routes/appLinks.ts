@@ -13,6 +13,6 @@ export function appLinkRoutes({ appleTeamId, androidCertificates = [] }: Context
     target: { namespace: "android_app", package_name: appLinks.appId, sha256_cert_fingerprints: [fingerprint] },
   }));
   return Router()
-    .get("/apple-app-site-association", (_request, response) => void response.json(apple))
-    .get("/assetlinks.json", (_request, response) => void response.json(android));
+    .get("/.well-known/apple-app-site-association", (_request, response) => void response.json(apple))
+    .get("/.well-known/assetlinks.json", (_request, response) => void response.json(android));
 }

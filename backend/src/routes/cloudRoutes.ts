@@ -11,8 +11,8 @@ export function cloudRouteRoutes(context: Context): Router {
   const rate = rateLimited(context, { name: "routeUploads", limit: 120, windowS: 60, per: perUser });
   const upload = validBody(routeUploadSchema, CLOUD_LIMITS.routeBytes);
   return Router()
-    .get("/routes", owner, showCloudList(context))
-    .get("/routes/:id", owner, showCloudRoute(context))
-    .put("/routes/:id", owner, mayUpload, rate, upload, putCloudRoute(context))
-    .delete("/routes/:id", owner, validBody(replacingSchema), deleteCloudRoute(context));
+    .get("/api/routes", owner, showCloudList(context))
+    .get("/api/routes/:id", owner, showCloudRoute(context))
+    .put("/api/routes/:id", owner, mayUpload, rate, upload, putCloudRoute(context))
+    .delete("/api/routes/:id", owner, validBody(replacingSchema), deleteCloudRoute(context));
 }

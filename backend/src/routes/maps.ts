@@ -4,6 +4,6 @@ import type { Context } from "../context";
 
 export function mapRoutes({ mapsDir }: Context): Router {
   return Router()
-    .use("/catalogue", express.static(join(mapsDir, "catalogue")))
-    .use("/files", express.static(join(mapsDir, "files"), { immutable: true, maxAge: "365d" }));
+    .use("/maps/catalogue", express.static(join(mapsDir, "catalogue")))
+    .use("/maps/files", express.static(join(mapsDir, "files"), { immutable: true, maxAge: "365d" }));
 }

@@ -12,5 +12,7 @@ export function satelliteRoutes(context: Context): Router {
     limit: TILES_A_MINUTE,
     handler: (_request, _response, next) => next(new Refusal(429, "common.serverTrouble")),
   });
-  return Router().get("/", describeSatellite(context)).get("/:z/:x/:y", limited, sendSatelliteTile(context));
+  return Router()
+    .get("/maps/satellite", describeSatellite(context))
+    .get("/maps/satellite/:z/:x/:y", limited, sendSatelliteTile(context));
 }

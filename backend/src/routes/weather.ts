@@ -10,7 +10,7 @@ export function weatherRoutes(context: Context): Router {
   const lists = rateLimited(context, { name: "weather", limit: 300, windowS: 60 });
   const tiles = rateLimited(context, { name: "radarTiles", limit: 1500, windowS: 60 });
   return Router()
-    .get("/weather/alerts", lists, listAlerts(new AlertDesk(context)))
-    .get("/weather/radar", lists, listFrames(radar))
-    .get("/weather/radar/:frame/:z/:x/:y", tiles, sendRadarTile(radar));
+    .get("/api/weather/alerts", lists, listAlerts(new AlertDesk(context)))
+    .get("/api/weather/radar", lists, listFrames(radar))
+    .get("/api/weather/radar/:frame/:z/:x/:y", tiles, sendRadarTile(radar));
 }
