@@ -3,7 +3,7 @@ import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import express, { type Express } from "express";
 import { createApp } from "./app";
-import { migrate } from "./config/database";
+import { migrate, openPool } from "./config/database";
 import type { Context } from "./context";
 import { authenticate } from "./services/sessions";
 import { serveSockets } from "./socket";
@@ -17,13 +17,16 @@ export interface RunningServer {
 }
 
 const GRACE_MS = 5000;
+const SOCKET_CONNECTIONS = 8;
 
 /** Whatever is mounted on `host` already comes before the app's own routes. */
 export async function startServer(context: Context, port: number, host: Express = express()): Promise<RunningServer> {
   await migrate(context.pool);
-  const hub = new Hub(context, (token) => authenticate(context, token));
+  // No rush of requests can take the connection that an SOS needs.
+  const live = { ...context, pool: openPool({ ...context.pool.options, max: SOCKET_CONNECTIONS }, context.logger) };
+  const hub = new Hub(live, (token) => authenticate(live, token));
   const server = createServer(host.use(createApp({ ...context, hub })));
-  serveSockets({ ...context, hub });
+  serveSockets({ ...live, hub });
   hub.io.attach(server);
   await once(server.listen(port), "listening");
   return {
@@ -33,6 +36,7 @@ export async function startServer(context: Context, port: number, host: Express 
       const cutOff = setTimeout(() => server.closeAllConnections(), GRACE_MS);
       await hub.close();
       clearTimeout(cutOff);
+      await live.pool.end();
     },
   };
 }

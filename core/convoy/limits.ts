@@ -1,7 +1,6 @@
 export const MAX_MEMBERS = 150;
 export const MAX_LABEL_LENGTH = 30;
 export const MAX_ACTIVE_ALERTS_EACH = 5;
-export const MAX_ROUTE_BYTES = 5_000_000;
 
 export const MAX_VOICE_S = 20;
 /** Small enough that an SOS waits two seconds behind one, on a line of 32 kbit/s. */

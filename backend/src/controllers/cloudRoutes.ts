@@ -1,4 +1,4 @@
-import { CLOUD_LIMITS, type Replacing, type RouteUpload } from "@twotrack/core/contract/cloudRoute";
+import { CLOUD_LIMITS, type Replacing } from "@twotrack/core/contract/cloudRoute";
 import type { RequestHandler, Response } from "express";
 import { z } from "zod";
 import { transaction } from "../config/database";
@@ -16,6 +16,7 @@ import {
 } from "../models/cloudRoutes";
 import { lockUser } from "../models/users";
 import { enforceLimit } from "../services/premium";
+import { offLoop } from "../work/offLoop";
 
 function keyOf(response: Response): RouteKey {
   const id = z.uuid().safeParse(response.req.params.id).data;
@@ -40,19 +41,18 @@ export const mayUpload: RequestHandler = (_request, response, next) => {
   next();
 };
 
-export function putCloudRoute({ pool }: Context): BodyHandler<RouteUpload> {
-  return async ({ body: { route, replaces } }, response) => {
+export function putCloudRoute({ pool }: Context): BodyHandler<Buffer> {
+  return async ({ body }, response) => {
     const key = keyOf(response);
-    const json = JSON.stringify({ ...route, ...key, cloud: true });
+    const route = await offLoop(body.length, "readCloudRoute", body, key);
     await transaction(pool, async (client) => {
       await lockUser(client, key.ownerId);
       const { count, bytes } = await measureOtherRoutes(client, key);
-      if (count >= CLOUD_LIMITS.routes || bytes + Buffer.byteLength(json) > CLOUD_LIMITS.accountBytes)
+      if (count >= CLOUD_LIMITS.routes || bytes + Buffer.byteLength(route.json) > CLOUD_LIMITS.accountBytes)
         throw new Refusal(409, "cloud.full", { routes: CLOUD_LIMITS.routes, size: CLOUD_LIMITS.accountBytes });
-      if (!(await storeRoute(client, key, { version: route.updatedAt, json, replaces })))
-        throw new Refusal(409, "cloud.changedElsewhere");
+      if (!(await storeRoute(client, key, route))) throw new Refusal(409, "cloud.changedElsewhere");
     });
-    response.json({ id: key.id, updatedAt: route.updatedAt, deleted: false });
+    response.json({ id: key.id, updatedAt: route.version, deleted: false });
   };
 }
 

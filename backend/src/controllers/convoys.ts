@@ -1,16 +1,21 @@
-import type { Convoy, ConvoyRoute, Join, NewConvoy } from "@twotrack/core/contract/convoy";
+import type { Convoy, Join, NewConvoy } from "@twotrack/core/contract/convoy";
+import { loadOnce } from "@twotrack/core/work/loadOnce";
 import type { RequestHandler } from "express";
 import type { PoolClient } from "pg";
 import { z } from "zod";
 import type { BodyHandler } from "../middlewares/body";
 import { Refusal } from "../middlewares/errors";
 import { userOf } from "../middlewares/identity";
-import { routeForMember, setEmergencyNumber, setInviteCode, setRoute } from "../models/convoy/convoys";
+import { packJson, sendPacked } from "../middlewares/packedJson";
+import { routeJsonOf, routeStampFor, setEmergencyNumber, setInviteCode, setRoute } from "../models/convoy/convoys";
 import { seatsOf } from "../models/convoy/members";
 import * as leading from "../services/convoy/leading";
 import { joinConvoy } from "../services/convoy/membership";
 import { announceChange } from "../socket/convoy/rooms";
 import type { LiveContext } from "../socket/hub";
+import { offLoop } from "../work/offLoop";
+
+const REMEMBERED_ROUTES = 10;
 
 function convoyIdIn(params: Record<string, string>): string {
   if (!z.uuid().safeParse(params.id).success) throw new Refusal(404, "common.notFound");
@@ -33,20 +38,26 @@ export function join({ pool, hub }: LiveContext): BodyHandler<Join> {
   };
 }
 
+/** Every member asks at once when a route is attached, so it is read and compressed once. */
 export function showRoute({ pool }: LiveContext): BodyHandler<void> {
+  const packed = loadOnce<Buffer>(REMEMBERED_ROUTES);
   return async ({ params }, response) => {
-    const route = await routeForMember(pool, convoyIdIn(params), userOf(response).id);
-    if (!route) throw new Refusal(404, "common.notFound");
-    response.json(route);
+    const id = convoyIdIn(params);
+    const stamp = await routeStampFor(pool, id, userOf(response).id);
+    if (!stamp) throw new Refusal(404, "common.notFound");
+    await sendPacked(response, await packed(stamp, () => routeJsonOf(pool, id).then(packJson)));
   };
 }
 
+/** `read` runs before the convoy is locked, since an SOS waits for that lock. */
 function byLeader<Body>(
   change: (client: PoolClient, convoyId: string, body: Body, params: Record<string, string>) => Promise<void>,
-): (context: LiveContext) => BodyHandler<Body> {
+  read?: (bytes: Buffer) => Promise<Body>,
+): (context: LiveContext) => RequestHandler<Record<string, string>> {
   return ({ pool, hub }) =>
-    async ({ params, body }, response) => {
+    async ({ params, body: sent }, response) => {
       const convoyId = convoyIdIn(params);
+      const body = read ? await read(sent) : sent;
       await leading.asLeader(pool, convoyId, userOf(response).id, (client) => change(client, convoyId, body, params));
       announceChange(hub, convoyId);
       response.sendStatus(204);
@@ -54,7 +65,7 @@ function byLeader<Body>(
 }
 
 export const end = byLeader(leading.endConvoy);
-export const attachRoute = byLeader<ConvoyRoute>(setRoute);
+export const attachRoute = byLeader(setRoute, (body: Buffer) => offLoop(body.length, "readConvoyRoute", body));
 export const renewInvite = byLeader((client, id) => setInviteCode(client, id, leading.newInviteCode()));
 export const removeMember = byLeader((client, id, _body, { memberId }) => leading.removeMember(client, id, memberId));
 export const handOver = byLeader<{ memberId: string }>((client, id, { memberId }) =>

@@ -1,12 +1,14 @@
 import type { Readiness } from "@twotrack/core/contract/event";
-import type { Ruling, ScoreBatch } from "@twotrack/core/contract/score";
+import type { Ruling } from "@twotrack/core/contract/score";
 import type { Pool } from "pg";
+import { LARGE_BODIES } from "../config/bodies";
 import type { Context } from "../context";
 import type { BodyHandler } from "../middlewares/body";
 import type { EntryRequest } from "../services/events/access";
 import { withdraw } from "../services/events/registration";
 import { acceptRuling, checkIn, scoreIntake } from "../services/events/scoring";
 import { acceptTracePiece, reviewTrace } from "../services/events/traces";
+import { readLargeJson } from "../services/largeJson";
 import { asked } from "./events";
 
 /** Replies with what `work` gives, or with 204 when that is nothing. */
@@ -21,10 +23,19 @@ function onEntry<Body>(
 }
 
 export const takeReadiness = onEntry<Readiness>(checkIn);
-export const takeScoreBatch = (context: Context): BodyHandler<ScoreBatch> => onEntry(scoreIntake())(context);
 export const takeRuling = onEntry<Ruling>(acceptRuling);
 export const takeTracePiece = onEntry<{ points: string }>((pool, request, { points }) =>
   acceptTracePiece(pool, request, Buffer.from(points, "base64")),
 );
-export const showTrace = onEntry(reviewTrace);
 export const removeEntry = onEntry(withdraw);
+
+export function takeScoreBatch(context: Context): BodyHandler<Buffer> {
+  const accept = scoreIntake();
+  return onEntry<Buffer>((pool, request, body) => accept(pool, request, readLargeJson(LARGE_BODIES.scores, body)))(
+    context,
+  );
+}
+
+export function showTrace({ pool }: Context): BodyHandler<void> {
+  return async (request, response) => response.type("json").send(await reviewTrace(pool, asked(request, response)));
+}

@@ -1,10 +1,4 @@
-import {
-  eventCodeSchema,
-  eventInvitationSchema,
-  type EventPlan,
-  type Registration,
-} from "@twotrack/core/contract/event";
-import type { Ledger } from "@twotrack/core/contract/score";
+import { eventCodeSchema, eventInvitationSchema, type Registration } from "@twotrack/core/contract/event";
 import type { Language } from "@twotrack/core/contract/settings";
 import type { Request, RequestHandler, Response } from "express";
 import { z } from "zod";
@@ -12,15 +6,17 @@ import type { Context } from "../context";
 import type { BodyHandler } from "../middlewares/body";
 import { Refusal } from "../middlewares/errors";
 import { userOf } from "../middlewares/identity";
-import { deleteEvent, eventsOfUser, hasSpectators, setSpectators, slipSecretOf } from "../models/events";
-import { cardsOf } from "../models/eventScores";
+import { sendPacked } from "../middlewares/packedJson";
+import { deleteEvent, eventsOfUser, hasSpectators, setSpectators } from "../models/events";
 import { type EntryRequest, organisedEvent, visibleEvent } from "../services/events/access";
 import type { Boards } from "../services/events/boards";
 import { closedPage, invitationPage, livePage } from "../services/events/pages";
 import { publish } from "../services/events/publishing";
 import { eventWithCode, register } from "../services/events/registration";
+import { packedEvent, packedLedger } from "../services/events/replies";
 import { finishEvent } from "../services/events/scoring";
 import { rescoreEvent } from "../services/events/traces";
+import { offLoop } from "../work/offLoop";
 
 const pathSchema = z.object({ eventId: z.uuid(), entryId: z.uuid().default("") });
 
@@ -40,11 +36,15 @@ export function listEvents({ pool }: Context): RequestHandler {
 }
 
 export function showEvent({ pool }: Context): RequestHandler {
-  return async (request, response) => response.json(await visibleEvent(pool, asked(request, response)));
+  return async (request, response) =>
+    sendPacked(response, await packedEvent(pool, await visibleEvent(pool, asked(request, response))));
 }
 
-export function publishEvent({ pool }: Context): BodyHandler<EventPlan> {
-  return async (request, response) => response.json(await publish(pool, asked(request, response), request.body));
+export function publishEvent({ pool }: Context): BodyHandler<Buffer> {
+  return async (request, response) => {
+    const plan = await offLoop(request.body.length, "readPlan", request.body);
+    await sendPacked(response, await packedEvent(pool, await publish(pool, asked(request, response), plan)));
+  };
 }
 
 export function removeEvent({ pool }: Context): RequestHandler {
@@ -65,7 +65,7 @@ export function admitSpectators({ pool }: Context): BodyHandler<{ spectators: bo
   return async (request, response) => {
     const event = await organisedEvent(pool, asked(request, response));
     await setSpectators(pool, event.id, request.body.spectators);
-    response.json({ ...event, ...request.body });
+    await sendPacked(response, await packedEvent(pool, { ...event, ...request.body }));
   };
 }
 
@@ -76,7 +76,7 @@ export function rescore({ pool }: Context): RequestHandler {
 export function showLedger({ pool }: Context): RequestHandler {
   return async (request, response) => {
     const { id } = await organisedEvent(pool, asked(request, response));
-    response.json({ slipSecret: await slipSecretOf(pool, id), cards: await cardsOf(pool, id) } satisfies Ledger);
+    await sendPacked(response, await packedLedger(pool, id));
   };
 }
 

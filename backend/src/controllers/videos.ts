@@ -1,14 +1,15 @@
 import { pipeline } from "node:stream/promises";
-import type { FilmedTrip } from "@twotrack/core/contract/video";
 import { loadOnce } from "@twotrack/core/work/loadOnce";
 import type { Request, RequestHandler, Response } from "express";
 import type PgBoss from "pg-boss";
 import { z } from "zod";
+import { LARGE_BODIES } from "../config/bodies";
 import type { Context } from "../context";
 import { openQueue } from "../jobs/queue";
 import { Refusal } from "../middlewares/errors";
 import { userOf } from "../middlewares/identity";
 import { eraseVideo, findVideo, readVideo, type VideoKey, videoSize } from "../models/videos";
+import { readLargeJson } from "../services/largeJson";
 import { orderVideo } from "../services/videoOrders";
 
 const PIECE_BYTES = 500_000;
@@ -23,7 +24,7 @@ export function queueVideo(context: Context): RequestHandler {
   const opened = loadOnce<PgBoss>(1);
   return async (request, response, next) => {
     const queue = await opened("queue", () => openQueue(context));
-    await orderVideo(context.pool, queue, keyOf(request, response), request.body as FilmedTrip);
+    await orderVideo(context.pool, queue, keyOf(request, response), readLargeJson(LARGE_BODIES.trip, request.body));
     next();
   };
 }

@@ -1,29 +1,18 @@
+import type { CodeRequest } from "@twotrack/core/contract/user";
 import type { Request, RequestHandler, Response } from "express";
 import { ipKeyGenerator, rateLimit, type Store } from "express-rate-limit";
+import { type Rate, RATES } from "../config/rates";
 import type { Context } from "../context";
 import { countHit, forgetHits, forgetPastWindows, uncountHit } from "../models/rateCounts";
 import { fingerprint } from "../services/sessions";
 import { Refusal } from "./errors";
 import { userOf } from "./identity";
 
-export interface Rate {
-  /** Routes that give one name share one count. */
-  name: string;
-  limit: number;
-  windowS: number;
-  /** Whose requests count together. The client's IP address when left out. */
-  per?: (request: Request, response: Response) => string;
-  /** Counts only the requests that get this status. */
-  onlyStatus?: number;
-}
-
-export function perUser(_request: Request, response: Response): string {
-  return userOf(response).id;
-}
-
-function perClient({ ip = "" }: Request): string {
-  return ipKeyGenerator(ip);
-}
+const SENDERS: Record<Rate["per"], (request: Request, response: Response) => string> = {
+  ipAddress: ({ ip = "" }) => ipKeyGenerator(ip),
+  user: (_request, response) => userOf(response).id,
+  email: ({ body }) => (body as CodeRequest).email,
+};
 
 function sharedStore({ pool }: Context, windowS: number): Store {
   let sweepAt = 0;
@@ -40,20 +29,18 @@ function sharedStore({ pool }: Context, windowS: number): Store {
   };
 }
 
-/** Counts in PostgreSQL, so the limit holds across nodes. */
-export function rateLimited(
-  context: Context,
-  { name, limit, windowS, per = perClient, onlyStatus }: Rate,
-): RequestHandler {
+/** A rate for each user goes after the guard, and one for each email address after `validBody`. */
+export function rateLimited(context: Context, name: keyof typeof RATES): RequestHandler {
+  const { limit, windowS, per, onlyMisses, eachNode }: Rate = RATES[name];
   return rateLimit({
     limit,
     windowMs: windowS * 1000,
-    skipSuccessfulRequests: onlyStatus !== undefined,
-    requestWasSuccessful: (_request, { statusCode }) => statusCode !== onlyStatus,
+    skipSuccessfulRequests: onlyMisses,
+    requestWasSuccessful: (_request, { statusCode }) => statusCode !== 404,
     standardHeaders: true,
     legacyHeaders: false,
-    store: sharedStore(context, windowS),
-    keyGenerator: (request, response) => `${name}:${fingerprint(context, per(request, response))}`,
+    store: eachNode ? undefined : sharedStore(context, windowS),
+    keyGenerator: (request, response) => `${name}:${fingerprint(context, SENDERS[per](request, response))}`,
     handler: (_request, _response, next) => next(new Refusal(429, "account.tooManyRequests")),
   });
 }

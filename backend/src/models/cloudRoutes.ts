@@ -1,9 +1,14 @@
-import { CLOUD_LIMITS, type CloudEntry } from "@twotrack/core/contract/cloudRoute";
+import { CLOUD_LIMITS, type CloudEntry, type Replacing } from "@twotrack/core/contract/cloudRoute";
 import type { Database } from "../config/database";
 
 export interface RouteKey {
   ownerId: string;
   id: string;
+}
+
+export interface RouteVersion extends Replacing {
+  version: number;
+  json: string;
 }
 
 export async function listRoutes(database: Database, ownerId: string): Promise<CloudEntry[]> {
@@ -39,7 +44,7 @@ export async function measureOtherRoutes(
 export async function storeRoute(
   database: Database,
   { ownerId, id }: RouteKey,
-  { version, json, replaces }: { version: number; json: string; replaces: number[] },
+  { version, json, replaces }: RouteVersion,
 ): Promise<boolean> {
   const { rowCount } = await database.query(
     `INSERT INTO cloud_routes AS stored (owner_id, id, version, json) VALUES ($1, $2, $3, $4)

@@ -1,5 +1,5 @@
 import type { DrivenScore, Ledger, Ruling, TracePoint } from "@twotrack/core/contract/score";
-import { packTrace, unpackTrace } from "@twotrack/core/scoring/trace";
+import { packTrace } from "@twotrack/core/scoring/trace";
 import { ENTRY } from "./eventEntries";
 import type { Database } from "../config/database";
 
@@ -19,8 +19,13 @@ export async function cardOf(db: Database, entryId: string): Promise<Card> {
   return (await db.query<Card>(`${CARDS} WHERE id = $1`, [entryId])).rows[0];
 }
 
-export async function cardsOf(db: Database, eventId: string): Promise<Card[]> {
-  return (await db.query<Card>(`${CARDS} WHERE event_id = $1 ORDER BY number`, [eventId])).rows;
+/** A whole field's cards can be many megabytes, so each stays text until it is needed. */
+export async function cardJsonsOf(db: Database, eventId: string): Promise<string[]> {
+  const { rows } = await db.query<{ json: string }>(
+    `SELECT row_to_json(card)::text AS json FROM (${CARDS} WHERE event_id = $1 ORDER BY number) card`,
+    [eventId],
+  );
+  return rows.map(({ json }) => json);
 }
 
 /** One statement, however many there are. */
@@ -65,9 +70,17 @@ export async function insertTracePiece(db: Database, entryId: string, points: Tr
   );
 }
 
-export async function tracePiecesOf(db: Database, entryId: string): Promise<TracePoint[][]> {
+export async function tracePiecesOf(db: Database, entryId: string): Promise<Uint8Array[]> {
   const { rows } = await db.query<{ points: Uint8Array }>("SELECT points FROM event_traces WHERE entry_id = $1", [
     entryId,
   ]);
-  return rows.map(({ points }) => unpackTrace(points));
+  return rows.map(({ points }) => points);
+}
+
+export async function tracedEntryIds(db: Database, eventId: string): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
+    "SELECT id FROM event_entries WHERE event_id = $1 AND EXISTS (SELECT FROM event_traces WHERE entry_id = id)",
+    [eventId],
+  );
+  return rows.map(({ id }) => id);
 }

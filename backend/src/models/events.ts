@@ -3,66 +3,85 @@ import { statusAt } from "@twotrack/core/scoring/timetable";
 import QuickLRU from "quick-lru";
 import type { Database } from "../config/database";
 
-type EventRow = Omit<Event, keyof EventPlan | "status"> & { plan: EventPlan };
+type EventRow = Omit<Event, keyof EventPlan | "status"> & { plan: EventPlan; stamp: string };
 
-const EVENT = `id, organiser_id AS "organiserId", code, free, version, plan, targets,
-  finished_at::float8 AS "finishedAt", spectators`;
+/** Its stages' lines are most of a course, and only phones need them. So an `Event` on the server has none. */
+const PLAN_WITHOUT_LINES = `plan || jsonb_build_object('stages', ARRAY(
+  SELECT stage || '{"line": [], "manoeuvres": []}' FROM jsonb_array_elements(plan->'stages') stage))`;
+/** Changes whenever the event does, also when it is deleted and made again. */
+const STAMP = "concat_ws('/', slip_secret, version, finished_at, spectators) AS stamp";
+const EVENT = `id, organiser_id AS "organiserId", code, free, version, ${PLAN_WITHOUT_LINES} AS plan, targets,
+  finished_at::float8 AS "finishedAt", spectators, ${STAMP}`;
 
-const REMEMBERED_EVENTS = 20;
-const remembered = new QuickLRU<string, Event>({ maxSize: REMEMBERED_EVENTS });
+const REMEMBERED_EVENTS = 50;
+const remembered = new QuickLRU<string, EventRow>({ maxSize: REMEMBERED_EVENTS });
 
-/** `change` waits for those who keep the event as it is. */
-const LOCKS = { none: "", change: "FOR UPDATE" };
+/** `keep` holds off any `change` until the transaction ends. */
+const LOCKS = { none: "", keep: "FOR KEY SHARE", change: "FOR UPDATE" };
 export type EventLock = keyof typeof LOCKS;
 
-async function oneEvent(db: Database, sql: string, values: unknown[]): Promise<Event | undefined> {
-  const [row] = (await db.query<EventRow>(sql, values)).rows;
-  if (!row) return undefined;
-  const { plan, ...facts } = row;
+function eventFrom({ plan, stamp, ...facts }: EventRow): Event {
   const event = { ...plan, ...facts };
   return { ...event, status: statusAt(event, Date.now()) };
 }
 
-export function findEvent(db: Database, id: string, lock: EventLock = "none"): Promise<Event | undefined> {
-  return oneEvent(db, `SELECT ${EVENT} FROM events WHERE id = $1 ${LOCKS[lock]}`, [id]);
+async function oneEvent(db: Database, sql: string, values: unknown[]): Promise<Event | undefined> {
+  return (await db.query<EventRow>(sql, values)).rows.map(eventFrom)[0];
 }
 
-/** Holds off any change of the event until the transaction ends. Its course is read only when it has changed. */
-export async function keepEvent(db: Database, id: string): Promise<Event | undefined> {
-  const { rows } = await db.query<{ stamp: string }>(
-    "SELECT concat_ws('/', slip_secret, version, finished_at, spectators) AS stamp FROM events WHERE id = $1 FOR KEY SHARE",
-    [id],
-  );
-  const event = rows[0] && (remembered.get(rows[0].stamp) ?? (await findEvent(db, id)));
-  if (!event) return undefined;
-  remembered.set(rows[0].stamp, event);
-  return { ...event, status: statusAt(event, Date.now()) };
+/** The course is read only when it has changed. */
+async function eventWith(
+  db: Database,
+  column: "id" | "code",
+  value: string,
+  lock: EventLock,
+): Promise<Event | undefined> {
+  const select = async (fields: string): Promise<EventRow | undefined> =>
+    (await db.query<EventRow>(`SELECT ${fields} FROM events WHERE ${column} = $1 ${LOCKS[lock]}`, [value])).rows[0];
+  const stamp = (await select(STAMP))?.stamp;
+  const row = stamp && (remembered.get(stamp) ?? (await select(EVENT)));
+  if (!row) return undefined;
+  remembered.set(row.stamp, row);
+  return eventFrom(row);
+}
+
+export function findEvent(db: Database, id: string, lock: EventLock = "none"): Promise<Event | undefined> {
+  return eventWith(db, "id", id, lock);
 }
 
 export function findEventByCode(db: Database, code: string, lock: EventLock = "none"): Promise<Event | undefined> {
-  return oneEvent(db, `SELECT ${EVENT} FROM events WHERE code = $1 ${LOCKS[lock]}`, [code]);
+  return eventWith(db, "code", code, lock);
+}
+
+/** The event with its lines, as phones get it. `facts` are its fields other than the course. */
+export async function wholeEventJson(db: Database, facts: Pick<Event, "id">): Promise<string | undefined> {
+  const { rows } = await db.query<{ json: string }>(
+    "SELECT (plan || $2 || jsonb_build_object('version', version, 'targets', targets))::text AS json FROM events WHERE id = $1",
+    [facts.id, facts],
+  );
+  return rows[0]?.json;
 }
 
 /** Undefined when the id or the code is taken. */
 export function insertEvent(
   db: Database,
   { id, organiserId, code, free, targets }: Pick<Event, "id" | "organiserId" | "code" | "free" | "targets">,
-  plan: EventPlan,
+  planJson: string,
 ): Promise<Event | undefined> {
   return oneEvent(
     db,
     `INSERT INTO events (id, organiser_id, code, free, plan, targets) VALUES ($1, $2, $3, $4, $5, $6)
      ON CONFLICT DO NOTHING RETURNING ${EVENT}`,
-    [id, organiserId, code, free, plan, JSON.stringify(targets)],
+    [id, organiserId, code, free, planJson, JSON.stringify(targets)],
   );
 }
 
 /** Undefined when the plan is the same as before. */
-export function replacePlan(db: Database, id: string, plan: EventPlan, targets: string[]): Promise<Event | undefined> {
+export function replacePlan(db: Database, id: string, planJson: string, targets: string[]): Promise<Event | undefined> {
   return oneEvent(
     db,
     `UPDATE events SET plan = $2, targets = $3, version = version + 1 WHERE id = $1 AND plan <> $2 RETURNING ${EVENT}`,
-    [id, plan, JSON.stringify(targets)],
+    [id, planJson, JSON.stringify(targets)],
   );
 }
 
@@ -104,7 +123,7 @@ export async function eventsOfUser(db: Database, userId: string): Promise<OwnEve
 /** For each of the events, a text that changes whenever its leaderboard does. */
 export async function boardStamps(db: Database, ids: string[]): Promise<{ id: string; stamp: string }[]> {
   const { rows } = await db.query<{ id: string; stamp: string }>(
-    `SELECT id, concat_ws('/', id, version, finished_at, spectators, last_number, (plan->'endsAt')::bigint <= $2,
+    `SELECT id, concat_ws('/', slip_secret, version, finished_at, spectators, last_number, ends_at <= $2,
        (SELECT count(*) || '/' || sum(revision) FROM event_entries WHERE event_id = events.id)) AS stamp
      FROM events WHERE id = ANY($1)`,
     [ids, Date.now()],

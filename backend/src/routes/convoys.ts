@@ -1,26 +1,17 @@
-import {
-  convoyRouteSchema,
-  emergencyNumberSchema,
-  handOverSchema,
-  joinSchema,
-  newConvoySchema,
-} from "@twotrack/core/contract/convoy";
-import { MAX_MEMBERS, MAX_ROUTE_BYTES } from "@twotrack/core/convoy/limits";
+import { emergencyNumberSchema, handOverSchema, joinSchema, newConvoySchema } from "@twotrack/core/contract/convoy";
 import { Router } from "express";
+import { LARGE_BODIES } from "../config/bodies";
 import * as convoys from "../controllers/convoys";
 import { invitePage } from "../controllers/invitePage";
-import { validBody } from "../middlewares/body";
+import { largeBody, validBody } from "../middlewares/body";
 import { identified, signedIn } from "../middlewares/identity";
-import { perUser, rateLimited } from "../middlewares/rateLimit";
+import { rateLimited } from "../middlewares/rateLimit";
 import type { LiveContext } from "../socket/hub";
 
 export function convoyRoutes(context: LiveContext): Router {
-  const misses = { windowS: 900, onlyStatus: 404 };
-  // A whole convoy may join from one campsite's address.
-  const addressMisses = rateLimited(context, { ...misses, name: "addressInvites", limit: 2 * MAX_MEMBERS });
-  const userMisses = rateLimited(context, { ...misses, name: "userInvites", limit: 10, per: perUser });
-  const changes = rateLimited(context, { name: "convoyChanges", limit: 200, windowS: 900, per: perUser });
-  const joiner = [identified(context), userMisses, addressMisses, changes];
+  const addressMisses = rateLimited(context, "addressInvites");
+  const changes = rateLimited(context, "convoyChanges");
+  const joiner = [identified(context), rateLimited(context, "userInvites"), addressMisses, changes];
   const leader = [signedIn(context), changes];
   return Router()
     .get("/join/:code", addressMisses, invitePage(context))
@@ -29,7 +20,7 @@ export function convoyRoutes(context: LiveContext): Router {
     .post("/api/convoys/join", joiner, validBody(joinSchema), convoys.join(context))
     .delete("/api/convoys/:id", leader, convoys.end(context))
     .get("/api/convoys/:id/route", identified(context), convoys.showRoute(context))
-    .put("/api/convoys/:id/route", leader, validBody(convoyRouteSchema, MAX_ROUTE_BYTES), convoys.attachRoute(context))
+    .put("/api/convoys/:id/route", leader, largeBody(LARGE_BODIES.convoyRoute), convoys.attachRoute(context))
     .put(
       "/api/convoys/:id/emergency-number",
       leader,

@@ -7,8 +7,8 @@ import { RadarTiles } from "../services/weather/radar";
 
 export function weatherRoutes(context: Context): Router {
   const radar = context.weather?.radar && new RadarTiles(context, context.weather.radar);
-  const lists = rateLimited(context, { name: "weather", limit: 300, windowS: 60 });
-  const tiles = rateLimited(context, { name: "radarTiles", limit: 1500, windowS: 60 });
+  const lists = rateLimited(context, "weather");
+  const tiles = rateLimited(context, "radarTiles");
   return Router()
     .get("/api/weather/alerts", lists, listAlerts(new AlertDesk(context)))
     .get("/api/weather/radar", lists, listFrames(radar))

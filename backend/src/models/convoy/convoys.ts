@@ -1,4 +1,4 @@
-import type { Convoy, ConvoyRoute } from "@twotrack/core/contract/convoy";
+import type { Convoy } from "@twotrack/core/contract/convoy";
 import type { Pool, PoolClient } from "pg";
 import type { Member } from "./members";
 import { ROSTER_CHANGED } from "./shapes";
@@ -53,8 +53,13 @@ export function setEmergencyNumber(client: PoolClient, id: string, number: strin
   return amend(client, id, "emergency_number = $2", number);
 }
 
-export function setRoute(client: PoolClient, id: string, route: ConvoyRoute): Promise<void> {
-  return amend(client, id, "route = $2, route_name = $3, route_revision = revision + 1", route, route.name);
+export interface AttachedRoute {
+  name: string;
+  json: string;
+}
+
+export function setRoute(client: PoolClient, id: string, { json, name }: AttachedRoute): Promise<void> {
+  return amend(client, id, "route = $2, route_name = $3, route_revision = revision + 1", json, name);
 }
 
 export function markEnded(client: PoolClient, id: string): Promise<void> {
@@ -69,13 +74,19 @@ export async function setLeader(client: PoolClient, { convoyId, id, userId }: Me
   await amend(client, convoyId, "leader_id = $2, leader_user_id = $3", id, userId);
 }
 
-export async function routeForMember(pool: Pool, id: string, userId: string): Promise<ConvoyRoute | undefined> {
-  const { rows } = await pool.query<{ route: ConvoyRoute }>(
-    `SELECT route FROM convoys c JOIN convoy_members m ON m.convoy_id = c.id
+/** A text that changes with the attached route. Undefined when there is none, or the user is no member. */
+export async function routeStampFor(pool: Pool, id: string, userId: string): Promise<string | undefined> {
+  const { rows } = await pool.query<{ stamp: string }>(
+    `SELECT concat_ws('/', c.id, created_at, route_revision) AS stamp
+    FROM convoys c JOIN convoy_members m ON m.convoy_id = c.id
     WHERE c.id = $1 AND m.user_id = $2 AND m.status = 'present' AND route IS NOT NULL`,
     [id, userId],
   );
-  return rows[0]?.route;
+  return rows[0]?.stamp;
+}
+
+export async function routeJsonOf(pool: Pool, id: string): Promise<string> {
+  return (await pool.query<{ route: string }>("SELECT route::text FROM convoys WHERE id = $1", [id])).rows[0].route;
 }
 
 /** Positions, the trail, alerts and voice messages all go with their convoy. */

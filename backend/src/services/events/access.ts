@@ -1,7 +1,7 @@
 import type { Entry, Event } from "@twotrack/core/contract/event";
 import { Refusal } from "../../middlewares/errors";
 import { findEntryOf, lockEntry } from "../../models/eventEntries";
-import { type EventLock, findEvent, keepEvent } from "../../models/events";
+import { type EventLock, findEvent } from "../../models/events";
 import type { Database } from "../../config/database";
 
 /** Who asks about which event. */
@@ -36,7 +36,7 @@ export async function heldEntry(
   db: Database,
   { userId, eventId, entryId }: EntryRequest,
 ): Promise<{ event: Event; entry: Entry }> {
-  const event = await keepEvent(db, eventId);
+  const event = await findEvent(db, eventId, "keep");
   const entry = event && (await lockEntry(db, eventId, entryId));
   if (!event || !entry) throw new Refusal(404, "events.gone");
   if (entry.competitorId !== userId) requireOrganiser(event, userId);

@@ -1,4 +1,5 @@
 import { hash } from "node:crypto";
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import type { Event, Readiness } from "@twotrack/core/contract/event";
 import { type CheckIn, type Ruling, SCORE_LIMITS, type ScoreBatch } from "@twotrack/core/contract/score";
 import { tallying } from "@twotrack/core/scoring/leaderboard";
@@ -10,7 +11,7 @@ import type { Pool } from "pg";
 import { Refusal } from "../../middlewares/errors";
 import { changeEntries } from "../../models/eventEntries";
 import { markFinished, slipSecretOf } from "../../models/events";
-import { cardOf, cardsOf, insertRuling, putScores } from "../../models/eventScores";
+import { type Card, cardJsonsOf, cardOf, insertRuling, putScores } from "../../models/eventScores";
 import { type Database, transaction } from "../../config/database";
 import { type EntryRequest, type EventRequest, heldEntry, organisedEvent, requireOrganiser } from "./access";
 
@@ -20,11 +21,13 @@ const REMEMBERED_BATCHES = 2000;
 /** After a change of what scores are worth. */
 export async function retally(db: Database, event: Event): Promise<void> {
   const tallyOf = tallying(event);
-  const cards = await cardsOf(db, event.id);
-  await changeEntries(
-    db,
-    cards.map((card) => ({ id: card.entry.id, tally: tallyOf(card) })),
-  );
+  const changes = [];
+  for (const json of await cardJsonsOf(db, event.id)) {
+    const card = JSON.parse(json) as Card;
+    changes.push({ id: card.entry.id, tally: tallyOf(card) });
+    await letOthersRun();
+  }
+  await changeEntries(db, changes);
 }
 
 function acceptScores(pool: Pool, asked: EntryRequest, batch: ScoreBatch): Promise<void> {

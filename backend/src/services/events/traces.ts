@@ -1,15 +1,22 @@
 import { isDeepStrictEqual } from "node:util";
 import { hasCode } from "@twotrack/core/contract/error";
-import { type Rescore, SCORE_LIMITS, tracePointSchema, type TraceReview } from "@twotrack/core/contract/score";
-import { CourseIndex } from "@twotrack/core/scoring/courseIndex";
+import { type Rescore, SCORE_LIMITS, tracePointSchema } from "@twotrack/core/contract/score";
 import { tallying } from "@twotrack/core/scoring/leaderboard";
-import { rescored, reviewOf } from "@twotrack/core/scoring/review";
-import { spanOf, stretchesOf, unpackTrace } from "@twotrack/core/scoring/trace";
+import { unpackTrace } from "@twotrack/core/scoring/trace";
+import { sumOf } from "@twotrack/core/work/collections";
 import type { Pool } from "pg";
 import { Refusal } from "../../middlewares/errors";
-import { changeEntries, fieldOf } from "../../models/eventEntries";
-import { cardOf, insertTracePiece, replaceScores, tracePiecesOf, tracePointCount } from "../../models/eventScores";
+import { changeEntries } from "../../models/eventEntries";
+import {
+  cardOf,
+  insertTracePiece,
+  replaceScores,
+  tracedEntryIds,
+  tracePiecesOf,
+  tracePointCount,
+} from "../../models/eventScores";
 import { transaction } from "../../config/database";
+import { offLoop } from "../../work/offLoop";
 import { type EntryRequest, type EventRequest, heldEntry, organisedEvent } from "./access";
 
 const pieceSchema = tracePointSchema.array().min(1).max(SCORE_LIMITS.piecePoints);
@@ -26,23 +33,28 @@ export async function acceptTracePiece(pool: Pool, asked: EntryRequest, packed: 
   });
 }
 
-export function reviewTrace(pool: Pool, asked: EntryRequest): Promise<TraceReview> {
-  return transaction(pool, async (db) => {
-    const { event, entry } = await heldEntry(db, asked);
-    return reviewOf(new CourseIndex(event), await cardOf(db, entry.id), stretchesOf(await tracePiecesOf(db, entry.id)));
-  });
+function bytesIn(pieces: Uint8Array[]): number {
+  return sumOf(pieces, ({ length }) => length);
 }
 
-function rescoreEntry(pool: Pool, asked: EntryRequest): Promise<"noTrace" | "same" | "changed"> {
+/** A `TraceReview`, as JSON. */
+export async function reviewTrace(pool: Pool, asked: EntryRequest): Promise<string> {
+  const { event, card, pieces } = await transaction(pool, async (db) => {
+    const { event, entry } = await heldEntry(db, asked);
+    return { event, card: await cardOf(db, entry.id), pieces: await tracePiecesOf(db, entry.id) };
+  });
+  return offLoop(bytesIn(pieces), "reviewJson", event, card, pieces);
+}
+
+function rescoreEntry(pool: Pool, asked: EntryRequest): Promise<"same" | "changed"> {
   return transaction(pool, async (db) => {
     const { event, entry } = await heldEntry(db, asked);
-    const stretches = stretchesOf(await tracePiecesOf(db, entry.id));
-    if (stretches.length === 0) return "noTrace";
+    const pieces = await tracePiecesOf(db, entry.id);
     const card = await cardOf(db, entry.id);
-    const scores = rescored(new CourseIndex(event), card, stretches);
+    const { scores, rescored } = await offLoop(bytesIn(pieces), "rescoredFrom", event, card, pieces);
     const [before, tally] = [card, { ...card, scores }].map(tallying(event));
     await replaceScores(db, entry.id, scores);
-    await changeEntries(db, [{ id: entry.id, tally, rescored: stretches.map(spanOf) }]);
+    await changeEntries(db, [{ id: entry.id, tally, rescored }]);
     return isDeepStrictEqual(before, tally) ? "same" : "changed";
   });
 }
@@ -51,11 +63,10 @@ function rescoreEntry(pool: Pool, asked: EntryRequest): Promise<"noTrace" | "sam
 export async function rescoreEvent(pool: Pool, asked: EventRequest): Promise<Rescore> {
   const { id } = await organisedEvent(pool, asked);
   const counts = { replayed: 0, changed: 0 };
-  for (const { entry } of await fieldOf(pool, id)) {
+  for (const entryId of await tracedEntryIds(pool, id)) {
     try {
-      const outcome = await rescoreEntry(pool, { ...asked, entryId: entry.id });
-      if (outcome !== "noTrace") counts.replayed++;
-      if (outcome === "changed") counts.changed++;
+      if ((await rescoreEntry(pool, { ...asked, entryId })) === "changed") counts.changed++;
+      counts.replayed++;
     } catch (error) {
       if (!hasCode(error, "events.gone")) throw error;
     }

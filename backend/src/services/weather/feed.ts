@@ -1,9 +1,10 @@
 import { getOrMake } from "@twotrack/core/work/collections";
 import { loadOnce } from "@twotrack/core/work/loadOnce";
 import pLimit from "p-limit";
+import { offLoop } from "../../work/offLoop";
 import { type CapMessage, readCapMessage, readCapSummary } from "./cap";
 import { download } from "./source";
-import { attributeOf, childrenOf, type Element, parseXml, textOf } from "./xml";
+import { attributeOf, childrenOf, type Element, textOf } from "./xml";
 
 const MOST_MESSAGES = 1000;
 
@@ -13,6 +14,11 @@ export interface FeedContent {
   replaced: string[];
   /** Whether every listed message could be read. */
   whole: boolean;
+}
+
+async function downloadXml(url: string): Promise<Element> {
+  const xml = await download(url);
+  return offLoop(xml.length, "parseXml", xml);
 }
 
 function linkOf(entry: Element): string {
@@ -29,7 +35,7 @@ export class CapFeed {
   constructor(private readonly url: string) {}
 
   async read(before?: FeedContent): Promise<FeedContent> {
-    const listed = this.messagesIn(parseXml(await download(this.url)));
+    const listed = this.messagesIn(await downloadXml(this.url));
     const outcomes = await Promise.allSettled(
       listed.slice(0, MOST_MESSAGES).map((entries) => this.readMessage(entries)),
     );
@@ -72,7 +78,7 @@ export class CapFeed {
     const link = new URL(linkOf(entry), this.url);
     if (link.origin !== new URL(this.url).origin) throw new Error("It links to another host");
     return this.linked(`${link.href} ${textOf(entry, "updated")}${textOf(entry, "pubDate")}`, async () => {
-      const [alert] = childrenOf(parseXml(await this.downloads(download, link.href)), "alert");
+      const [alert] = childrenOf(await this.downloads(downloadXml, link.href), "alert");
       if (!alert) throw new Error("It links to something that is not CAP");
       return readCapMessage(alert);
     });

@@ -7,8 +7,9 @@ import sharp from "sharp";
 import type { RadarSource } from "../../config/weather";
 import type { Context } from "../../context";
 import { Refusal } from "../../middlewares/errors";
+import { offLoop } from "../../work/offLoop";
 import { download, Source } from "./source";
-import { mapParameters, readWmsLayer, type WmsLayer, wmsRequest } from "./wms";
+import { mapParameters, type WmsLayer, wmsRequest } from "./wms";
 
 const CACHED_TILES = 1000;
 const MOST_WAITING = 200;
@@ -24,9 +25,10 @@ export class RadarTiles {
     private readonly source: RadarSource,
   ) {
     const url = wmsRequest(source.url, { REQUEST: "GetCapabilities", VERSION: "1.3.0" });
-    this.capabilities = new Source(context, `${url}#${source.layer}`, async () =>
-      readWmsLayer(await download(url), source.layer, Date.now()),
-    );
+    this.capabilities = new Source(context, `${url}#${source.layer}`, async () => {
+      const xml = await download(url);
+      return offLoop(xml.length, "readWmsLayer", xml, source.layer, Date.now());
+    });
   }
 
   async index(): Promise<RadarIndex & WmsLayer> {

@@ -60,7 +60,7 @@ function boundsOf(layer: Element): number[][] {
 }
 
 /** From the capabilities of WMS 1.3.0 or 1.1.1. */
-export function readWmsLayer(capabilities: Buffer, name: string, now: number): WmsLayer {
+export function readWmsLayer(capabilities: Uint8Array, name: string, now: number): WmsLayer {
   const document = parseXml(capabilities);
   const [root] = [...childrenOf(document, "WMS_Capabilities"), ...childrenOf(document, "WMT_MS_Capabilities")];
   const lineage = lineageOf(childrenOf(root, "Capability")[0], name);

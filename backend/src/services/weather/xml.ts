@@ -1,3 +1,4 @@
+import { decoderFor } from "@twotrack/core/gpx/text";
 import { decodeXML } from "entities";
 import { XMLParser } from "fast-xml-parser";
 
@@ -16,9 +17,8 @@ const parser = new XMLParser({
 });
 
 /** Throws on a document that is cut short or otherwise not well-formed. */
-export function parseXml(bytes: Buffer): Element {
-  const declared = /^<\?xml[^>]*encoding=["']([\w-]+)/.exec(bytes.toString("latin1", 0, 100))?.[1];
-  return parser.parse(new TextDecoder(declared).decode(bytes).trim(), true) as Element;
+export function parseXml(bytes: Uint8Array): Element {
+  return parser.parse(decoderFor(bytes).decode(bytes).trim(), true) as Element;
 }
 
 export function childrenOf(parent: Element | undefined, ...[name, ...deeper]: string[]): Element[] {

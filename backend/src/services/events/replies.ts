@@ -1,0 +1,28 @@
+import type { Event } from "@twotrack/core/contract/event";
+import { loadOnce } from "@twotrack/core/work/loadOnce";
+import type { Pool } from "pg";
+import { Refusal } from "../../middlewares/errors";
+import { packJson } from "../../middlewares/packedJson";
+import { slipSecretOf, wholeEventJson } from "../../models/events";
+import { cardJsonsOf } from "../../models/eventScores";
+
+/** The two long replies. PostgreSQL writes their JSON, and the server only compresses it. */
+
+const REMEMBERED_COURSES = 20;
+const packedEvents = loadOnce<Buffer>(REMEMBERED_COURSES);
+
+/** The whole field asks for each new version, so it is made once. */
+export function packedEvent(pool: Pool, event: Event): Promise<Buffer> {
+  const { id, organiserId, code, free, version, finishedAt, spectators, status } = event;
+  const facts = { id, organiserId, code, free, version, finishedAt, spectators, status };
+  return packedEvents(JSON.stringify(facts), async () => {
+    const json = await wholeEventJson(pool, facts);
+    if (!json) throw new Refusal(404, "events.gone");
+    return packJson(json);
+  });
+}
+
+export async function packedLedger(pool: Pool, eventId: string): Promise<Buffer> {
+  const cards = (await cardJsonsOf(pool, eventId)).map((json, index) => (index > 0 ? `,${json}` : json));
+  return packJson(`{"slipSecret":"${await slipSecretOf(pool, eventId)}","cards":[`, ...cards, "]}");
+}
