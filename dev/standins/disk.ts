@@ -1,38 +1,62 @@
 import { sumOf } from "@twotrack/core/work/collections";
 import type { Secrets } from "@twotrack/mobile/device/types/secrets";
 import type { Files, KeyValueStore } from "@twotrack/mobile/device/types/storage";
+import { strToU8 } from "fflate";
 
 /** A record's text, or a file as the pieces that were appended. */
 export type Entry = string | Uint8Array[];
 
 const RECORDS = "records:";
 const SECRETS = "secrets:";
+/** The limits of AsyncStorage on Android. */
+const ALL_RECORDS_BYTES = 6 * 1024 * 1024;
+const READABLE_RECORD_BYTES = 2 * 1024 * 1024;
+/** A day's points are many thousand appends, which are joined this many at a time. */
+const JOINED_PIECES = 100;
+const SMALL_PIECE_BYTES = 1000;
 
 function lengthOf(entry: Entry = ""): number {
   return typeof entry === "string" ? entry.length : sumOf(entry, ({ length }) => length);
 }
 
+function joined(pieces: Uint8Array[]): Uint8Array {
+  const whole = new Uint8Array(lengthOf(pieces));
+  pieces.reduce((offset, piece) => (whole.set(piece, offset), offset + piece.length), 0);
+  return whole;
+}
+
+/** Zeros that are never touched take no memory, so each phone's reserve costs nothing. */
+function copyOf(bytes: Uint8Array): Uint8Array {
+  return bytes.some(Boolean) ? new Uint8Array(bytes) : new Uint8Array(bytes.length);
+}
+
+function rowBytes(key: string, entry: Entry | undefined): number {
+  return typeof entry === "string" && key.startsWith(RECORDS) ? strToU8(key + entry).length - RECORDS.length : 0;
+}
+
 /** A phone's storage, in memory. It outlives the app, so that a test can kill that and start it again. */
 export class Disk {
   freeBytes = 32e9;
+  private recordBytes: number;
 
   constructor(
     readonly entries: Map<string, Entry> = new Map(),
     private readonly persist?: (key: string, entry: Entry | undefined) => Promise<void>,
-  ) {}
+  ) {
+    this.recordBytes = sumOf(entries, (row) => rowBytes(...row));
+  }
 
   bytesOf(path: string): Uint8Array | undefined {
     const pieces = this.entries.get(path) as Uint8Array[] | undefined;
     if (!pieces || pieces.length === 1) return pieces?.[0];
-    const whole = new Uint8Array(lengthOf(pieces));
-    pieces.reduce((offset, piece) => (whole.set(piece, offset), offset + piece.length), 0);
+    const whole = joined(pieces);
     this.entries.set(path, [whole]);
     return whole;
   }
 
   readonly keyValues: KeyValueStore = {
     keys: async () => this.keysUnder(RECORDS).map((key) => key.slice(RECORDS.length)),
-    getMany: async (keys) => keys.map((key) => (this.entries.get(RECORDS + key) as string | undefined) ?? null),
+    getMany: async (keys) => keys.map((key) => this.record(RECORDS + key)),
     set: (key, value) => this.put(RECORDS + key, value),
     remove: (key) => this.put(RECORDS + key, undefined),
   };
@@ -46,11 +70,13 @@ export class Disk {
   readonly files: Files = {
     size: async (path) => (this.entries.has(path) ? lengthOf(this.entries.get(path)) : null),
     read: async (path, range) => this.existing(path).slice(range?.offset, range && range.offset + range.length),
-    write: (path, bytes) => this.put(path, [new Uint8Array(bytes)]),
+    write: (path, bytes) => this.put(path, [copyOf(bytes)]),
     append: async (path, bytes) => {
       const pieces = (this.entries.get(path) ?? []) as Uint8Array[];
       this.take(bytes.length);
       pieces.push(new Uint8Array(bytes));
+      if ((pieces.at(-JOINED_PIECES)?.length ?? Infinity) < SMALL_PIECE_BYTES)
+        pieces.push(joined(pieces.splice(-JOINED_PIECES)));
       this.entries.set(path, pieces);
       await this.persist?.(path, pieces);
     },
@@ -76,6 +102,12 @@ export class Disk {
     return bytes;
   }
 
+  private record(key: string): string | null {
+    const text = this.entries.get(key) as string | undefined;
+    if (rowBytes(key, text) > READABLE_RECORD_BYTES) throw new Error("Row too big to fit into CursorWindow");
+    return text ?? null;
+  }
+
   private keysUnder(prefix: string): string[] {
     return [...this.entries.keys()].filter((key) => key.startsWith(prefix));
   }
@@ -86,7 +118,11 @@ export class Disk {
   }
 
   private async put(key: string, entry: Entry | undefined): Promise<void> {
-    this.take(lengthOf(entry) - lengthOf(this.entries.get(key)));
+    const replaced = this.entries.get(key);
+    const growth = rowBytes(key, entry) - rowBytes(key, replaced);
+    if (growth > 0 && this.recordBytes + growth > ALL_RECORDS_BYTES) throw new Error("database or disk is full");
+    this.take(lengthOf(entry) - lengthOf(replaced));
+    this.recordBytes += growth;
     if (entry === undefined) this.entries.delete(key);
     else this.entries.set(key, entry);
     await this.persist?.(key, entry);
