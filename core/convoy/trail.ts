@@ -8,6 +8,7 @@ import { STEPS_PER_DEGREE } from "./frame";
 
 export type TrailSteps = TrailPiece["points"];
 
+export const TRAIL_POINT_BYTES = 8;
 const POINT_EVERY_M = 20;
 const ON_TRAIL_M = 50;
 /** A metre to the side counts as this many along, so that the next leg of a switchback is not taken for this one. */
@@ -25,15 +26,17 @@ export function fromSteps(steps: TrailSteps): LatLon[] {
   return steps.map(([north, east]) => ({ lat: north / STEPS_PER_DEGREE, lon: east / STEPS_PER_DEGREE }));
 }
 
-export function stepsToBytes(steps: TrailSteps): Uint8Array {
-  return new Uint8Array(Int32Array.from(steps.flat()).buffer);
+export function packTrail(points: LatLon[]): Uint8Array {
+  return new Uint8Array(Int32Array.from(toSteps(points).flat()).buffer);
 }
 
 /** Leaves out a last point that was only half written. */
-export function stepsFromBytes(bytes: Uint8Array): TrailSteps {
-  const length = Math.floor(bytes.length / 8);
-  const numbers = new Int32Array(new Uint8Array(bytes).buffer, 0, length * 2);
-  return Array.from({ length }, (_, i) => [numbers[2 * i], numbers[2 * i + 1]]);
+export function unpackTrail(bytes: Uint8Array): LatLon[] {
+  const steps = new Int32Array(new Uint8Array(bytes).buffer, 0, 2 * Math.floor(bytes.length / TRAIL_POINT_BYTES));
+  const points: LatLon[] = [];
+  for (let i = 0; i < steps.length; i += 2)
+    points.push({ lat: steps[i] / STEPS_PER_DEGREE, lon: steps[i + 1] / STEPS_PER_DEGREE });
+  return points;
 }
 
 /**

@@ -2,6 +2,7 @@ import { readdirSync } from "node:fs";
 import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
+import { RESERVE_FOLDER } from "@twotrack/mobile/services/storage/reserve";
 import { Disk, type Entry } from "../../dev/standins/disk";
 
 /** Holds one folder for each version, named after it. */
@@ -19,10 +20,10 @@ export function sampledVersions(): string[] {
   return readdirSync(SAMPLES);
 }
 
-/** Without the cache, which the system may empty at any time, and what the stand-ins keep for themselves. */
+/** Without the cache and the reserve, which may go at any time, and what the stand-ins keep for themselves. */
 export function imageOf(disk: Disk, takenAt: number): PhoneImage {
   const entries = [...disk.entries]
-    .filter(([key]) => !key.startsWith("cache/") && !key.startsWith("secrets:standin."))
+    .filter(([key]) => !["cache/", `${RESERVE_FOLDER}/`, "secrets:standin."].some((start) => key.startsWith(start)))
     .map(([key, entry]) => [
       key,
       typeof entry === "string" ? entry : { base64: Buffer.concat(entry).toString("base64") },

@@ -32,7 +32,7 @@ export type OutboxItem = z.infer<typeof itemSchema>;
 
 export interface Carrier<Payload> {
   priority: number;
-  /** The payload itself proves who sends it, so it does not wait for a new sign-in after a 401. */
+  /** The payload itself proves who sends it, so it goes whoever is signed in, and also after a 401. */
   needsNoAccount?: boolean;
   /** Checks the stored payload before it is sent. */
   schema?: z.ZodType<Payload>;
@@ -73,8 +73,8 @@ export class Outbox extends Observable<{ items: OutboxItem[] }> {
     }).catch(base.faults.report);
     base.connection.store.subscribe(this.flush);
     account.store.subscribe(({ token, user, deletedId }, before) => {
-      for (const { id, ownerId } of this.all)
-        if (ownerId && ownerId === deletedId) this.remove(id).catch(base.faults.report);
+      for (const item of this.all)
+        if (deletedId && this.ownerOf(item) === deletedId) this.remove(item.id).catch(base.faults.report);
       if (token === before.token && user === before.user) return;
       const { accountId } = account;
       this.show(this.all);
@@ -84,17 +84,17 @@ export class Outbox extends Observable<{ items: OutboxItem[] }> {
 
   register<Payload>(kind: string, carrier: Carrier<Payload>): void {
     this.carriers.set(kind, carrier);
-    this.dispatch();
+    this.show(this.all);
   }
 
   /** Resolves to the id once the item is stored. An id that is queued already has its item replaced. */
   add(kind: string, payload: unknown, id: string = this.base.device.crypto.uuid()): Promise<string> {
-    const { device, records, arrears, faults } = this.base;
-    const ownerId = this.carriers.get(kind)?.needsNoAccount ? null : this.account.accountId;
+    const { device, arrears, faults } = this.base;
+    const ownerId = this.account.accountId;
     return this.inOrder(async () => {
       const order = this.all.find((item) => item.id === id)?.order ?? (this.all[this.all.length - 1]?.order ?? 0) + 1;
       const item = { id, kind, payload, ownerId, order, addedAt: device.clock.now(), refused: null };
-      const stored = records.put(ITEM, item, id);
+      const stored = this.write(item);
       if (this.carriers.get(kind)?.priority !== PRIORITY.sos) await stored;
       else await stored.catch(arrears.owing(id, () => this.storeIfWaiting(item))).catch(faults.report);
       this.replace(id, item);
@@ -185,16 +185,24 @@ export class Outbox extends Observable<{ items: OutboxItem[] }> {
     const adopted = accountId ? this.all.filter(({ ownerId }) => ownerId === null) : [];
     for (const item of adopted) item.ownerId = accountId;
     this.show(this.all);
-    for (const item of adopted) await this.base.records.put(ITEM, item, item.id);
+    for (const item of adopted) await this.write(item);
+  }
+
+  private ownerOf({ kind, ownerId }: OutboxItem): string | null {
+    return this.carriers.get(kind)?.needsNoAccount ? null : ownerId;
+  }
+
+  private write(item: OutboxItem): Promise<void> {
+    return this.base.reserve.cover(() => this.base.records.put(ITEM, item, item.id));
   }
 
   private async storeIfWaiting(item: OutboxItem): Promise<void> {
-    if (this.all.includes(item)) await this.base.records.put(ITEM, item, item.id);
+    if (this.all.includes(item)) await this.write(item);
   }
 
   private update(item: OutboxItem): Promise<void> {
     this.replace(item.id, item);
-    return this.base.records.put(ITEM, item, item.id);
+    return this.write(item);
   }
 
   private erase(id: string): Promise<void> {
@@ -209,7 +217,7 @@ export class Outbox extends Observable<{ items: OutboxItem[] }> {
 
   private show(all: OutboxItem[]): void {
     this.all = all.sort((a, b) => a.order - b.order);
-    const items = all.filter(({ ownerId }) => ownerId === null || ownerId === this.account.accountId);
+    const items = all.filter((item) => [null, this.account.accountId].includes(this.ownerOf(item)));
     for (const { id, abort } of this.underWay.values()) if (!items.some((item) => item.id === id)) abort.abort();
     this.set({ items });
     this.dispatch();

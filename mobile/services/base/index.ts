@@ -3,6 +3,7 @@ import type { Device } from "../../device/device";
 import { Locator } from "../location/locator";
 import { Arrears } from "../storage/arrears";
 import { Records } from "../storage/records";
+import { Reserve } from "../storage/reserve";
 import { StoredValue } from "../storage/storedValue";
 import { Api } from "./api";
 import { Connection } from "./connection";
@@ -16,6 +17,7 @@ export interface BaseServices {
   faults: Faults;
   schedule: Schedule;
   records: Records;
+  reserve: Reserve;
   arrears: Arrears;
   settings: StoredValue<Settings>;
   words: Words;
@@ -28,10 +30,23 @@ export async function createBaseServices(device: Device): Promise<BaseServices> 
   const faults = new Faults();
   const schedule = new Schedule(device.clock, faults);
   const records = new Records(device);
-  const arrears = new Arrears(schedule);
+  const reserve = new Reserve(device, schedule);
+  const arrears = new Arrears(schedule, reserve);
   const settings = await StoredValue.open(records, { name: "settings", schema: settingsSchema });
   const words = new Words(settings, device.system);
   const connection = new Connection(device.connected, schedule);
   const locator = new Locator({ device, schedule, faults, words });
-  return { device, faults, schedule, records, arrears, settings, words, connection, api: new Api(device), locator };
+  return {
+    device,
+    faults,
+    schedule,
+    records,
+    reserve,
+    arrears,
+    settings,
+    words,
+    connection,
+    api: new Api(device),
+    locator,
+  };
 }

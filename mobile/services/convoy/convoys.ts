@@ -195,7 +195,8 @@ export class Convoys extends Observable<Membership & { ride: Ride | null }> {
   }
 
   private keep(change: Partial<Membership>): Promise<void> {
+    const { arrears, records } = this.given;
     this.set(change);
-    return this.given.records.put(MEMBERSHIP, this.state);
+    return arrears.insist(MEMBERSHIP.name, () => records.put(MEMBERSHIP, this.state));
   }
 }

@@ -66,9 +66,9 @@ export class Talk extends Observable<{ since: number | null }> {
   }
 
   async send(key: string, { bytes, durationS }: VoiceRecording): Promise<string> {
-    const { device, records, outbox } = this.given;
+    const { device, records, reserve, outbox } = this.given;
     const id = device.crypto.uuid();
-    await records.writing(() => device.files.write(fileOf(id), bytes));
+    await reserve.cover(() => records.writing(() => device.files.write(fileOf(id), bytes)));
     return outbox.add(
       VOICE_KIND,
       { key, durationS: Math.min(durationS, MAX_VOICE_S), spokenAt: device.clock.now() },

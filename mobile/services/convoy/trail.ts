@@ -9,10 +9,11 @@ import { MAX_TRAIL_POINTS, TRAIL_PIECE_POINTS } from "@twotrack/core/convoy/limi
 import {
   fromSteps,
   lengthensTrail,
-  stepsFromBytes,
-  stepsToBytes,
+  packTrail,
   toSteps,
+  TRAIL_POINT_BYTES,
   type TrailSteps,
+  unpackTrail,
 } from "@twotrack/core/convoy/trail";
 import type { Fix } from "@twotrack/core/fixes/fix";
 import type { LatLon } from "@twotrack/core/geo/point";
@@ -38,21 +39,23 @@ export class Trail extends Observable<TrailState> {
   private readonly writing = pLimit(1);
   private readonly syncing = pLimit(1);
   private sent = 0;
-  /** False after a write that was cut short or failed: the next one then writes the whole file. */
-  private fileIsWhole = false;
 
   private constructor(
     private readonly given: Given,
     private readonly seat: Seat,
     first: TrailState,
+    /** What the file holds. Null after a write that was cut short or failed: the next one then writes it whole. */
+    private stored: TrailHead | null,
   ) {
     super(first);
   }
 
   static async open(given: Given, seat: Seat): Promise<Trail> {
     const stored = (await given.records.get(TRAIL, seat.convoy.id)) ?? { trailId: null, laying: false };
-    const steps = await given.device.files.read(fileOf(seat, stored.trailId)).then(stepsFromBytes, () => []);
-    return new Trail(given, seat, { ...stored, points: fromSteps(steps) });
+    const bytes = await given.device.files.read(fileOf(seat, stored.trailId)).catch(() => null);
+    const points = bytes ? unpackTrail(bytes) : [];
+    const isWhole = bytes?.length === points.length * TRAIL_POINT_BYTES;
+    return new Trail(given, seat, { ...stored, points }, isWhole ? { ...stored, length: points.length } : null);
   }
 
   /** Needs no signal. */
@@ -111,30 +114,38 @@ export class Trail extends Observable<TrailState> {
     });
   }
 
-  private begin(trailId: string | null, laying: boolean): Promise<void> {
+  private async begin(trailId: string | null, laying: boolean): Promise<void> {
+    const replaced = fileOf(this.seat, this.state.trailId);
     this.sent = 0;
-    this.fileIsWhole = false;
-    return this.note({ trailId, laying, points: [] });
+    await this.note({ trailId, laying, points: [] });
+    await this.writing(() => {
+      if (this.stored?.trailId !== trailId) this.stored = null;
+      return this.given.device.files.remove(replaced);
+    });
   }
 
   private note(change: Partial<TrailState>): Promise<void> {
+    const { records, reserve, faults } = this.given;
     this.set(change);
-    return this.given.records.put(TRAIL, this.state, this.seat.convoy.id).catch(this.given.faults.report);
+    return reserve.cover(() => records.put(TRAIL, this.state, this.seat.convoy.id)).catch(faults.report);
   }
 
-  private append(steps: TrailSteps): Promise<void> {
+  /** What can't be written goes out with the next point. Only the leader's trail can't be fetched again. */
+  private async append(steps: TrailSteps): Promise<void> {
+    const { records, reserve } = this.given;
+    const write = (): Promise<void> => records.writing(() => this.writeFile());
+    this.set({ points: this.state.points.concat(fromSteps(steps)) });
+    await this.writing(() => (this.state.laying ? reserve.cover(write) : write())).catch(() => undefined);
+  }
+
+  private async writeFile(): Promise<void> {
     const { files } = this.given.device;
-    const points = this.state.points.concat(fromSteps(steps));
-    const file = fileOf(this.seat, this.state.trailId);
-    this.set({ points });
-    return this.writing(async () => {
-      const written = this.fileIsWhole
-        ? files.append(file, stepsToBytes(steps))
-        : files.write(file, stepsToBytes(toSteps(points)));
-      this.fileIsWhole = await written.then(
-        () => true,
-        () => false,
-      );
-    });
+    const { trailId, points } = this.state;
+    const { stored } = this;
+    const file = fileOf(this.seat, trailId);
+    this.stored = null;
+    if (stored?.trailId === trailId) await files.append(file, packTrail(points.slice(stored.length)));
+    else await files.write(file, packTrail(points));
+    this.stored = { trailId, length: points.length };
   }
 }

@@ -11,7 +11,7 @@ export class Documents<Value> extends Observable<{ open: Record<string, Value | 
   private readonly pointer: RecordKind<string>;
 
   constructor(
-    private readonly base: Pick<BaseServices, "device" | "records" | "arrears">,
+    private readonly base: Pick<BaseServices, "device" | "records" | "reserve" | "arrears">,
     private readonly kind: RecordKind<Value>,
   ) {
     super({ open: {} });
@@ -55,7 +55,8 @@ export class Documents<Value> extends Observable<{ open: Record<string, Value | 
     if (value === this.state.open[id]) return;
     this.show(id, value);
     const saveInTurn = (): Promise<void> => this.inOrder(() => this.save(id));
-    await this.save(id).catch(this.base.arrears.owing(`${this.kind.name}/${id}`, saveInTurn));
+    const { reserve, arrears } = this.base;
+    await reserve.cover(() => this.save(id)).catch(arrears.owing(`${this.kind.name}/${id}`, saveInTurn));
   }
 
   private async save(id: string): Promise<void> {
@@ -63,8 +64,18 @@ export class Documents<Value> extends Observable<{ open: Record<string, Value | 
     const value = this.state.open[id] ?? null;
     const replaced = await records.get(this.pointer, id);
     if (value === null) await records.remove(this.pointer, id);
-    else await records.put(this.pointer, await records.putFile(this.kind, value), id);
+    else await this.pointTo(await records.putFile(this.kind, value), id);
     if (replaced) await device.files.remove(replaced);
+  }
+
+  /** A file that no record names would only take up the room that the next try needs. */
+  private async pointTo(path: string, id: string): Promise<void> {
+    try {
+      await this.base.records.put(this.pointer, path, id);
+    } catch (error) {
+      await this.base.device.files.remove(path);
+      throw error;
+    }
   }
 
   private show(id: string, value: Value | null): void {

@@ -28,6 +28,8 @@ const BOOKMARK = {
   }),
 };
 
+type Bookmark = Omit<z.infer<typeof BOOKMARK.schema>, "running">;
+
 export interface Run {
   event: Event;
   course: CourseIndex;
@@ -83,9 +85,9 @@ export class EventRun extends Observable<RunState> {
       const { entry } = (await shelf.entries.get(eventId)).card;
       const earlier = await records.get(BOOKMARK);
       const scoring = earlier?.piece.entryId === entry.id ? earlier.scoring : FRESH_SCORING;
-      const bookmark = { running: true, piece: this.traces.newPiece(eventId, entry.id), scored: 0, scoring };
+      const bookmark = { piece: this.traces.newPiece(eventId, entry.id), scored: 0, scoring };
       await this.entries.noteFinish(eventId, null);
-      await records.put(BOOKMARK, bookmark);
+      await this.bookmark(bookmark);
       await this.takeUp(bookmark);
       await this.followEvent();
     });
@@ -99,7 +101,7 @@ export class EventRun extends Observable<RunState> {
     if (this.state.run) this.inOrder(() => this.followEvent()).catch(this.given.faults.report);
   };
 
-  private async takeUp({ piece, scored, scoring }: z.infer<typeof BOOKMARK.schema>): Promise<Run> {
+  private async takeUp({ piece, scored, scoring }: Bookmark): Promise<Run> {
     const { shelf, locator } = this.given;
     const event = await shelf.published.get(piece.eventId);
     const done = doneIn(ownCard(await shelf.entries.get(event.id)).scores);
@@ -180,8 +182,9 @@ export class EventRun extends Observable<RunState> {
     if (!this.state.run) await this.bookmark(run, false);
   }
 
-  private bookmark({ piece, scored, scoring }: Run, running: boolean = true): Promise<void> {
-    return this.given.records.put(BOOKMARK, { running, piece, scored, scoring });
+  private bookmark({ piece, scored, scoring }: Bookmark, running: boolean = true): Promise<void> {
+    const { reserve, records } = this.given;
+    return reserve.cover(() => records.put(BOOKMARK, { running, piece, scored, scoring }));
   }
 
   private show(run: Run): Run {

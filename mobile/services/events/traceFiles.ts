@@ -44,14 +44,18 @@ export class TraceFiles {
     await this.given.outbox.add(TRACE, piece, piece.path);
   }
 
-  private async flush(): Promise<void> {
+  private flush(): Promise<void> {
+    return this.given.reserve.cover(() => this.writeUnwritten());
+  }
+
+  private async writeUnwritten(): Promise<void> {
     const { device, records } = this.given;
     while (this.unwritten.length > 0) {
       const [{ path, offset, bytes, tried }] = this.unwritten;
       // A write that failed may have left some of its bytes, which would shift every later point.
       const landed = tried ? Math.max(((await device.files.size(path)) ?? 0) - offset, 0) : 0;
       this.unwritten[0].tried = true;
-      await records.writing(() => device.files.append(path, bytes.slice(landed)));
+      await records.writing(() => device.files.append(path, landed > 0 ? bytes.slice(landed) : bytes));
       this.unwritten.shift();
     }
   }

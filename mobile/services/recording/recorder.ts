@@ -63,11 +63,11 @@ export class Recorder extends Observable<RecorderState> {
 
   /** Starts a trip, or goes on with the one that is paused. */
   start(): Promise<void> {
-    const { device, records } = this.base;
+    const { device } = this.base;
     return this.inOrder(async () => {
       if (this.current) return this.turnTo("recording");
       const trip: Trip = { id: device.crypto.uuid(), startedAt: device.clock.now(), status: "recording", segment: 0 };
-      await records.put(TRIP, trip);
+      await this.keep(trip);
       this.takeUp(trip);
     });
   }
@@ -131,12 +131,13 @@ export class Recorder extends Observable<RecorderState> {
   }
 
   private async save({ id, startedAt }: Trip, file: TrackFile): Promise<TrackSummary | null> {
-    await file.flush();
+    const { reserve, words } = this.base;
+    await reserve.cover(() => file.flush());
     if (!(await file.lastPoint())) return null;
-    const { t, format } = this.base.words.state;
+    const { t, format } = words.state;
     const name = t("recording.trackName", { date: format.date(startedAt), time: format.time(startedAt) });
     const track: TrackSummary = { id, ownerId: null, name, startedAt, status: "saved", ...this.recording.totals };
-    await this.tracks.put(track);
+    await reserve.cover(() => this.tracks.put(track));
     return track;
   }
 
@@ -163,7 +164,11 @@ export class Recorder extends Observable<RecorderState> {
     if (!this.current) return;
     const trip = { ...this.current.trip, status, segment: this.recording.segment };
     this.takeUp(trip);
-    await this.base.records.put(TRIP, trip);
+    await this.keep(trip);
+  }
+
+  private keep(trip: Trip): Promise<void> {
+    return this.base.reserve.cover(() => this.base.records.put(TRIP, trip));
   }
 
   private async take(fix: Fix): Promise<void> {
@@ -177,7 +182,10 @@ export class Recorder extends Observable<RecorderState> {
   }
 
   private async write(file: TrackFile, entry: string): Promise<void> {
-    const unwritten = await file.append(entry).then(() => null, problemOf);
+    const unwritten = await file
+      .append(entry)
+      .catch(() => this.base.reserve.cover(() => file.flush()))
+      .then(() => null, problemOf);
     if (unwritten?.code === this.state.unwritten?.code) return;
     this.set({ unwritten });
     if (!unwritten) return;

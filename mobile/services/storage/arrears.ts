@@ -1,5 +1,6 @@
 import { hasCode } from "@twotrack/core/contract/error";
 import type { Schedule } from "../base/schedule";
+import type { Reserve } from "./reserve";
 
 const RETRY_MS = 5000;
 
@@ -10,11 +11,14 @@ type Write = () => Promise<unknown>;
 export class Arrears {
   private readonly owed = new Set<string>();
 
-  constructor(private readonly schedule: Schedule) {}
+  constructor(
+    private readonly schedule: Schedule,
+    private readonly reserve: Reserve,
+  ) {}
 
-  /** Settles as the first try does. */
+  /** Settles as the first try does, which may draw on the reserve. */
   async insist(name: string, write: Write): Promise<void> {
-    await write().catch(this.owing(name, write));
+    await this.reserve.cover(write).catch(this.owing(name, write));
   }
 
   /** A handler for a failed write, which throws the error on. Each name waits only once. */

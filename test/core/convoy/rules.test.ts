@@ -1,7 +1,7 @@
 import { packFrame, unpackFrame } from "@twotrack/core/convoy/frame";
 import { appInvite, codeInLink, INVITE_ALPHABET, typedCode, webInvite } from "@twotrack/core/convoy/invite";
 import { isGrey, isPositionDue, worryAbout } from "@twotrack/core/convoy/presence";
-import { metresAlong, stepsFromBytes, stepsToBytes } from "@twotrack/core/convoy/trail";
+import { metresAlong, packTrail, unpackTrail } from "@twotrack/core/convoy/trail";
 import { distanceM, travel, turnAngle } from "@twotrack/core/geo/point";
 import { RouteLine } from "@twotrack/core/guidance/routeLine";
 import fc from "fast-check";
@@ -74,12 +74,10 @@ test("distance along the trail follows the heading where it runs out and back, a
 });
 
 test("a trail's file that was cut short loses only its last point", () => {
-  expect(
-    stepsFromBytes(
-      stepsToBytes([
-        [1, -2],
-        [3, 4],
-      ]).subarray(0, 13),
-    ),
-  ).toEqual([[1, -2]]);
+  const points = [
+    { lat: 42.50001, lon: -1.5 },
+    { lat: -33.1, lon: 151.20002 },
+  ];
+  expect(unpackTrail(packTrail(points))).toEqual(points);
+  expect(unpackTrail(packTrail(points).subarray(0, 13))).toEqual([points[0]]);
 });

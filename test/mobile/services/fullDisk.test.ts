@@ -5,6 +5,7 @@ import { mumble } from "../../../dev/standins/voice";
 import { newUser } from "../../support/accounts";
 import { published, registrationFor, spot } from "../../support/events";
 import { testPhone } from "../../support/phone";
+import { fillDisk, reserveIsMade } from "../../support/fullDisk";
 import { activeAlerts, heard, leaderOn, memberOf, rideOf, type Rider } from "../../support/riders";
 import { testServer } from "../../support/server";
 import { sqlOn } from "../../support/sql";
@@ -18,6 +19,14 @@ async function makeRoomThenKill({ phone, relaunch }: Rider) {
     await nextTurn();
   }
   return relaunch(({ signal }) => signal.set(true));
+}
+
+/** Whatever filled the disk has also taken what the reserve gave up. */
+function killWhileFull({ relaunch }: Rider, hasSignal = true) {
+  return relaunch(({ signal, disk }) => {
+    signal.set(hasSignal);
+    disk.freeBytes = 0;
+  });
 }
 
 async function compete(speed: number) {
@@ -36,7 +45,7 @@ test("an SOS that was raised with no signal and no room still goes out after a l
   const leader = await leaderOn(url);
   const member = await memberOf(leader);
   member.phone.signal.set(false);
-  member.phone.disk.freeBytes = 0;
+  await fillDisk(member.phone.disk);
   const id = await member.sos.raise(rideOf(member));
   expect(activeAlerts(await makeRoomThenKill(member))).toMatchObject([{ id }]);
   await expect.poll(() => activeAlerts(leader)).toMatchObject([{ id }]);
@@ -54,7 +63,7 @@ test("a message that came while there was no room is no news after a later kill"
 
 test("a checkpoint that was passed with no room still counts after a later kill", async () => {
   const { competitor, onRecord } = await compete(10);
-  competitor.phone.disk.freeBytes = 0;
+  await fillDisk(competitor.phone.disk);
   await competitor.phone.vehicle.pass(30);
   await makeRoomThenKill(competitor);
   await expect.poll(() => onRecord("event_scores")).toHaveLength(1);
@@ -66,7 +75,7 @@ test("a trace is whole after a write that broke off, a long time with no room, a
   const { append } = disk.files;
   vi.spyOn(disk.files, "append").mockImplementationOnce(async (path, bytes) => {
     await append(path, bytes.subarray(0, 5));
-    disk.freeBytes = 0;
+    await fillDisk(disk);
     await append(path, bytes.subarray(5));
   });
   await vehicle.pass(SCORE_LIMITS.piecePoints);
@@ -77,4 +86,45 @@ test("a trace is whole after a write that broke off, a long time with no room, a
   const counts = async () => (await onRecord("event_traces")).map(({ point_count }) => point_count).sort();
   await expect.poll(counts).toEqual([SCORE_LIMITS.piecePoints, 4]);
   expect(await events.desk.review(event.id, entryId)).toMatchObject({ lines: [expect.anything()], disagreements: [] });
+});
+
+test("an SOS, a voice message and the leader's trail outlive a kill while the disk is still full", async () => {
+  const leader = await leaderOn(url);
+  const member = await memberOf(leader);
+  await reserveIsMade(leader.phone);
+  leader.phone.signal.set(false);
+  await leader.phone.vehicle.drive([spot(0), spot(3000)], 10);
+  const withNoRoom = (deed: () => Promise<unknown>) => ((leader.phone.disk.freeBytes = 0), deed());
+  const alertId = await withNoRoom(() => leader.sos.raise(rideOf(leader)));
+  const messageId = await withNoRoom(() => leader.talk.send(rideOf(leader).seat.key, mumble(1)));
+  await withNoRoom(() => rideOf(leader).trail.go());
+  await withNoRoom(() => leader.phone.vehicle.pass(30));
+  const { points } = rideOf(leader).trail.state;
+
+  await killWhileFull(leader);
+  await expect.poll(() => activeAlerts(member)).toMatchObject([{ id: alertId }]);
+  await expect.poll(() => rideOf(member).radio.state.notes).toMatchObject([{ id: messageId }]);
+  expect(points.length).toBeGreaterThan(5);
+  await expect.poll(() => rideOf(member).trail.state.points).toEqual(points);
+});
+
+test("a track, a score and a trace outlive kills while the disk is still full", async () => {
+  const { competitor, onRecord } = await compete(10);
+  await reserveIsMade(competitor.phone);
+  competitor.phone.disk.freeBytes = 0;
+  await competitor.recorder.start();
+  for (let second = 0; second < 24; second += 2) {
+    competitor.phone.disk.freeBytes = 0;
+    await competitor.phone.vehicle.pass(2);
+  }
+  const { scored } = competitor.events.run.state.run;
+
+  const relaunched = await killWhileFull(competitor, false);
+  const { id } = await relaunched.recorder.stop();
+  await relaunched.events.run.finish();
+  const { tracks, faults } = await killWhileFull(relaunched);
+  expect((await tracks.get(id)).points).toHaveLength(24);
+  await expect.poll(() => onRecord("event_scores")).toHaveLength(1);
+  await expect.poll(() => onRecord("event_traces")).toMatchObject([{ point_count: scored }]);
+  for (const { state } of [competitor.faults, relaunched.faults, faults]) expect(state.latest).toBeNull();
 });

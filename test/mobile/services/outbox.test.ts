@@ -126,3 +126,19 @@ test("one account's queue is never sent as another's, and a guest's goes with th
   await signIn(app, { email });
   await expect.poll(() => arrived).toEqual(["the other's", "made as a guest", "made signed in"]);
 });
+
+test("what needs no account still goes after a kill and a sign-out", async () => {
+  const arrived: string[] = [];
+  const carrier = { priority: PRIORITY.sos, needsNoAccount: true, send: async (payload) => arrived.push(payload) };
+  const first = await testPhone(url);
+  await signIn(first);
+  first.phone.signal.set(false);
+  first.outbox.register("test.sos", carrier);
+  await first.outbox.add("test.sos", "sos");
+  const app = await first.relaunch();
+  app.outbox.register("test.sos", carrier);
+  await app.outbox.loaded;
+  await app.account.signOut();
+  app.phone.signal.set(true);
+  await expect.poll(() => arrived).toEqual(["sos"]);
+});

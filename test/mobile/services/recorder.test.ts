@@ -3,6 +3,7 @@ import { distanceM, travel } from "@twotrack/core/geo/point";
 import { segmentsOf } from "@twotrack/core/recording/shape";
 import { expect, test, vi } from "vitest";
 import { Disk } from "../../../dev/standins/disk";
+import { fillDisk } from "../../support/fullDisk";
 import { testPhone } from "../../support/phone";
 
 const HOME = { lat: 45.3, lon: 6.2, ele: 500 };
@@ -123,7 +124,7 @@ test("what is driven in a pause is not counted, even across kills", async () => 
 test("a full disk is announced once, and loses nothing when space comes back", async () => {
   const { recorder, tracks, phone } = await recordingPhone();
   await phone.vehicle.pass(10);
-  phone.disk.freeBytes = 0;
+  await fillDisk(phone.disk);
   await phone.vehicle.pass(10);
   expect(recorder.state.unwritten.code).toBe("common.diskFull");
   expect(phone.log.current().filter((line) => line.includes("storage is full"))).toHaveLength(1);
