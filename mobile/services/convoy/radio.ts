@@ -17,7 +17,7 @@ const OVERRUN_MS = 3000;
 export class Radio extends Observable<{ notes: VoiceNote[]; playing: VoiceNote | null }> {
   private queue: { note: VoiceNote; askedFor: boolean }[] = [];
   /** Kept across a broken connection, so that a weak signal still gets to the end. */
-  private partial = { id: "", pieces: [] as string[] };
+  private partial = { id: "", pieces: [] as string[], count: Infinity };
   private busy = false;
   private hushed = false;
   private cutShort?: () => void;
@@ -103,18 +103,18 @@ export class Radio extends Observable<{ notes: VoiceNote[]; playing: VoiceNote |
     const { format } = device.voicePlayer;
     const file = `convoy/${convoyId}/${id}.${format === "aac" ? "m4a" : "ogg"}`;
     if (await device.files.size(file)) return file;
-    if (this.partial.id !== id) this.partial = { id, pieces: [] };
-    const { pieces } = this.partial;
-    for (let count = Infinity; pieces.length < count;) {
-      const piece = await realtime.request(
-        "voice_piece",
-        { key: this.seat.key, id, format, index: pieces.length },
-        voicePieceSchema,
-      );
-      pieces.push(piece.audio);
-      count = piece.count;
+    if (this.partial.id !== id) this.partial = { id, pieces: [], count: Infinity };
+    const { partial } = this;
+    while (partial.pieces.length < partial.count) {
+      const query = { key: this.seat.key, id, format, index: partial.pieces.length };
+      const { audio, count } = await realtime.request("voice_piece", query, voicePieceSchema);
+      partial.pieces.push(audio);
+      partial.count = count;
     }
-    await records.writing(() => device.files.write(file, fromBase64(pieces.join(""))));
+    // Under another name first, so that a message that a kill or a full disk cut short never passes for whole.
+    const arriving = `convoy/${convoyId}/arriving`;
+    await records.writing(() => device.files.write(arriving, fromBase64(partial.pieces.join(""))));
+    await device.files.move(arriving, file);
     return file;
   }
 }
