@@ -2,10 +2,20 @@ import { type Leaderboard, leaderboardSchema } from "@twotrack/core/contract/sco
 import type { EventBase } from ".";
 import type { Stop } from "../../device/types/system";
 
+/** A board may come every second, and the stored one is only for the next launch with no signal. */
+const STORE_EVERY_MS = 30_000;
+
 /** Keeps an event's leaderboard on the shelf up to date over the socket, until stopped. */
-export function watchLeaderboard({ realtime, shelf, device }: EventBase, eventId: string): Stop {
+export function watchLeaderboard({ realtime, shelf, device, faults }: EventBase, eventId: string): Stop {
+  let storedAt = -Infinity;
+  let isStored = true;
   const keep = async (board: Leaderboard): Promise<void> => {
-    if (board.eventId === eventId) await shelf.boards.put(eventId, { ...board, receivedAt: device.clock.now() });
+    if (board.eventId !== eventId) return;
+    const held = { ...board, receivedAt: device.clock.now() };
+    isStored = Math.abs(held.receivedAt - storedAt) >= STORE_EVERY_MS;
+    if (!isStored) return shelf.boards.hold(eventId, held);
+    storedAt = held.receivedAt;
+    await shelf.boards.put(eventId, held);
   };
   const stopListening = realtime.on("score", leaderboardSchema, keep);
   const release = realtime.hold(() => realtime.request("score_watch", { eventId }, leaderboardSchema).then(keep));
@@ -13,5 +23,6 @@ export function watchLeaderboard({ realtime, shelf, device }: EventBase, eventId
     stopListening();
     realtime.emit("score_watch", { eventId: null });
     release();
+    if (!isStored) shelf.boards.flush(eventId).catch(faults.report);
   };
 }

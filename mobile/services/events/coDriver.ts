@@ -49,7 +49,8 @@ export class CoDriver extends Observable<CoDriverState> {
       if (before.run && before.run.course !== run.course) this.call(given.words.state.t("events.changed"), "warning");
       if (!latest || latest === before.latest) return;
       for (const passage of latest.passages) this.callPassage(run, passage);
-      this.set({ pace: this.paceAt(run, latest.fix), danger: this.dangerAt(run, latest.fix) });
+      const [pace, danger] = [this.paceAt(run, latest.fix), this.dangerAt(run, latest.fix)];
+      if (pace !== this.state.pace || danger !== this.state.danger) this.set({ pace, danger });
     });
     given.locator.store.subscribe(({ gpsLost }, before) => {
       const guideSaysIt = given.guide.state.guidance?.state.arrived === false;

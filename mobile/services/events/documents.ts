@@ -33,6 +33,16 @@ export class Documents<Value> extends Observable<{ open: Record<string, Value | 
     return this.inOrder(() => this.write(id, value));
   }
 
+  /** In memory only, for what the server soon gives again. */
+  hold(id: string, value: Value): Promise<void> {
+    return this.inOrder(() => this.show(id, value));
+  }
+
+  /** Stores what is in memory. */
+  flush(id: string): Promise<void> {
+    return this.inOrder(() => this.save(id));
+  }
+
   /** Does nothing where there is no value. */
   change(id: string, change: (value: Value) => Value): Promise<void> {
     return this.inOrder(async () => {
@@ -54,9 +64,8 @@ export class Documents<Value> extends Observable<{ open: Record<string, Value | 
   private async write(id: string, value: Value | null): Promise<void> {
     if (value === this.state.open[id]) return;
     this.show(id, value);
-    const saveInTurn = (): Promise<void> => this.inOrder(() => this.save(id));
     const { reserve, arrears } = this.base;
-    await reserve.cover(() => this.save(id)).catch(arrears.owing(`${this.kind.name}/${id}`, saveInTurn));
+    await reserve.cover(() => this.save(id)).catch(arrears.owing(`${this.kind.name}/${id}`, () => this.flush(id)));
   }
 
   private async save(id: string): Promise<void> {

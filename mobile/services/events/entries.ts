@@ -22,6 +22,12 @@ export function ownSlipFrames(event: Event, own: OwnEntry): string[] {
   return slipFrames(event, { ...ownCard(own), finishedAt: own.finishedAt }, own.slipKey);
 }
 
+/** Each check-in moves `syncedAt`, which only others are shown. That alone is not worth a write. */
+function isSameCard(...cards: [Scorecard, Scorecard]): boolean {
+  const [held, received] = cards.map((card) => JSON.stringify({ ...card, entry: { ...card.entry, syncedAt: null } }));
+  return held === received;
+}
+
 /** This phone's entries: their scores on the way up, and what is on record on the way down. */
 export class OwnEntries {
   /** A card that was read before an upload must not be stored after it. */
@@ -58,7 +64,8 @@ export class OwnEntries {
       });
       const { card, slipKey } = reply;
       const held = await shelf.entries.find(event.id);
-      if (held?.card.entry.id === entryId) await shelf.entries.change(event.id, (own) => ({ ...own, card }));
+      if (held?.card.entry.id === entryId)
+        await shelf.entries.change(event.id, (own) => (isSameCard(own.card, card) ? own : { ...own, card }));
       else await shelf.entries.put(event.id, { card, slipKey, unsent: [], finishedAt: card.entry.finishedAt });
       return reply;
     });

@@ -19,6 +19,12 @@ import type { OwnEntries } from "./entries";
 import { eventPath, type ListedEvent } from "./shelf";
 
 const SYNC_EVERY_MS = 60_000;
+/** The ledger of a large field is megabytes. With the screen off it is only kept for when the signal goes. */
+const UNSEEN_LEDGER_EVERY_MS = 10 * 60_000;
+
+function isPast(event: ListedEvent | undefined, now: number): boolean {
+  return event !== undefined && !event.gone && closingTime(event) < now - DAY_MS;
+}
 
 /** Keeps the events on this phone in step with the server: when the signal or the app comes back, and each minute round an event. */
 export class EventSync {
@@ -42,27 +48,24 @@ export class EventSync {
   /** Events that are long over are left alone, but for the one named. */
   refresh(eventId?: string): Promise<void> {
     return this.inTurn(async () => {
-      const { account, shelf, api, device, schedule } = this.given;
+      const { account, shelf, api, device } = this.given;
       if (!account.state.token) return;
       const listed = await shelf.list();
       if (!account.isSignedIn && listed.length === 0) return;
       const own = await api.call(ownEventsSchema, { url: "/api/events" });
       const now = device.clock.now();
-      const isPast = (event?: ListedEvent): boolean =>
-        event !== undefined && !event.gone && closingTime(event) < now - DAY_MS;
       for (const { id, published } of listed)
         if (published && !own.some((event) => event.id === id)) await shelf.note(id, { gone: true });
       for (const event of own) {
-        const wanted = eventId ? event.id === eventId : !isPast(listed.find(({ id }) => id === event.id));
+        const wanted = eventId
+          ? event.id === eventId
+          : !isPast(
+              listed.find(({ id }) => id === event.id),
+              now,
+            );
         if (wanted) await this.update(event);
       }
-      this.stopWaiting?.();
-      if (
-        (await shelf.list()).some(
-          (event) => event.published && !event.gone && !isPast(event) && event.startsAt < now + DAY_MS,
-        )
-      )
-        this.stopWaiting = schedule.after(SYNC_EVERY_MS, this.errand.run);
+      await this.comeBackLater();
     });
   }
 
@@ -92,6 +95,38 @@ export class EventSync {
       if (entryId) await api.send({ method: "delete", url: eventPath(id, entryId) });
       await (organises ? this.update({ id, organises, entryIds: [] }) : shelf.forget(id));
     });
+  }
+
+  private async nearEvents(): Promise<ListedEvent[]> {
+    const now = this.given.device.clock.now();
+    return (await this.given.shelf.list()).filter(
+      (event) => event.published && !event.gone && !isPast(event, now) && event.startsAt < now + DAY_MS,
+    );
+  }
+
+  /** Trouble of any kind is left to a whole refresh, which also finds the events and entries that have gone. */
+  private async comeBackLater(): Promise<void> {
+    const { schedule, connection, account } = this.given;
+    const { run } = this.errand;
+    this.stopWaiting?.();
+    if ((await this.nearEvents()).length === 0) return;
+    this.stopWaiting = schedule.after(SYNC_EVERY_MS, () =>
+      connection.state.online && account.state.token ? this.inTurn(() => this.keepUp()).catch(run) : run(),
+    );
+  }
+
+  /** For a competitor that is one request. */
+  private async keepUp(): Promise<void> {
+    const { shelf, device } = this.given;
+    for (const { id, organises, entryId } of await this.nearEvents()) {
+      const ledgerAgeMs = Math.abs(device.clock.now() - (shelf.ledgers.state.open[id]?.receivedAt ?? 0));
+      if (organises && (device.onScreen.current() || ledgerAgeMs > UNSEEN_LEDGER_EVERY_MS)) {
+        await this.entries.fetch(id);
+        await this.desk.refresh(id);
+      }
+      if (entryId) await this.entries.checkIn(await shelf.published.get(id), entryId);
+    }
+    await this.comeBackLater();
   }
 
   private async codePath(typed: string): Promise<string> {

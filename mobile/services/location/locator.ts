@@ -26,6 +26,7 @@ export class Locator extends Observable<LocatorState> {
   private filter = FRESH_FILTER;
   private mode: LocationReach | "off" | null = null;
   private started = false;
+  private awaitedSince = 0;
   private stopLostTimer?: Stop;
 
   constructor(private readonly base: Pick<BaseServices, "device" | "schedule" | "faults" | "words">) {
@@ -84,10 +85,19 @@ export class Locator extends Observable<LocatorState> {
     this.base.schedule.runDue();
   }
 
+  /** A timer that is running is left to run: on a phone, setting one for each fix is two calls into native code. */
   private expectGoodFix(): void {
-    this.stopLostTimer?.();
-    if (this.mode !== "off")
-      this.stopLostTimer = this.base.schedule.after(GPS_LOST_MS, () => this.set({ gpsLost: true }));
+    this.awaitedSince = this.base.device.clock.now();
+    if (!this.stopLostTimer) this.watchForLoss();
+  }
+
+  private watchForLoss(): void {
+    const { device, schedule } = this.base;
+    const waitedMs = device.clock.now() - this.awaitedSince;
+    this.stopLostTimer = undefined;
+    if (this.mode === "off") return;
+    if (waitedMs >= GPS_LOST_MS || waitedMs < 0) this.set({ gpsLost: true });
+    else this.stopLostTimer = schedule.after(GPS_LOST_MS - waitedMs, () => this.watchForLoss());
   }
 
   private retune(): Promise<void> {
