@@ -64,7 +64,7 @@ const nodes = [launch(), launch()];
 afterAll(async () => {
   for (const { child } of nodes) child.kill("SIGKILL");
   smtp.close();
-  proxy.down();
+  await proxy.down();
   await dropDatabase(database);
 });
 const [url, otherUrl] = await Promise.all(nodes.map(addressOf));
@@ -115,7 +115,7 @@ test("a database restart gives 503s and then recovery, and maps are served meanw
   const { http } = await newGuest(url);
   const underWay = Array.from({ length: 30 }, () => http.get("/api/me").then(({ status }) => status));
   await Promise.race(underWay);
-  proxy.down();
+  await proxy.down();
   expect([200, 503]).toEqual(expect.arrayContaining(await Promise.all(underWay)));
   await http.get("/api/me").expect(503, { code: "common.serverTrouble", params: {} });
   await http.post("/api/guests").send(newGuestKey()).expect(503);
