@@ -1,9 +1,9 @@
 import { type ChildProcess, fork } from "node:child_process";
 import { randomUUID } from "node:crypto";
+import { createInterface } from "node:readline";
 import { dropDatabase, ensureDatabase } from "../../dev/server/database";
 import type { DevMaps } from "../../dev/server/devMaps";
 import { databaseProxy } from "../support/databaseProxy";
-import { sqlOn } from "../support/sql";
 
 const LOG_KEPT = 4000;
 
@@ -13,11 +13,12 @@ class ServerNode {
   private readonly child: ChildProcess;
   private log = "";
 
-  constructor(databaseUrl: string, maps: DevMaps) {
+  constructor(databaseUrl: string, maps: DevMaps, onError: (line: string) => void) {
     this.child = fork(new URL("node.ts", import.meta.url), [JSON.stringify({ databaseUrl, maps, port: 0 })], {
       execArgv: ["--import", "tsx"],
-      stdio: ["ignore", "ignore", "pipe", "ipc"],
+      stdio: ["ignore", "pipe", "pipe", "ipc"],
     });
+    createInterface(this.child.stdout!).on("line", (line) => line.includes('"level":"error"') && onError(line));
     this.child.stderr?.on("data", (text) => (this.log = `${this.log}${text}`.slice(-LOG_KEPT)));
     this.started = this.reply<string>().then((url) => void (this.url = url));
   }
@@ -56,22 +57,26 @@ export async function startCluster(maps: DevMaps) {
   const name = `twotrack_test_${randomUUID().slice(0, 8)}`;
   const databaseUrl = await ensureDatabase(name);
   const database = await databaseProxy(databaseUrl);
-  const steady = new ServerNode(database.url, maps);
-  let doomed = new ServerNode(database.url, maps);
+  const errors: string[] = [];
+  const startNode = (): ServerNode => new ServerNode(database.url, maps, (line) => errors.push(line));
+  const steady = startNode();
+  let doomed = startNode();
   return {
     database,
-    sql: sqlOn(databaseUrl),
+    databaseUrl,
+    /** What the nodes have logged as errors. An outage is none. */
+    errors,
     started: () => Promise.all([steady.started, doomed.started]),
-    /** As a load balancer would: every other phone goes to the second node, while that is up. */
-    urlFor: (phone: number): string => (phone % 2 ? doomed.url : undefined) ?? steady.url!,
+    /** Of the nodes that are up. */
+    urls: (): string[] => [steady, doomed].flatMap(({ url }) => url ?? []),
     setClock: (aheadMs: number) => [steady, doomed].forEach((node) => node.setClock(aheadMs)),
     killNode: () => doomed.kill(),
-    replaceNode: () => void (doomed = new ServerNode(database.url, maps)),
+    replaceNode: () => void (doomed = startNode()),
     /** Of the node that lives through it all. */
     heapBytes: () => steady.heapBytes(),
     async stop() {
       for (const node of [steady, doomed]) node.kill();
-      database.down();
+      await database.down();
       await dropDatabase(name);
     },
   };

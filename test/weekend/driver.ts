@@ -1,4 +1,3 @@
-import { hasCode } from "@twotrack/core/contract/error";
 import type { Event } from "@twotrack/core/contract/event";
 import type { Route } from "@twotrack/core/contract/route";
 import type { MeasuredLine } from "@twotrack/core/geo/line";
@@ -8,23 +7,17 @@ import { isActive } from "@twotrack/mobile/services/convoy/sos";
 import { Disk } from "../../dev/standins/disk";
 import { mumble } from "../../dev/standins/voice";
 import { type App, killApp, launchApp } from "../support/app";
-import type { Cluster } from "./cluster";
-import type { Deed, Mishap } from "./script";
+import { type Deed, type Mishap, SPEED } from "./script";
 import type { Traffic } from "./traffic";
 
-export const SPEED = 8;
 const MOST_SKEW_MS = 3 * 3_600_000;
 
 export interface World {
-  cluster: Cluster;
   traffic: Traffic;
+  /** Of the nodes that are up. */
+  nodeUrls: string[];
   /** How far the simulation's true time is ahead of the machine's. */
   aheadMs: number;
-}
-
-/** Only a full disk may refuse a driver, and it says so. */
-function unlessDiskFull(error: unknown): void {
-  if (!hasCode(error, "common.diskFull")) throw error;
 }
 
 /** One person and their phone. It notes what they did and what they were told, for the audit. */
@@ -34,7 +27,8 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
   readonly called: string[] = [];
   readonly played: string[] = [];
   readonly alarmed: string[] = [];
-  readonly faults: string[] = [];
+  readonly faults = new Set<string>();
+  isDiskFull = false;
   private skewMs = 0;
   private stopNoting?: () => void;
 
@@ -59,8 +53,9 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
   }
 
   async launch(disk: Disk = new Disk(), hasSignal: boolean = true): Promise<void> {
-    const { cluster, traffic, aheadMs } = this.world;
-    const url = (): string => cluster.urlFor(this.number);
+    const { traffic, aheadMs } = this.world;
+    // As a load balancer would.
+    const url = (): string => this.world.nodeUrls[this.number % this.world.nodeUrls.length];
     const host = { disk, serverUrl: url(), http: traffic.http(url), socket: traffic.socket(url) };
     this.app = await launchApp(host, ({ signal, clock, log, notifications }) => {
       signal.set(hasSignal);
@@ -74,7 +69,7 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
     });
     const { faults, convoys } = this.app;
     const note = ({ latest }: typeof faults.state): void => {
-      if (latest && latest.problem.code !== "common.diskFull") this.faults.push(`${(latest.error as Error).stack}`);
+      if (latest && latest.problem.code !== "common.diskFull") this.faults.add(`${(latest.error as Error).stack}`);
     };
     note(faults.state);
     this.stopNoting = faults.store.subscribe(note);
@@ -89,6 +84,7 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
     await recorder.start();
     phone.onScreen.set(false);
     await guide.start(route);
+    if (this.ride.roster.leads) await this.ride.trail.go();
   }
 
   /** Half of the phones stamp a fix with the satellites' time, and the others with their own. */
@@ -96,9 +92,9 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
     const { phone, guide, sos } = this.app;
     const t = phone.clock.now() - (this.number % 4 < 2 ? 0 : this.skewMs);
     await phone.receiver.deliver([{ ...this.placeAt(line, second), t, accuracy: 5, speed: SPEED, heading: null }]);
-    if (!guide.state.guidance) throw new Error(`${this.name} is no longer guided`);
-    if (guide.state.guidance.state.arrived) await guide.reverse();
-    if (sos.state.inFront) await sos.putAside().catch(unlessDiskFull);
+    if (!guide.state.guidance) this.faults.add(`${this.name} is no longer guided`);
+    if (guide.state.guidance?.state.arrived) await guide.reverse();
+    if (sos.state.inFront) await sos.putAside();
   }
 
   async makeCamp(): Promise<void> {
@@ -110,7 +106,7 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
   }
 
   async talk(): Promise<void> {
-    await this.app.talk.send(this.ride.seat.key, mumble(1)).then((id) => this.spoke.push(id), unlessDiskFull);
+    this.spoke.push(await this.app.talk.send(this.ride.seat.key, mumble(1)));
   }
 
   async callForHelp(): Promise<void> {
@@ -122,8 +118,7 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
   async callOffOnceHeard(convoy: Driver[]): Promise<void> {
     const { sos } = this.app;
     const own = sos.state.alerts.find((alert) => alert.mine && isActive(alert));
-    if (own && convoy.every((other) => other === this || other.alarmed.includes(own.id)))
-      await sos.resolve(own).catch(unlessDiskFull);
+    if (own && convoy.every((other) => other === this || other.alarmed.includes(own.id))) await sos.resolve(own);
   }
 
   loseSignal(): void {
@@ -135,10 +130,12 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
   }
 
   fillDisk(): void {
+    this.isDiskFull = true;
     this.app.phone.disk.freeBytes = 0;
   }
 
   freeDisk(): void {
+    this.isDiskFull = false;
     this.app.phone.disk.freeBytes = new Disk().freeBytes;
   }
 
@@ -152,10 +149,13 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
     if (this.app) killApp(this.app.phone);
   }
 
+  /** If the disk was full, whatever filled it has also taken the room that the app had made. */
   async kill(): Promise<void> {
     const hasSignal = this.app.phone.signal.current();
     this.stopNoting?.();
-    await this.launch(killApp(this.app.phone), hasSignal);
+    const disk = killApp(this.app.phone);
+    if (this.isDiskFull) disk.freeBytes = 0;
+    await this.launch(disk, hasSignal);
     this.app.phone.onScreen.set(false);
   }
 }

@@ -6,6 +6,13 @@ import { type AxiosAdapter, getAdapter } from "axios";
 /** Knows which requests are under way, so that simulated time can wait for them and not run past their time limits. */
 export class Traffic {
   private readonly underWay = new Set<Promise<void>>();
+  private overdue: Promise<void>[] = [];
+
+  /** Waits for what was under way at the call before. So a request may take a step or two, as on a weak signal. */
+  async keepUp(): Promise<void> {
+    await Promise.all(this.overdue);
+    this.overdue = [...this.underWay];
+  }
 
   /** Resolves once every request has had its answer, and so have those that the answers led to. */
   async quiet(): Promise<void> {
@@ -16,7 +23,8 @@ export class Traffic {
   }
 
   http(nodeUrl: () => string): AxiosAdapter {
-    return (request) => getAdapter("http")({ ...request, baseURL: nodeUrl() }).finally(this.begin());
+    return (request) =>
+      getAdapter("http")({ ...request, baseURL: nodeUrl(), maxRedirects: 0, proxy: false }).finally(this.begin());
   }
 
   socket(nodeUrl: () => string): OpenSocket {
