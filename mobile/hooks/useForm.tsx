@@ -4,13 +4,13 @@ import { Field } from "../components/ui";
 
 export interface Input<Value> extends Pick<
   TextInputProps,
-  "inputMode" | "maxLength" | "autoCapitalize" | "autoCorrect"
+  "inputMode" | "maxLength" | "autoCapitalize" | "autoCorrect" | "autoFocus" | "selectTextOnFocus" | "placeholder"
 > {
   label: string;
   initial: string;
   /** Undefined for text that won't do, which shows `error`. */
   read: (text: string) => Value | undefined;
-  error: string;
+  error?: string;
 }
 
 export interface Form<Values> {

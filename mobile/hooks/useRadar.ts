@@ -4,7 +4,7 @@ import type { Scene } from "../components/map/scene";
 import { useServices } from "../contexts/ServicesContext";
 import type { Viewpoint } from "../services/maps/viewpoint";
 import { radarTilePath, radarTilesFor } from "../services/weather/radar";
-import { useMinute } from "./useMinute";
+import { useNow } from "./useNow";
 import { useWatch } from "./useWatch";
 
 const SETTLE_MS = 400;
@@ -26,7 +26,7 @@ export function useRadar(viewpoint: Viewpoint): RadarPlayer {
   const film = useWatch(radar, (state) => state.film);
   const tiles = useWatch(viewpoint, ({ view, frame }) => frame && radarTilesFor(view, frame.size).join());
   const { online } = useWatch(connection);
-  const minute = useMinute();
+  const minute = useNow(60_000);
   useEffect(() => {
     if (!tiles) return;
     const abort = new AbortController();

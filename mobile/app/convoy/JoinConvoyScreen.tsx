@@ -2,44 +2,47 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { codeInLink, spacedCode, typedCode } from "@twotrack/core/convoy/invite";
 import { type ReactNode, useState } from "react";
 import { QrScanner } from "../../components/camera/QrScanner";
-import { DriverFields } from "../../components/convoy/DriverFields";
-import { Button, Card, Failure, Field, Notice, Page, toast } from "../../components/ui";
+import { Button, Card, Failure, Notice, Page, toast } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useAttempt } from "../../hooks/useAttempt";
-import { useDriverForm } from "../../hooks/useDriverForm";
+import { useDriverInputs } from "../../hooks/useDriverInputs";
+import { useForm } from "../../hooks/useForm";
 import { useWords } from "../../hooks/useWords";
 
 function JoinForm({ invited }: { invited: string }): ReactNode {
   const { convoys } = useServices();
   const { t } = useWords();
   const navigation = useNavigation();
-  const form = useDriverForm();
+  const form = useForm({
+    code: {
+      label: t("convoy.code"),
+      initial: invited && spacedCode(invited),
+      maxLength: 200,
+      autoCapitalize: "characters",
+      autoCorrect: false,
+      error: t("convoy.codeNeeded"),
+      read: (text) => typedCode(text) ?? codeInLink(text) ?? undefined,
+    },
+    ...useDriverInputs(),
+  });
   const { run, busy, problem } = useAttempt();
-  const [typed, setTyped] = useState(invited && spacedCode(invited));
   const [leaving] = useState(convoys.state.ride?.roster.state.convoy.name);
-  const code = typedCode(typed) ?? codeInLink(typed);
 
   async function join(): Promise<void> {
-    const driver = form.submit();
-    if (!driver || !code) return;
+    const typed = form.values();
+    if (!typed) return;
     await convoys.askPermissions();
-    await convoys.join({ ...driver, code });
+    await convoys.join(typed);
     navigation.navigate("Tabs", { screen: "Convoy" }, { pop: true });
   }
 
   return (
     <Page title={t("convoy.join")}>
       <Card>
-        <Field
-          label={t("convoy.code")}
-          value={typed}
-          maxLength={200}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          error={form.submitted && !code ? t("convoy.codeNeeded") : undefined}
-          onChangeText={setTyped}
-        />
-        <DriverFields form={form} />
+        {form.fields.code}
+        {form.fields.nickname}
+        {form.fields.vehicleLabel}
+        <Notice icon="lock-closed" text={t("convoy.privacy")} />
       </Card>
       {leaving && <Notice icon="swap-horizontal" tone="warning" text={t("convoy.switching", { name: leaving })} />}
       {problem && <Failure problem={problem} />}

@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { MAX_NAME_LENGTH, nameSchema } from "@twotrack/core/contract/basics";
-import { type ReactNode, useState } from "react";
-import { DriverFields } from "../../components/convoy/DriverFields";
-import { Button, Card, Failure, Field, Page } from "../../components/ui";
+import { type ReactNode } from "react";
+import { Button, Card, Failure, Notice, Page } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useAttempt } from "../../hooks/useAttempt";
-import { useDriverForm } from "../../hooks/useDriverForm";
+import { useDriverInputs } from "../../hooks/useDriverInputs";
+import { useForm } from "../../hooks/useForm";
+import { useInputs } from "../../hooks/useInputs";
 import { usePremiumGate } from "../../hooks/usePremiumGate";
 import { useWords } from "../../hooks/useWords";
 
@@ -14,14 +14,13 @@ export function NewConvoyScreen(): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
   const withinLimits = usePremiumGate();
-  const form = useDriverForm();
+  const form = useForm({ name: useInputs().name("", t("convoy.name")), ...useDriverInputs() });
   const { run, busy, problem } = useAttempt();
-  const [typed, setTyped] = useState("");
-  const name = nameSchema.safeParse(typed).data;
 
   async function create(): Promise<void> {
-    const driver = form.submit();
-    if (!driver || !name) return;
+    const typed = form.values();
+    if (!typed) return;
+    const { name, ...driver } = typed;
     await convoys.askPermissions();
     await convoys.create(name, driver);
     navigation.dispatch(StackActions.replace("ConvoyInvite"));
@@ -30,14 +29,10 @@ export function NewConvoyScreen(): ReactNode {
   return (
     <Page title={t("convoy.create")}>
       <Card>
-        <Field
-          label={t("convoy.name")}
-          value={typed}
-          maxLength={MAX_NAME_LENGTH}
-          error={form.submitted && !name ? t("common.nameNeeded") : undefined}
-          onChangeText={setTyped}
-        />
-        <DriverFields form={form} />
+        {form.fields.name}
+        {form.fields.nickname}
+        {form.fields.vehicleLabel}
+        <Notice icon="lock-closed" text={t("convoy.privacy")} />
       </Card>
       {problem && <Failure problem={problem} />}
       <Button

@@ -7,7 +7,7 @@ import { Card, EmptyState, List, Page, RoundButton, Row } from "../../components
 import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
-import { ageText } from "../../services/convoy/phrases";
+import { ageText } from "../../services/base/age";
 import { VOICE_KIND } from "../../services/convoy/talk";
 
 function Unsent(): ReactNode {

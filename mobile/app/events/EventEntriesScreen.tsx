@@ -5,7 +5,7 @@ import { type Organising, WithLedger } from "../../components/events/WithEvent";
 import { EmptyState, List, Page } from "../../components/ui";
 import { useNow } from "../../hooks/useNow";
 import { useWords } from "../../hooks/useWords";
-import { ago } from "../../services/events/phrases";
+import { ageText } from "../../services/base/age";
 
 function Entries({ event, ledger }: Organising): ReactNode {
   const wording = useWords();
@@ -15,7 +15,7 @@ function Entries({ event, ledger }: Organising): ReactNode {
     <Page
       list
       title={t("events.entries.title")}
-      subtitle={t("events.updated", { ago: ago(wording, ledger.receivedAt, now) })}
+      subtitle={t("events.updated", { ago: ageText(wording, now - ledger.receivedAt) })}
     >
       <List
         items={ledger.cards}

@@ -2,13 +2,12 @@ import { CommonActions, StackActions, type StaticScreenProps, useNavigation } fr
 import { eventCodeSchema, type EventInvitation } from "@twotrack/core/contract/event";
 import { eventCodeIn } from "@twotrack/core/scoring/links";
 import { type ReactNode, useCallback, useState } from "react";
-import { ProblemText } from "../../components/events/FormDialog";
 import { MODE_ICONS } from "../../components/events/icons";
 import { UnfoldingList } from "../../components/events/Unfolding";
 import { QrScanner } from "../../components/camera/QrScanner";
-import { Button, Card, Label, Loading, Notice, Page, Row, Segmented, toast } from "../../components/ui";
+import { Button, Card, Failure, Label, Loading, Page, Row, Segmented, toast } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
-import { useInputs } from "../../hooks/events/useInputs";
+import { useInputs } from "../../hooks/useInputs";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useForm } from "../../hooks/useForm";
 import { useLoaded } from "../../hooks/useLoaded";
@@ -94,7 +93,7 @@ function RegistrationCard({ code, invitation }: { code: string; invitation: Even
       <Label kind="small" tone="muted">
         {t("events.join.privacy")}
       </Label>
-      <ProblemText problem={problem} />
+      {problem && <Failure problem={problem} />}
       <Button label={t("events.join.register")} busy={busy} onPress={() => run(register)} />
     </Card>
   );
@@ -102,7 +101,7 @@ function RegistrationCard({ code, invitation }: { code: string; invitation: Even
 
 export function EventJoinScreen({ route: { params } }: StaticScreenProps<{ code?: string }>): ReactNode {
   const { sync } = useServices().events;
-  const { t, explain } = useWords();
+  const { t } = useWords();
   const navigation = useNavigation();
   const { code } = params;
   const {
@@ -117,7 +116,7 @@ export function EventJoinScreen({ route: { params } }: StaticScreenProps<{ code?
   return (
     <Page title={t("events.join.title")}>
       {code && invitation ? <RegistrationCard code={code} invitation={invitation} /> : <CodeCard onCode={look} />}
-      {problem ? <Notice icon="alert" tone="danger" text={explain(problem)} /> : null}
+      {problem && <Failure problem={problem} />}
       {code && !invitation && !problem ? <Loading /> : null}
     </Page>
   );

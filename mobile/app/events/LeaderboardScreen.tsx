@@ -11,7 +11,8 @@ import { useStandings } from "../../hooks/events/useStandings";
 import { useNow } from "../../hooks/useNow";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
-import { ago, entryLine, lastSync } from "../../services/events/phrases";
+import { ageText } from "../../services/base/age";
+import { entryLine, lastSync } from "../../services/events/phrases";
 import { shareResults } from "../../services/events/results";
 
 const ALL = "all";
@@ -51,7 +52,7 @@ function Standings({ event }: { event: Event }): ReactNode {
     <Page
       list
       title={t(event.mode === "club" ? "events.board.clubTitle" : "events.board.title")}
-      subtitle={board ? t(`events.board.${source}`, { ago: ago(wording, board.receivedAt, now) }) : event.name}
+      subtitle={board ? t(`events.board.${source}`, { ago: ageText(wording, now - board.receivedAt) }) : event.name}
       actions={
         board &&
         listed?.organises && (

@@ -2,10 +2,9 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { type Problem, problemOf } from "@twotrack/core/contract/error";
 import { type Slip, type SlipScan, withFrame } from "@twotrack/core/scoring/slip";
 import { type ReactNode, useRef, useState } from "react";
-import { ProblemText } from "../../components/events/FormDialog";
 import { type Organising, WithLedger } from "../../components/events/WithEvent";
 import { QrScanner } from "../../components/camera/QrScanner";
-import { Card, Label, List, Page, ProgressBar, Row } from "../../components/ui";
+import { Card, Failure, Label, List, Page, ProgressBar, Row } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWords } from "../../hooks/useWords";
 import { lacksSlip } from "../../services/events/desk";
@@ -35,7 +34,7 @@ function SlipScanner({ eventId }: { eventId: string }): ReactNode {
       />
       {share !== undefined && <ProgressBar label={t("events.slip.title")} share={share} />}
       {problem ? (
-        <ProblemText problem={problem} />
+        <Failure problem={problem} />
       ) : (
         <Label kind={slip ? "strong" : "body"} tone={slip ? "success" : "muted"} centred role="status">
           {slip

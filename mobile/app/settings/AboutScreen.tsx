@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { Image, Linking, StyleSheet } from "react-native";
+import { Image, StyleSheet } from "react-native";
 import appIcon from "../../assets/icon.png";
 import { Card, Label, Page, Row } from "../../components/ui";
 import { APP_VERSION } from "../../config/version";
 import { RADIUS } from "../../constants/theme";
+import { useServices } from "../../contexts/ServicesContext";
 import { useWords } from "../../hooks/useWords";
 
 const CREDITS = [
@@ -14,6 +15,7 @@ const CREDITS = [
 ] as const;
 
 export function AboutScreen(): ReactNode {
+  const { links } = useServices().device;
   const { t } = useWords();
   return (
     <Page title={t("settings.about.title")} subtitle={t("settings.about.subtitle")}>
@@ -37,7 +39,7 @@ export function AboutScreen(): ReactNode {
             {...look}
             title={t(`settings.about.${credit}`)}
             description={t(`settings.about.${credit}Credit`)}
-            onPress={() => Linking.openURL(url)}
+            onPress={() => links.open(url)}
           />
         ))}
         <Label kind="small" tone="muted">

@@ -6,8 +6,8 @@ import { useAttempt } from "../../hooks/useAttempt";
 import { useRide, useWatchIfAny } from "../../hooks/useRide";
 import { useRouteToThem } from "../../hooks/useRouteToThem";
 import { useWords } from "../../hooks/useWords";
+import { ageText } from "../../services/base/age";
 import type { Wording } from "../../services/base/words";
-import { ageText } from "../../services/convoy/phrases";
 import type { Alert } from "../../services/convoy/sos";
 import { Button, Card, Failure, Label, layout, Notice } from "../ui";
 

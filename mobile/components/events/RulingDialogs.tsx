@@ -1,12 +1,12 @@
 import { type Penalty, penaltySchema } from "@twotrack/core/contract/event";
 import type { ScoreLine } from "@twotrack/core/scoring/sheet";
 import { type ReactNode, useState } from "react";
-import { useInputs } from "../../hooks/events/useInputs";
+import { useInputs } from "../../hooks/useInputs";
 import { useForm } from "../../hooks/useForm";
 import { useWords } from "../../hooks/useWords";
 import type { Verdict } from "../../services/events/desk";
 import { Segmented } from "../ui";
-import { FormDialog } from "./FormDialog";
+import { FormDialog } from "../forms/FormDialog";
 import { PART_ICONS } from "./icons";
 import { UnfoldingList } from "./Unfolding";
 

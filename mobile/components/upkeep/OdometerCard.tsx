@@ -1,37 +1,28 @@
 import { type ReactNode, useState } from "react";
 import { useServices } from "../../contexts/ServicesContext";
-import { useAttempt } from "../../hooks/useAttempt";
+import { useForm } from "../../hooks/useForm";
+import { useInputs } from "../../hooks/useInputs";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
-import { mileageText, mileageUnit, readMileage, typedMileage } from "../../services/upkeep/mileage";
-import { Button, Card, Dialog, Failure, Field, Row } from "../ui";
+import { mileageText } from "../../services/upkeep/mileage";
+import { FormDialog } from "../forms/FormDialog";
+import { Card, Row } from "../ui";
 
 function OdometerDialog({ vehicleId, onClose }: { vehicleId: string; onClose: () => void }): ReactNode {
   const { odometers } = useServices();
-  const { t, format } = useWords();
-  const { run, busy, problem } = useAttempt();
-  const [typed, setTyped] = useState(() => typedMileage(odometers.kmOf(vehicleId), format));
-  const [tried, setTried] = useState(false);
-  const km = readMileage(typed, format);
-  async function save(): Promise<void> {
-    setTried(true);
-    if (km >= 0 && (await run(() => odometers.type(vehicleId, km)))) onClose();
-  }
+  const { t } = useWords();
+  const reading = useInputs().mileage(t("reminders.reading"), odometers.kmOf(vehicleId));
+  const form = useForm({ km: { ...reading, autoFocus: true, selectTextOnFocus: true } });
   return (
-    <Dialog title={t("reminders.odometer")} body={t("reminders.odometerHint")} onClose={onClose}>
-      <Field
-        autoFocus
-        selectTextOnFocus
-        inputMode="decimal"
-        label={t("reminders.reading", { unit: mileageUnit(format).name })}
-        error={tried && Number.isNaN(km) ? t("reminders.invalid.dueKm") : undefined}
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={() => void save()}
-      />
-      {problem && <Failure problem={problem} />}
-      <Button label={t("common.save")} busy={busy} onPress={save} />
-    </Dialog>
+    <FormDialog
+      title={t("reminders.odometer")}
+      body={t("reminders.odometerHint")}
+      form={form}
+      act={({ km }) => odometers.type(vehicleId, km)}
+      onClose={onClose}
+    >
+      {form.fields.km}
+    </FormDialog>
   );
 }
 

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
-import { useMinute } from "../../hooks/useMinute";
+import { useNow } from "../../hooks/useNow";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { mileageText } from "../../services/upkeep/mileage";
@@ -19,7 +19,7 @@ export function ReminderCard({ reminder, onEdit }: { reminder: Reminder; onEdit:
   const { t, format } = useWords();
   const ask = useAsk();
   const odometerKm = useWatch(odometers, () => odometers.kmOf(reminder.vehicleId));
-  const { daysLeft, kmLeft, urgency } = standingOf(reminder, useMinute(), odometerKm);
+  const { daysLeft, kmLeft, urgency } = standingOf(reminder, useNow(60_000), odometerKm);
   const name = t(`reminders.types.${reminder.type}`);
 
   const stats: Stat[] = [

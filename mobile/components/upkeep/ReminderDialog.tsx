@@ -1,41 +1,44 @@
 import { type Reminder, reminderSchema } from "@twotrack/core/contract/reminder";
 import { type ReactNode, useState } from "react";
 import { useServices } from "../../contexts/ServicesContext";
-import { useAttempt } from "../../hooks/useAttempt";
+import { useForm } from "../../hooks/useForm";
+import { useInputs } from "../../hooks/useInputs";
 import { useWords } from "../../hooks/useWords";
-import { mileageUnit, readMileage, typedMileage } from "../../services/upkeep/mileage";
+import { readDecimal } from "../../services/base/typedDecimal";
 import type { ReminderDraft } from "../../services/upkeep/reminders";
-import { Button, Dialog, Failure, Field, Segmented } from "../ui";
+import { FormDialog } from "../forms/FormDialog";
+import { Segmented } from "../ui";
 import { DueDateField } from "./DueDateField";
-
-const draftSchema = reminderSchema.partial({ id: true });
 
 export function ReminderDialog({ draft, onClose }: { draft: ReminderDraft; onClose: () => void }): ReactNode {
   const { reminders } = useServices();
-  const { t, format } = useWords();
-  const { run, busy, problem } = useAttempt();
+  const { t } = useWords();
   const [type, setType] = useState(draft.type);
   const [dueDate, setDueDate] = useState(draft.dueDate);
-  const [mileage, setMileage] = useState(typedMileage(draft.dueKm, format));
-  const [days, setDays] = useState(String(draft.notifyDaysBefore));
-  const [tried, setTried] = useState(false);
-
-  const { data, error } = draftSchema.safeParse({
-    ...draft,
-    type,
-    dueDate,
-    dueKm: mileage.trim() ? Math.round(readMileage(mileage, format)) : null,
-    notifyDaysBefore: /^\d+$/.test(days.trim()) ? Number(days) : NaN,
+  const { shape } = reminderSchema;
+  const mileage = useInputs().mileage(t("reminders.dueMileage"), draft.dueKm);
+  const form = useForm({
+    notifyDaysBefore: {
+      label: t("reminders.daysBefore"),
+      initial: String(draft.notifyDaysBefore),
+      inputMode: "numeric",
+      maxLength: 3,
+      error: t("reminders.invalid.notifyDaysBefore"),
+      read: (text) => shape.notifyDaysBefore.safeParse(readDecimal(text)).data,
+    },
+    dueKm: {
+      ...mileage,
+      placeholder: t("reminders.optional"),
+      read: (text) => (text.trim() ? shape.dueKm.safeParse(Math.round(mileage.read(text) ?? NaN)).data : null),
+    },
   });
-  const errorOf = (field: "dueKm" | "notifyDaysBefore"): string | undefined =>
-    tried && error?.issues.some(({ path }) => path[0] === field) ? t(`reminders.invalid.${field}`) : undefined;
-  async function save(): Promise<void> {
-    setTried(true);
-    if (data && (await run(() => reminders.save(data)))) onClose();
-  }
-
   return (
-    <Dialog title={t(draft.id ? "reminders.edit" : "reminders.add")} onClose={onClose}>
+    <FormDialog
+      title={t(draft.id ? "reminders.edit" : "reminders.add")}
+      form={form}
+      act={(typed) => reminders.save({ ...draft, ...typed, type, dueDate })}
+      onClose={onClose}
+    >
       <Segmented<Reminder["type"]>
         label={t("reminders.type")}
         options={t("reminders.types", { returnObjects: true })}
@@ -43,24 +46,8 @@ export function ReminderDialog({ draft, onClose }: { draft: ReminderDraft; onClo
         onChange={setType}
       />
       <DueDateField day={dueDate} onChange={setDueDate} />
-      <Field
-        inputMode="numeric"
-        maxLength={3}
-        label={t("reminders.daysBefore")}
-        error={errorOf("notifyDaysBefore")}
-        value={days}
-        onChangeText={setDays}
-      />
-      <Field
-        inputMode="decimal"
-        label={t("reminders.dueMileage", { unit: mileageUnit(format).name })}
-        placeholder={t("reminders.optional")}
-        error={errorOf("dueKm")}
-        value={mileage}
-        onChangeText={setMileage}
-      />
-      {problem && <Failure problem={problem} />}
-      <Button label={t("common.save")} busy={busy} onPress={save} />
-    </Dialog>
+      {form.fields.notifyDaysBefore}
+      {form.fields.dueKm}
+    </FormDialog>
   );
 }

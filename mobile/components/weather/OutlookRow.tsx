@@ -4,11 +4,12 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWhileFocused } from "../../hooks/useWhileFocused";
 import { useWords } from "../../hooks/useWords";
+import { ageText } from "../../services/base/age";
 import type { Wording } from "../../services/base/words";
 import type { AlertsState } from "../../services/weather/alerts";
 import { Loading, Row, type RowProps } from "../ui";
 import { SEVERITY_TONES } from "./AlertCard";
-import { ageText, momentText } from "./moments";
+import { momentText } from "./moments";
 
 /** "No alerts" is said only of fresh news that covers the driver's place and whole route. */
 function summaryOf({ outlook, reviewedAt }: AlertsState, wording: Wording): RowProps {
@@ -20,7 +21,7 @@ function summaryOf({ outlook, reviewedAt }: AlertsState, wording: Wording): RowP
     checkedAt &&
       t("weather.checked", {
         time: momentText(wording, checkedAt, reviewedAt),
-        age: ageText(wording, checkedAt, reviewedAt),
+        age: ageText(wording, reviewedAt - checkedAt),
       }),
     failing && t("weather.errors.sourceDown"),
     coverage !== "whole" && t(`weather.coverage.${coverage}`),

@@ -2,19 +2,20 @@ import { isCurrent } from "@twotrack/core/weather/outlook";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
-import { useMinute } from "../../hooks/useMinute";
+import { useNow } from "../../hooks/useNow";
 import type { RadarPlayer } from "../../hooks/useRadar";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import { ageText } from "../../services/base/age";
 import { Label, layout, Loading, Notice, RoundButton } from "../ui";
 import { Slider } from "../ui/Slider";
-import { ageText, momentText } from "./moments";
+import { momentText } from "./moments";
 
 export function RadarControls({ index, playing, setPlaying, seek }: RadarPlayer): ReactNode {
   const { film, problem } = useWatch(useServices().radar);
   const wording = useWords();
   const { t, explain } = wording;
-  const now = useMinute();
+  const now = useNow(60_000);
   if (!film)
     return problem ? (
       <Notice icon="rainy" tone="warning" text={explain(problem)} />
@@ -38,7 +39,7 @@ export function RadarControls({ index, playing, setPlaying, seek }: RadarPlayer)
           <Label kind="heading" role="timer">
             {momentText(wording, shown, now)}
             {"\n"}
-            <Label tone="muted">{ageText(wording, shown, now)}</Label>
+            <Label tone="muted">{ageText(wording, now - shown)}</Label>
           </Label>
           <Slider
             label={t("weather.time")}
@@ -53,7 +54,7 @@ export function RadarControls({ index, playing, setPlaying, seek }: RadarPlayer)
         <Label kind="small" tone="warning" role="status">
           {t("weather.radarUpdated", {
             time: momentText(wording, newest, now),
-            age: ageText(wording, newest, now),
+            age: ageText(wording, now - newest),
           })}
           . {problem ? explain(problem) : t("weather.errors.sourceDown")}
         </Label>

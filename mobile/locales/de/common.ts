@@ -24,6 +24,13 @@ export const common: typeof en.common = {
     title: "Der Speicher des Handys ist voll",
     body: "Tracks, Wertungen und Notrufe werden vorerst noch gespeichert. Gib bald Platz frei.",
   },
+  age: {
+    now: "gerade eben",
+    seconds: "vor {{count}} Sek.",
+    minutes: "vor {{count}} Min.",
+    hours: "vor {{count}} Std.",
+    days: "vor {{count}} Tagen",
+  },
   errors: {
     unexpected: "Etwas ist schiefgegangen. Bitte versuche es erneut.",
     cancelled: "Abgebrochen.",

@@ -40,7 +40,6 @@ export const convoy = {
   routeTo: "Route dorthin",
   lastStretch: "Ab dem Weg: {{distance}} Richtung {{direction}} ({{degrees}}°)",
   straightThere: "Kein Weg gefunden. Luftlinie: {{distance}} Richtung {{direction}} ({{degrees}}°)",
-  age: { now: "gerade eben", seconds: "vor {{count}} s", minutes: "vor {{count}} min", hours: "vor {{count}} h" },
   worry: {
     grey_one: "Kontakt zu {{name}} verloren",
     grey_other: "Kontakt zu {{count}} Fahrzeugen verloren",
@@ -153,6 +152,7 @@ export const convoy = {
     notAudio: "Die Aufnahme war nicht lesbar. Sag es bitte noch einmal.",
     tooMuchTalk: "Zu viele Sprachnachrichten. Warte eine Minute.",
     notANumber: "Gib eine Telefonnummer mit Ländervorwahl ein.",
+    routeTooLong: "Die Route eines Konvois kann bis zu {{points}} Punkte haben. Teile sie auf und hänge einen Teil an.",
     noOwnPosition: "Deine eigene Position ist noch nicht bekannt.",
   },
 };

@@ -8,7 +8,6 @@ export const events: typeof en.events = {
   create: "Event veranstalten",
   createHint: "Dein erstes Event ist kostenlos",
   changed: "Der Veranstalter hat das Event geändert. Dein Handy hat die neue Strecke.",
-  justNow: "gerade eben",
   updated: "Stand: {{ago}}",
   synced: "Letzter Abgleich {{ago}}",
   neverSynced: "Noch nicht abgeglichen",

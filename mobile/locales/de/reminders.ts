@@ -15,7 +15,7 @@ export const reminders: typeof en.reminders = {
   emptyHint: "Lass dich benachrichtigen, bevor Wartung, Versicherung oder Prüfung fällig sind.",
   dueDate: "Fällig am",
   daysBefore: "So viele Tage vorher erinnern, um 09:00",
-  dueMileage: "Oder fällig bei diesem Tachostand ({{unit}})",
+  dueMileage: "Oder fällig bei diesem Tachostand",
   optional: "Optional",
   yearLater: "+1 Jahr",
   invalid: {
@@ -37,7 +37,7 @@ export const reminders: typeof en.reminders = {
   dueOn: "Fällig am {{date}}",
   dueAt: "Fällig bei {{due}}. Der Tacho steht bei {{now}}.",
   odometer: "Tachostand",
-  reading: "Stand ({{unit}})",
+  reading: "Stand",
   odometerUnset: "Trage ihn ein, um nach Strecke erinnert zu werden.",
   odometerHint: "Touren, die du mit diesem Fahrzeug aufzeichnest, zählen dazu.",
   refused: "Mitteilungen sind aus. Erinnerungen erscheinen deshalb nur hier.",

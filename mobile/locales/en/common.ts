@@ -22,6 +22,13 @@ export const common = {
     title: "The phone's storage is full",
     body: "Tracks, scores and calls are still saved for now. Free some space soon.",
   },
+  age: {
+    now: "just now",
+    seconds: "{{count}} s ago",
+    minutes: "{{count}} min ago",
+    hours: "{{count}} h ago",
+    days: "{{count}} days ago",
+  },
   errors: {
     unexpected: "Something went wrong. Please try again.",
     cancelled: "Cancelled.",

@@ -40,7 +40,6 @@ export const convoy = {
   routeTo: "Route to them",
   lastStretch: "From the trail: {{distance}} {{direction}} ({{degrees}}°)",
   straightThere: "No trail found. Straight line: {{distance}} {{direction}} ({{degrees}}°)",
-  age: { now: "just now", seconds: "{{count}} s ago", minutes: "{{count}} min ago", hours: "{{count}} h ago" },
   worry: {
     grey_one: "Lost contact with {{name}}",
     grey_other: "Lost contact with {{count}} vehicles",
@@ -152,6 +151,7 @@ export const convoy = {
     notAudio: "The recording could not be read. Please say it again.",
     tooMuchTalk: "Too many voice messages. Wait a minute.",
     notANumber: "Type a phone number, with its country code.",
+    routeTooLong: "A convoy's route can have up to {{points}} points. Split it, and attach one part.",
     noOwnPosition: "Your own position is not known yet.",
   },
 };

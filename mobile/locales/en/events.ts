@@ -6,7 +6,6 @@ export const events = {
   create: "Organise an event",
   createHint: "Your first event is free",
   changed: "The organiser has changed the event. Your phone has the new course.",
-  justNow: "just now",
   updated: "Updated {{ago}}",
   synced: "Synced {{ago}}",
   neverSynced: "Not synced yet",

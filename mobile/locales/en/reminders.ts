@@ -13,7 +13,7 @@ export const reminders = {
   emptyHint: "Get a notification before a service, the insurance or an inspection is due.",
   dueDate: "Due date",
   daysBefore: "Notify me this many days before, at 09:00",
-  dueMileage: "Or due at this reading ({{unit}})",
+  dueMileage: "Or due at this reading",
   optional: "Optional",
   yearLater: "+1 year",
   invalid: {
@@ -35,7 +35,7 @@ export const reminders = {
   dueOn: "Due on {{date}}",
   dueAt: "Due at {{due}}. The odometer is at {{now}}.",
   odometer: "Odometer",
-  reading: "Reading ({{unit}})",
+  reading: "Reading",
   odometerUnset: "Type it in to be reminded by distance.",
   odometerHint: "Tracks that you record with this vehicle add to it.",
   refused: "Notifications are off, so reminders show only here.",

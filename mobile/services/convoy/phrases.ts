@@ -1,17 +1,9 @@
 import type { ConvoyMember } from "@twotrack/core/contract/convoy";
 import { placeOf } from "@twotrack/core/convoy/presence";
 import { distanceM } from "@twotrack/core/geo/point";
+import { ageText } from "../base/age";
 import type { Wording } from "../base/words";
 import { metresAhead } from "./lookout";
-
-export function ageText({ t }: Wording, ms: number): string {
-  const seconds = Math.floor(ms / 1000);
-  if (seconds < 10) return t("convoy.age.now");
-  if (seconds < 60) return t("convoy.age.seconds", { count: seconds });
-  return seconds < 7200
-    ? t("convoy.age.minutes", { count: Math.floor(seconds / 60) })
-    : t("convoy.age.hours", { count: Math.floor(seconds / 3600) });
-}
 
 export function seenText(wording: Wording, { lastSeen }: ConvoyMember, now: number): string {
   return lastSeen === null

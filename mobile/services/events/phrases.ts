@@ -1,9 +1,7 @@
 import type { Entry, Event } from "@twotrack/core/contract/event";
-import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { isSameDay } from "date-fns/isSameDay";
-import { de } from "date-fns/locale/de";
-import { enGB } from "date-fns/locale/en-GB";
 import type { TFunction } from "i18next";
+import { ageText } from "../base/age";
 import type { Wording } from "../base/words";
 
 export function timing(t: TFunction, lateS: number): string {
@@ -15,11 +13,6 @@ export function timing(t: TFunction, lateS: number): string {
 
 export function signed({ format }: Wording, points: number): string {
   return `${points > 0 ? "+" : points < 0 ? "−" : ""}${format.number(Math.abs(points))}`;
-}
-
-export function ago({ t, language }: Wording, at: number, now: number): string {
-  if (now - at < 60_000) return t("events.justNow");
-  return formatDistanceStrict(at, now, { addSuffix: true, locale: language === "de" ? de : enGB });
 }
 
 export function eventTimes({ format }: Wording, { startsAt, endsAt }: Pick<Event, "startsAt" | "endsAt">): string {
@@ -34,5 +27,5 @@ export function entryLine({ categories }: Event, entry: Pick<Entry, "number" | "
 export function lastSync(wording: Wording, { syncedAt }: Pick<Entry, "syncedAt">, now: number): string {
   return syncedAt === null
     ? wording.t("events.neverSynced")
-    : wording.t("events.synced", { ago: ago(wording, syncedAt, now) });
+    : wording.t("events.synced", { ago: ageText(wording, now - syncedAt) });
 }

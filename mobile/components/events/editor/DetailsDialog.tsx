@@ -3,12 +3,12 @@ import { type EventDetails, eventDetailsSchema } from "@twotrack/core/contract/e
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { type ReactNode, useState } from "react";
-import { useInputs } from "../../../hooks/events/useInputs";
+import { useInputs } from "../../../hooks/useInputs";
 import { type Input, useForm } from "../../../hooks/useForm";
 import { useWords } from "../../../hooks/useWords";
 import { Label, Segmented } from "../../ui";
 import { Calendar } from "../../ui/Calendar";
-import { FormDialog, SideBySide } from "../FormDialog";
+import { FormDialog, SideBySide } from "../../forms/FormDialog";
 import { Unfolding } from "../Unfolding";
 
 const DAY = "yyyy-MM-dd";

@@ -7,10 +7,10 @@ import {
 } from "@twotrack/core/contract/event";
 import { parseCoordinates } from "@twotrack/core/places/coordinates";
 import type { ReactNode } from "react";
-import { useInputs } from "../../../hooks/events/useInputs";
+import { useInputs } from "../../../hooks/useInputs";
 import { useForm } from "../../../hooks/useForm";
 import { useWords } from "../../../hooks/useWords";
-import { FormDialog, SideBySide } from "../FormDialog";
+import { FormDialog, SideBySide } from "../../forms/FormDialog";
 
 export interface PartFormProps<Part> {
   title: string;

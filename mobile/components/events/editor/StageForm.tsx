@@ -5,15 +5,15 @@ import { linesOf } from "@twotrack/core/gpx/courses";
 import { inCourseOrder } from "@twotrack/core/scoring/next";
 import { type ReactNode, useCallback, useState } from "react";
 import { useServices } from "../../../contexts/ServicesContext";
-import { useInputs } from "../../../hooks/events/useInputs";
+import { useInputs } from "../../../hooks/useInputs";
 import { useAttempt } from "../../../hooks/useAttempt";
 import { useForm } from "../../../hooks/useForm";
 import { useLoaded } from "../../../hooks/useLoaded";
 import { usePickGpx } from "../../../hooks/usePickGpx";
 import { useWords } from "../../../hooks/useWords";
 import type { StageEnds, StageLine } from "../../../services/events/stageLines";
-import { Label, Loading, Row } from "../../ui";
-import { FormDialog, ProblemText, SideBySide } from "../FormDialog";
+import { Failure, Label, Loading, Row } from "../../ui";
+import { FormDialog, SideBySide } from "../../forms/FormDialog";
 import { UnfoldingList } from "../Unfolding";
 import type { PartFormProps } from "./PartForms";
 
@@ -47,7 +47,7 @@ function LineSources({ onLine, ...ends }: StageEnds & { onLine: (line: StageLine
           onPick={({ id }) => run(async () => cutFrom((await routes.get(id)).geometry))}
         />
       )}
-      <ProblemText problem={problem} />
+      {problem && <Failure problem={problem} />}
     </>
   );
 }

@@ -1,10 +1,9 @@
-import type { ReactNode } from "react";
+import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAttempt } from "../../hooks/useAttempt";
 import type { Form } from "../../hooks/useForm";
 import { useWords } from "../../hooks/useWords";
-import { Button, Dialog, type DialogProps, Label, layout } from "../ui";
-import type { Problem } from "@twotrack/core/contract/error";
+import { Button, Dialog, type DialogProps, Failure, layout } from "../ui";
 
 interface FormDialogProps<Values> extends DialogProps {
   form: Form<Values>;
@@ -15,22 +14,12 @@ interface FormDialogProps<Values> extends DialogProps {
   below?: ReactNode;
 }
 
-export function ProblemText({ problem }: { problem?: Problem }): ReactNode {
-  const { explain } = useWords();
+export function SideBySide({ children }: { children: ReactNode }): ReactNode {
   return (
-    problem && (
-      <Label tone="danger" role="alert">
-        {explain(problem)}
-      </Label>
-    )
-  );
-}
-
-export function SideBySide({ children: [left, right] }: { children: [ReactNode, ReactNode] }): ReactNode {
-  return (
-    <View style={[layout.row, styles.pair]}>
-      <View style={layout.fill}>{left}</View>
-      <View style={layout.fill}>{right}</View>
+    <View style={[layout.row, styles.fields]}>
+      {Children.map(children, (field) => (
+        <View style={layout.fill}>{field}</View>
+      ))}
     </View>
   );
 }
@@ -53,11 +42,11 @@ export function FormDialog<Values>({
   return (
     <Dialog {...dialog}>
       {children}
-      <ProblemText problem={problem} />
+      {problem && <Failure problem={problem} />}
       <Button label={action ?? t("common.save")} busy={busy} onPress={submit} />
       {below}
     </Dialog>
   );
 }
 
-const styles = StyleSheet.create({ pair: { alignItems: "flex-start" } });
+const styles = StyleSheet.create({ fields: { alignItems: "flex-start" } });

@@ -2,9 +2,10 @@ import { MAX_NAME_LENGTH, nameSchema } from "@twotrack/core/contract/basics";
 import { reasonSchema, SCORE_LIMITS } from "@twotrack/core/contract/score";
 import { METRES_PER_FOOT, METRES_PER_MILE } from "@twotrack/core/geo/units";
 import type { z } from "zod";
-import { readDecimal, typedDecimal } from "../../services/base/typedDecimal";
-import type { Input } from "../useForm";
-import { useWords } from "../useWords";
+import { readDecimal, typedDecimal } from "../services/base/typedDecimal";
+import { mileageUnit, readMileage, typedMileage } from "../services/upkeep/mileage";
+import type { Input } from "./useForm";
+import { useWords } from "./useWords";
 
 type Measure = "short" | "long" | "speed";
 
@@ -17,6 +18,8 @@ const UNITS: Record<"metric" | "imperial", Record<Measure, [string, number]>> = 
 interface Inputs {
   name(initial: string, label?: string): Input<string>;
   reason(initial?: string): Input<string>;
+  /** In kilometres, whichever unit it is typed in. */
+  mileage(label: string, km: number | null): Input<number>;
   number(label: string, value: number | null, schema: z.ZodNumber, measure?: Measure): Input<number>;
 }
 
@@ -38,6 +41,16 @@ export function useInputs(): Inputs {
       error: t("events.rulings.reasonNeeded"),
       read: (text) => reasonSchema.safeParse(text).data,
     }),
+    mileage: (label, km) => ({
+      label: `${label} (${mileageUnit(format).name})`,
+      initial: typedMileage(km, format),
+      inputMode: "decimal",
+      error: t("reminders.invalid.dueKm"),
+      read(text) {
+        const typed = readMileage(text, format);
+        return Number.isNaN(typed) ? undefined : typed;
+      },
+    }),
     number(label, value, schema, measure) {
       const [unit, worth] = measure ? UNITS[format.units][measure] : ["", 1];
       const [least, most] = [Math.ceil((schema.minValue ?? 0) / worth), Math.floor((schema.maxValue ?? 0) / worth)];
@@ -47,7 +60,11 @@ export function useInputs(): Inputs {
         initial,
         inputMode: schema.isInt ? "numeric" : "decimal",
         error: t(schema.isInt ? "events.form.whole" : "events.form.number", { least, most }),
-        read: (text) => (value !== null && text === initial ? value : schema.safeParse(readDecimal(text) * worth).data),
+        read(text) {
+          if (value !== null && text === initial) return value;
+          // "1.000" is a thousand to some and one to others.
+          return schema.isInt && /[.,]/.test(text) ? undefined : schema.safeParse(readDecimal(text) * worth).data;
+        },
       };
     },
   };
