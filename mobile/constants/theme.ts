@@ -60,6 +60,8 @@ export const SCRIM = "rgba(15, 23, 42, 0.6)";
 
 export const RADIUS = { field: 14, card: 22, header: 30, pill: 999 };
 export const TOUCH = { thumb: 48, glove: 64 };
+/** Of what floats on a map: from the screen's edge, and from each other. */
+export const MAP_GAP = { edge: 12, between: 8 };
 export const SHADOW = {
   card: "0 2px 10px rgba(15, 23, 42, 0.07)",
   floating: "0 4px 16px rgba(15, 23, 42, 0.24), 0 0 0 1px rgba(148, 163, 184, 0.3)",

@@ -8,7 +8,7 @@ import { Label } from "./Label";
 import { layout } from "./layout";
 import { Touchable, type TouchableProps } from "./Touchable";
 
-interface ButtonProps extends TouchableProps {
+export interface ButtonProps extends TouchableProps {
   label: string;
   icon?: IconName;
   kind?: "brand" | "danger" | "quiet";

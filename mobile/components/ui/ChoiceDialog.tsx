@@ -13,11 +13,12 @@ export interface ChoiceQuestion {
 export function ChoiceDialog({ choices, ...dialog }: ChoiceQuestion & { onClose: () => void }): ReactNode {
   const { run, busy, problem } = useAttempt();
   return (
-    <Dialog {...dialog}>
+    <Dialog {...dialog} message={choices.length === 0}>
       {problem && <Failure problem={problem} />}
       {choices.map(({ label, danger, act }) => (
         <Button
           key={label}
+          large
           label={label}
           kind={danger ? "danger" : "brand"}
           disabled={busy}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCRIM } from "../../constants/theme";
 import { useWords } from "../../hooks/useWords";
 import { Button } from "./Button";
@@ -10,12 +11,15 @@ export interface DialogProps {
   title: string;
   body?: string;
   onClose: () => void;
+  /** There is nothing to decide, and so nothing to cancel. */
+  message?: boolean;
   children?: ReactNode;
 }
 
 /** A tap beside it does not close it: in a moving vehicle that is seldom meant. */
-export function Dialog({ title, body, onClose, children }: DialogProps): ReactNode {
+export function Dialog({ title, body, onClose, message, children }: DialogProps): ReactNode {
   const { t } = useWords();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -27,13 +31,13 @@ export function Dialog({ title, body, onClose, children }: DialogProps): ReactNo
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.middle}>
-          <Card floating style={styles.card}>
+          <Card floating style={[styles.card, { marginTop: top, marginBottom: bottom }]}>
             <Label kind="heading" role="heading">
               {title}
             </Label>
             {body ? <Label tone="muted">{body}</Label> : null}
             {children}
-            <Button kind="quiet" label={t("common.cancel")} onPress={onClose} />
+            <Button kind="quiet" label={t(message ? "common.close" : "common.cancel")} onPress={onClose} />
           </Card>
         </ScrollView>
       </KeyboardAvoidingView>
@@ -43,6 +47,6 @@ export function Dialog({ title, body, onClose, children }: DialogProps): ReactNo
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: SCRIM },
-  middle: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: 20 },
+  middle: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: 20, paddingVertical: 8 },
   card: { width: "100%", maxWidth: 400, padding: 20 },
 });

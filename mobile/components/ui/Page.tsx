@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PAGE_WIDTH, RADIUS } from "../../constants/theme";
+import { useLowWindow } from "../../hooks/useLowWindow";
 import { useWhileFocused } from "../../hooks/useWhileFocused";
 import { useWords } from "../../hooks/useWords";
 import { Gradient } from "./Gradient";
@@ -22,22 +23,35 @@ interface PageProps {
   children: ReactNode;
 }
 
+const LONG_TITLE = 24;
+
 /** Every screen that is not a map: a gradient header over scrolling cards. */
 export function Page({ title, subtitle, actions, list, children }: PageProps): ReactNode {
   const navigation = useNavigation();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const { t } = useWords();
   const isTab = navigation.getState()?.type === "tab";
+  const low = useLowWindow();
   useWhileFocused(() => setStatusBarStyle("light"));
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-      <Gradient style={[styles.header, { paddingTop: top + 16, paddingLeft: left + 20, paddingRight: right + 20 }]}>
+      <Gradient
+        style={[
+          styles.header,
+          {
+            paddingTop: top + (low ? 6 : 16),
+            paddingBottom: low ? 8 : 20,
+            paddingLeft: left + 20,
+            paddingRight: right + 20,
+          },
+        ]}
+      >
         <View style={layout.row}>
           {isTab ? null : (
             <RoundButton kind="glass" icon="arrow-back" label={t("common.back")} onPress={navigation.goBack} />
           )}
           <View style={layout.fill}>
-            <Label kind="title" tone="white" role="heading" numberOfLines={2}>
+            <Label kind={title.length > LONG_TITLE ? "heading" : "title"} tone="white" role="heading" numberOfLines={2}>
               {title}
             </Label>
             {subtitle ? (
@@ -46,11 +60,12 @@ export function Page({ title, subtitle, actions, list, children }: PageProps): R
               </Label>
             ) : null}
           </View>
+          {low && <SignalBanner />}
           {actions}
         </View>
-        <SignalBanner />
+        {!low && <SignalBanner />}
       </Gradient>
-      <View style={[layout.fill, { paddingLeft: left, paddingRight: right, paddingBottom: isTab ? 0 : bottom }]}>
+      <View style={[layout.fill, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
         {list ? (
           <View style={[layout.fill, styles.column]}>{children}</View>
         ) : (
@@ -64,7 +79,7 @@ export function Page({ title, subtitle, actions, list, children }: PageProps): R
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 10, paddingBottom: 20, borderBottomLeftRadius: RADIUS.header, borderBottomRightRadius: RADIUS.header },
+  header: { gap: 10, borderBottomLeftRadius: RADIUS.header, borderBottomRightRadius: RADIUS.header },
   column: { width: "100%", maxWidth: PAGE_WIDTH, alignSelf: "center" },
   content: { flexGrow: 1, padding: 16, gap: 14 },
 });

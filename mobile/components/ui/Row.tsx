@@ -14,9 +14,11 @@ export interface RowProps {
   onPress?: () => unknown;
   /** In place of the chevron. */
   children?: ReactNode;
+  /** In place of the chevron too, for a row that can be pressed: no button may lie inside another. */
+  button?: ReactNode;
 }
 
-export function Row({ icon, tone, title, description, onPress, children }: RowProps): ReactNode {
+export function Row({ icon, tone, title, description, onPress, children, button }: RowProps): ReactNode {
   const content = (
     <>
       <IconBadge name={icon} tone={tone} />
@@ -30,14 +32,20 @@ export function Row({ icon, tone, title, description, onPress, children }: RowPr
           </Label>
         ) : null}
       </View>
-      {children ?? (onPress && <Icon name="chevron-forward" size={20} tone="muted" />)}
+      {children ?? (onPress && !button && <Icon name="chevron-forward" size={20} tone="muted" />)}
     </>
   );
-  return onPress ? (
-    <Touchable onPress={onPress} style={layout.row}>
+  if (!onPress) return <View style={layout.row}>{content}</View>;
+  const row = (
+    <Touchable onPress={onPress} style={[layout.row, Boolean(button) && layout.fill]}>
       {content}
     </Touchable>
-  ) : (
-    <View style={layout.row}>{content}</View>
+  );
+  if (!button) return row;
+  return (
+    <View style={layout.row}>
+      {row}
+      {button}
+    </View>
   );
 }

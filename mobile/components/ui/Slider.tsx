@@ -8,6 +8,9 @@ export function Slider({ label, ...slider }: Omit<SliderProps, "ref"> & { label:
   return (
     <NativeSlider
       accessibilityLabel={label}
+      aria-valuemin={slider.minimumValue ?? 0}
+      aria-valuemax={slider.maximumValue}
+      aria-valuenow={slider.value}
       step={1}
       tapToSeek
       minimumTrackTintColor={primary}

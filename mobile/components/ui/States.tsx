@@ -2,6 +2,7 @@ import type { Problem } from "@twotrack/core/contract/error";
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useColors } from "../../contexts/ThemeContext";
+import { useLowWindow } from "../../hooks/useLowWindow";
 import { useWords } from "../../hooks/useWords";
 import { Button } from "./Button";
 import { IconBadge, type IconName } from "./Icon";
@@ -21,9 +22,10 @@ export function EmptyState({
   hint: string;
   children?: ReactNode;
 }): ReactNode {
+  const low = useLowWindow();
   return (
-    <View style={styles.empty}>
-      <IconBadge name={icon} size={96} />
+    <View style={[styles.empty, { paddingVertical: low ? 12 : 40 }]}>
+      <IconBadge name={icon} size={low ? 64 : 96} />
       <Label kind="heading" centred>
         {title}
       </Label>
@@ -55,6 +57,6 @@ export function Failure({ problem, retry }: { problem: Problem; retry?: () => un
 }
 
 const styles = StyleSheet.create({
-  empty: { alignItems: "center", gap: 12, paddingHorizontal: 28, paddingVertical: 48 },
+  empty: { alignItems: "center", gap: 12, paddingHorizontal: 28 },
   loading: { justifyContent: "center", minHeight: 59 },
 });

@@ -14,6 +14,7 @@ export * from "./Page";
 export * from "./ProgressBar";
 export * from "./RoundButton";
 export * from "./Row";
+export * from "./SearchField";
 export * from "./Segmented";
 export * from "./SignalBanner";
 export * from "./States";

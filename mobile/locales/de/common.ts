@@ -18,6 +18,7 @@ export const common: typeof en.common = {
   panel: "Details",
   expand: "Mehr anzeigen",
   collapse: "Weniger anzeigen",
+  clearSearch: "Suche leeren",
   notStarted: "Twotrack konnte nicht starten",
   notStartedHint: "Deine Daten sind unverändert. Gib Speicher frei, schließe die App und öffne sie erneut.",
   storageFull: {

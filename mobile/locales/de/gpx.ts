@@ -29,7 +29,8 @@ export const gpx: typeof en.gpx = {
   join: {
     action: "Zu einer Route verbinden",
     title: "Tracks verbinden",
-    hint: "Leiste hochziehen zum Ordnen und Umkehren",
+    hint: "Prüfe Reihenfolge und Richtung",
+    arrange: "Tracks ordnen oder umkehren",
     gaps: "Lücken",
     gap: "Lücke von {{metres, distance}}, per Luftlinie überbrückt",
     reversed: "umgekehrt",
@@ -60,6 +61,8 @@ export const gpx: typeof en.gpx = {
     encoding: `${REFUSED} Ihre Kodierung „{{label}}“ ist unbekannt.`,
     malformed: `${REFUSED} Ihr XML ist ab Zeile {{line}} beschädigt oder abgeschnitten.`,
     notGpx: `${REFUSED} Sie enthält etwas anderes, etwa eine Webseite.`,
+    tooDeep: `${REFUSED} Ihre Elemente sind tiefer als {{limit}} Ebenen verschachtelt.`,
+    longText: `${REFUSED} Ein Kommentar oder Text ab Zeile {{line}} hat mehr als 250.000 Zeichen.`,
     version: `${REFUSED} Ihre Version ist {{version}}, nicht 1.1.`,
     noVersion: `${REFUSED} Sie gibt nicht an, dass sie GPX 1.1 ist.`,
     noPoints: `${REFUSED} Sie enthält keine Punkte.`,

@@ -2,8 +2,7 @@ import type * as en from "../en";
 
 export const guide: typeof en.guide = {
   remaining: "Verbleibend",
-  speed: "Tempo",
-  height: "Höhe",
+  title: "Navigation",
   offTrack: "Abseits der Route",
   headFor: "Kein Weg: Richtung {{direction}} ({{degrees}}°)",
   wayBack: "Die Route liegt {{distance}} Richtung {{direction}}",
@@ -17,7 +16,7 @@ export const guide: typeof en.guide = {
   joinRoute: "Fahre zur Route",
   followLine: "Folge der Linie",
   onRoute: "Du bist auf deiner Route",
-  arrival: "An {{time}}",
+  arrival: "Ankunft {{time}}",
   hoursLeft: "{{hours}} h Fahrt",
   more: "Fahrt und Umwege",
   trip: "Zähler",

@@ -17,7 +17,7 @@ export const planner: typeof en.planner = {
   straight: "Luftlinie",
   unknownAccess:
     "Auf {{metres, distance}} sagt die Karte nicht, ob du fahren darfst. Es gelten örtliches Recht und Schilder.",
-  lawDecides: "Wo du fahren darfst, bestimmen örtliches Recht und Schilder.",
+  lawDecides: "Es gelten örtliches Recht und Schilder.",
   save: "Route speichern",
   nameIt: "Route benennen",
   defaultName: "Route vom {{date}}",

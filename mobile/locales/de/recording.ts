@@ -25,10 +25,11 @@ export const recording: typeof en.recording = {
   movingTime: "Fahrzeit",
   movingSpeed: "Ø in Fahrt",
   trackName: "Tour am {{date}}, {{time}}",
-  backgroundRefused: "Die Aufzeichnung stoppt, wenn der Bildschirm gesperrt wird",
-  backgroundRefusedHint: "Erlaube den Standort in den Einstellungen „Immer“.",
+  backgroundRefused: "Keine Aufzeichnung bei gesperrtem Bildschirm",
+  backgroundRefusedHint: "Stelle den Standortzugriff in den Einstellungen auf „Immer“.",
   unwritten: "Neue Punkte werden nicht gespeichert",
   unwrittenHint: "Das bisher Aufgezeichnete ist sicher.",
+  freeSpace: "Speicher freigeben",
   errors: {
     noPosition: "Es gibt noch keine GPS-Position für einen Wegpunkt.",
     empty: "Es wurde keine Position aufgezeichnet, also gibt es keinen Track.",

@@ -8,7 +8,6 @@ export const route: typeof en.route = {
   distance: "Strecke",
   ascent: "Aufstieg",
   descent: "Abstieg",
-  unpaved: "Unbefestigt",
   profile: "Höhenprofil von {{lowest}} bis {{highest}}",
   start: "Start",
   finish: "Ziel",

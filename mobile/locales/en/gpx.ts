@@ -27,7 +27,8 @@ export const gpx = {
   join: {
     action: "Join into one route",
     title: "Join tracks",
-    hint: "Pull up the panel to reorder or reverse",
+    hint: "Check their order and direction",
+    arrange: "Reorder or reverse the tracks",
     gaps: "Gaps",
     gap: "Gap of {{metres, distance}}, bridged by a straight line",
     reversed: "reversed",
@@ -58,6 +59,8 @@ export const gpx = {
     encoding: `${REFUSED} Its encoding, “{{label}}”, is unknown.`,
     malformed: `${REFUSED} Its XML is damaged or cut short, at or after line {{line}}.`,
     notGpx: `${REFUSED} It holds something else, such as a web page.`,
+    tooDeep: `${REFUSED} Its elements are nested more than {{limit}} deep.`,
+    longText: `${REFUSED} A comment or text at or after line {{line}} has more than 250,000 characters.`,
     version: `${REFUSED} Its version is {{version}}, not 1.1.`,
     noVersion: `${REFUSED} It does not say that it is GPX 1.1.`,
     noPoints: `${REFUSED} It has no points.`,

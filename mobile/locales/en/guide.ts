@@ -1,7 +1,6 @@
 export const guide = {
   remaining: "Remaining",
-  speed: "Speed",
-  height: "Height",
+  title: "Navigation",
   offTrack: "Off track",
   headFor: "No trail: head {{direction}} ({{degrees}}°)",
   wayBack: "The route is {{distance}} to the {{direction}}",

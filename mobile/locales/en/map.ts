@@ -36,6 +36,7 @@ export const map = {
     difficulty: "Difficulty",
     protectedAreas: "Protected",
     legend: "Legend",
+    download: "Download this map",
     closed: "Closed to you",
     seasonal: "Closed at times",
   },

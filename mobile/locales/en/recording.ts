@@ -27,6 +27,7 @@ export const recording = {
   backgroundRefusedHint: "Allow location “Always” in Settings.",
   unwritten: "New points are not being saved",
   unwrittenHint: "What was recorded before is safe.",
+  freeSpace: "Free some space",
   errors: {
     noPosition: "There is no GPS position to mark yet.",
     empty: "No position was recorded, so there is no track to save.",

@@ -6,7 +6,6 @@ export const route = {
   distance: "Distance",
   ascent: "Ascent",
   descent: "Descent",
-  unpaved: "Unpaved",
   profile: "Elevation profile from {{lowest}} to {{highest}}",
   start: "Start",
   finish: "Finish",
