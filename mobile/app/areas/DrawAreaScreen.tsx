@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { Sheets } from "@twotrack/core/contract/catalogue";
 import type { PhotoCover } from "@twotrack/core/contract/offlineArea";
 import type { ReactNode } from "react";
@@ -6,7 +6,8 @@ import { AreaOffer } from "../../components/areas/AreaOffer";
 import { draftScene } from "../../components/areas/draftScene";
 import { MapStage } from "../../components/map/MapStage";
 import { MapTitle } from "../../components/map/MapTitle";
-import { RoundButton } from "../../components/ui";
+import { Banner } from "../../components/ui";
+import { SOLID } from "../../constants/theme";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useAreaDraft } from "../../hooks/useAreaDraft";
@@ -22,27 +23,26 @@ export function DrawAreaScreen(): ReactNode {
   const ask = useAsk();
   const withinLimit = useAreaLimit();
   const viewpoint = useViewpoint();
-  const { bbox, outline, moveCorner, fitToView, suggestName } = useAreaDraft(viewpoint);
+  const { bbox, illFitting, outline, moveCorner, fitToView, suggestName } = useAreaDraft(viewpoint);
   const offered = useOfferedSheets(outline);
 
   const download = (sheets: Sheets, photos?: PhotoCover): Promise<void> =>
     withinLimit(async (replaces) => {
-      const act = (name: string): unknown =>
-        bbox && areas.add({ name, bbox, kind: "custom", photos, replaces }, sheets).then(navigation.goBack);
+      async function act(name: string): Promise<void> {
+        await areas.add({ name, bbox, kind: "custom", photos, replaces }, sheets);
+        navigation.dispatch(StackActions.popTo("OfflineAreas"));
+      }
       ask.name({ title: t("areas.nameIt"), initial: await suggestName(), action: t("areas.download"), act });
     });
 
   return (
     <MapStage
-      {...(bbox && draftScene(bbox, offered.value ?? {}, t))}
+      {...draftScene(bbox, offered.value ?? {}, t)}
       flat
       viewpoint={viewpoint}
       onMarkerDrop={(id, place) => moveCorner(Number(id), place)}
-      top={
-        <MapTitle title={t("areas.draw")} subtitle={t("areas.drawHint")}>
-          <RoundButton icon="scan" label={t("areas.fitToView")} onPress={fitToView} />
-        </MapTitle>
-      }
+      top={<MapTitle title={t("areas.draw")} subtitle={t("areas.drawHint")} />}
+      notices={illFitting && <Banner icon="scan" color={SOLID.blue} text={t("areas.fitToView")} onPress={fitToView} />}
       sheet={{ summary: <AreaOffer outline={outline} sheets={offered} onDownload={download} /> }}
     />
   );

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { AreaCard } from "../../components/areas/AreaCard";
 import { StorageCard } from "../../components/areas/StorageCard";
-import { Button, EmptyState, List, Page } from "../../components/ui";
+import { Button, EmptyState, layout, List, Page } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
@@ -19,14 +20,22 @@ export function OfflineAreasScreen(): ReactNode {
         show={(area) => <AreaCard area={area} />}
         above={
           <>
+            <View style={layout.wrap}>
+              <Button
+                icon="crop"
+                label={t("areas.draw")}
+                style={layout.grow}
+                onPress={() => navigation.navigate("DrawArea")}
+              />
+              <Button
+                kind="quiet"
+                icon="flag"
+                label={t("areas.chooseCountry")}
+                style={layout.grow}
+                onPress={() => navigation.navigate("Countries")}
+              />
+            </View>
             <StorageCard />
-            <Button icon="crop" label={t("areas.draw")} onPress={() => navigation.navigate("DrawArea")} />
-            <Button
-              kind="quiet"
-              icon="flag"
-              label={t("areas.chooseCountry")}
-              onPress={() => navigation.navigate("Countries")}
-            />
           </>
         }
         empty={<EmptyState icon="cloud-download" title={t("areas.empty")} hint={t("areas.emptyHint")} />}

@@ -1,3 +1,4 @@
+export { AreaScreen as Area } from "./AreaScreen";
 export { CorridorScreen as Corridor } from "./CorridorScreen";
 export { CountriesScreen as Countries } from "./CountriesScreen";
 export { DrawAreaScreen as DrawArea } from "./DrawAreaScreen";

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { COUNTRIES } from "@twotrack/core/cells/countries";
 import type { OfflineArea, StoredArea } from "@twotrack/core/contract/offlineArea";
 import { type ReactNode, useCallback } from "react";
@@ -36,6 +37,7 @@ export function AreaCard({ area }: { area: StoredArea }): ReactNode {
   const { id, status, progress, sizeBytes, problem, photos, outdated } = area;
   const { areas, downloadLink } = useServices();
   const { t, format, language } = useWords();
+  const navigation = useNavigation();
   const ask = useAsk();
   const name = COUNTRIES.find(({ code }) => code === area.country)?.name[language] ?? area.name;
   const { waitsFor } = useWatch(downloadLink);
@@ -54,15 +56,17 @@ export function AreaCard({ area }: { area: StoredArea }): ReactNode {
         {...BADGES[status]}
         title={name}
         description={[state, size, photos && t("map.layers.satellite")].filter(Boolean).join(" · ")}
-      >
-        <RoundButton
-          kind="inset"
-          icon="trash-outline"
-          tone="danger"
-          label={t("areas.deleteNamed", { name })}
-          onPress={askDelete}
-        />
-      </Row>
+        onPress={() => navigation.navigate("Area", { name, bbox: area.bbox })}
+        button={
+          <RoundButton
+            kind="inset"
+            icon="trash-outline"
+            tone="danger"
+            label={t("areas.deleteNamed", { name })}
+            onPress={askDelete}
+          />
+        }
+      />
       {status === "ready" ? <UpdateButton area={area} /> : <ProgressBar label={name} share={progress} />}
       {outdated ? (
         <Label kind="small" tone="muted">

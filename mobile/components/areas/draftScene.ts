@@ -4,12 +4,14 @@ import { type Bbox, bboxOf, cornersOf } from "@twotrack/core/geo/bbox";
 import type { LatLon } from "@twotrack/core/geo/point";
 import { type Tile, tileBbox, tileFromKey, tileKey } from "@twotrack/core/geo/tiles";
 import type { TFunction } from "i18next";
-import { SOLID, tinted } from "../../constants/theme";
+import { SOLID } from "../../constants/theme";
 import type { MapPolygon } from "../../device/types/flatMap";
 import type { Scene } from "../map/scene";
 
+const COVERED = `${SOLID.blue}29`;
+
 /** One strip for each run of cells in a row, so that a large area is still few shapes. */
-function coverage(sheets: Sheets): MapPolygon[] {
+export function coverage(sheets: Sheets): MapPolygon[] {
   const has = (cell: Tile, step: number): boolean => tileKey({ ...cell, x: cell.x + step }) in sheets;
   const firsts = Object.keys(sheets)
     .map(tileFromKey)
@@ -18,7 +20,7 @@ function coverage(sheets: Sheets): MapPolygon[] {
     let more = 0;
     while (has(first, more + 1)) more++;
     const bbox = bboxOf([first, { ...first, x: first.x + more }].flatMap((cell) => cornersOf(tileBbox(cell))));
-    return { id: tileKey(first), points: cornersOf(bbox), fill: tinted(SOLID.blue), outline: "transparent" };
+    return { id: tileKey(first), points: cornersOf(bbox), fill: COVERED, outline: "transparent" };
   });
 }
 
@@ -30,7 +32,7 @@ export function corridorScene(points: readonly LatLon[], sheets: Sheets): Scene 
 export function draftScene(bbox: Bbox, sheets: Sheets, t: TFunction): Scene {
   const corners = cornersOf(bbox);
   return {
-    polygons: [...coverage(sheets), { id: "drawn", points: corners, fill: tinted(SOLID.blue), outline: SOLID.blue }],
+    polygons: [...coverage(sheets), { id: "drawn", points: corners, fill: "transparent", outline: SOLID.violet }],
     markers: corners.map((position, index) => ({
       id: String(index),
       position,
