@@ -2,11 +2,13 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { bboxOf } from "@twotrack/core/geo/bbox";
 import { sumOf } from "@twotrack/core/work/collections";
 import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { View } from "react-native";
 import { chainOf, chainScene } from "../../components/gpx/chain";
 import { ChainList } from "../../components/gpx/ChainList";
 import { MapStage } from "../../components/map/MapStage";
 import { MapTitle } from "../../components/map/MapTitle";
-import { Button, Stats } from "../../components/ui";
+import { PanelButton } from "../../components/map/Panel";
+import { Button, layout, Stats } from "../../components/ui";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useShowSavedRoutes } from "../../hooks/useShowSavedRoutes";
@@ -52,7 +54,10 @@ function Joining({ contents, picked }: { contents: GpxContents; picked: number[]
           },
         ]}
       />
-      <Button large icon="checkmark" label={t("gpx.join.save")} onPress={askName} />
+      <View style={layout.row}>
+        <PanelButton icon="list" label={t("gpx.join.arrange")} />
+        <Button large icon="checkmark" label={t("gpx.join.save")} style={layout.fill} onPress={askName} />
+      </View>
     </>
   );
   return (

@@ -1,12 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
-import { MAX_NAME_LENGTH } from "@twotrack/core/contract/basics";
 import { POI_KINDS } from "@twotrack/core/contract/mapLayers";
 import { distanceM } from "@twotrack/core/geo/point";
 import type { Spot } from "@twotrack/core/places/spot";
 import { type ReactNode, useCallback, useState } from "react";
 import { View } from "react-native";
 import { SPOT_ICONS, spotRow } from "../../components/finder/spotWords";
-import { Card, EmptyState, Failure, Field, layout, List, Loading, Notice, Page, Row } from "../../components/ui";
+import {
+  Button,
+  Card,
+  EmptyState,
+  Failure,
+  layout,
+  List,
+  Loading,
+  Notice,
+  Page,
+  Row,
+  SearchField,
+} from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useLoaded } from "../../hooks/useLoaded";
 import { useWords } from "../../hooks/useWords";
@@ -57,7 +68,16 @@ export function SearchScreen(): ReactNode {
     if (!text.trim()) return <Suggestions onChoose={setText} />;
     if (!spots) return problem ? <Failure problem={problem} retry={retry} /> : <Loading />;
     return (
-      spots.length === 0 && <EmptyState icon="search" title={t("map.search.none")} hint={t("map.search.noneHint")} />
+      spots.length === 0 && (
+        <EmptyState icon="search" title={t("map.search.none")} hint={t("map.search.noneHint")}>
+          <Button
+            kind="quiet"
+            icon="cloud-download"
+            label={t("areas.title")}
+            onPress={() => navigation.navigate("OfflineAreas")}
+          />
+        </EmptyState>
+      )
     );
   }
 
@@ -73,14 +93,10 @@ export function SearchScreen(): ReactNode {
         )}
         above={
           <View style={layout.stack}>
-            <Field
+            <SearchField
               label={t("map.search.field")}
               value={text}
-              maxLength={MAX_NAME_LENGTH}
               autoFocus
-              autoCorrect={false}
-              clearButtonMode="while-editing"
-              returnKeyType="search"
               onChangeText={setText}
               onSubmitEditing={() => spots?.length === 1 && choose(spots[0])}
             />

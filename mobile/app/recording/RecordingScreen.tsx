@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { LocationPrompt } from "../../components/map/LocationPrompt";
 import { MapStage } from "../../components/map/MapStage";
 import { MapTitle } from "../../components/map/MapTitle";
 import { TouchLock } from "../../components/map/TouchLock";
@@ -28,9 +29,10 @@ export function RecordingScreen(): ReactNode {
           <MapTitle title={t(status === "paused" ? "recording.paused" : "recording.title")}>
             <TouchLock />
           </MapTitle>
-          <RecordingWarnings />
+          <LocationPrompt />
         </>
       }
+      notices={<RecordingWarnings />}
       bottom={<RecordingCard />}
       leftButtons={
         status !== "idle" && (

@@ -20,6 +20,8 @@ export function TrackScreen({ route }: StaticScreenProps<{ id: string }>): React
   const { track, scene, viewpoint, graph, problem, retry } = useTrackDetail(id);
 
   const name = track?.name ?? t("tracks.title");
+  const askName = (): void =>
+    ask.name({ title: t("tracks.renameQuestion"), initial: name, act: (to) => tracks.rename(id, to) });
   function askDelete(): void {
     const act = (): Promise<void> =>
       tracks
@@ -34,7 +36,7 @@ export function TrackScreen({ route }: StaticScreenProps<{ id: string }>): React
     <>
       <TrackFigures totals={track} />
       {graph && <TrackGraph {...graph} />}
-      <TrackActions track={track} />
+      <TrackActions track={track} onDelete={askDelete} />
     </>
   );
   return (
@@ -43,7 +45,8 @@ export function TrackScreen({ route }: StaticScreenProps<{ id: string }>): React
       viewpoint={viewpoint}
       top={
         <MapTitle title={name}>
-          <RoundButton icon="trash-outline" tone="danger" label={t("common.delete")} onPress={askDelete} />
+          {track && <RoundButton icon="create-outline" label={t("tracks.rename")} onPress={askName} />}
+          {problem && <RoundButton icon="trash-outline" tone="danger" label={t("common.delete")} onPress={askDelete} />}
         </MapTitle>
       }
       sheet={{

@@ -1,4 +1,3 @@
-import { useBottomSheet } from "@gorhom/bottom-sheet";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { RouteCheck } from "@twotrack/core/routing/check";
 import type { ReactNode } from "react";
@@ -8,8 +7,10 @@ import { EntryGroups } from "../../components/check/EntryGroups";
 import { EntryStepper } from "../../components/check/EntryStepper";
 import { MapStage } from "../../components/map/MapStage";
 import { MapTitle } from "../../components/map/MapTitle";
-import { Failure, Segmented } from "../../components/ui";
+import { usePanel } from "../../components/map/Panel";
+import { Button, Failure, Segmented } from "../../components/ui";
 import { type CheckView, useCheckView } from "../../hooks/useCheckView";
+import { useDownloadCorridor } from "../../hooks/useDownloadCorridor";
 import type { Loaded } from "../../hooks/useLoaded";
 import { useRouteCheck } from "../../hooks/useRouteCheck";
 import { useSavedRoute } from "../../hooks/useSavedRoute";
@@ -17,7 +18,7 @@ import { useWords } from "../../hooks/useWords";
 
 function CheckSummary({ check, view }: { check: Loaded<RouteCheck | undefined>; view: CheckView }): ReactNode {
   const { t } = useWords();
-  const { expand } = useBottomSheet();
+  const { open } = usePanel();
   const { entries, picked, pick } = view;
   if (entries && picked)
     return (
@@ -41,7 +42,7 @@ function CheckSummary({ check, view }: { check: Loaded<RouteCheck | undefined>; 
           <Breakdown check={check.value} shares={view.shares} />
         </>
       )}
-      <CheckStatus {...check} onPress={() => expand()} />
+      <CheckStatus {...check} onPress={open} />
     </>
   );
 }
@@ -51,13 +52,27 @@ export function RouteCheckScreen({ route: { params } }: StaticScreenProps<{ id: 
   const { value: route, problem, retry } = useSavedRoute(params.id);
   const check = useRouteCheck(route);
   const view = useCheckView(route, check.value);
+  const downloadCorridor = useDownloadCorridor();
+  const download = route && check.value?.unchecked.some(({ cause }) => cause === "noMap") && (
+    <Button
+      kind="quiet"
+      icon="cloud-download"
+      label={t("areas.alongRoute")}
+      onPress={() => downloadCorridor(route.name, route.geometry)}
+    />
+  );
   return (
     <MapStage
       {...view.map}
       top={<MapTitle title={t("check.title")} subtitle={route?.name} />}
       sheet={{
         summary: problem ? <Failure problem={problem} retry={retry} /> : <CheckSummary check={check} view={view} />,
-        details: view.entries && !view.picked && <EntryGroups entries={view.entries} onPick={view.pick} />,
+        details: view.entries && !view.picked && (
+          <>
+            {download}
+            <EntryGroups entries={view.entries} onPick={view.pick} />
+          </>
+        ),
       }}
     />
   );

@@ -1,4 +1,3 @@
-import { useBottomSheet } from "@gorhom/bottom-sheet";
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { Route } from "@twotrack/core/contract/route";
 import { bboxOf } from "@twotrack/core/geo/bbox";
@@ -7,7 +6,8 @@ import { View } from "react-native";
 import { CheckStatus } from "../../components/check/CheckStatus";
 import { MapStage } from "../../components/map/MapStage";
 import { MapTitle } from "../../components/map/MapTitle";
-import { CourseFigures } from "../../components/routes/CourseFigures";
+import { PanelButton } from "../../components/map/Panel";
+import { CourseFigures, SpareChart } from "../../components/routes/CourseFigures";
 import { RouteActions } from "../../components/routes/RouteActions";
 import { routeScene } from "../../components/routes/routeScene";
 import { Button, Failure, layout, Loading, RoundButton } from "../../components/ui";
@@ -22,19 +22,12 @@ function RouteSummary({ route }: { route: Route }): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
   const startGuidance = useStartGuidance();
-  const { expand } = useBottomSheet();
   return (
     <>
       <CourseFigures {...route} />
       <CheckStatus {...useRouteCheck(route)} onPress={() => navigation.navigate("RouteCheck", { id: route.id })} />
       <View style={layout.row}>
-        <RoundButton
-          kind="inset"
-          large
-          icon="ellipsis-horizontal"
-          label={t("route.actions", { name: route.name })}
-          onPress={() => expand()}
-        />
+        <PanelButton icon="ellipsis-horizontal" label={t("route.actions", { name: route.name })} />
         <Button
           large
           icon="navigate"
@@ -73,7 +66,12 @@ export function RouteScreen({ route: { params } }: StaticScreenProps<{ id: strin
       }
       sheet={{
         summary: route ? <RouteSummary route={route} /> : unread,
-        details: route && <RouteActions route={route} onDeleted={goBack} />,
+        details: route && (
+          <>
+            <SpareChart geometry={route.geometry} />
+            <RouteActions route={route} onDeleted={goBack} />
+          </>
+        ),
       }}
     />
   );

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from "react";
 import { NewRouteButtons } from "../../components/routes/NewRouteButtons";
 import { RouteCard } from "../../components/routes/RouteCard";
-import { Card, EmptyState, Failure, Field, List, Loading, Page, Row } from "../../components/ui";
+import { Card, EmptyState, Failure, List, Loading, Page, Row, SearchField } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useLoaded } from "../../hooks/useLoaded";
 import { useWatch } from "../../hooks/useWatch";
@@ -60,16 +60,7 @@ export function RoutesScreen(): ReactNode {
           <>
             <NewRouteButtons />
             <UnsavedPlan />
-            {Boolean(routes?.length) && (
-              <Field
-                label={t("route.search")}
-                inputMode="search"
-                autoCorrect={false}
-                clearButtonMode="always"
-                value={typed}
-                onChangeText={setTyped}
-              />
-            )}
+            {Boolean(routes?.length) && <SearchField label={t("route.search")} value={typed} onChangeText={setTyped} />}
           </>
         }
         empty={nothing()}

@@ -1,7 +1,7 @@
-import { useBottomSheet } from "@gorhom/bottom-sheet";
 import { SUPPLY_REACH_M } from "@twotrack/core/routing/wayside";
 import { Fragment, type ReactNode } from "react";
 import { useWords } from "../../hooks/useWords";
+import { usePanel } from "../map/Panel";
 import { Label, Row } from "../ui";
 import { FirstFew } from "../ui/FirstFew";
 import { TripButton } from "../vehicles/TripButton";
@@ -19,9 +19,9 @@ export function EntryGroups({
   onPick: (ref: EntryRef) => void;
 }): ReactNode {
   const { t } = useWords();
-  const { collapse } = useBottomSheet();
+  const { close } = usePanel();
   function pick(ref: EntryRef): void {
-    collapse();
+    close();
     onPick(ref);
   }
   return (

@@ -31,9 +31,9 @@ const ICONS: Record<Finding["kind"] | Supply["kind"], IconName> = {
   ford: "water",
   limit: "resize",
   protected: "leaf",
-  fuel: "speedometer",
-  water: "water",
-  camping: "bonfire",
+  fuel: "poi-fuel",
+  water: "poi-water",
+  camping: "poi-camping",
 };
 
 function titleOf({ kind, blocks, name, limits }: Finding, { t, format }: Wording): string {

@@ -69,7 +69,6 @@ export function ConvoyMap({ ride }: RideProps): ReactNode {
 
   return (
     <MapStage
-      aboveTabs
       viewpoint={viewpoint}
       {...scene}
       onMarkerTap={openMarker}

@@ -13,7 +13,7 @@ import { useOpenPlanner } from "../../hooks/useOpenPlanner";
 import { useProfile } from "../../hooks/useProfile";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
-import { PanelHeader } from "../map/PanelHeader";
+import { PanelHeader } from "../map/Panel";
 import { Button, type IconName, Notice, Stats } from "../ui";
 import { spotRow } from "./spotWords";
 import { closingTimes, wayStats } from "./wayFacts";

@@ -3,10 +3,10 @@ import type { Wording } from "../../services/base/words";
 import type { IconName, RowProps } from "../ui";
 
 export const SPOT_ICONS: Record<Spot["kind"], IconName> = {
-  camping: "bonfire",
-  water: "water",
-  fuel: "car",
-  viewpoint: "eye",
+  camping: "poi-camping",
+  water: "poi-water",
+  fuel: "poi-fuel",
+  viewpoint: "poi-viewpoint",
   peak: "triangle",
   city: "business",
   town: "business",

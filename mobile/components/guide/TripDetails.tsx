@@ -1,4 +1,3 @@
-import { useBottomSheet } from "@gorhom/bottom-sheet";
 import { climbOf } from "@twotrack/core/geo/climb";
 import type { LinePoint } from "@twotrack/core/geo/point";
 import { distanceToM, reliefAhead, remainingM, routeOf } from "@twotrack/core/guidance/journey";
@@ -8,8 +7,9 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import type { Guidance } from "../../services/guide/guide";
+import { usePanel } from "../map/Panel";
 import { HeightChart } from "../routes/HeightChart";
-import { Button, layout, RoundButton, Row, Stats } from "../ui";
+import { Button, type ButtonProps, layout, RoundButton, Row, Stats } from "../ui";
 
 const CLIMB_EVERY_M = 200;
 /** A waypoint this near has been reached. */
@@ -50,7 +50,7 @@ function NextStops({ guidance }: { guidance: Guidance }): ReactNode {
       )}
       {fuel ? (
         <Row
-          icon="speedometer"
+          icon="poi-fuel"
           tone="warning"
           title={t("guide.nextFuel", { distance: away(fuel.atM) })}
           description={[fuel.name, t("guide.offRoute", { distance: format.distance(fuel.offM, 10) })]
@@ -58,56 +58,20 @@ function NextStops({ guidance }: { guidance: Guidance }): ReactNode {
             .join(" · ")}
         />
       ) : (
-        outlook && (
-          <Row icon="speedometer" tone="warning" title={t("guide.noFuel")} description={t("guide.noFuelHint")} />
-        )
+        outlook && <Row icon="poi-fuel" tone="warning" title={t("guide.noFuel")} description={t("guide.noFuelHint")} />
       )}
     </>
   );
 }
 
-function TripActions({ guidance }: { guidance: Guidance }): ReactNode {
-  const { guide } = useServices();
-  const { t } = useWords();
-  const { collapse } = useBottomSheet();
-  const closing = (action: () => Promise<void>) => (): Promise<void> => {
-    collapse();
-    return action();
-  };
-  const onLine = guidance.state.joinedAtM !== null && guidance.state.offSince === null;
-  return (
-    <>
-      {onLine ? (
-        <Button
-          large
-          icon="hand-left"
-          label={t("guide.detours.blocked")}
-          onPress={closing(() => guide.detour("blocked"))}
-        />
-      ) : (
-        <Button
-          large
-          icon="return-up-back"
-          label={t("guide.detours.nearest")}
-          onPress={closing(() => guide.detour("back"))}
-        />
-      )}
-      <Button
-        large
-        kind="quiet"
-        icon="flag"
-        label={t("guide.detours.start")}
-        onPress={closing(() => guide.detour("start"))}
-      />
-      <Button
-        large
-        kind="quiet"
-        icon="swap-vertical"
-        label={t("guide.reverse")}
-        onPress={closing(() => guide.reverse())}
-      />
-    </>
-  );
+/** Closes the panel, so that the driver sees what the action does to the route. */
+function RouteChange({ act, ...button }: ButtonProps & { act: () => Promise<void> }): ReactNode {
+  const { close } = usePanel();
+  function press(): Promise<void> {
+    close();
+    return act();
+  }
+  return <Button large {...button} onPress={press} />;
 }
 
 export function TripDetails({ guidance }: { guidance: Guidance }): ReactNode {
@@ -115,8 +79,16 @@ export function TripDetails({ guidance }: { guidance: Guidance }): ReactNode {
   const { t, format } = useWords();
   const tripM = useWatch(guide, (state) => state.tripM);
   const { relief, ascentM } = useClimbAhead(guidance);
+  const { arrived, joinedAtM, offSince } = guidance.state;
+  const detour =
+    joinedAtM !== null && offSince === null ? (
+      <RouteChange icon="hand-left" label={t("guide.detours.blocked")} act={() => guide.detour("blocked")} />
+    ) : (
+      <RouteChange icon="return-up-back" label={t("guide.detours.nearest")} act={() => guide.detour("back")} />
+    );
   return (
     <>
+      {!arrived && detour}
       <View style={[layout.row, { gap: 8 }]}>
         <View style={layout.fill}>
           <Stats
@@ -133,11 +105,12 @@ export function TripDetails({ guidance }: { guidance: Guidance }): ReactNode {
         </View>
         <RoundButton kind="inset" large icon="refresh" label={t("guide.resetTrip")} onPress={() => guide.resetTrip()} />
       </View>
-      {!guidance.state.arrived && (
+      {!arrived && (
         <>
           <ClimbChart geometry={relief} />
           <NextStops guidance={guidance} />
-          <TripActions guidance={guidance} />
+          <RouteChange kind="quiet" icon="flag" label={t("guide.detours.start")} act={() => guide.detour("start")} />
+          <RouteChange kind="quiet" icon="swap-vertical" label={t("guide.reverse")} act={() => guide.reverse()} />
         </>
       )}
     </>

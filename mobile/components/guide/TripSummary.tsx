@@ -1,4 +1,3 @@
-import { useBottomSheet } from "@gorhom/bottom-sheet";
 import { remainingM, remainingSeconds, routeOf } from "@twotrack/core/guidance/journey";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -7,6 +6,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import type { Guidance } from "../../services/guide/guide";
+import { PanelButton } from "../map/Panel";
 import { Button, Label, layout, ProgressBar, RoundButton } from "../ui";
 
 /** Beyond this, a time of day would not say which day. */
@@ -15,7 +15,6 @@ const LONGEST_DRIVE_S = 16 * 3600;
 export function TripSummary({ guidance }: { guidance: Guidance }): ReactNode {
   const { guide, locator, device } = useServices();
   const { t, format } = useWords();
-  const { animatedIndex, expand, collapse } = useBottomSheet();
   const ask = useAsk();
   const { fix } = useWatch(locator);
 
@@ -44,13 +43,7 @@ export function TripSummary({ guidance }: { guidance: Guidance }): ReactNode {
           </Label>
           <Label tone="muted">{`${arrival} · ${format.speed(fix?.speed ?? 0)}`}</Label>
         </View>
-        <RoundButton
-          kind="inset"
-          large
-          icon="options"
-          label={t("guide.more")}
-          onPress={() => (animatedIndex.get() > 0.5 ? collapse() : expand())}
-        />
+        <PanelButton icon="options" label={t("guide.more")} />
         <RoundButton kind="inset" large icon="close" tone="danger" label={t("guide.end")} onPress={askEnd} />
       </View>
       <ProgressBar label={course.name} share={Math.max(1 - metres / (line.lengthM || 1), 0)} />

@@ -1,15 +1,14 @@
-import { POI_BADGES } from "@twotrack/core/cartography/icons";
+import { useNavigation } from "@react-navigation/native";
 import { POI_KINDS } from "@twotrack/core/contract/mapLayers";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Path, Svg } from "react-native-svg";
-import { SOLID, TOUCH, WHITE } from "../../constants/theme";
+import { SOLID, TOUCH } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { useColors } from "../../contexts/ThemeContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
-import { PanelHeader } from "../map/PanelHeader";
-import { Icon, type IconName, Label, Touchable } from "../ui";
+import { PanelHeader } from "../map/Panel";
+import { Button, Icon, type IconName, Label, Touchable } from "../ui";
 import { BaseChoice } from "./BaseChoice";
 import { TrailLegend } from "./TrailLegend";
 
@@ -26,13 +25,12 @@ function Toggle({
   on,
   onPress,
 }: {
-  /** One of the app's icons, or a glyph as the map draws it. */
-  icon: IconName | { glyph: string };
+  icon: IconName;
   label: string;
   on: boolean;
   onPress: () => unknown;
 }): ReactNode {
-  const { inset, muted } = useColors();
+  const { inset } = useColors();
   return (
     <Touchable
       role="switch"
@@ -41,13 +39,7 @@ function Toggle({
       onPress={onPress}
       style={[styles.toggle, { backgroundColor: on ? SOLID.blue : inset }]}
     >
-      {typeof icon === "string" ? (
-        <Icon name={icon} tone={on ? "white" : "muted"} />
-      ) : (
-        <Svg width={24} height={24} viewBox="-7 -7 14 14">
-          <Path d={icon.glyph} fill={on ? WHITE : muted} />
-        </Svg>
-      )}
+      <Icon name={icon} tone={on ? "white" : "muted"} />
       <Label kind="small" tone={on ? "white" : "muted"} centred style={styles.label}>
         {label}
       </Label>
@@ -58,6 +50,7 @@ function Toggle({
 export function LayersPanel({ onClose }: { onClose: () => void }): ReactNode {
   const { mapChoices } = useServices();
   const { t } = useWords();
+  const navigation = useNavigation();
   const choices = useWatch(mapChoices);
   const { pois } = choices;
   return (
@@ -79,7 +72,7 @@ export function LayersPanel({ onClose }: { onClose: () => void }): ReactNode {
         {POI_KINDS.map((kind) => (
           <Toggle
             key={kind}
-            icon={POI_BADGES[kind]}
+            icon={`poi-${kind}`}
             label={t(`map.kinds.${kind}`)}
             on={pois.includes(kind)}
             onPress={() =>
@@ -89,6 +82,12 @@ export function LayersPanel({ onClose }: { onClose: () => void }): ReactNode {
         ))}
       </View>
       {choices.difficulty && <TrailLegend />}
+      <Button
+        kind="quiet"
+        icon="cloud-download"
+        label={t("map.layers.download")}
+        onPress={() => navigation.navigate("DrawArea")}
+      />
     </>
   );
 }

@@ -4,11 +4,11 @@ import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { Button, Card, Row } from "../ui";
 
-/** For screens that are of no use without a position. Shows nothing unless location was refused. */
-export function LocationPrompt(): ReactNode {
+/** For screens that are of no use without a position. It takes the place of `children` if location was refused. */
+export function LocationPrompt({ children }: { children?: ReactNode }): ReactNode {
   const { locator, device } = useServices();
   const { t } = useWords();
-  if (useWatch(locator, ({ foreground }) => foreground !== "refused")) return null;
+  if (useWatch(locator, ({ foreground }) => foreground !== "refused")) return children;
   return (
     <Card floating>
       <Row icon="locate" tone="warning" title={t("map.locationRefused")} description={t("map.locationRefusedHint")} />

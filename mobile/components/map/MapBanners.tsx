@@ -1,8 +1,9 @@
 import { sheetOf } from "@twotrack/core/cells/sheets";
 import { tileAt, tileFromKey, tileKey } from "@twotrack/core/geo/tiles";
-import { type ReactNode, useCallback } from "react";
+import { type ReactNode, useCallback, useEffect } from "react";
 import { SOLID } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
+import { useBriefly } from "../../hooks/useBriefly";
 import { useLoaded } from "../../hooks/useLoaded";
 import { useMapOptions } from "../../hooks/useMapOptions";
 import { useWatch } from "../../hooks/useWatch";
@@ -21,6 +22,17 @@ function PhotoBanner({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   return value?.photo === null && <Banner icon="earth" text={t("map.noPhotos")} />;
 }
 
+/** On the trail there is mostly no signal, so the banner soon clears the way ahead. The footer keeps its mark. */
+function useSignalJustLost(): boolean {
+  const { connection } = useServices();
+  const [shown, show] = useBriefly();
+  useEffect(
+    () => connection.store.subscribe(({ online }, before) => before.online && !online && show()),
+    [connection, show],
+  );
+  return shown;
+}
+
 export function MapBanners({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   const { reader, mapServer, areas, locator } = useServices();
   const { t } = useWords();
@@ -31,6 +43,7 @@ export function MapBanners({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
     useCallback(() => reader.dataVersion(tileFromKey(sheet)), [reader, sheet]),
     reachable || downloaded,
   );
+  const signalJustLost = useSignalJustLost();
   const photographic = useMapOptions().layers.base === "satellite";
   const gps = useWatch(
     locator,
@@ -39,8 +52,11 @@ export function MapBanners({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   );
   return (
     <>
-      <SignalBanner />
-      {version.value === null && <Banner icon="map" text={t(reachable ? "map.noMap" : "map.noOfflineMap")} />}
+      {version.value === null ? (
+        <Banner icon="map" text={t(reachable ? "map.noMap" : "map.noOfflineMap")} />
+      ) : (
+        signalJustLost && <SignalBanner />
+      )}
       {version.value && photographic ? <PhotoBanner viewpoint={viewpoint} /> : null}
       {gps && <Banner icon="locate" text={t(gps)} color={SOLID.amber} />}
     </>

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Path, Svg } from "react-native-svg";
-import { SOLID } from "../../constants/theme";
+import { MAP_GAP, RADIUS, SHADOW, SOLID, TOUCH } from "../../constants/theme";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useColors } from "../../contexts/ThemeContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import type { Viewpoint } from "../../services/maps/viewpoint";
-import { Label, RoundButton, toast } from "../ui";
+import { Icon, Label, RoundButton, toast, Touchable } from "../ui";
 
 function CompassButton({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   const { t } = useWords();
@@ -45,21 +45,43 @@ function LocateButton({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
       const choices = [{ label: t("common.openSettings"), act: () => device.system.openSettings() }];
       return ask.choice({ title: t("map.locationRefused"), body: t("map.locationRefusedHint"), choices });
     }
-    if (!locator.state.fix) toast(t("map.waitingForGps"));
+    if (!locator.state.fix) toast(t("map.waitingForGps"), "info");
     viewpoint.follow();
   }
   return <RoundButton icon="locate" label={t("map.locate")} active={following} onPress={locate} />;
 }
 
-/** From the bottom up. */
-export function MapControls({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
+function ZoomButtons({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   const { t } = useWords();
+  const { card, border } = useColors();
+  return (
+    <View style={[styles.rocker, { backgroundColor: card }]}>
+      <Touchable aria-label={t("map.zoomIn")} style={styles.half} onPress={() => viewpoint.zoomBy(1)}>
+        <Icon name="add" size={30} />
+      </Touchable>
+      <Touchable aria-label={t("map.zoomOut")} style={styles.half} onPress={() => viewpoint.zoomBy(-1)}>
+        <Icon name="remove" size={30} />
+      </Touchable>
+      <View style={[styles.divider, { backgroundColor: border }]} />
+    </View>
+  );
+}
+
+/** From the bottom up. Short of `room`, the compass and the locate button take turns, and then zooming is by pinch. */
+export function MapControls({ viewpoint, room }: { viewpoint: Viewpoint; room: number }): ReactNode {
+  const following = useWatch(viewpoint, (state) => state.following);
+  const fits = (buttons: number): boolean => room >= buttons * TOUCH.glove + (buttons - 2) * MAP_GAP.between;
   return (
     <>
-      <LocateButton viewpoint={viewpoint} />
-      <RoundButton icon="remove" label={t("map.zoomOut")} onPress={() => viewpoint.zoomBy(-1)} />
-      <RoundButton icon="add" label={t("map.zoomIn")} onPress={() => viewpoint.zoomBy(1)} />
-      <CompassButton viewpoint={viewpoint} />
+      {fits(4) || !following ? <LocateButton viewpoint={viewpoint} /> : <CompassButton viewpoint={viewpoint} />}
+      {fits(3) && <ZoomButtons viewpoint={viewpoint} />}
+      {fits(4) && <CompassButton viewpoint={viewpoint} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  rocker: { borderRadius: RADIUS.pill, boxShadow: SHADOW.floating },
+  half: { width: TOUCH.glove, height: TOUCH.glove, alignItems: "center", justifyContent: "center" },
+  divider: { position: "absolute", top: TOUCH.glove, left: 14, right: 14, height: 1, pointerEvents: "none" },
+});

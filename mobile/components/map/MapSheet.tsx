@@ -1,11 +1,12 @@
-import BottomSheet, { BottomSheetScrollView, useBottomSheet } from "@gorhom/bottom-sheet";
-import { type ReactNode, useState } from "react";
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
+import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SHADOW } from "../../constants/theme";
 import { useColors } from "../../contexts/ThemeContext";
 import { useWords } from "../../hooks/useWords";
-import { Touchable } from "../ui";
+import { onMeasured, Touchable } from "../ui";
+import { type Panel, PanelContext, usePanel } from "./Panel";
 
 export interface SheetContent {
   /** Always in view. */
@@ -14,61 +15,104 @@ export interface SheetContent {
   details?: ReactNode;
 }
 
+interface MapSheetProps extends SheetContent {
+  tallest: number;
+  isOpen: boolean;
+  onOpen: (isOpen: boolean) => void;
+  onRest: (height: number) => void;
+}
+
 const HANDLE_HEIGHT = 28;
+/** Where pulling up gains less than this, the details are scrolled to as well. */
+const LEAST_GAIN = 96;
+
+function Grip(): ReactNode {
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.grip, { backgroundColor: useColors().muted }]} />
+    </View>
+  );
+}
 
 function Handle(): ReactNode {
   const { t } = useWords();
-  const { animatedIndex, expand, collapse } = useBottomSheet();
-  const { muted } = useColors();
+  const { isOpen, open, close } = usePanel();
   return (
-    <Touchable
-      aria-label={t("common.panel")}
-      hitSlop={12}
-      onPress={() => (animatedIndex.get() > 0.5 ? collapse() : expand())}
-      style={styles.handle}
-    >
-      <View style={[styles.grip, { backgroundColor: muted }]} />
+    <Touchable aria-label={t("common.panel")} aria-expanded={isOpen} hitSlop={12} onPress={isOpen ? close : open}>
+      <Grip />
     </Touchable>
   );
 }
 
-export function MapSheet({
-  summary,
-  details,
-  tallest,
-  onRest,
-}: SheetContent & { tallest: number; onRest: (height: number) => void }): ReactNode {
+export function MapSheet({ summary, details, tallest, isOpen, onOpen, onRest }: MapSheetProps): ReactNode {
   const { card } = useColors();
   const { bottom } = useSafeAreaInsets();
-  const [restHeight, setRestHeight] = useState(160);
-  function measured(height: number): void {
-    const rest = Math.min(Math.round(height) + HANDLE_HEIGHT, tallest - 1);
-    if (height === 0) return;
-    setRestHeight(rest);
-    onRest(rest);
+  const sheet = useRef<BottomSheet>(null);
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const asked = useRef(false);
+  const [summaryHeight, setSummaryHeight] = useState(132);
+  const [detailsHeight, setDetailsHeight] = useState(Infinity);
+  const restOf = (height: number): number => Math.min(Math.round(height) + HANDLE_HEIGHT, tallest - 1);
+  const rest = restOf(summaryHeight);
+
+  function revealDetails(): void {
+    if (tallest - rest < LEAST_GAIN) scroller.current?.scrollTo({ y: summaryHeight });
   }
+  const panel: Panel = {
+    isOpen,
+    open() {
+      if (isOpen) return revealDetails();
+      // The sheet lets its content scroll only once it is up.
+      asked.current = true;
+      sheet.current?.expand();
+    },
+    close() {
+      scroller.current?.scrollTo({ y: 0, animated: false });
+      sheet.current?.collapse();
+    },
+  };
+  function snapped(index: number): void {
+    onOpen(index > 0);
+    if (index > 0 && asked.current) revealDetails();
+    asked.current = false;
+  }
+
   return (
-    <BottomSheet
-      snapPoints={details ? [restHeight, tallest] : [restHeight]}
-      enableDynamicSizing={false}
-      animateOnMount={false}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      handleComponent={Handle}
-      backgroundComponent={null}
-      style={[styles.sheet, { backgroundColor: card }]}
-    >
-      <BottomSheetScrollView>
-        <View
-          onLayout={({ nativeEvent }) => measured(nativeEvent.layout.height)}
-          style={[styles.part, { paddingBottom: bottom + 12 }]}
-        >
-          {summary}
-        </View>
-        {details ? <View style={[styles.part, { paddingBottom: bottom + 16 }]}>{details}</View> : null}
-      </BottomSheetScrollView>
-    </BottomSheet>
+    <PanelContext value={panel}>
+      <BottomSheet
+        ref={sheet}
+        snapPoints={details ? [rest, Math.min(rest + Math.ceil(detailsHeight), tallest)] : [rest]}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        handleComponent={details ? Handle : Grip}
+        backgroundComponent={null}
+        style={[styles.sheet, { backgroundColor: card }]}
+        onChange={snapped}
+      >
+        <BottomSheetScrollView ref={scroller}>
+          <View
+            style={[styles.part, { paddingBottom: bottom + 12 }]}
+            onLayout={onMeasured(({ height }) => {
+              setSummaryHeight(height);
+              onRest(restOf(height));
+            })}
+          >
+            {summary}
+          </View>
+          {details ? (
+            <View
+              style={[styles.part, { paddingBottom: bottom + 16 }]}
+              onLayout={onMeasured(({ height }) => setDetailsHeight(height))}
+            >
+              {details}
+            </View>
+          ) : null}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </PanelContext>
   );
 }
 

@@ -1,17 +1,23 @@
 import type { Size } from "@twotrack/core/geo/camera";
 import { setStatusBarStyle } from "expo-status-bar";
 import { type ReactNode, useEffect, useState } from "react";
-import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { TOUCH } from "../../constants/theme";
+import { MAP_GAP, type Tone, TOUCH } from "../../constants/theme";
 import { useIsDark } from "../../contexts/ThemeContext";
 import { useWhileFocused } from "../../hooks/useWhileFocused";
-import { layout } from "../ui";
-import { MapBanners } from "./MapBanners";
-import { MapControls } from "./MapControls";
-import { MapScale } from "./MapScale";
+import { Button, type IconName, layout, onMeasured, RoundButton } from "../ui";
+import { MapOverlay } from "./MapOverlay";
 import { MapSheet, type SheetContent } from "./MapSheet";
 import { SceneView, type SceneViewProps } from "./SceneView";
+
+export interface MapAction {
+  icon: IconName;
+  label: string;
+  tone?: Tone;
+  active?: boolean;
+  onPress: () => unknown;
+}
 
 interface MapStageProps extends SceneViewProps {
   /** Cards above the map, or in landscape at its upper left. */
@@ -24,26 +30,28 @@ interface MapStageProps extends SceneViewProps {
   sheet?: SheetContent;
   /** Round buttons opposite the map's own. */
   leftButtons?: ReactNode;
+  /** More of those. Any that find no room head the details of the `sheet` instead. */
+  actions?: MapAction[];
   /** `top` is one low row, so in landscape the map and its buttons go on beneath it. */
   lowTop?: boolean;
   /** Leaves out all buttons, for a panel that takes most of the screen. */
   bare?: boolean;
-  /** A tab bar already keeps the home bar clear. */
-  aboveTabs?: boolean;
 }
 
-const GAP = 12;
 const SIDE_COLUMN = 340;
-/** On less map than this, the buttons at both sides reach up to the banners. */
-const ROOMY_HEIGHT = 480;
+const BUTTON_STEP = TOUCH.glove + MAP_GAP.between;
+/** More buttons in a column would wall the map in. */
+const TALLEST_COLUMN = 4.5 * BUTTON_STEP;
 
-/** A screen that is hidden measures as nothing, which is no news. */
-function onMeasured(take: (size: Size) => void): (event: LayoutChangeEvent) => void {
-  return ({
-    nativeEvent: {
-      layout: { width, height },
-    },
-  }) => width > 0 && take({ width, height });
+function SpareActions({ actions }: { actions: MapAction[] }): ReactNode {
+  if (actions.length === 0) return null;
+  return (
+    <View style={layout.wrap}>
+      {actions.map(({ icon, label, onPress }, index) => (
+        <Button key={index} large kind="quiet" {...{ icon, label, onPress }} style={layout.grow} />
+      ))}
+    </View>
+  );
 }
 
 /** A full-bleed map with floating cards and controls, which every map screen is. */
@@ -53,9 +61,9 @@ export function MapStage({
   bottom,
   sheet,
   leftButtons,
+  actions = [],
   lowTop,
   bare,
-  aboveTabs,
   ...scene
 }: MapStageProps): ReactNode {
   const { viewpoint } = scene;
@@ -64,74 +72,93 @@ export function MapStage({
   const [size, setSize] = useState<Size>();
   const [topHeight, setTopHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
+  const [buttonsHeight, setButtonsHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(28);
+  const [pulledUp, setPulledUp] = useState(false);
   useWhileFocused(() => setStatusBarStyle(dark ? "light" : "dark"));
 
-  const safeBottom = aboveTabs ? 0 : safe.bottom;
-  const beside = size !== undefined && size.width > size.height;
+  const { width = 0, height = 0 } = size ?? {};
+  const beside = width > height;
   const inColumn = beside && Boolean((top && !lowTop) || bottom || sheet);
+  const underTop = beside && !inColumn;
   const covered = {
     top: beside || !top ? safe.top : topHeight,
     right: safe.right,
-    bottom: beside || !(bottom || sheet) ? safeBottom : bottomHeight,
+    bottom: beside || !(bottom || sheet) ? safe.bottom : bottomHeight,
     left: safe.left + (inColumn ? SIDE_COLUMN : 0),
   };
-  const cramped = size !== undefined && size.height - covered.top - covered.bottom < ROOMY_HEIGHT;
   useEffect(() => {
     if (size)
       viewpoint.laidOut(size, {
         top: covered.top,
         right: covered.right + TOUCH.glove,
-        bottom: covered.bottom,
+        bottom: covered.bottom + MAP_GAP.edge,
         left: covered.left,
       });
   }, [viewpoint, size, covered.top, covered.right, covered.bottom, covered.left]);
 
+  const room = height - covered.top - covered.bottom - MAP_GAP.edge - footerHeight;
+  const fitting = Math.max(Math.floor((Math.min(room, TALLEST_COLUMN) - buttonsHeight) / BUTTON_STEP), 0);
+  const details = (sheet?.details || actions.length > fitting) && (
+    <>
+      <SpareActions actions={actions.slice(fitting)} />
+      {sheet?.details}
+    </>
+  );
+  const isOpen = pulledUp && Boolean(details);
+  const underSheet = isOpen && !beside;
+
   return (
     <View style={styles.stage} onLayout={onMeasured(setSize)}>
       {size && <SceneView {...scene} size={size} />}
-      <View style={[styles.over, layout.seeThrough, covered]}>
-        <View
-          style={[
-            styles.banners,
-            layout.seeThrough,
-            cramped && !bare && styles.betweenButtons,
-            beside && !inColumn && { marginTop: topHeight - safe.top },
-          ]}
-        >
-          {notices}
-          <MapBanners viewpoint={viewpoint} />
-        </View>
-        <View style={[styles.buttons, layout.seeThrough]}>
-          <MapScale viewpoint={viewpoint} />
-          <View style={[styles.stack, layout.seeThrough, beside && !inColumn && styles.abreast]}>
-            {!bare && leftButtons}
-          </View>
-        </View>
-        <View style={[styles.buttons, styles.right, layout.seeThrough]}>
-          {!bare && <MapControls viewpoint={viewpoint} />}
-        </View>
-      </View>
+      {size && (
+        <MapOverlay
+          {...{ viewpoint, covered, room, notices }}
+          corner={underTop ? SIDE_COLUMN - MAP_GAP.edge : 0}
+          withButtons={!bare && !underSheet}
+          withFooter={!underSheet}
+          onFooter={setFooterHeight}
+          leftButtons={
+            <>
+              <View
+                style={[styles.buttons, layout.seeThrough, underTop ? styles.abreast : { maxHeight: room }]}
+                onLayout={onMeasured((measured) => setButtonsHeight(measured.height))}
+              >
+                {leftButtons}
+              </View>
+              {actions.slice(0, fitting).map((action, index) => (
+                <RoundButton key={index} {...action} />
+              ))}
+            </>
+          }
+        />
+      )}
       <View
         style={[styles.cards, layout.seeThrough, beside ? { left: safe.left, width: SIDE_COLUMN } : styles.fullWidth]}
       >
         <View
-          style={[styles.slot, layout.seeThrough, { paddingTop: safe.top + GAP }]}
-          onLayout={onMeasured(({ height }) => setTopHeight(height))}
+          style={[styles.slot, layout.seeThrough, { paddingTop: safe.top + MAP_GAP.edge }]}
+          onLayout={onMeasured((measured) => setTopHeight(measured.height))}
         >
           {top}
         </View>
         {bottom ? (
           <View
-            style={[styles.slot, layout.seeThrough, { paddingBottom: safeBottom + GAP }]}
-            onLayout={onMeasured(({ height }) => setBottomHeight(height))}
+            style={[styles.slot, layout.seeThrough, { paddingBottom: safe.bottom + MAP_GAP.edge }]}
+            onLayout={onMeasured((measured) => setBottomHeight(measured.height))}
           >
             {bottom}
           </View>
         ) : null}
         {size && sheet && (
           <MapSheet
-            {...sheet}
-            tallest={Math.round(beside ? size.height - topHeight - GAP : size.height * 0.74)}
+            summary={sheet.summary}
+            details={details}
+            tallest={Math.round(
+              beside ? height - topHeight - (top ? MAP_GAP.between : 0) : height * (top ? 0.74 : 0.8),
+            )}
+            isOpen={isOpen}
+            onOpen={setPulledUp}
             onRest={setBottomHeight}
           />
         )}
@@ -142,14 +169,9 @@ export function MapStage({
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: "hidden" },
-  over: { position: "absolute" },
-  banners: { gap: 6, padding: GAP },
-  betweenButtons: { paddingHorizontal: GAP + TOUCH.glove + 6 },
-  buttons: { position: "absolute", inset: GAP, flexDirection: "column-reverse", alignContent: "flex-start", gap: 8 },
-  stack: { flex: 1, flexDirection: "column-reverse", flexWrap: "wrap", alignContent: "flex-start", gap: 8 },
-  abreast: { flexDirection: "row", alignContent: "flex-end" },
-  right: { flexWrap: "wrap-reverse" },
+  buttons: { flexDirection: "column-reverse", flexWrap: "wrap", alignContent: "flex-start", gap: MAP_GAP.between },
+  abreast: { flexDirection: "row", flexWrap: "nowrap", alignItems: "flex-end" },
   cards: { position: "absolute", top: 0, bottom: 0, justifyContent: "space-between" },
   fullWidth: { left: 0, right: 0 },
-  slot: { gap: 8, paddingHorizontal: GAP },
+  slot: { gap: MAP_GAP.between, paddingHorizontal: MAP_GAP.edge },
 });

@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { Modal, Pressable, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useServices } from "../../contexts/ServicesContext";
+import { useBriefly } from "../../hooks/useBriefly";
 import { useWhileFocused } from "../../hooks/useWhileFocused";
 import { useWords } from "../../hooks/useWords";
 import { Button, RoundButton } from "../ui";
@@ -12,6 +14,13 @@ export function TouchLock(): ReactNode {
   const { system } = useServices().device;
   const { t } = useWords();
   const [locked, setLocked] = useState(false);
+  // The button would hide the figures for the whole ride, so it shows only after a touch.
+  const [touched, touch] = useBriefly();
+  const { bottom } = useSafeAreaInsets();
+  function lock(): void {
+    setLocked(true);
+    touch();
+  }
   const unlock = (): void => setLocked(false);
   useWhileFocused(() => system.keepAwake());
   return (
@@ -20,7 +29,7 @@ export function TouchLock(): ReactNode {
         icon={locked ? "lock-closed" : "lock-open-outline"}
         label={t("map.lock")}
         active={locked}
-        onPress={() => setLocked(true)}
+        onPress={lock}
       />
       {locked && (
         <Modal
@@ -30,16 +39,23 @@ export function TouchLock(): ReactNode {
           aria-label={t("map.lock")}
           onRequestClose={unlock}
         >
-          <View style={styles.cover}>
+          <Pressable
+            accessible={false}
+            focusable={false}
+            style={[styles.cover, { paddingBottom: bottom + 24 }]}
+            onPressIn={touch}
+          >
             <Button
               large
               icon="lock-closed"
               label={t("map.unlock")}
               delayLongPress={UNLOCK_MS}
+              style={!touched && styles.hidden}
+              onPressIn={touch}
               onLongPress={unlock}
               onAccessibilityTap={unlock}
             />
-          </View>
+          </Pressable>
         </Modal>
       )}
     </>
@@ -47,5 +63,7 @@ export function TouchLock(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cover: { flex: 1, alignItems: "center", justifyContent: "flex-end", paddingBottom: 24 },
+  cover: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
+  // Any fainter, and iOS would pass it over for touches and for VoiceOver.
+  hidden: { opacity: 0.02 },
 });

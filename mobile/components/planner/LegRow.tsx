@@ -4,7 +4,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useColors } from "../../contexts/ThemeContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
-import { Label, layout, RoundButton } from "../ui";
+import { Button, Label, layout, RoundButton } from "../ui";
 
 /** The leg that ends at a waypoint. */
 export function LegRow({ end }: { end: number }): ReactNode {
@@ -14,26 +14,23 @@ export function LegRow({ end }: { end: number }): ReactNode {
   const { leg, problem } = legs[end - 1] ?? {};
   const straight = waypoints[end]?.straight;
   const ends = { from: end, to: end + 1 };
-  const figures = [leg && format.distance(leg.line.lengthM), straight && t("planner.straight")];
   return (
     <View style={[layout.row, styles.leg, { borderColor: useColors().secondary }]}>
       <Label kind="small" tone={problem ? "danger" : "muted"} style={layout.fill}>
-        {problem ? t("planner.legFailed", ends) : figures.filter(Boolean).join(" · ")}
+        {problem ? t("planner.legFailed", ends) : leg && format.distance(leg.line.lengthM)}
       </Label>
+      <Button
+        kind={straight ? "brand" : "quiet"}
+        label={t("planner.straight")}
+        aria-label={t(straight ? "planner.followTrails" : "planner.makeStraight", ends)}
+        onPress={() => planner.change(end, { straight: !straight })}
+      />
       <RoundButton
         kind="inset"
         icon="add"
         tone="secondary"
         label={t("planner.insert", ends)}
         onPress={() => planner.insert(end)}
-      />
-      <RoundButton
-        kind="inset"
-        icon="resize"
-        tone="secondary"
-        active={straight}
-        label={t(straight ? "planner.followTrails" : "planner.makeStraight", ends)}
-        onPress={() => planner.change(end, { straight: !straight })}
       />
     </View>
   );

@@ -1,12 +1,14 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { PlannedCourse } from "@twotrack/core/routing/course";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import { PanelButton } from "../map/Panel";
 import { CourseFigures } from "../routes/CourseFigures";
-import { Button, Label, Loading, Notice, Row } from "../ui";
+import { Button, Label, layout, Loading, Notice, Row } from "../ui";
 import { TripButton } from "../vehicles/TripButton";
 
 /** A signal or a download may put these right. */
@@ -36,7 +38,10 @@ function RoutedPlan({ course }: { course: PlannedCourse }): ReactNode {
           ? t("planner.unknownAccess", { metres: course.unknownAccessM })
           : t("planner.lawDecides")}
       </Label>
-      <Button icon="bookmark" label={t("planner.save")} onPress={askName} />
+      <View style={layout.row}>
+        <PanelButton icon="list" label={t("planner.waypoints")} />
+        <Button large icon="bookmark" label={t("planner.save")} style={layout.fill} onPress={askName} />
+      </View>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import { SpareChart } from "../routes/CourseFigures";
 import { Button, disc, Label, layout, RoundButton } from "../ui";
 import { FirstFew } from "../ui/FirstFew";
 import { LegRow } from "./LegRow";
@@ -54,16 +55,16 @@ function WaypointRow({ index }: { index: number }): ReactNode {
 export function WaypointList(): ReactNode {
   const { planner } = useServices();
   const { t } = useWords();
-  const { waypoints } = useWatch(planner);
+  const { waypoints, course } = useWatch(planner);
   return (
     <>
-      <View style={styles.tools}>
+      <View style={layout.wrap}>
         <Button
           kind="quiet"
           icon="swap-vertical"
           label={t("planner.reverse")}
           disabled={waypoints.length < 2}
-          style={styles.tool}
+          style={layout.grow}
           onPress={() => planner.reverse()}
         />
         <Button
@@ -71,7 +72,7 @@ export function WaypointList(): ReactNode {
           icon="sync"
           label={t("planner.closeLoop")}
           disabled={!planner.isOpenEnded}
-          style={styles.tool}
+          style={layout.grow}
           onPress={() => planner.closeLoop()}
         />
       </View>
@@ -88,6 +89,7 @@ export function WaypointList(): ReactNode {
           </Fragment>
         )}
       />
+      {course && <SpareChart geometry={course.geometry} />}
       <Button kind="quiet" icon="close" label={t("planner.clear")} onPress={() => planner.clear()} />
     </>
   );
@@ -95,6 +97,4 @@ export function WaypointList(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { gap: 8 },
-  tools: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  tool: { flexGrow: 1 },
 });

@@ -10,13 +10,17 @@ import { Button, Card, Label, layout, RoundButton, Stats } from "../ui";
 function StartCard(): ReactNode {
   const { t } = useWords();
   const { start } = useRecordingActions();
-  if (useWatch(useServices().locator, ({ foreground }) => foreground === "refused")) return null;
+  const { locator } = useServices();
+  const onScreenOnly = useWatch(locator, ({ background }) => background === "refused");
+  if (useWatch(locator, ({ foreground }) => foreground === "refused")) return null;
   return (
     <Card floating>
       <Button large kind="danger" icon="radio-button-on" label={t("recording.start")} onPress={start} />
-      <Label kind="small" tone="muted" centred>
-        {t("recording.startHint")}
-      </Label>
+      {!onScreenOnly && (
+        <Label kind="small" tone="muted" centred>
+          {t("recording.startHint")}
+        </Label>
+      )}
     </Card>
   );
 }

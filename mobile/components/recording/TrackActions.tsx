@@ -3,25 +3,22 @@ import type { Track } from "@twotrack/core/contract/track";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "../../constants/theme";
-import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useWords } from "../../hooks/useWords";
 import { Failure, IconBadge, type IconName, Label, Touchable } from "../ui";
 
-export function TrackActions({ track }: { track: Track }): ReactNode {
-  const { tracks, trackUses } = useServices();
+export function TrackActions({ track, onDelete }: { track: Track; onDelete: () => void }): ReactNode {
+  const { trackUses } = useServices();
   const { t } = useWords();
   const navigation = useNavigation();
-  const ask = useAsk();
   const { run, busy, problem } = useAttempt();
-  const { id, name } = track;
   const actions: { label: string; icon: IconName; tone: Tone; act: () => unknown }[] = [
     {
       label: t("tracks.video"),
       icon: "film",
       tone: "secondary",
-      act: () => navigation.navigate("Video", { trackId: id }),
+      act: () => navigation.navigate("Video", { trackId: track.id }),
     },
     { label: t("tracks.export"), icon: "share-outline", tone: "primary", act: () => trackUses.exportGpx(track) },
     {
@@ -30,12 +27,7 @@ export function TrackActions({ track }: { track: Track }): ReactNode {
       tone: "success",
       act: async () => navigation.navigate("Route", { id: (await trackUses.saveAsRoute(track)).id }),
     },
-    {
-      label: t("tracks.rename"),
-      icon: "create-outline",
-      tone: "muted",
-      act: () => ask.name({ title: t("tracks.renameQuestion"), initial: name, act: (to) => tracks.rename(id, to) }),
-    },
+    { label: t("common.delete"), icon: "trash-outline", tone: "danger", act: onDelete },
   ];
   return (
     <>

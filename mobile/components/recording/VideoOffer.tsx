@@ -4,8 +4,10 @@ import { HIDDEN_ENDS_M } from "@twotrack/core/recording/filmed";
 import { type ReactNode, useState } from "react";
 import { useServices } from "../../contexts/ServicesContext";
 import { useAttempt } from "../../hooks/useAttempt";
+import { useShortWindow } from "../../hooks/useLowWindow";
 import { useWords } from "../../hooks/useWords";
 import { Button, Card, Failure, Label, Row, ToggleRow } from "../ui";
+import { FlyoverPicture } from "./FlyoverPicture";
 
 /** `failure` is why the last video of this track came to nothing. */
 export function VideoOffer({ trackId, failure }: { trackId: string; failure?: Problem }): ReactNode {
@@ -13,12 +15,12 @@ export function VideoOffer({ trackId, failure }: { trackId: string; failure?: Pr
   const { t, format } = useWords();
   const [hideEnds, setHideEnds] = useState(true);
   const { run, busy, problem = failure } = useAttempt();
+  const short = useShortWindow();
   return (
     <>
       <Card>
+        {!short && <FlyoverPicture />}
         <Row icon="film" tone="secondary" title={t("video.pitch")} description={t("video.pitchHint")} />
-      </Card>
-      <Card>
         <ToggleRow
           icon="eye-off"
           title={t("video.hideEnds")}

@@ -5,19 +5,21 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RADIUS, SOLID } from "../../constants/theme";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
+import { useLowWindow } from "../../hooks/useLowWindow";
 import { useWords } from "../../hooks/useWords";
 import { type Video, videoPath } from "../../services/recording/videos";
 import { Button, layout, RoundButton } from "../ui";
 
-/** What the header and the buttons take of the screen's height. */
-const AROUND = 250;
+/** What the header takes of the screen's height, with the buttons below the video or beside it. */
+const AROUND = { below: 250, beside: 120 };
 
 export function VideoPreview({ video }: { video: Video }): ReactNode {
   const { videos, device } = useServices();
   const { t } = useWords();
   const ask = useAsk();
   const focused = useIsFocused();
-  const height = clamp(useWindowDimensions().height - AROUND, 180, 580);
+  const low = useLowWindow();
+  const height = clamp(useWindowDimensions().height - AROUND[low ? "beside" : "below"], 180, 580);
 
   function askRemove(): void {
     const choices = [{ label: t("common.delete"), danger: true, act: () => videos.remove(video.trackId) }];
@@ -25,11 +27,11 @@ export function VideoPreview({ video }: { video: Video }): ReactNode {
   }
 
   return (
-    <>
+    <View style={low ? layout.row : layout.stack}>
       <View style={[styles.frame, { height, width: (height * 9) / 16 }]}>
         {focused && <device.VideoPlayer uri={device.files.uri(videoPath(video))} label={t("video.preview")} />}
       </View>
-      <View style={layout.row}>
+      <View style={[layout.row, low && layout.fill]}>
         <RoundButton
           kind="inset"
           large
@@ -46,7 +48,7 @@ export function VideoPreview({ video }: { video: Video }): ReactNode {
           onPress={() => videos.share(video)}
         />
       </View>
-    </>
+    </View>
   );
 }
 

@@ -1,16 +1,21 @@
 import { climbOf } from "@twotrack/core/geo/climb";
 import type { LinePoint } from "@twotrack/core/geo/point";
 import { type ReactNode, useMemo } from "react";
-import { useLowWindow } from "../../hooks/useLowWindow";
+import { useShortWindow } from "../../hooks/useLowWindow";
 import { useWords } from "../../hooks/useWords";
 import { Stats } from "../ui";
 import { HeightChart } from "./HeightChart";
 
-/** In a low window the chart gives way to the panel's main button. */
+/** The chart, for a panel's details, wherever `CourseFigures` has left it out. */
+export function SpareChart({ geometry }: { geometry: LinePoint[] }): ReactNode {
+  return useShortWindow() && <HeightChart geometry={geometry} />;
+}
+
+/** In a short window the chart gives way to the map. */
 export function CourseFigures({ geometry, distanceM }: { geometry: LinePoint[]; distanceM: number }): ReactNode {
   const { t, format } = useWords();
   const { ascentM, descentM } = useMemo(() => climbOf(geometry), [geometry]);
-  const low = useLowWindow();
+  const short = useShortWindow();
   return (
     <>
       <Stats
@@ -20,7 +25,7 @@ export function CourseFigures({ geometry, distanceM }: { geometry: LinePoint[]; 
           { icon: "trending-down", tone: "warning", label: t("route.descent"), value: format.height(descentM) },
         ]}
       />
-      {!low && <HeightChart geometry={geometry} />}
+      {!short && <HeightChart geometry={geometry} />}
     </>
   );
 }

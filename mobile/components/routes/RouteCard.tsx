@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { RouteSummary } from "@twotrack/core/contract/route";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { SyncBadge } from "../cloud/SyncBadge";
-import { Card, layout, RoundButton, Row } from "../ui";
+import { Card, RoundButton, Row } from "../ui";
 import { RouteActions } from "./RouteActions";
 
 interface RouteCardProps {
@@ -24,28 +23,23 @@ export function RouteCard({ route, unfolded, onFold }: RouteCardProps): ReactNod
   const notes = [format.date(updatedAt), shown && t("route.onMap")].filter(Boolean).join(" · ");
   return (
     <Card>
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          <Row
-            icon={source === "gpx" ? "document-text" : "trail-sign"}
-            tone="secondary"
-            title={name}
-            description={`${figures}\n${notes}`}
-            onPress={() => navigation.navigate("Route", { id })}
-          >
-            {false}
-          </Row>
-        </View>
-        <RoundButton
-          kind="inset"
-          icon={unfolded ? "chevron-up" : "ellipsis-horizontal"}
-          label={t("route.actions", { name })}
-          aria-expanded={unfolded}
-          onPress={() => onFold(!unfolded)}
-        />
-      </View>
-      <SyncBadge route={route} />
-      {unfolded && <RouteActions route={route} onDone={() => onFold(false)} />}
+      <Row
+        icon={source === "gpx" ? "document-text" : "trail-sign"}
+        tone="secondary"
+        title={name}
+        description={`${figures}\n${notes}`}
+        onPress={() => navigation.navigate("Route", { id })}
+        button={
+          <RoundButton
+            kind="inset"
+            icon={unfolded ? "chevron-up" : "ellipsis-horizontal"}
+            label={t("route.actions", { name })}
+            aria-expanded={unfolded}
+            onPress={() => onFold(!unfolded)}
+          />
+        }
+      />
+      {unfolded ? <RouteActions route={route} onDone={() => onFold(false)} /> : <SyncBadge route={route} />}
     </Card>
   );
 }

@@ -8,9 +8,9 @@ import { useMapOptions } from "../../hooks/useMapOptions";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import type { Viewpoint } from "../../services/maps/viewpoint";
-import { Label } from "../ui";
+import { Icon, Label } from "../ui";
 
-const LONGEST_BAR = 96;
+const LONGEST_BAR = 64;
 const UNITS = {
   metric: [
     { name: "km", metres: 1000 },
@@ -22,11 +22,13 @@ const UNITS = {
   ],
 };
 
-/** The scale bar, and the credits that the map's licences ask for. */
-export function MapScale({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
+/** The scale bar, the credits that the map's licences ask for, and a mark while there is no signal. */
+export function MapFooter({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   const { t, format } = useWords();
   const { text, card } = useColors();
-  const { source } = useWatch(useServices().satellite);
+  const { satellite, connection } = useServices();
+  const { source } = useWatch(satellite);
+  const { online } = useWatch(connection);
   const photographic = useMapOptions().layers.base === "satellite";
   const mostM = LONGEST_BAR * useWatch(viewpoint, ({ view }) => Number(metresPerPoint(view).toPrecision(3)));
   const [long, short] = UNITS[format.units];
@@ -43,6 +45,11 @@ export function MapScale({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
       </View>
       <Label kind="tiny">{t("map.attribution")}</Label>
       {photographic && source ? <Label kind="tiny">{source.attribution}</Label> : null}
+      {!online && (
+        <View accessible role="img" aria-label={t("common.noSignal")}>
+          <Icon name="cloud-offline" size={13} />
+        </View>
+      )}
     </View>
   );
 }
@@ -50,12 +57,15 @@ export function MapScale({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
 const styles = StyleSheet.create({
   plate: {
     alignSelf: "flex-start",
-    maxWidth: 240,
-    gap: 2,
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 10,
+    minHeight: 18,
     paddingHorizontal: 7,
-    paddingVertical: 4,
-    borderRadius: 8,
-    pointerEvents: "none",
+    paddingVertical: 2,
+    borderRadius: 9,
   },
   scale: { flexDirection: "row", alignItems: "center", gap: 6 },
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0 },
