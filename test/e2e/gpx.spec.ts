@@ -1,16 +1,6 @@
 import { readFile } from "node:fs/promises";
+import { gpxText, gpxTrack, openWithTwotrack } from "./support/routes";
 import { expect, test } from "./support/test";
-
-function gpxText(body: string, version = "1.1") {
-  return `<?xml version="1.0"?><gpx version="${version}" xmlns="http://www.topografix.com/GPX/1/1">${body}</gpx>`;
-}
-
-/** Part of a line north over the island, with a point every 55 m. */
-function track(name: string, from: number, to: number) {
-  const steps = Array.from({ length: Math.abs(to - from) + 1 }, (_, i) => from + i * Math.sign(to - from));
-  const points = steps.map((step) => `<trkpt lat="${44.55 + step / 2000}" lon="-24.68"><ele>${3 * step}</ele></trkpt>`);
-  return `<trk><name>${name}</name><trkseg>${points.join("\n")}</trkseg></trk>`;
-}
 
 async function importFile(app, text: string) {
   await app.tab("Routes");
@@ -27,7 +17,7 @@ async function routeAction(app, name: string) {
 test("acceptance 3: an imported file is exported with the same number of points", async ({ app }) => {
   await importFile(
     app,
-    gpxText(`<wpt lat="44.57" lon="-24.68"><name>Camp &amp; well</name></wpt>${track("North", 0, 149)}`),
+    gpxText(`<wpt lat="44.57" lon="-24.68"><name>Camp &amp; well</name></wpt>${gpxTrack("North", 0, 149)}`),
   );
   const [download] = await Promise.all([app.page.waitForEvent("download"), routeAction(app, "Export GPX")]);
   const exported = await readFile(await download.path(), "utf8");
@@ -38,7 +28,7 @@ test("acceptance 3: an imported file is exported with the same number of points"
 });
 
 test("acceptance 4: a corrupt file shows the message and creates no route", async ({ app }) => {
-  await importFile(app, gpxText(track("North", 0, 400)).slice(0, -200));
+  await importFile(app, gpxText(gpxTrack("North", 0, 400)).slice(0, -200));
   await expect(app.text(/^This file is not a readable GPX track\. Its XML is damaged/)).toBeVisible();
   await app.shot("gpx-refused");
   await app.tap("Back");
@@ -46,7 +36,10 @@ test("acceptance 4: a corrupt file shows the message and creates no route", asyn
 });
 
 test("the tracks of a converted file are joined, and the route is trimmed and split into days", async ({ app }) => {
-  await importFile(app, gpxText(track("Second", 150, 60) + track("First", 0, 50) + track("Spur", 20, 30), "1.0"));
+  await importFile(
+    app,
+    gpxText(gpxTrack("Second", 150, 60) + gpxTrack("First", 0, 50) + gpxTrack("Spur", 20, 30), "1.0"),
+  );
   await app.tap("Convert to GPX 1.1");
   await app.page.getByRole("checkbox", { name: "Spur" }).click();
   await app.shot("gpx-pick");
@@ -79,10 +72,7 @@ test("a file of waypoints from another app is routed through", async ({ app, ser
   const text = gpxText(
     server.samples.route.waypoints.map(({ lat, lon }) => `<wpt lat="${lat}" lon="${lon}"/>`).join(""),
   );
-  await app.page.evaluate((text) => {
-    const file = { name: "Places.gpx", size: text.length, read: async () => new TextEncoder().encode(text) };
-    window.simulator.phone.otherApps.openWith(file);
-  }, text);
+  await openWithTwotrack(app, text);
   await app.tap("Route through them");
   await expect(app.button("Save route")).toBeVisible();
   expect(parseFloat(await app.figure("Distance"))).toBeGreaterThan(9);

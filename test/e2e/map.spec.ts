@@ -91,6 +91,6 @@ test("the demo is labelled, and its simulator drives the sample route, strays an
   await expect(page.getByTestId("remaining")).not.toHaveText(remaining);
   await page.getByLabel("Stray").check();
   await expect(page.getByTestId("next-step")).toContainText("Off track");
-  await expect(app.text("No signal")).toBeVisible();
+  await expect(page.getByRole("img", { name: "No signal" })).toBeVisible();
   expect(app.errors).toEqual([]);
 });

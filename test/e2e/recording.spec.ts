@@ -9,13 +9,6 @@ async function startRecording(app: App) {
   await expect(app.button("Pause")).toBeVisible();
 }
 
-function refuse(app: App, reach: string) {
-  return app.page.evaluate((reach) => {
-    const { phone } = window.simulator;
-    phone.inSettings(() => phone.receiver.permissions[reach].set("refused"));
-  }, reach);
-}
-
 function drive(app: App, line: object[], speed: number) {
   return app.page.evaluate(([line, speed]) => window.simulator.phone.vehicle.drive(line, speed), [line, speed]);
 }
@@ -64,7 +57,7 @@ test("a recording takes waypoints, survives a relaunch, warns, and leads back", 
   await app.shot("recording");
 
   await app.tap("Pause");
-  await refuse(app, "background");
+  await app.refuseLocation("background");
   await expect(app.text("Recording stops when the screen locks")).toBeVisible();
   await app.shot("recording-paused");
   await app.tap("Resume");
@@ -74,7 +67,7 @@ test("a recording takes waypoints, survives a relaunch, warns, and leads back", 
 });
 
 test("without location, recording leads to Settings", async ({ app }) => {
-  await refuse(app, "foreground");
+  await app.refuseLocation("foreground");
   await app.tap("Record");
   await app.tap("Open Settings");
   expect(await app.heard()).toContain("opened: Settings");

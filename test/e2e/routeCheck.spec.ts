@@ -1,20 +1,7 @@
+import { saveSamples } from "./support/routes";
 import { expect, test } from "./support/test";
 
 const VIEW = { lat: 44.585, lon: -24.68 };
-
-/** Saves the sample tour, and the same line as an import that goes on across country. */
-function saveSamples(app, { waypoints }) {
-  return app.page.evaluate(async (waypoints) => {
-    const { planner, routes } = window.simulator.services;
-    planner.begin(waypoints);
-    await planner.route();
-    const { course } = planner.state;
-    planner.begin([]);
-    await routes.save({ ...course, name: "Fell tour", source: "planned" });
-    const geometry = [...course.geometry, { lat: 44.66, lon: -24.7 }];
-    await routes.save({ ...course, geometry, waypoints: [], name: "Côte track", source: "gpx" });
-  }, waypoints);
-}
 
 test("a plan is for the chosen vehicle and date, and its legs can be edited", async ({ app, server }) => {
   const { page } = app;
@@ -62,8 +49,8 @@ test("a plan is for the chosen vehicle and date, and its legs can be edited", as
   await app.shot("legs");
 });
 
-test("the check says what it could not check, and shows a finding on the map", async ({ app, server }) => {
-  await saveSamples(app, server.samples.route);
+test("the check says what it could not check, and shows a finding on the map", async ({ app }) => {
+  await saveSamples(app);
   await app.tab("Routes");
   await app.tap(/^Côte track/);
   await expect(app.button(/km not checked/)).toBeVisible();
@@ -82,8 +69,8 @@ test("the check says what it could not check, and shows a finding on the map", a
   await app.shot("finding");
 });
 
-test("routes are searched, renamed, shown together on the map and deleted from the list", async ({ app, server }) => {
-  await saveSamples(app, server.samples.route);
+test("routes are searched, renamed, shown together on the map and deleted from the list", async ({ app }) => {
+  await saveSamples(app);
   await app.tab("Routes");
   const search = app.page.getByLabel("Search routes");
   await search.fill("cote");

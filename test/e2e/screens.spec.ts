@@ -1,36 +1,208 @@
+import { travel } from "@twotrack/core/geo/point";
+import { newUser } from "../support/accounts";
+import { found } from "../support/convoys";
+import { reserveEdge, trailWith } from "./support/layers";
+import { gpxText, gpxTrack, openWithTwotrack, saveSamples } from "./support/routes";
 import { expect } from "./support/test";
 import { starting, tour } from "./support/tour";
 
-tour(
-  "from the map to guidance",
-  async ({ app, server, words, look }) => {
-    await app.painted();
-    await look("map");
-    await app.tab(words.more.title);
-    await app.tap(starting(words.areas.title));
-    await app.tap(words.areas.draw);
-    await look("draw-area");
-    await app.tap(words.areas.download);
-    await look("area-name");
-    await app.answerName("Gullhaven", words.areas.download);
-    await look("areas");
-    await app.tap(words.common.back);
+tour("map, offline areas and search", async ({ app, words: { areas, common, map, more }, look }) => {
+  const { page } = app;
+  await app.painted();
+  await look("map");
+  await app.tap(map.layers.title);
+  await page.getByRole("switch", { name: map.layers.difficulty }).click();
+  await look("map-layers");
+  await app.tap(common.close);
 
-    await app.tab(words.route.title);
-    await look("routes");
-    await app.tap(words.map.plan);
-    await app.panTo({ lat: 44.56, lon: -24.67 }, 11);
-    for (const place of server.samples.route.waypoints) await app.tapMap(place);
+  await app.panTo({ lat: 44.58, lon: -24.6 }, 11);
+  await app.tab(more.title);
+  await app.tap(starting(areas.title));
+  await look("areas-empty");
+  await app.tap(areas.draw);
+  await expect(app.text(areas.covers)).toBeVisible();
+  await look("areas-draw");
+  await app.tap(areas.download);
+  await look("areas-name");
+  await app.signal(false);
+  await app.answerName("Gullhaven", areas.download);
+  await look("areas-waiting");
+  await app.signal(true);
+  await expect(app.text(areas.status.ready)).toBeAttached();
+  await app.tap(/^Gullhaven.* kB/);
+  await look("areas-one");
+  await app.tap(common.back);
+  await app.tap(areas.chooseCountry);
+  await look("areas-countries");
+  await app.tap(common.back);
+  await app.tap(common.back);
+
+  await app.signal(false);
+  await app.tab(map.title);
+  const track = await trailWith(app, "motor_vehicle:conditional", "Nov");
+  const edge = await reserveEdge(app);
+  for (const [name, place] of Object.entries({ track, reserve: { ...edge, lat: edge.lat - 0.0005 } })) {
+    await app.panTo(place, 17);
     await app.painted();
-    await look("planner");
-    await app.tap(words.planner.save);
-    await app.answerName("Gullhaven – Bracken Farm", words.common.save);
-    await look("route");
-    await app.tap(words.route.navigate);
-    await expect(app.page.getByTestId("remaining")).toBeVisible();
+    await app.tapMap(place);
+    await look(`map-tapped-${name}`);
+    await app.tap(common.close);
+  }
+  await app.tap(map.search.open);
+  await look("map-search");
+  await app.tap(map.kinds.fuel);
+  await look("map-search-results");
+  await app.tap(/^Gullhaven Fuel/);
+  await look("map-found");
+  await app.tap(common.close);
+  await app.panTo({ lat: 46, lon: -24 }, 12);
+  await app.tap(map.lock);
+  await look("map-locked-offline");
+});
+
+tour("planner, routes and the check", async ({ app, server, words: { check, common, map, planner, route }, look }) => {
+  const { page } = app;
+  await app.tab(route.title);
+  await look("routes-empty");
+  await app.tap(map.plan);
+  await look("planner-empty");
+  const add = (place) => page.evaluate((place) => window.simulator.services.planner.add(place), place);
+  for (const place of server.samples.route.waypoints) await add(place);
+  await expect(app.button(planner.save)).toBeInViewport({ ratio: 1 });
+  await look("planner");
+  await add({ lat: 44.72, lon: -24.7 });
+  await expect(app.button(planner.useStraight)).toBeInViewport();
+  await look("planner-failed");
+  await app.tap(common.undo);
+  await app.tap(starting(planner.options));
+  await look("planner-options");
+  await app.tap(new RegExp(planner.dateHint));
+  await look("planner-date");
+  await app.tap(common.cancel);
+  await app.tap(common.back);
+  await app.tap(planner.waypoints);
+  await app.button(planner.clear).click({ trial: true });
+  await look("planner-waypoints");
+  await app.tap(common.back);
+
+  await saveSamples(app);
+  await app.tap(starting(route.actions));
+  await look("routes");
+  await app.tap(/^Côte track/);
+  const verdict = app.button(starting(check.outcomes.partlyChecked));
+  await expect(verdict).toBeVisible();
+  await look("routes-one");
+  await verdict.click();
+  await page.getByRole("radio", { name: check.colourings.difficulty }).click();
+  await look("check");
+  await verdict.click();
+  await look("check-findings");
+  await app.tap(starting(check.steepest.up));
+  await look("check-finding");
+});
+
+tour("GPX import, join, trim and split", async ({ app, words: { areas, common, gpx, route }, look }) => {
+  await openWithTwotrack(app, gpxText(gpxTrack("Second", 150, 60) + gpxTrack("First", 0, 50), "1.0"));
+  await look("gpx-refused");
+  await app.tap(gpx.convert);
+  await look("gpx-pick");
+  await app.tap(gpx.join.action);
+  await look("gpx-join");
+  await app.tap(gpx.join.arrange);
+  await look("gpx-join-order");
+  await app.tap(gpx.join.save);
+  await app.answerName("Von Gullhaven über die Hochmoore nach Norden", common.save);
+  await app.tap(starting(route.actions));
+  await look("gpx-actions");
+  for (const [name, action] of Object.entries({
+    trim: gpx.trim.title,
+    split: gpx.split.title,
+    corridor: areas.alongRoute,
+  })) {
+    await app.tap(action);
+    await look(`gpx-${name}`);
+    await app.tap(common.back);
+  }
+});
+
+tour(
+  "navigation, alone and with everything at once",
+  async ({ app, server, words: { convoy, guide, map, route }, look }) => {
+    const { page } = app;
+    await saveSamples(app);
+    await app.tab(route.title);
+    await app.tap(/^Fell tour/);
+    await app.tap(route.navigate);
+    await look("guide-start");
     await app.driveGuidedRoute();
-    await app.pass(600);
-    await look("navigation");
+    await app.pass(150);
+    await look("guide");
+    await app.tap(guide.more);
+    await look("guide-details");
+    await app.tap(guide.more);
+
+    await fetch(`${server.url}/dev/weather/alerts/storm`, { method: "PUT" });
+    const { inviteCode: code } = (await found(await newUser(server.url))).convoy;
+    await page.evaluate(async (code) => {
+      const { convoys, weatherAlerts } = window.simulator.services;
+      await convoys.join({ code, nickname: "Sweep", vehicleLabel: "Enduro" });
+      await weatherAlerts.refresh();
+    }, code);
+    await fetch(`${server.url}/dev/weather/alerts/calm`, { method: "PUT" });
+    await look("guide-convoy");
+    await app.signal(false);
+    await page.evaluate(async () => {
+      const { convoys, sos } = window.simulator.services;
+      await sos.raise(convoys.state.ride);
+    });
+    await app.tap(convoy.sos.putAside);
+    await app.stray(150);
+    await app.pass(20);
+    await look("guide-crowded");
+    await app.tap(guide.more);
+    await app.tap(map.title);
+    await look("guide-crowded-map");
+    await app.tap(guide.resume);
+    await app.refuseLocation("foreground");
+    await look("guide-refused");
   },
-  ["light"],
+  ["small", "wide"],
+);
+
+tour(
+  "recording, tracks and video",
+  async ({ app, server, words: { common, more, recording, tracks, video }, look }) => {
+    const { start } = server.samples;
+    await app.tap(recording.record);
+    await look("recording-idle");
+    await app.tap(recording.start);
+    await expect(app.button(recording.pause)).toBeVisible();
+    const line = [start, travel(start, 20, 500), travel(start, 50, 1000)];
+    await app.page.evaluate((line) => window.simulator.phone.vehicle.drive(line, 15), line);
+    await app.pass(60);
+    await app.tap(recording.mark);
+    await app.pass(10);
+    await look("recording");
+    await app.tap(recording.pause);
+    await app.refuseLocation("background");
+    await app.signal(false);
+    await look("recording-warned");
+    await app.tap(recording.stop);
+    await look("recording-stop");
+    await app.tap(recording.save);
+    await look("recording-track");
+    await app.tap(tracks.video);
+    await look("recording-video-offer");
+    await app.tap(video.make);
+    await look("recording-video-waiting");
+    await app.tap(common.cancel);
+    await app.tap(common.back);
+    await app.tap(common.back);
+    await app.tab(more.title);
+    await app.tap(starting(tracks.title));
+    await look("recording-tracks");
+    await app.refuseLocation("foreground");
+    await app.tap(tracks.record);
+    await look("recording-refused");
+  },
 );

@@ -48,6 +48,13 @@ export class App {
     return this.page.evaluate((on) => window.simulator.phone.signal.set(on), on);
   }
 
+  refuseLocation(reach: "foreground" | "background") {
+    return this.page.evaluate((reach) => {
+      const { phone } = window.simulator;
+      phone.inSettings(() => phone.receiver.permissions[reach].set("refused"));
+    }, reach);
+  }
+
   place(place: Place) {
     return this.page.evaluate((place) => window.simulator.phone.vehicle.place(place), place);
   }
@@ -76,8 +83,10 @@ export class App {
     return this.page.getByTestId("map").filter({ visible: true }).last();
   }
 
-  panTo(place: Place, zoom: number) {
-    return this.map.evaluate((host, [place, zoom]) => host.map.panTo(place, zoom), [place, zoom]);
+  async panTo(place: Place, zoom: number) {
+    await this.map.evaluate((host, [place, zoom]) => host.map.panTo(place, zoom), [place, zoom]);
+    // Until the next frame is drawn, `pixelOf` answers for the old view.
+    await this.page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))));
   }
 
   async pixelOf(place: Place): Promise<[number, number]> {
@@ -140,7 +149,7 @@ export class App {
   /** Saves a screenshot when `SHOTS_DIR` is set. */
   async shot(name: string) {
     if (!process.env.SHOTS_DIR) return;
-    await this.page.waitForTimeout(1200);
+    await this.page.waitForTimeout(700);
     await this.page.screenshot({ path: `${process.env.SHOTS_DIR}/${name}.png` });
   }
 

@@ -53,6 +53,10 @@ export function layoutFaults(): string[] {
     }
   }
 
+  // To reach a control, Playwright also scrolls views that no finger can.
+  for (const view of root.querySelectorAll("div"))
+    if (view.scrollTop > 0 && getComputedStyle(view).overflowY === "hidden") view.scrollTop = 0;
+
   for (const control of root.querySelectorAll(CONTROLS))
     if (shown(control)) inspect(control, control.getBoundingClientRect());
 
@@ -62,8 +66,10 @@ export function layoutFaults(): string[] {
     const label = text.parentElement;
     if (!/\p{L}|\d/u.test(text.textContent) || !shown(label)) continue;
     range.selectNode(text);
-    // A label that ends in an ellipsis is cut on purpose.
-    inspect(label, (getComputedStyle(label).overflowX === "visible" ? range : label).getBoundingClientRect());
+    // A label that may end in an ellipsis is cut on purpose.
+    const clamped = getComputedStyle(label).overflowX !== "visible";
+    inspect(label, (clamped ? label : range).getBoundingClientRect());
+    if (clamped) continue;
     for (const { 0: word, index } of text.textContent.matchAll(/(?<![\p{L}\d])\p{L}{3,30}(?![\p{L}\d])/gu)) {
       range.setStart(text, index);
       range.setEnd(text, index + word.length);
