@@ -104,3 +104,8 @@ a {
   text-align: center;
   text-decoration: none;
 }
+
+code {
+  font-size: 28px;
+  font-weight: 700;
+}

@@ -1,11 +1,11 @@
 import { CLOUD_LIMITS, type Replacing } from "@twotrack/core/contract/cloudRoute";
 import type { RequestHandler, Response } from "express";
-import { z } from "zod";
 import { transaction } from "../config/database";
 import type { Context } from "../context";
 import type { BodyHandler } from "../middlewares/body";
 import { Refusal } from "../middlewares/errors";
 import { userOf } from "../middlewares/identity";
+import { idFrom } from "../middlewares/params";
 import {
   findRouteJson,
   listRoutes,
@@ -19,9 +19,7 @@ import { enforceLimit } from "../services/premium";
 import { offLoop } from "../work/offLoop";
 
 function keyOf(response: Response): RouteKey {
-  const id = z.uuid().safeParse(response.req.params.id).data;
-  if (!id) throw new Refusal(404, "common.notFound");
-  return { ownerId: userOf(response).id, id };
+  return { ownerId: userOf(response).id, id: idFrom(response.req.params.id) };
 }
 
 export function showCloudList({ pool }: Context): RequestHandler {

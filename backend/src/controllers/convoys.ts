@@ -2,11 +2,11 @@ import type { Convoy, Join, NewConvoy } from "@twotrack/core/contract/convoy";
 import { loadOnce } from "@twotrack/core/work/loadOnce";
 import type { RequestHandler } from "express";
 import type { PoolClient } from "pg";
-import { z } from "zod";
 import type { BodyHandler } from "../middlewares/body";
 import { Refusal } from "../middlewares/errors";
 import { userOf } from "../middlewares/identity";
 import { packJson, sendPacked } from "../middlewares/packedJson";
+import { idFrom } from "../middlewares/params";
 import { routeJsonOf, routeStampFor, setEmergencyNumber, setInviteCode, setRoute } from "../models/convoy/convoys";
 import { seatsOf } from "../models/convoy/members";
 import * as leading from "../services/convoy/leading";
@@ -16,11 +16,6 @@ import type { LiveContext } from "../socket/hub";
 import { offLoop } from "../work/offLoop";
 
 const REMEMBERED_ROUTES = 10;
-
-function convoyIdIn(params: Record<string, string>): string {
-  if (!z.uuid().safeParse(params.id).success) throw new Refusal(404, "common.notFound");
-  return params.id.toLowerCase();
-}
 
 export function listSeats({ pool }: LiveContext): RequestHandler {
   return async (_request, response) => void response.json(await seatsOf(pool, userOf(response).id));
@@ -42,7 +37,7 @@ export function join({ pool, hub }: LiveContext): BodyHandler<Join> {
 export function showRoute({ pool }: LiveContext): BodyHandler<void> {
   const packed = loadOnce<Buffer>(REMEMBERED_ROUTES);
   return async ({ params }, response) => {
-    const id = convoyIdIn(params);
+    const id = idFrom(params.id);
     const stamp = await routeStampFor(pool, id, userOf(response).id);
     if (!stamp) throw new Refusal(404, "common.notFound");
     await sendPacked(response, await packed(stamp, () => routeJsonOf(pool, id).then(packJson)));
@@ -56,7 +51,7 @@ function byLeader<Body>(
 ): (context: LiveContext) => RequestHandler<Record<string, string>> {
   return ({ pool, hub }) =>
     async ({ params, body: sent }, response) => {
-      const convoyId = convoyIdIn(params);
+      const convoyId = idFrom(params.id);
       const body = read ? await read(sent) : sent;
       await leading.asLeader(pool, convoyId, userOf(response).id, (client) => change(client, convoyId, body, params));
       announceChange(hub, convoyId);

@@ -1,5 +1,4 @@
 import { eventCodeSchema, eventInvitationSchema, type Registration } from "@twotrack/core/contract/event";
-import type { Language } from "@twotrack/core/contract/settings";
 import type { Request, RequestHandler, Response } from "express";
 import { z } from "zod";
 import type { Context } from "../context";
@@ -7,10 +6,11 @@ import type { BodyHandler } from "../middlewares/body";
 import { Refusal } from "../middlewares/errors";
 import { userOf } from "../middlewares/identity";
 import { sendPacked } from "../middlewares/packedJson";
+import { languageOf } from "../middlewares/params";
 import { deleteEvent, eventsOfUser, hasSpectators, setSpectators } from "../models/events";
 import { type EntryRequest, organisedEvent, visibleEvent } from "../services/events/access";
 import type { Boards } from "../services/events/boards";
-import { closedPage, invitationPage, livePage } from "../services/events/pages";
+import { closedPage, invitationPage, livePage } from "../services/pages";
 import { publish } from "../services/events/publishing";
 import { eventWithCode, register } from "../services/events/registration";
 import { packedEvent, packedLedger } from "../services/events/replies";
@@ -95,10 +95,6 @@ export function showInvitation({ pool }: Context): RequestHandler {
 export function enter({ pool }: Context): BodyHandler<Registration> {
   return async (request, response) =>
     response.json(await register(pool, userOf(response).id, codeOf(request), request.body));
-}
-
-function languageOf(request: Request): Language {
-  return request.acceptsLanguages("en", "de") === "de" ? "de" : "en";
 }
 
 export const showInvitationPage: RequestHandler = (request, response, next) =>

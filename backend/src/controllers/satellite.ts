@@ -1,17 +1,9 @@
 import { satelliteOfferSchema } from "@twotrack/core/contract/satellite";
 import type { RequestHandler } from "express";
-import { z } from "zod";
 import type { Context } from "../context";
 import { Refusal } from "../middlewares/errors";
+import { checked, tileSchema } from "../middlewares/params";
 import { SATELLITE_FRESH_S, satelliteTiles } from "../services/satelliteTiles";
-
-const indexSchema = z
-  .string()
-  .regex(/^\d{1,7}$/)
-  .transform(Number);
-const tileSchema = z
-  .object({ z: indexSchema, x: indexSchema, y: indexSchema })
-  .refine((tile) => Math.max(tile.x, tile.y) < 2 ** tile.z);
 
 export function describeSatellite({ satellite }: Context): RequestHandler {
   const offer = satelliteOfferSchema.parse({ source: satellite ?? null });
@@ -21,8 +13,7 @@ export function describeSatellite({ satellite }: Context): RequestHandler {
 export function sendSatelliteTile({ satellite, logger }: Context): RequestHandler {
   const tileAt = satellite && satelliteTiles(satellite);
   return async (request, response) => {
-    const tile = tileSchema.safeParse(request.params).data;
-    if (!tile) throw new Refusal(400, "common.badRequest");
+    const tile = checked(tileSchema, request.params);
     if (!tileAt || tile.z > satellite.maxZoom) throw new Refusal(404, "common.notFound");
     const found = await tileAt(tile).catch((error: Error) => {
       logger.warn(`The satellite source failed: ${error.message}`);

@@ -2,12 +2,12 @@ import { pipeline } from "node:stream/promises";
 import { loadOnce } from "@twotrack/core/work/loadOnce";
 import type { Request, RequestHandler, Response } from "express";
 import type PgBoss from "pg-boss";
-import { z } from "zod";
 import { LARGE_BODIES } from "../config/bodies";
 import type { Context } from "../context";
 import { openQueue } from "../jobs/queue";
 import { Refusal } from "../middlewares/errors";
 import { userOf } from "../middlewares/identity";
+import { idFrom } from "../middlewares/params";
 import { eraseVideo, findVideo, readVideo, type VideoKey, videoSize } from "../models/videos";
 import { readLargeJson } from "../services/largeJson";
 import { orderVideo } from "../services/videoOrders";
@@ -15,9 +15,7 @@ import { orderVideo } from "../services/videoOrders";
 const PIECE_BYTES = 500_000;
 
 function keyOf({ params }: Request, response: Response): VideoKey {
-  const id = z.uuid().safeParse(params.id).data;
-  if (!id) throw new Refusal(404, "video.gone");
-  return { id, ownerId: userOf(response).id };
+  return { id: idFrom(params.id, "video.gone"), ownerId: userOf(response).id };
 }
 
 export function queueVideo(context: Context): RequestHandler {

@@ -3,6 +3,7 @@ import express, { type RequestHandler } from "express";
 import type { z } from "zod";
 import type { LargeBody } from "../config/bodies";
 import { Refusal } from "./errors";
+import { checked } from "./params";
 
 /** A controller behind `validBody` or `largeBody`. */
 export type BodyHandler<Body> = RequestHandler<Record<string, string>, unknown, Body>;
@@ -12,9 +13,7 @@ export function validBody(schema: z.ZodType, maxBytes: number = 4096): RequestHa
   const readJson = promisify(express.json({ limit: maxBytes }));
   return async (request, response, next) => {
     await readJson(request, response);
-    const { data, error } = schema.safeParse(request.body);
-    if (error) throw new Refusal(400, "common.badRequest", { field: error.issues[0].path.join(".") });
-    request.body = data;
+    request.body = checked(schema, request.body);
     next();
   };
 }

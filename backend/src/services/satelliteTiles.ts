@@ -1,6 +1,7 @@
 import { imageTypeOf } from "@twotrack/core/cartography/imageType";
 import { type Tile, tileKey } from "@twotrack/core/geo/tiles";
 import { loadOnce } from "@twotrack/core/work/loadOnce";
+import axios from "axios";
 import type { SatelliteSettings } from "../config/satellite";
 
 const MAX_TILE_BYTES = 1_000_000;
@@ -14,15 +15,13 @@ export interface SatelliteTile {
 
 async function fetchTile(template: string, tile: Tile): Promise<SatelliteTile | null> {
   const url = template.replace(/\{([zxy])\}/g, (_, axis: keyof Tile) => String(tile[axis]));
-  const { status, body } = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT_MS) });
-  const chunks: Uint8Array[] = [];
-  let length = 0;
-  for await (const chunk of body ?? []) {
-    if ((length += chunk.length) > MAX_TILE_BYTES) throw new Error("a tile was too large");
-    chunks.push(chunk);
-  }
+  const { status, data: bytes } = await axios.get<Buffer>(url, {
+    responseType: "arraybuffer",
+    maxContentLength: MAX_TILE_BYTES,
+    signal: AbortSignal.timeout(TIMEOUT_MS),
+    validateStatus: null,
+  });
   if (status === 404 || status === 204) return null;
-  const bytes = Buffer.concat(chunks);
   const type = status === 200 && imageTypeOf(bytes);
   if (!type) throw new Error(`status ${status} and no picture`);
   return { type, bytes };

@@ -1,4 +1,4 @@
-import { createHash, randomInt } from "node:crypto";
+import { createHash } from "node:crypto";
 import type { Language } from "@twotrack/core/contract/settings";
 import {
   CODE_LENGTH,
@@ -16,6 +16,7 @@ import { deleteSessionsOf } from "../models/sessions";
 import { type HashedCode, spendCode, storeCode, tryCode } from "../models/signInCodes";
 import { createAccount, ensureGuest, findAccount } from "../models/users";
 import type { Mail } from "./mailer";
+import { randomCode } from "./randomCode";
 import { fingerprint, openSession } from "./sessions";
 
 const CODE_MAILS: Record<Language, (code: string) => Omit<Mail, "to">> = {
@@ -43,7 +44,7 @@ export async function admitGuest(context: Context, { deviceId, secret, language 
 
 /** Never looks at the accounts, so that neither the reply nor its timing tells whether the address has one. */
 export async function sendCode(context: Context, { email, language }: CodeRequest): Promise<void> {
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
+  const code = randomCode("0123456789", CODE_LENGTH);
   await storeCode(context.pool, hashed(context, email, code));
   await context.mailer.send({ to: email, ...CODE_MAILS[language](code) }).catch((error: NodeJS.ErrnoException) => {
     // A mail server's own words may quote the address or the subject.

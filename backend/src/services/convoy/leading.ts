@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import type { NewConvoy, Seat } from "@twotrack/core/contract/convoy";
 import { INVITE_ALPHABET, INVITE_LENGTH } from "@twotrack/core/convoy/invite";
 import { allowsAnother, hasPremium } from "@twotrack/core/premium/limits";
@@ -16,9 +16,10 @@ import {
 } from "../../models/convoy/members";
 import { lockUser } from "../../models/users";
 import { enforceLimit } from "../premium";
+import { randomCode } from "../randomCode";
 
 export function newInviteCode(): string {
-  return Array.from({ length: INVITE_LENGTH }, () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)]).join("");
+  return randomCode(INVITE_ALPHABET, INVITE_LENGTH);
 }
 
 /** A repeat with the same id gives the same seat. */

@@ -1,4 +1,3 @@
-import { randomInt } from "node:crypto";
 import { type Event, EVENT_CODE_LENGTH, EVENT_CODE_LETTERS, EVENT_LIMITS } from "@twotrack/core/contract/event";
 import type { User } from "@twotrack/core/contract/user";
 import { allowsAnother } from "@twotrack/core/premium/limits";
@@ -9,17 +8,12 @@ import { fieldOf } from "../../models/eventEntries";
 import { countPublishedEvent, findEvent, insertEvent, replacePlan } from "../../models/events";
 import { lockUser } from "../../models/users";
 import { enforceLimit } from "../premium";
+import { randomCode } from "../randomCode";
 import { type EventRequest, requireOrganiser } from "./access";
 import type { SoundPlan } from "./plans";
 import { retally } from "./scoring";
 
 const CODE_TRIES = 5;
-
-function newCode(): string {
-  return Array.from({ length: EVENT_CODE_LENGTH }, () => EVENT_CODE_LETTERS[randomInt(EVENT_CODE_LETTERS.length)]).join(
-    "",
-  );
-}
 
 function targetsWith(earlier: string[], { targetIds }: SoundPlan): string[] {
   const targets = [...new Set([...earlier, ...targetIds])];
@@ -33,7 +27,11 @@ async function create(db: Database, organiser: User, id: string, plan: SoundPlan
   const free = allowsAnother("publishedEvents", organiser.eventsCreated, false);
   const facts = { id, organiserId: organiser.id, free, targets: targetsWith([], plan) };
   for (let tries = 0; tries < CODE_TRIES; tries++) {
-    const event = await insertEvent(db, { ...facts, code: newCode() }, plan.json);
+    const event = await insertEvent(
+      db,
+      { ...facts, code: randomCode(EVENT_CODE_LETTERS, EVENT_CODE_LENGTH) },
+      plan.json,
+    );
     if (event) return event;
   }
   throw new Refusal(503, "common.serverTrouble");

@@ -1,8 +1,9 @@
 import type { Standing } from "@twotrack/core/contract/score";
 import type { Language } from "@twotrack/core/contract/settings";
+import { appInvite, spacedCode } from "@twotrack/core/convoy/invite";
 import { appEventLink } from "@twotrack/core/scoring/links";
 import escapeHtml from "escape-html";
-import type { RankedEvent } from "./boards";
+import type { RankedEvent } from "./events/boards";
 
 const WORDS = {
   en: {
@@ -12,6 +13,10 @@ const WORDS = {
     invited: "You are invited to an event",
     open: "Open in Twotrack",
     orType: "Or type this code under Events in the app. You need no account.",
+    convoy: "You are invited to a convoy",
+    convoyCode: "Or type this code under Convoy in the app. You need no account.",
+    expired: "This invite is no longer valid",
+    askAgain: "Ask the convoy's leader for a new one.",
     empty: "Nobody has registered yet.",
     note: "Vehicles with no signal are still scoring. Their points appear when they sync.",
     closed: "These results are not public",
@@ -24,6 +29,10 @@ const WORDS = {
     invited: "Du bist zu einem Event eingeladen",
     open: "In Twotrack öffnen",
     orType: "Oder gib diesen Code in der App unter Events ein. Du brauchst kein Konto.",
+    convoy: "Du bist zu einem Konvoi eingeladen",
+    convoyCode: "Oder gib diesen Code in der App unter Konvoi ein. Du brauchst kein Konto.",
+    expired: "Diese Einladung gilt nicht mehr",
+    askAgain: "Bitte die Konvoileitung um eine neue.",
     empty: "Noch hat sich niemand angemeldet.",
     note: "Fahrzeuge ohne Empfang punkten weiter. Ihre Punkte erscheinen beim nächsten Abgleich.",
     closed: "Diese Wertung ist nicht öffentlich",
@@ -95,4 +104,14 @@ export function closedPage(language: Language): string {
 export function invitationPage(code: string, language: Language): string {
   const { invited, open, orType } = WORDS[language];
   return page(language, code, invited, `<a href="${appEventLink(code)}">${open}</a><p>${orType}</p>`, "");
+}
+
+export function convoyPage(name: string, code: string, language: Language): string {
+  const { convoy, open, convoyCode } = WORDS[language];
+  const content = `<a href="${appInvite(code)}">${open}</a><p>${convoyCode}</p><p><code>${spacedCode(code)}</code></p>`;
+  return page(language, name, convoy, content, "");
+}
+
+export function expiredInvitePage(language: Language): string {
+  return page(language, WORDS[language].expired, "Twotrack", `<p>${WORDS[language].askAgain}</p>`, "");
 }
