@@ -1,6 +1,4 @@
-import { config } from "dotenv";
-import { openPool } from "./src/config/database";
-import { consoleLogger } from "./src/config/logger";
+import { launch } from "./src/config/launch";
 import { readSatelliteSettings } from "./src/config/satellite";
 import { readEnvironment } from "./src/config/settings";
 import { readWeatherSources } from "./src/config/weather";
@@ -8,11 +6,7 @@ import { ffmpegConverter } from "./src/services/convoy/voiceConverter";
 import { smtpMailer } from "./src/services/mailer";
 import { startServer } from "./src/start";
 
-async function main(): Promise<void> {
-  config({ quiet: true });
-  const environment = readEnvironment(process.env);
-  const logger = consoleLogger("http");
-  const pool = openPool({ connectionString: environment.DATABASE_URL }, logger);
+await launch(readEnvironment, async (environment, { pool, logger }) => {
   const server = await startServer(
     {
       pool,
@@ -30,10 +24,5 @@ async function main(): Promise<void> {
     environment.PORT,
   );
   logger.info(`Listening on port ${server.port}`);
-  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void server.stop().then(() => pool.end()));
-}
-
-main().catch((error: Error) => {
-  console.error(error.message || error);
-  process.exit(1);
+  return server;
 });

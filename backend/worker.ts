@@ -1,18 +1,9 @@
-import { config } from "dotenv";
-import { openPool } from "./src/config/database";
-import { consoleLogger } from "./src/config/logger";
+import { launch } from "./src/config/launch";
 import { readWorkerEnvironment } from "./src/config/settings";
 import { startWorker } from "./src/jobs/start";
 
-try {
-  config({ quiet: true });
-  const { DATABASE_URL, MAPS_DIR } = readWorkerEnvironment(process.env);
-  const logger = consoleLogger("http");
-  const pool = openPool({ connectionString: DATABASE_URL }, logger);
-  const worker = await startWorker({ pool, logger, mapsDir: MAPS_DIR });
-  logger.info("Waiting for jobs");
-  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void worker.stop().then(() => pool.end()));
-} catch (error) {
-  console.error((error as Error).message || error);
-  process.exit(1);
-}
+await launch(readWorkerEnvironment, async ({ MAPS_DIR }, given) => {
+  const worker = await startWorker({ ...given, mapsDir: MAPS_DIR });
+  given.logger.info("Waiting for jobs");
+  return worker;
+});

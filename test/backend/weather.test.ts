@@ -207,7 +207,11 @@ test("the operator's settings are read, and wrong ones named", () => {
     radar: { url: "https://wms.example/ows?key=1", layer: "met:rain" },
     alertFeeds: [{ country: "AT", url: "https://a.example/?id=1" }, { url: "https://b.example/" }],
   });
-  expect(readWeatherSources({})).toEqual({ alertFeeds: [], refreshS: 60 });
+  for (const gap of [",", ", ", "; "])
+    expect(
+      readWeatherSources({ ALERT_FEEDS: `https://a.example/?at=1,2${gap}FR=https://b.example/` }).alertFeeds,
+    ).toEqual([{ url: "https://a.example/?at=1,2" }, { country: "FR", url: "https://b.example/" }]);
+  expect(readWeatherSources({ RADAR_WMS: "", WEATHER_REFRESH_S: " " })).toEqual({ alertFeeds: [], refreshS: 60 });
   expect(() => readWeatherSources({ RADAR_WMS: "https://wms.example/" })).toThrow("RADAR_WMS");
   expect(() => readWeatherSources({ ALERT_FEEDS: "QQ=https://a.example/" })).toThrow("ALERT_FEEDS");
 });

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { countryShapes } from "../services/weather/areas";
+import { readSettings } from "./settings";
 
 export interface RadarSource {
   url: string;
@@ -21,21 +22,20 @@ const feedSchema = z.object({
   country: z.string().refine(countryShapes, "must name countries by their two-letter codes").optional(),
 });
 
+/** A comma or a semicolon parts two feeds only where an address can't go on. */
+function feedsIn(list: string): { country?: string; url: string }[] {
+  const spaced = list.replace(/[,;](?=\s|$|(?:[a-z]{2}=)?https?:\/\/)/gi, " ");
+  return [...spaced.matchAll(/(?:([a-z]{2})=)?(\S+)/gi)].map(([, country, url]) => ({ country, url }));
+}
+
 const environmentSchema = z.object({
-  RADAR_WMS: addressSchema.regex(/#./, "must end in # and the layer's name").optional(),
-  ALERT_FEEDS: z.array(feedSchema),
+  RADAR_WMS: addressSchema.regex(/#./, "must end in # and the layer's name, and so needs quotes in .env").optional(),
+  ALERT_FEEDS: z.preprocess(feedsIn, z.array(feedSchema)).default([]),
   WEATHER_REFRESH_S: z.coerce.number().min(10).max(600).default(60),
 });
 
-/** Throws with a line for each setting that is wrong. */
 export function readWeatherSources(variables: NodeJS.ProcessEnv): WeatherSources {
-  const feeds = [...(variables.ALERT_FEEDS ?? "").matchAll(/(?:([A-Z]{2})=)?(\S+)/g)];
-  const { data, error } = environmentSchema.safeParse({
-    ...variables,
-    RADAR_WMS: variables.RADAR_WMS || undefined,
-    ALERT_FEEDS: feeds.map(([, country, url]) => ({ country, url })),
-  });
-  if (error) throw new Error(z.prettifyError(error));
+  const data = readSettings(environmentSchema, variables);
   const [url, layer] = data.RADAR_WMS?.split("#") ?? [];
   return {
     radar: url ? { url, layer } : undefined,
