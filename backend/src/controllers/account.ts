@@ -3,18 +3,12 @@ import type { RequestHandler } from "express";
 import { transaction } from "../config/database";
 import type { Context } from "../context";
 import type { BodyHandler } from "../middlewares/body";
-import { tokenOf, userOf } from "../middlewares/identity";
-import { prolongSession } from "../models/sessions";
+import { userOf } from "../middlewares/identity";
 import { deleteAccount, updateProfile } from "../models/users";
 import { redeemReceipt } from "../services/premium";
-import { fingerprint, sessionIdOf } from "../services/sessions";
+import { fingerprint } from "../services/sessions";
 
-export function showAccount(context: Context): RequestHandler {
-  return async (request, response) => {
-    await prolongSession(context.pool, sessionIdOf(context, tokenOf(request)));
-    response.json(userOf(response));
-  };
-}
+export const showAccount: RequestHandler = (_request, response) => void response.json(userOf(response));
 
 export function changeProfile({ pool }: Context): BodyHandler<Profile> {
   return async ({ body }, response) => void response.json(await updateProfile(pool, userOf(response).id, body));

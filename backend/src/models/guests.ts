@@ -1,7 +1,9 @@
 import pg from "pg";
-import type { Database } from "../config/database";
+import { type Database, transaction } from "../config/database";
 
 const UNIQUE_VIOLATION = "23505";
+const ABANDONED_BEFORE = "now() - interval '90 days'";
+const ERASED_AT_ONCE = 5000;
 
 /** False when another request has made an account of the guest meanwhile. */
 export async function lockGuest(client: Database, id: string): Promise<boolean> {
@@ -41,4 +43,21 @@ export async function mergeGuest(client: Database, guestId: string, accountId: s
       await unlessColliding(client, `UPDATE ${table} SET ${column} = $1 WHERE ctid = $2`, [accountId, ctid]);
   }
   await client.query("DELETE FROM users WHERE id = $1", [guestId]);
+}
+
+/** Only those who have no name and own nothing. A phone that comes back is refused its token, and gets another by itself. */
+export function eraseAbandonedGuests(pool: pg.Pool): Promise<void> {
+  return transaction(pool, async (client) => {
+    const ownsNothing = (await referencesToUsers(client)).map(
+      ({ table, column }) => `NOT EXISTS (SELECT FROM ${table} WHERE ${column} = users.id)`,
+    );
+    const abandoned = `email IS NULL AND display_name = '' AND created_at < ${ABANDONED_BEFORE}
+      AND NOT EXISTS (SELECT FROM sessions WHERE user_id = users.id AND used_at >= ${ABANDONED_BEFORE})
+      AND ${ownsNothing.join(" AND ")}`;
+    const { rows } = await client.query<{ id: string }>(
+      `SELECT id FROM users WHERE ${abandoned} LIMIT ${ERASED_AT_ONCE} FOR UPDATE SKIP LOCKED`,
+    );
+    // Asked again under the lock, since one of them may have joined a convoy during the first query.
+    await client.query(`DELETE FROM users WHERE id = ANY($1) AND ${abandoned}`, [rows.map(({ id }) => id)]);
+  });
 }

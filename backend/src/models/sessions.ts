@@ -3,6 +3,7 @@ import type { Database } from "../config/database";
 import { USER_FIELDS } from "./users";
 
 const MOST_SESSIONS = 20;
+const OPEN = "used_at > now() - interval '1 year'";
 
 /** Past the most that a user may have, the one unused for longest ends. */
 export async function insertSession(database: Database, userId: string): Promise<string> {
@@ -16,19 +17,21 @@ export async function insertSession(database: Database, userId: string): Promise
   return rows[0].id;
 }
 
+/** Also notes, once a day, that the session is in use. */
 export async function findSessionUser(database: Database, id: string): Promise<User | undefined> {
-  const { rows } = await database.query<User>(
-    `SELECT ${USER_FIELDS} FROM sessions JOIN users ON users.id = user_id
-     WHERE sessions.id = $1 AND used_at > now() - interval '1 year'`,
+  const { rows } = await database.query<User & { isStale: boolean }>(
+    `SELECT ${USER_FIELDS}, used_at < now() - interval '1 day' AS "isStale"
+     FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = $1 AND ${OPEN}`,
     [id],
   );
-  return rows[0];
+  if (!rows[0]) return undefined;
+  const { isStale, ...user } = rows[0];
+  if (isStale) await database.query("UPDATE sessions SET used_at = now() WHERE id = $1", [id]);
+  return user;
 }
 
-export async function prolongSession(database: Database, id: string): Promise<void> {
-  await database.query("UPDATE sessions SET used_at = now() WHERE id = $1 AND used_at < now() - interval '1 day'", [
-    id,
-  ]);
+export async function eraseLapsedSessions(database: Database): Promise<void> {
+  await database.query(`DELETE FROM sessions WHERE NOT ${OPEN}`);
 }
 
 export async function deleteSession(database: Database, id: string): Promise<void> {

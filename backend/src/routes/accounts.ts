@@ -21,7 +21,7 @@ export function accountRoutes(context: Context): Router {
     .post("/api/codes", rateLimited(context, "codes"), validBody(codeRequestSchema), ...mailRate, mailCode(context))
     .post("/api/session", rateLimited(context, "signIns"), validBody(signInSchema), startSession(context))
     .delete("/api/session", identified(context), endSession(context))
-    .get("/api/me", identified(context), showAccount(context))
+    .get("/api/me", identified(context), showAccount)
     .put("/api/me", identified(context), validBody(profileSchema), changeProfile(context))
     .delete("/api/me", signedIn(context), removeAccount(context))
     .put("/api/me/receipt", signedIn(context), receiptRate, validBody(receiptSchema, 65_536), takeReceipt(context));
