@@ -56,3 +56,8 @@ export interface ArrayKind<Typed> {
 export function viewAs<Typed>(Kind: ArrayKind<Typed>, section: Uint8Array): Typed {
   return new Kind(section.buffer as ArrayBuffer, section.byteOffset, section.length / Kind.BYTES_PER_ELEMENT);
 }
+
+/** Whatever a decoder trips over in a map file is damage. */
+export function asDamage(cause: unknown): AppError {
+  return cause instanceof AppError ? cause : new AppError("map.damaged", {}, { cause });
+}

@@ -5,6 +5,7 @@ import { hasCode } from "../contract/error";
 import type { Places } from "../contract/places";
 import { type Tile, tileKey } from "../geo/tiles";
 import { type LoadOnce, loadOnce } from "../work/loadOnce";
+import { asDamage } from "./container";
 import { TrailGraph } from "./graph";
 import { HeightGrid } from "./heights";
 import { decodePlaces } from "./places";
@@ -37,7 +38,7 @@ const decompress: DecompressFunc = async (buffer, compression) =>
 /** A map that the signal gave out on is a map that is not there, for now. */
 function nullIfOutOfReach(error: unknown): null {
   if (hasCode(error, "common.unreachable", "map.replaced")) return null;
-  throw error;
+  throw asDamage(error);
 }
 
 /** The one way in to the cells, for the map, the router and every other user. Each answer is null without a map. */

@@ -2,6 +2,7 @@ import { VectorTile, type VectorTileFeature } from "@mapbox/vector-tile";
 import { PbfReader } from "pbf";
 import type { Tile } from "../geo/tiles";
 import { getOrMake } from "../work/collections";
+import { asDamage } from "./container";
 import { geometriesOf, type Part, partsOf } from "./tileGeometry";
 
 export type Properties = Record<string, string | number | boolean>;
@@ -35,7 +36,11 @@ class StoredFeature implements TileFeature {
   }
 
   get parts(): Part[] {
-    return (this.decoded ??= partsOf(this.geometry));
+    try {
+      return (this.decoded ??= partsOf(this.geometry));
+    } catch (error) {
+      throw asDamage(error);
+    }
   }
 }
 
@@ -59,14 +64,18 @@ export class DecodedTile {
   layer(name: string): TileLayer | undefined {
     const layer = this.source.layers[name];
     if (!layer) return undefined;
-    const geometries = (this.geometries ??= geometriesOf(this.bytes)).get(name);
-    return getOrMake(this.layers, name, () => ({
-      tile: this.tile,
-      extent: layer.extent,
-      features: Array.from(
-        { length: layer.length },
-        (_, index) => new StoredFeature(layer.feature(index), geometries?.[index]),
-      ),
-    }));
+    try {
+      const geometries = (this.geometries ??= geometriesOf(this.bytes)).get(name);
+      return getOrMake(this.layers, name, () => ({
+        tile: this.tile,
+        extent: layer.extent,
+        features: Array.from(
+          { length: layer.length },
+          (_, index) => new StoredFeature(layer.feature(index), geometries?.[index]),
+        ),
+      }));
+    } catch (error) {
+      throw asDamage(error);
+    }
   }
 }

@@ -1,5 +1,6 @@
 import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import { PbfReader, PbfWriter } from "pbf";
+import { AppError } from "../contract/error";
 import type { LatLon } from "../geo/point";
 
 /** Where the member with that slot was. `seenAt` is by the server's clock. */
@@ -36,7 +37,7 @@ export function packFrame({ now, sightings }: Frame): string {
   return toBase64(writer.finish());
 }
 
-export function unpackFrame(packed: string): Frame {
+function readFrame(packed: string): Frame {
   const reader = new PbfReader(fromBase64(packed));
   const now = reader.readVarint();
   const sightings: Sighting[] = [];
@@ -45,6 +46,8 @@ export function unpackFrame(packed: string): Frame {
     const slot = reader.readVarint();
     north += reader.readSVarint();
     east += reader.readSVarint();
+    if (Math.abs(north) > 90 * STEPS_PER_DEGREE || Math.abs(east) > 180 * STEPS_PER_DEGREE)
+      throw new RangeError("A position is off the Earth");
     const turn = reader.readVarint();
     sightings.push({
       slot,
@@ -55,6 +58,14 @@ export function unpackFrame(packed: string): Frame {
     });
   }
   return { now, sightings };
+}
+
+export function unpackFrame(packed: string): Frame {
+  try {
+    return readFrame(packed);
+  } catch (cause) {
+    throw new AppError("common.serverTrouble", {}, { cause });
+  }
 }
 
 /** Returns false, and keeps nothing, when a newer one is known. */

@@ -35,6 +35,8 @@ function coordinate(text: string = "", limit: number, code: string): number {
 /** GPX times are in UTC unless they name a zone. */
 function instant(text: string): number {
   const iso = text.trim().replace(" ", "T");
+  // `Date.parse` would guess at 01/02/2026.
+  if (iso[4] !== "-") return NaN;
   return Date.parse(iso.endsWith("Z") || !/T[\d:.]+$/.test(iso) ? iso : `${iso}Z`);
 }
 

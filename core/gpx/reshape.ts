@@ -20,7 +20,7 @@ export function reversedGeometry(geometry: RoutePoint[]): RoutePoint[] {
 
 /** Its manoeuvres have to be worked out anew: a junction looks different from the other side. */
 export function reversedCourse({ geometry, waypoints, straightSpans }: RouteCourse): RouteCourse {
-  const { lengthM } = new MeasuredLine(geometry);
+  const lengthM = straightSpans.length > 0 ? new MeasuredLine(geometry).lengthM : 0;
   return {
     geometry: reversedGeometry(geometry),
     waypoints: waypoints.map((waypoint, i) => ({ ...waypoint, straight: waypoints.at(i + 1)?.straight })).reverse(),
@@ -90,6 +90,7 @@ export async function partsOf(
   pace: Pace,
 ): Promise<RouteCourse[]> {
   const line = new RouteLine(route.geometry);
+  await pace();
   const placed = await placeWaypoints(line, route.waypoints, pace);
   return spans.map((span) => ({
     ...courseWithin(route, line, span),

@@ -44,7 +44,8 @@ function parsed(xml: string): XmlNode[] | null {
   try {
     // Indentation would be half of all the nodes.
     return parser.parse(xml.includes("<![CDATA[") ? xml : xml.replace(INDENTATION, "><")) as XmlNode[];
-  } catch {
+  } catch (error) {
+    if (/nested tags/.test((error as Error).message)) throw new AppError("gpx.tooDeep", { limit: MAX_DEPTH });
     return null;
   }
 }
@@ -83,15 +84,16 @@ export class SlicedXml {
     // A cut inside a comment, CDATA or the prolog waits for twice the text, which keeps the work linear.
     this.retryAt = open?.length ? 0 : 2 * this.pending.length;
     if (open?.length) this.take(slice, nodes, open);
-    else if (this.pending.length > LONGEST_UNCUT) throw this.damageAt(1);
+    else if (this.pending.length > LONGEST_UNCUT)
+      throw this.damageAt(1, this.pending.includes("<!") ? "gpx.longText" : undefined);
   }
 
   end(): void {
     this.take(this.pending, parsed(this.reopened(this.pending)), []);
   }
 
-  private damageAt(lineInSlice: number): AppError {
-    return new AppError("gpx.malformed", { line: this.linesRead + lineInSlice });
+  private damageAt(lineInSlice: number, code: string = "gpx.malformed"): AppError {
+    return new AppError(code, { line: this.linesRead + lineInSlice });
   }
 
   private reopened(slice: string): string {

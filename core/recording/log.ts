@@ -45,6 +45,11 @@ export function readLog(text: string): TrackLog {
     const entry = parsed(line);
     if (!entry) continue;
     const [kind, t, lat, lon, ele, speed, segment, distanceM, durationS, movingS, ascentM] = entry;
+    // Damage can leave a line that is JSON and still no entry. A sum is finite only when no term is text or missing.
+    const isPlace =
+      t !== null && lat !== null && lon !== null && t >= 0 && lat * lat <= 90 * 90 && lon * lon <= 180 * 180;
+    const sums = kind === POINT ? segment + distanceM + durationS + movingS + ascentM : 0;
+    if (!isPlace || !Number.isFinite(t + lat + lon + (ele as number) + (speed as number) + sums)) continue;
     if (kind === WAYPOINT) log.waypoints.push({ lat, lon, ele, t, speed });
     if (kind === POINT) log.points.push({ lat, lon, ele, t, speed, segment, distanceM, durationS, movingS, ascentM });
   }

@@ -1,6 +1,6 @@
 import { fromBase64url, toBase64url } from "@exodus/bytes/base64.js";
 import { deflateSync, inflateSync, strFromU8, strToU8 } from "fflate";
-import { v5 } from "uuid";
+import { validate as isUuid, v5 } from "uuid";
 import { z } from "zod";
 import { AppError } from "../contract/error";
 import { entrySchema, type Event } from "../contract/event";
@@ -85,6 +85,7 @@ export function withFrame(scan: SlipScan | null, frame: string): SlipScan {
 export function readSlip({ targets }: Pick<Event, "targets">, { parts }: SlipScan, slipSecret: string): Slip | null {
   if (parts.includes(null)) return null;
   const [id, seal, body = ""] = parts.join("").split(".");
+  if (!isUuid(id)) throw new AppError("events.notASlip");
   if (seal !== v5(body, slipKeyOf(slipSecret, id))) throw new AppError("events.foreignSlip");
   try {
     const json = strFromU8(inflateSync(fromBase64url(body), { out: new Uint8Array(MAX_SLIP_BYTES) }));

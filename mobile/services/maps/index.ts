@@ -32,7 +32,7 @@ export async function createMapServices(base: BaseServices): Promise<MapServices
   const satellite = await Satellite.open(base);
   const downloadLink = await DownloadLink.open(base, mapServer);
   const areas = await Areas.open(base, new AreaFiles(base, mapServer, satellite), downloadLink);
-  const mapSource = new PhoneMapSource(base.device.files, areas, mapServer);
+  const mapSource = new PhoneMapSource(base.device, areas, mapServer);
   const reader = new MapReader(mapSource);
   const tiles = new TileFolder(base, reader, satellite);
   for (const { store } of [mapServer, satellite]) store.subscribe(() => void tiles.review());

@@ -1,12 +1,12 @@
 import type { MapSource } from "@twotrack/core/cells/reader";
 import type { MapFile, Sheet } from "@twotrack/core/contract/catalogue";
-import { hasCode } from "@twotrack/core/contract/error";
+import { AppError, hasCode } from "@twotrack/core/contract/error";
 import { type Tile, tileKey } from "@twotrack/core/geo/tiles";
 import { loadOnce } from "@twotrack/core/work/loadOnce";
-import type { Files } from "../../device/types/storage";
+import type { Device } from "../../device/device";
 import type { Areas } from "./areas";
 import type { MapServer } from "./mapServer";
-import { shelfPath } from "./shelf";
+import { isWhole, shelfPath } from "./shelf";
 
 const BLOCK_BYTES = 64 * 1024;
 
@@ -15,7 +15,7 @@ export class PhoneMapSource implements MapSource {
   private readonly blocks = loadOnce<Uint8Array>(192);
 
   constructor(
-    private readonly files: Files,
+    private readonly device: Pick<Device, "files" | "crypto">,
     private readonly areas: Areas,
     private readonly server: MapServer,
   ) {}
@@ -32,9 +32,16 @@ export class PhoneMapSource implements MapSource {
     }
   }
 
+  /** A wrong byte in a graph would be a wrong route, so what is read whole is checked again. */
   async read(file: MapFile, offset: number, length: number): Promise<Uint8Array> {
-    if ((await this.files.size(shelfPath(file))) === file.bytes)
-      return this.files.read(shelfPath(file), { offset, length });
+    const bytes = await this.range(file, offset, length);
+    if (length === file.bytes && !(await isWhole(this.device, file, bytes))) throw new AppError("map.damaged");
+    return bytes;
+  }
+
+  private async range(file: MapFile, offset: number, length: number): Promise<Uint8Array> {
+    if ((await this.device.files.size(shelfPath(file))) === file.bytes)
+      return this.device.files.read(shelfPath(file), { offset, length });
     const bytes = new Uint8Array(length);
     for (let start = offset - (offset % BLOCK_BYTES); start < offset + length; start += BLOCK_BYTES) {
       const block = await this.blocks(`${file.hash}@${start}`, () =>

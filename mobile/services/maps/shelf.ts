@@ -2,6 +2,7 @@ import { filesOf } from "@twotrack/core/cells/sheets";
 import type { MapFile, Sheets } from "@twotrack/core/contract/catalogue";
 import { AppError } from "@twotrack/core/contract/error";
 import { sumOf } from "@twotrack/core/work/collections";
+import type { Device } from "../../device/device";
 import type { Files } from "../../device/types/storage";
 import type { BaseServices } from "../base";
 import type { MapServer } from "./mapServer";
@@ -12,6 +13,11 @@ const CHUNK_BYTES = 256 * 1024;
 const CHUNK_TIMEOUT_MS = 60_000;
 /** Maps never take the last of the disk, which recordings and routes need. */
 const RESERVE_BYTES = 50e6;
+
+export async function isWhole({ crypto }: Pick<Device, "crypto">, file: MapFile, bytes: Uint8Array): Promise<boolean> {
+  const digest = new Uint8Array(await crypto.sha256(bytes));
+  return Array.from(digest, (byte) => byte.toString(16).padStart(2, "0")).join("") === file.hash;
+}
 
 export function shelfPath({ hash }: MapFile): string {
   return `${FOLDER}/${hash}`;
@@ -79,9 +85,7 @@ export class Shelf {
       await this.base.records.writing(() => files.append(part, chunk));
       count(chunk.length);
     }
-    const digest = new Uint8Array(await crypto.sha256(await files.read(part)));
-    if (Array.from(digest, (byte) => byte.toString(16).padStart(2, "0")).join("") === file.hash)
-      return files.move(part, shelfPath(file));
+    if (await isWhole({ crypto }, file, await files.read(part))) return files.move(part, shelfPath(file));
     await files.remove(part);
     count(-file.bytes);
     // A kill in the middle of a write can spoil what was kept, so that much earns a second try.

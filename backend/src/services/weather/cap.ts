@@ -27,9 +27,10 @@ export interface CapMessage {
   infos: Record<Language, CapInfo[]>;
 }
 
+/** Some senders add a height to each pair. */
 function pointsIn(text: string): LatLon[] {
   const points = text.split(/\s+/).map((pair) => {
-    const [lat, lon] = pair.split(",").map(Number);
+    const [, lat, lon] = /^([^,]+),([^,]+)(?:,[^,]+)?$/.exec(pair)?.map(Number) ?? [];
     return { lat, lon };
   });
   return points.every((point) => latLonSchema.safeParse(point).success) ? distinctCorners(points) : [];

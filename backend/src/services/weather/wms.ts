@@ -35,7 +35,9 @@ function instantsUpTo(now: number, value: string): number[] {
   const end = Math.min(/^(current|present)$/i.test(last) ? now : Date.parse(last), now);
   const stepMs = (period?.startsWith("P") && toSeconds(parseDuration(period), new Date(0)) * 1000) || FRAME_GAP_MS;
   const steps = Math.floor((end - start) / stepMs);
-  return Array.from({ length: Math.min(steps + 1, MOST_STEPS) }, (_, back) => start + (steps - back) * stepMs);
+  return Array.from({ length: Math.min(steps + 1, MOST_STEPS) }, (_, back) =>
+    Math.floor(start + (steps - back) * stepMs),
+  ).filter((instant) => instant >= 0);
 }
 
 /** The newest, and the first of every ten minutes, so that most frames stay the same from one look to the next. */

@@ -18,6 +18,7 @@ const parser = new XMLParser({
 
 /** Throws on a document that is cut short or otherwise not well-formed. */
 export function parseXml(bytes: Uint8Array): Element {
+  if (bytes.length === 0) throw new Error("It is empty");
   return parser.parse(decoderFor(bytes).decode(bytes).trim(), true) as Element;
 }
 
