@@ -1,4 +1,7 @@
+import type { Pace } from "../work/pace";
 import { between, clamp, distanceM, type LatLon, type LinePoint, METRES_PER_DEGREE, RADIANS } from "./point";
+
+const POINTS_AT_ONCE = 10_000;
 
 /** Where a place falls on a line. */
 export interface LineMatch {
@@ -35,6 +38,16 @@ export class MeasuredLine {
       alongM[i] = alongM[i - 1] + distanceM(points[i - 1], points[i]);
     this.alongM = alongM;
     this.lengthM = alongM[points.length - 1] ?? 0;
+  }
+
+  /** For a line that may be too long to measure between two frames. */
+  static async paced(points: readonly LinePoint[], pace: Pace): Promise<MeasuredLine> {
+    let part: MeasuredLine | undefined;
+    for (let end = POINTS_AT_ONCE; end < points.length; end += POINTS_AT_ONCE) {
+      part = new MeasuredLine(points.slice(0, end), part);
+      await pace();
+    }
+    return new MeasuredLine(points, part);
   }
 
   /** Whether these are this line's very points, with any number added at the end. */

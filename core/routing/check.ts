@@ -89,7 +89,7 @@ export async function checkRoute(
   pace: Pace,
   onProgress?: (share: number) => void,
 ): Promise<RouteCheck> {
-  const line = new MeasuredLine(geometry);
+  const line = await MeasuredLine.paced(geometry, pace);
   if (line.lengthM > MAX_CHECK_M) throw new AppError("check.tooLong", { metres: MAX_CHECK_M });
   const runs = await matchLine(reader, line, pace, onProgress);
   const { sections, findings } = await readTrails(

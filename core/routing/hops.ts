@@ -17,15 +17,22 @@ export interface Hop extends Trail {
 }
 
 /** Where a road has a pavement or an oncoming lane beside it, a line that fits both was on the road. */
-function unlikeliness({ way, backward }: ArcFacts): number {
+function unlikeliness({ way, backward, turn }: ArcFacts): number {
   if (isAgainstTraffic(way, backward)) return 1.7;
-  return isFootpath(way) ? 1.3 : isClosedToAll(way) ? 1.1 : 1;
+  return isFootpath(way) ? 1.4 : turn.vehicle ? 1.2 : isClosedToAll(way) ? 1.1 : 1;
 }
+
+/** Noise, or a corner that a sparse line cuts, must not be enough to put a drive on a few metres of footpath. */
+const TOLL_M = 120;
+
+/** For going on to a way that is more unlikely than the last. */
+const tollM = (rateBefore: number, rate: number): number => (rate > rateBefore ? TOLL_M * (rate - rateBefore) : 0);
 
 function hopAlong({ id, graph, edge }: Trail, fromM: number, toM: number, rate: number, before?: Hop): Hop {
   const lengthM = toM > fromM ? toM - fromM : fromM - toM;
   const totalM = before ? before.totalM + lengthM : lengthM;
-  return { id, graph, edge, fromM, toM, totalM, weight: (before ? before.weight : 0) + lengthM * rate, rate, before };
+  const weight = (before ? before.weight + tollM(before.rate, rate) : 0) + lengthM * rate;
+  return { id, graph, edge, fromM, toM, totalM, weight, rate, before };
 }
 
 /** Every short drive from one place, by any way and in any direction: what was driven need not be allowed. */
@@ -38,14 +45,16 @@ export class Hops {
 
   constructor(private readonly nearby: NearbyTrails) {}
 
-  startFrom(place: TrailPlace, limitM: number): void {
+  startFrom(place: TrailPlace, limitM: number, rateBefore: number): void {
     const { graph, edge, alongM } = place;
     this.through.clear();
     this.limitM = limitM;
     this.first = [false, true].map((backward) => {
-      const rate = this.costing.rateOfArc(graph, graph.arcAlong(edge, backward));
+      const arc = graph.arcAlong(edge, backward);
+      const rate = this.costing.rateOfArc(graph, arc);
       const hop = hopAlong(place, alongM, backward ? 0 : graph.columns.edgeLengthM[edge], rate);
-      this.goOn(hop, backward);
+      hop.weight += tollM(rateBefore, rate);
+      this.goOn(hop, arc);
       return hop;
     });
   }
@@ -63,11 +72,11 @@ export class Hops {
     return best && best.totalM <= this.limitM ? best : undefined;
   }
 
-  private goOn(hop: Hop, backward: boolean): void {
+  private goOn(hop: Hop, arc: number): void {
     if (hop.totalM > this.limitM) return;
-    const { graph, edge } = hop;
-    const node = graph.startOf(edge, !backward);
-    const { portalCell, portalKey } = graph.columns;
+    const { graph } = hop;
+    const { arcTo, portalCell, portalKey } = graph.columns;
+    const node = arcTo[arc];
     if (node >= portalCell.length) return this.leave(graph, node, hop);
     const neighbour = this.nearby.graphOf(portalCell[node]);
     const portal = neighbour?.portalFrom(graph.cell, portalKey[node]);
@@ -87,7 +96,7 @@ export class Hops {
       const key = backward ? 2 * id + 1 : 2 * id;
       if (hop.weight >= (this.through.get(key)?.weight ?? Infinity)) continue;
       this.through.set(key, hop);
-      this.goOn(hop, backward);
+      this.goOn(hop, arc);
     }
   }
 }

@@ -24,7 +24,7 @@ async function fromTrails({ stretches }: MatchedRun, trip: Trip, pace: Pace): Pr
     if (startsM.push(drivenM) % 20 === 0) await pace();
     drivenM += stretchLengthM(stretch);
   }
-  const manoeuvres = await manoeuvresAlong(new MeasuredLine(points), 0, stretches, trip, pace);
+  const manoeuvres = await manoeuvresAlong(await MeasuredLine.paced(points, pace), 0, stretches, trip, pace);
   return manoeuvres.map((one) => ({ ...one, atM: stretches[lastAtMost(startsM, one.atM)].along.fromM }));
 }
 

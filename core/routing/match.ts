@@ -26,7 +26,9 @@ const LONGEST_STEP_M = 80;
 const SAMPLES_PER_WINDOW = 10;
 const GUESSES_PER_SAMPLE = 6;
 /** Costs are in metres of disagreement. This one is for a jump between trails that don't meet. */
-const BREAK_COST = 150;
+const BREAK_COST = 320;
+/** A guess that costs this much more than the best is given up. */
+const HOPELESS_COST = 150;
 /** A turn into a side trail and straight back that is shorter than this is noise. */
 const SPUR_M = 20;
 /** A line that follows trails for less than this only crosses them. */
@@ -80,9 +82,9 @@ function guessesAt({ atM, stepM }: Sample, places: TrailPlace[], earlier: Guess[
     hop: undefined,
   }));
   for (const before of earlier) {
-    if (before.cost > earlier[0].cost + BREAK_COST / 2) break;
+    if (before.cost > earlier[0].cost + HOPELESS_COST) break;
     const lineM = Math.min(atM - before.atM, 2 * LONGEST_STEP_M);
-    hops.startFrom(before.place, 1.5 * lineM + 2 * REACH_M);
+    hops.startFrom(before.place, 1.5 * lineM + 2 * REACH_M, before.hop?.rate ?? 1);
     for (const guess of guesses) {
       const hop = hops.to(guess.place);
       if (!hop) continue;
@@ -98,9 +100,10 @@ function guessesAt({ atM, stepM }: Sample, places: TrailPlace[], earlier: Guess[
 }
 
 /** The unbroken drives that lead to a guess, each hop with its share of the line. */
-function drivesTo(last: Guess): Drive[][] {
+async function drivesTo(last: Guess, pace: Pace): Promise<Drive[][]> {
   const runs: Drive[][] = [[]];
-  for (let guess = last; guess.before; guess = guess.before) {
+  for (let guess = last, count = 1; guess.before; guess = guess.before, count++) {
+    if (count % 500 === 0) await pace();
     const startM = guess.before.atM;
     const scale = (guess.atM - startM) / (guess.hop?.totalM || 1);
     if (!guess.hop) runs.push([]);
@@ -124,7 +127,7 @@ function isStub({ trail, fromM, toM }: Drive, shortestM: number): boolean {
 }
 
 /** One drive for each visit to an edge, without the spurs. */
-function joined(hops: Drive[]): Drive[] {
+async function joined(hops: Drive[], pace: Pace): Promise<Drive[]> {
   const drives: Drive[] = [];
   for (const hop of hops) {
     const last = drives.at(-1);
@@ -133,7 +136,7 @@ function joined(hops: Drive[]): Drive[] {
       last.along.toM = hop.along.toM;
     } else {
       if (last) last.along.toM = hop.along.fromM;
-      drives.push(hop);
+      if (drives.push(hop) % 200 === 0) await pace();
     }
     if (isStub(drives[drives.length - 1], Number.EPSILON)) drives.pop();
   }
@@ -159,14 +162,14 @@ function stretchOf({ trail: { graph, edge }, fromM, toM, along }: Drive, before?
   };
 }
 
-function runOf(hops: Drive[]): MatchedRun {
+async function runOf(hops: Drive[], pace: Pace): Promise<MatchedRun> {
   const run: MatchedRun = { fromM: hops[0].along.fromM, toM: hops[hops.length - 1].along.toM, stretches: [] };
-  const drives = joined(hops);
-  drives.forEach((drive, i) => {
+  const drives = await joined(hops, pace);
+  for (const [i, drive] of drives.entries()) {
     if (i === 0) drive.along.fromM = run.fromM;
     if (i === drives.length - 1) drive.along.toM = run.toM;
-    run.stretches.push(stretchOf(drive, run.stretches.at(-1)));
-  });
+    if (run.stretches.push(stretchOf(drive, run.stretches.at(-1))) % 200 === 1) await pace();
+  }
   return run;
 }
 
@@ -195,10 +198,8 @@ export async function matchLine(
   }
 
   const runs: MatchedRun[] = [];
-  for (const drives of ends.concat(guesses.slice(0, 1)).flatMap(drivesTo)) {
-    await pace();
-    if (drives.length > 0) runs.push(runOf(drives));
-  }
+  for (const end of ends.concat(guesses.slice(0, 1)))
+    for (const drives of await drivesTo(end, pace)) if (drives.length > 0) runs.push(await runOf(drives, pace));
   const shortestM = Math.min(SHORTEST_RUN_M, line.lengthM / 2);
   return runs.filter((run) => Math.min(spanLengthM(run), sumOf(run.stretches, stretchLengthM)) > shortestM);
 }

@@ -63,6 +63,20 @@ test("a wrong way and a forbidden turn are found", async () => {
   expect(listed(await check(ground.reader(), line.reverse()))).toEqual([]);
 });
 
+test.each([{ highway: "footway" }, { highway: "service", oneway: "-1" }])(
+  "a sparse line that cuts a corner is not put on the short cut there: %o",
+  async (shortCut) => {
+    const ground = groundOf({ "0,0 380,0 400,0 400,-20 400,-400": {}, "380,0 400,-20": shortCut });
+    const result = await check(ground.reader(), lineOf("0,0 350,0 400,-50 400,-400"));
+    expect([listed(result), result.unchecked]).toEqual([[], []]);
+  },
+);
+
+test("a few metres of footpath that are the only link are found", async () => {
+  const ground = groundOf({ "0,0 400,0": {}, "400,0 415,0": { highway: "footway" }, "415,0 800,0": {} });
+  expect(listed(await check(ground.reader(), recorded("0,0 800,0")))).toEqual(["closed! 4-4"]);
+});
+
 test("a recording keeps to its road past side tracks, a bridge and a footpath beside it", async () => {
   const ground = groundOf({
     "0,0 200,0 500,0 900,0 1200,0": { highway: "unclassified" },
