@@ -1,4 +1,5 @@
 import type { ExpressionSpecification, LayerSpecification } from "@maplibre/maplibre-gl-style-spec";
+import { CELL_ZOOM } from "../cells/sheets";
 import { FIRST_CONTOUR_ZOOM } from "./contours";
 import { byClass, byZoom, drawn, ROUND } from "./layerKit";
 import type { Palette } from "./palettes";
@@ -23,7 +24,10 @@ export function groundLayers(palette: Palette): LayerSpecification[] {
     {
       ...drawn("contour", "contour", FIRST_CONTOUR_ZOOM + 1),
       type: "line",
-      paint: { "line-color": ifMajor(palette.majorContour, palette.contour), "line-width": ifMajor(0.9, 0.5) },
+      paint: {
+        "line-color": ifMajor(palette.majorContour, palette.contour),
+        "line-width": byZoom({ 14: ifMajor(0.9, 0.5), 17: ifMajor(1.7, 1.1) }),
+      },
     },
     {
       ...drawn("waterway", "waterway"),
@@ -49,7 +53,8 @@ export function groundLayers(palette: Palette): LayerSpecification[] {
     { id: "satellite", type: "raster", source: "satellite" },
     { ...drawn("reserve-tint", "protected", 8), type: "fill", paint: { "fill-color": palette.reserveTint } },
     {
-      ...drawn("reserve", "protected", 8),
+      // An overview has an area in pieces, cell by cell, and an outline would show the cuts.
+      ...drawn("reserve", "protected", CELL_ZOOM),
       type: "line",
       paint: { "line-color": palette.reserve, "line-width": byZoom({ 8: 1, 15: 4 }) },
     },

@@ -56,6 +56,6 @@ export function labelled(
     ...base,
     type: "symbol",
     layout: { "text-field": ["get", "name"], "text-font": [FONT_FAMILIES[face]], ...layout },
-    paint: { "text-color": color, "text-halo-color": palette.halo, "text-halo-width": 1.4 },
+    paint: { "text-color": color, "text-halo-color": palette.halo, "text-halo-width": palette.dark ? 1.9 : 1.4 },
   };
 }

@@ -86,7 +86,7 @@ export const TOPO_NIGHT: Palette = {
 /** The colours that people know from openstreetmap.org. */
 export const COMMUNITY_DAY: Palette = {
   ...TOPO_DAY,
-  roadWeight: 1.75,
+  roadWeight: 1.4,
   trackWeight: 0.7,
   land: "#F2EFE9",
   cover: {
@@ -108,7 +108,7 @@ export const COMMUNITY_DAY: Palette = {
   waterText: "#3A6A9B",
   building: "#CFC3BA",
   cliff: "#A5A09B",
-  casing: "#A9A29A",
+  casing: "#8F8880",
   road: { motorway: "#E892A2", primary: "#FCD6A4", secondary: "#F7FABF", minor: "#FFFFFF" },
   trackCasing: "rgba(255, 255, 255, 0.55)",
   track: "#8F5F00",
@@ -148,4 +148,5 @@ export const OVER_SATELLITE: Palette = {
   reserve: "rgba(110, 240, 180, 0.65)",
   text: "#FFFFFF",
   waterText: "#BFE2FF",
+  halo: "#111827",
 };

@@ -27,9 +27,9 @@ export function wayLayers(palette: Palette, graded: boolean, vehicle: VehicleKin
   const roadWidth = (edge: number): ExpressionSpecification =>
     byZoom({
       7: widths(0.7, 0.4, 0.3, edge / 2),
-      11: widths(1.4, 1.1, 0.6, edge * 0.7),
-      14: widths(2.6, 2.3, 1.7, edge),
-      18: widths(10, 9, 7, edge * 1.6),
+      11: widths(1.7, 1, 0.5, edge * 0.8),
+      14: widths(2.9, 2.1, 1.5, edge),
+      18: widths(11, 10, 8, edge * 1.8),
     });
   const trackWidth = (edge: number): ExpressionSpecification =>
     byZoom({ 11: 1.4 * track + edge / 2, 14: 2.6 * track + edge, 18: 7 * track + edge * 2 });
