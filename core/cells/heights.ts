@@ -132,7 +132,7 @@ export class HeightGrid {
         // Nearly every difference fits one byte, and without a JIT a call for each would double the time.
         const byte = bytes[reader.pos];
         if (byte < 128) reader.pos++;
-        rise += byte < 128 ? (byte >> 1) ^ -(byte & 1) : reader.readSVarint();
+        rise += byte < 128 ? (byte >> 1) ^ (0 - (byte & 1)) : reader.readSVarint();
         const value = (metres[column] += rise);
         row[column] = value === NO_HEIGHT ? NaN : value;
       }

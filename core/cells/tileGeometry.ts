@@ -3,6 +3,7 @@ import type { Xy } from "../geo/tiles";
 
 /** A ring, a line or a point, with its box. */
 export interface Part {
+  /** Whole numbers, made as `{ y, x }`: in the shape of points that have fractions, an engine would box each one. */
   points: Xy[];
   left: number;
   top: number;
@@ -49,7 +50,7 @@ export function partsOf(bytes: Uint8Array = new Uint8Array()): Part[] {
       for (; at < end; at += 2) {
         x += (numbers[at] >>> 1) ^ -(numbers[at] & 1);
         y += (numbers[at + 1] >>> 1) ^ -(numbers[at + 1] & 1);
-        parts.push({ points: [{ x, y }], left: x, top: y, right: x, bottom: y });
+        parts.push({ points: [{ y, x }], left: x, top: y, right: x, bottom: y });
       }
       continue;
     }
@@ -62,9 +63,10 @@ export function partsOf(bytes: Uint8Array = new Uint8Array()): Part[] {
     for (let index = points.length; at < end; index++) {
       const east = numbers[at++];
       const south = numbers[at++];
-      x += (east >>> 1) ^ -(east & 1);
-      y += (south >>> 1) ^ -(south & 1);
-      points[index] = { x, y };
+      // Negating would make -0, which is no small integer.
+      x += (east >>> 1) ^ (0 - (east & 1));
+      y += (south >>> 1) ^ (0 - (south & 1));
+      points[index] = { y, x };
       if (x < left) left = x;
       else if (x > right) right = x;
       if (y < top) top = y;

@@ -1,5 +1,5 @@
 import { validateStyleMin } from "@maplibre/maplibre-gl-style-spec";
-import { traceContours } from "@twotrack/core/cartography/contours";
+import { traceContours, UNITS_A_STEP } from "@twotrack/core/cartography/contours";
 import { Painter } from "@twotrack/core/cartography/painter";
 import { mapStyle } from "@twotrack/core/cartography/style";
 import { MapReader } from "@twotrack/core/cells/reader";
@@ -27,7 +27,8 @@ test("a cone's contours are closed circles of the right radius", () => {
     const [ring, ...others] = levels.get(level);
     expect(others).toEqual([]);
     expect(ring.at(-1)).toEqual(ring[0]);
-    for (const { x, y } of ring) expect(Math.hypot(x - 20, y - 20)).toBeCloseTo((5.5 - level) * 4, 1);
+    for (const { x, y } of ring)
+      expect(Math.hypot(x / UNITS_A_STEP - 20, y / UNITS_A_STEP - 20)).toBeCloseTo((5.5 - level) * 4, 1);
   }
   expect(levels.get(0)).toHaveLength(4);
 });

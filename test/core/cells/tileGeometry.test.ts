@@ -15,7 +15,7 @@ test.each([8, 12, 14])("at zoom %i, geometry is what @mapbox/vector-tile decodes
         .map((points) => {
           const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
           return {
-            points,
+            points: points.map(({ x, y }) => ({ y, x })),
             left: Math.min(...xs),
             top: Math.min(...ys),
             right: Math.max(...xs),
