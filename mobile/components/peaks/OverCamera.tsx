@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSideways } from "../../hooks/useSideways";
 import { useWords } from "../../hooks/useWords";
 import { MapTitle } from "../map/MapTitle";
 import { Card, layout } from "../ui";
@@ -8,8 +9,7 @@ import { Card, layout } from "../ui";
 /** The title above the camera's picture, and a card below it. In landscape both lie below, to leave the sky free. */
 export function OverCamera({ subtitle, children }: { subtitle?: string; children: ReactNode }): ReactNode {
   const { t } = useWords();
-  const { width, height } = useWindowDimensions();
-  const sideways = width > height;
+  const sideways = useSideways();
   return (
     <View style={[styles.frame, sideways && styles.sideways, layout.seeThrough, useSafeAreaInsets()]}>
       <View style={[layout.seeThrough, sideways && styles.title]}>
