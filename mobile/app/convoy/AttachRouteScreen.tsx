@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useCallback } from "react";
 import { type RideProps, WithRide } from "../../components/convoy/WithRide";
-import { Card, EmptyState, Failure, List, Loading, Page, Row, toast } from "../../components/ui";
+import { Button, Card, EmptyState, Failure, List, Loading, Page, Row, toast } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useLoaded } from "../../hooks/useLoaded";
@@ -26,7 +26,12 @@ function RouteChoice({ ride }: RideProps): ReactNode {
         above={problem ? <Failure problem={problem} /> : (busy || !saved.value) && <Loading />}
         empty={
           saved.value && (
-            <EmptyState icon="trail-sign" title={t("convoy.route.none")} hint={t("convoy.route.noneHint")} />
+            <EmptyState icon="trail-sign" title={t("convoy.route.none")} hint={t("convoy.route.noneHint")}>
+              <Button
+                label={t("route.title")}
+                onPress={() => navigation.navigate("Tabs", { screen: "Routes" }, { pop: true })}
+              />
+            </EmptyState>
           )
         }
         show={({ id, name, distanceM }) => (

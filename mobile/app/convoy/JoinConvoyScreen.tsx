@@ -2,7 +2,8 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { codeInLink, spacedCode, typedCode } from "@twotrack/core/convoy/invite";
 import { type ReactNode, useState } from "react";
 import { QrScanner } from "../../components/camera/QrScanner";
-import { Button, Card, Failure, Notice, Page, toast } from "../../components/ui";
+import { Button, Card, Failure, Label, Notice, Page, toast } from "../../components/ui";
+import { Columns } from "../../components/ui/Columns";
 import { useServices } from "../../contexts/ServicesContext";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useDriverInputs } from "../../hooks/useDriverInputs";
@@ -65,9 +66,13 @@ export function JoinConvoyScreen({
     else toast(t("convoy.notAnInvite"), "error");
   }
   return (
-    <Page title={t("convoy.scan")} subtitle={t("convoy.scanHint")}>
-      <QrScanner onCode={read} />
-      <Button kind="quiet" icon="keypad" label={t("convoy.type")} onPress={() => setScanned("")} />
+    <Page title={t("convoy.scan")}>
+      <Columns first={<QrScanner onCode={read} />}>
+        <Label tone="muted" centred>
+          {t("convoy.scanHint")}
+        </Label>
+        <Button kind="quiet" icon="keypad" label={t("convoy.type")} onPress={() => setScanned("")} />
+      </Columns>
     </Page>
   );
 }

@@ -4,10 +4,19 @@ import { isGrey } from "@twotrack/core/convoy/presence";
 import type { ReactNode } from "react";
 import { type RideProps, WithRide } from "../../components/convoy/WithRide";
 import { Card, EmptyState, List, Page, RoundButton, Row } from "../../components/ui";
+import { useServices } from "../../contexts/ServicesContext";
 import { useMemberActions } from "../../hooks/useMemberActions";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { gapBetween, seenText } from "../../services/convoy/phrases";
+import { isActive } from "../../services/convoy/sos";
+
+const LOOKS = {
+  calling: { icon: "warning", tone: "danger" },
+  grey: { icon: "cloud-offline", tone: "muted" },
+  leader: { icon: "flag", tone: "warning" },
+  member: { icon: "car", tone: "success" },
+} as const;
 
 function Members({ ride }: RideProps): ReactNode {
   const wording = useWords();
@@ -15,14 +24,18 @@ function Members({ ride }: RideProps): ReactNode {
   const openMember = useMemberActions(ride);
   const { members, now } = useWatch(ride.roster);
   const { alongM } = useWatch(ride.lookout);
+  const callers = useWatch(useServices().sos)
+    .alerts.filter(isActive)
+    .map(({ senderId }) => senderId);
   const { t, format } = wording;
   const own = members.find(({ memberId }) => memberId === ride.seat.memberId);
 
   function show(member: ConvoyMember): ReactNode {
     const leads = member.role === "leader";
+    const calls = callers.includes(member.memberId);
     const gap = gapBetween(alongM, own, member);
     const lines = [
-      [leads && t("convoy.members.leader"), member.vehicleLabel],
+      [calls && t("convoy.members.calling"), leads && t("convoy.members.leader"), member.vehicleLabel],
       [
         gap && t(`convoy.members.${gap.side}`, { distance: format.distance(gap.metres, 10) }),
         seenText(wording, member, now),
@@ -31,8 +44,7 @@ function Members({ ride }: RideProps): ReactNode {
     return (
       <Card>
         <Row
-          icon={isGrey(member, now) ? "cloud-offline" : leads ? "flag" : "car"}
-          tone={isGrey(member, now) ? "muted" : leads ? "warning" : "success"}
+          {...LOOKS[calls ? "calling" : isGrey(member, now) ? "grey" : member.role]}
           title={member === own ? t("convoy.members.you", { name: member.nickname }) : member.nickname}
           description={lines.flatMap((parts) => parts.filter(Boolean).join(" · ") || []).join("\n")}
           onPress={member === own ? undefined : () => openMember(member)}

@@ -2,27 +2,22 @@ import { useNavigation } from "@react-navigation/native";
 import { spacedCode } from "@twotrack/core/convoy/invite";
 import type { ReactNode } from "react";
 import { ConvoyRoute } from "../../components/convoy/ConvoyRoute";
-import { EmergencyNumber } from "../../components/convoy/EmergencyNumber";
+import { EmergencyNumber, EmergencyNumberForm } from "../../components/convoy/EmergencyNumber";
 import { type RideProps, WithRide } from "../../components/convoy/WithRide";
 import { Button, Card, Notice, Page, Row } from "../../components/ui";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
-import { usePermission } from "../../hooks/usePermission";
+import { useLockedScreenRisk } from "../../hooks/useLockedScreenRisk";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 
 function LockedScreenWarning(): ReactNode {
-  const { device, locator } = useServices();
+  const { device } = useServices();
   const { t } = useWords();
-  const noBackground = useWatch(locator, ({ background }) => background === "refused");
-  const noNotifications = usePermission(device.notifications, { ask: false }) === "refused";
-  if (!noBackground && !noNotifications) return null;
+  const risk = useLockedScreenRisk();
+  if (!risk) return null;
   return (
-    <Notice
-      icon="warning"
-      tone="warning"
-      text={t(noBackground ? "convoy.backgroundRefused" : "convoy.notificationsRefused")}
-    >
+    <Notice icon="warning" tone="warning" text={t(`convoy.${risk}`)}>
       <Button label={t("common.openSettings")} onPress={() => device.system.openSettings()} />
     </Notice>
   );
@@ -63,6 +58,7 @@ function Options({ ride }: RideProps): ReactNode {
   return (
     <Page title={t("convoy.options.title")} subtitle={name}>
       <LockedScreenWarning />
+      <ConvoyRoute ride={ride} />
       <Card>
         <Row
           icon="qr-code"
@@ -87,8 +83,7 @@ function Options({ ride }: RideProps): ReactNode {
           />
         )}
       </Card>
-      <ConvoyRoute ride={ride} />
-      {leads && <EmergencyNumber ride={ride} />}
+      {leads ? <EmergencyNumberForm ride={ride} /> : <EmergencyNumber ride={ride} />}
       <WaysOut ride={ride} />
     </Page>
   );

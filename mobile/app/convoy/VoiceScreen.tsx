@@ -1,7 +1,7 @@
 import type { VoiceNote } from "@twotrack/core/contract/convoy";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { ConvoyBar } from "../../components/convoy/ConvoyBar";
+import { ConvoyBar, ConvoyNews } from "../../components/convoy/ConvoyBar";
 import { type RideProps, WithRide } from "../../components/convoy/WithRide";
 import { Card, EmptyState, List, Page, RoundButton, Row } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
@@ -59,6 +59,7 @@ function Messages({ ride: { radio, roster } }: RideProps): ReactNode {
         empty={<EmptyState icon="mic" title={t("convoy.voice.empty")} hint={t("convoy.voice.emptyHint")} />}
       />
       <View style={styles.foot}>
+        <ConvoyNews />
         <ConvoyBar />
       </View>
     </Page>

@@ -1,31 +1,28 @@
 import { StackActions, useIsFocused, useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { ConvoyButtons } from "../../components/convoy/ConvoyBar";
 import { courseScene } from "../../components/events/courseScene";
-import { ScoreCard, WayAhead } from "../../components/events/DriveCards";
+import { DriveNotices } from "../../components/events/DriveNotices";
+import { ScorePanel } from "../../components/events/ScorePanel";
+import { WayAhead } from "../../components/events/WayAhead";
 import { type Competing, WithEntry } from "../../components/events/WithEvent";
 import { LocationPrompt } from "../../components/map/LocationPrompt";
 import { MapStage } from "../../components/map/MapStage";
 import { TouchLock } from "../../components/map/TouchLock";
-import { Banner, RoundButton } from "../../components/ui";
-import { SOLID } from "../../constants/theme";
+import { Button } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { GUIDE_ZOOM } from "../../services/guide/guide";
-import { ConvoyButtons } from "../../components/convoy/ConvoyBar";
 
 function Drive({ event, own }: Competing): ReactNode {
-  const { events, locator } = useServices();
+  const { events } = useServices();
   const { t } = useWords();
   const navigation = useNavigation();
   const viewpoint = useViewpoint(GUIDE_ZOOM);
   const done = useWatch(events.run, ({ run }) => run?.scoring.done);
   const muted = useWatch(events.coDriver, (state) => state.muted);
-  const stopsWhenLocked = useWatch(
-    locator,
-    ({ foreground, background }) => foreground === "granted" && background === "refused",
-  );
   return (
     <MapStage
       {...useMemo(() => courseScene(event, { done }), [event, done])}
@@ -33,26 +30,38 @@ function Drive({ event, own }: Competing): ReactNode {
       onMarkerTap={(id) => events.coDriver.choose(id)}
       viewpoint={viewpoint}
       top={
-        <>
+        <LocationPrompt>
           <WayAhead viewpoint={viewpoint} />
-          {stopsWhenLocked && <Banner icon="lock-closed" color={SOLID.amber} text={t("events.drive.keepScreenOn")} />}
-          <LocationPrompt />
-        </>
+        </LocationPrompt>
       }
-      bottom={<ScoreCard event={event} own={own} />}
+      notices={<DriveNotices />}
+      sheet={{
+        summary: <ScorePanel event={event} own={own} />,
+        details: (
+          <Button
+            large
+            kind="quiet"
+            icon="list"
+            label={t("events.log.title")}
+            onPress={() => navigation.navigate("ScoreLog", { id: event.id })}
+          />
+        ),
+      }}
       leftButtons={
         <>
           <ConvoyButtons />
-          <RoundButton
-            icon={muted ? "volume-mute" : "volume-high"}
-            label={t(muted ? "guide.unmute" : "guide.mute")}
-            onPress={() => events.coDriver.mute(!muted)}
-            active={muted}
-          />
           <TouchLock />
-          <RoundButton icon="arrow-back" label={t("common.back")} onPress={navigation.goBack} />
         </>
       }
+      actions={[
+        { icon: "arrow-back", label: t("common.back"), onPress: navigation.goBack },
+        {
+          icon: muted ? "volume-mute" : "volume-high",
+          label: t(muted ? "guide.unmute" : "guide.mute"),
+          active: muted,
+          onPress: () => events.coDriver.mute(!muted),
+        },
+      ]}
     />
   );
 }

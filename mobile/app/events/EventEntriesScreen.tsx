@@ -1,8 +1,8 @@
-import type { StaticScreenProps } from "@react-navigation/native";
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { EntryRow } from "../../components/events/EntryRow";
 import { type Organising, WithLedger } from "../../components/events/WithEvent";
-import { EmptyState, List, Page } from "../../components/ui";
+import { Button, EmptyState, List, Page } from "../../components/ui";
 import { useNow } from "../../hooks/useNow";
 import { useWords } from "../../hooks/useWords";
 import { ageText } from "../../services/base/age";
@@ -10,6 +10,7 @@ import { ageText } from "../../services/base/age";
 function Entries({ event, ledger }: Organising): ReactNode {
   const wording = useWords();
   const { t } = wording;
+  const { navigate } = useNavigation();
   const now = useNow();
   return (
     <Page
@@ -26,7 +27,13 @@ function Entries({ event, ledger }: Organising): ReactNode {
             icon="people"
             title={t("events.entries.empty")}
             hint={t("events.entries.emptyHint", { code: event.code })}
-          />
+          >
+            <Button
+              icon="share-social"
+              label={t("events.invite.title")}
+              onPress={() => navigate("EventInvite", { id: event.id })}
+            />
+          </EmptyState>
         }
       />
     </Page>

@@ -5,7 +5,9 @@ import { type ReactNode, useCallback, useState } from "react";
 import { MODE_ICONS } from "../../components/events/icons";
 import { UnfoldingList } from "../../components/events/Unfolding";
 import { QrScanner } from "../../components/camera/QrScanner";
-import { Button, Card, Failure, Label, Loading, Page, Row, Segmented, toast } from "../../components/ui";
+import { CategoryChips } from "../../components/events/CategoryChips";
+import { Button, Card, Failure, Label, Loading, Notice, Page, Row, toast } from "../../components/ui";
+import { Columns } from "../../components/ui/Columns";
 import { useServices } from "../../contexts/ServicesContext";
 import { useInputs } from "../../hooks/useInputs";
 import { useAttempt } from "../../hooks/useAttempt";
@@ -32,13 +34,16 @@ function CodeCard({ onCode }: { onCode: (code: string) => void }): ReactNode {
     if (!eventCodeIn(text)) toast(t("events.join.otherCode"), "error");
     take(eventCodeIn(text));
   }
-  return (
-    <Card>
+  const typing = (
+    <>
       {form.fields.code}
       <Button label={t("events.join.find")} onPress={() => take(form.values()?.code)} />
-      {scanning ? (
-        <QrScanner onCode={scanned} />
-      ) : (
+    </>
+  );
+  return (
+    <Card>
+      {scanning ? <Columns first={<QrScanner onCode={scanned} />}>{typing}</Columns> : typing}
+      {!scanning && (
         <Button kind="quiet" icon="qr-code" label={t("events.join.scan")} onPress={() => setScanning(true)} />
       )}
     </Card>
@@ -84,15 +89,8 @@ function RegistrationCard({ code, invitation }: { code: string; invitation: Even
       <Label kind="small" tone="muted">
         {t("events.columns.category")}
       </Label>
-      <Segmented
-        label={t("events.columns.category")}
-        options={Object.fromEntries(invitation.categories.map(({ id, name }) => [id, name]))}
-        value={categoryId}
-        onChange={setCategoryId}
-      />
-      <Label kind="small" tone="muted">
-        {t("events.join.privacy")}
-      </Label>
+      <CategoryChips categories={invitation.categories} value={categoryId} onChange={setCategoryId} />
+      <Notice icon="lock-closed" text={t("events.join.privacy")} />
       {problem && <Failure problem={problem} />}
       <Button label={t("events.join.register")} busy={busy} onPress={() => run(register)} />
     </Card>

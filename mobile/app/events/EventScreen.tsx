@@ -3,6 +3,7 @@ import type { Event } from "@twotrack/core/contract/event";
 import { statusAt } from "@twotrack/core/scoring/timetable";
 import type { ReactNode } from "react";
 import { CompetitorCard, MapOffer } from "../../components/events/CompetitorCard";
+import { MODE_ICONS } from "../../components/events/icons";
 import { OrganiserCard } from "../../components/events/OrganiserCard";
 import { RemoveEventButton } from "../../components/events/RemoveEventButton";
 import { WithEvent } from "../../components/events/WithEvent";
@@ -24,12 +25,12 @@ function Home({ event, listed }: { event: Event; listed: ListedEvent }): ReactNo
   const navigation = useNavigation();
   const { id, mode } = event;
   const own = useDocument(shelf.entries, id).value;
-  const status = t(`events.status.${statusAt(event, useNow())}`);
+  const status = statusAt(event, useNow());
   useFreshEvent(id);
   return (
     <Page
       title={event.name}
-      subtitle={`${t(`events.modes.${mode}`)} · ${status}\n${eventTimes(wording, event)}`}
+      subtitle={`${t(`events.modes.${mode}`)} · ${t(`events.status.${status}`)}`}
       actions={<RemoveEventButton listed={listed} />}
     >
       {listed.gone && <Notice icon="cloud-offline" tone="warning" text={t("events.errors.gone")} />}
@@ -45,10 +46,17 @@ function Home({ event, listed }: { event: Event; listed: ListedEvent }): ReactNo
           icon="podium"
           tone="warning"
           title={t(mode === "club" ? "events.board.clubTitle" : "events.board.title")}
+          description={t(status === "finished" ? "events.board.results" : "events.board.soFar")}
           onPress={() => navigation.navigate("Leaderboard", { id })}
         />
+        <Row
+          icon={MODE_ICONS[mode]}
+          tone="secondary"
+          title={eventTimes(wording, event)}
+          description={t(`events.modeHints.${mode}`)}
+        />
       </Card>
-      {listed.organises && <OrganiserCard event={event} />}
+      {listed.organises && <OrganiserCard event={event} competes={Boolean(listed.entryId)} />}
     </Page>
   );
 }

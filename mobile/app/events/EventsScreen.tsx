@@ -42,6 +42,9 @@ export function EventsScreen(): ReactNode {
   const now = useNow();
   const { events } = useWatch(shelf);
   const { problem, retry } = useLoaded(useCallback(() => shelf.list(), [shelf]));
+  const firstIsAhead =
+    useWatch(useServices().account, ({ user, isPremium }) => !isPremium && !user?.eventsCreated) &&
+    !events?.some(({ organises, published }) => organises && published);
   const whenSignedIn = useSignInGate();
   const [creating, setCreating] = useState(false);
   useFreshEvent();
@@ -61,7 +64,7 @@ export function EventsScreen(): ReactNode {
           icon="add"
           tone="secondary"
           title={t("events.create")}
-          description={t("events.createHint")}
+          description={t(firstIsAhead ? "events.createHint" : "events.createAnother")}
           onPress={() => whenSignedIn(() => setCreating(true))}
         />
       </Card>

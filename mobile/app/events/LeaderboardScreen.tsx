@@ -3,16 +3,17 @@ import type { Event } from "@twotrack/core/contract/event";
 import type { Standing } from "@twotrack/core/contract/score";
 import { CourseParts } from "@twotrack/core/scoring/courseIndex";
 import { type ReactNode, useMemo, useState } from "react";
+import { CategoryChips } from "../../components/events/CategoryChips";
 import { StandingRow } from "../../components/events/StandingRow";
 import { WithEvent } from "../../components/events/WithEvent";
-import { EmptyState, Label, List, Loading, Page, RoundButton, Segmented } from "../../components/ui";
+import { EmptyState, Label, List, Loading, Page, RoundButton } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useStandings } from "../../hooks/events/useStandings";
 import { useNow } from "../../hooks/useNow";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { ageText } from "../../services/base/age";
-import { entryLine, lastSync } from "../../services/events/phrases";
+import { lastSync } from "../../services/events/phrases";
 import { shareResults } from "../../services/events/results";
 
 const ALL = "all";
@@ -30,17 +31,12 @@ function Standings({ event }: { event: Event }): ReactNode {
 
   function notesOn(standing: Standing): string[] {
     const places = standing.visited.flatMap((index) => parts.nameOf(event.targets[index]) ?? []).join(" → ");
-    return [
-      entryLine(event, standing),
-      places || t("events.board.checkpoints", { count: standing.checkpoints }),
-      lastSync(wording, standing, now),
-    ];
+    const passed = t("events.board.checkpoints", { count: standing.checkpoints });
+    const entry = `#${standing.number} · ${standing.vehicleLabel} · ${passed}`;
+    return [entry, places, lastSync(wording, standing, now)].filter(Boolean);
   }
 
-  const categories = Object.fromEntries([
-    [ALL, t("events.board.all")],
-    ...event.categories.map(({ id, name }) => [id, name]),
-  ]);
+  const categories = [{ id: ALL, name: t("events.board.all") }, ...event.categories];
   const shown = board?.standings.filter((standing) => categoryId === ALL || standing.categoryId === categoryId) ?? [];
   const mixed = categoryId === ALL && event.categories.length > 1;
   const waiting = online ? (
@@ -72,7 +68,7 @@ function Standings({ event }: { event: Event }): ReactNode {
           <>
             {mixed && standing.categoryId !== shown[index - 1]?.categoryId && (
               <Label kind="heading" role="heading">
-                {categories[standing.categoryId]}
+                {categories.find(({ id }) => id === standing.categoryId)?.name}
               </Label>
             )}
             <StandingRow standing={standing} notes={notesOn(standing)} isOwn={standing.id === listed?.entryId} />
@@ -80,12 +76,7 @@ function Standings({ event }: { event: Event }): ReactNode {
         )}
         above={
           event.categories.length > 1 && (
-            <Segmented
-              label={t("events.columns.category")}
-              options={categories}
-              value={categoryId}
-              onChange={setCategoryId}
-            />
+            <CategoryChips oneRow categories={categories} value={categoryId} onChange={setCategoryId} />
           )
         }
         empty={

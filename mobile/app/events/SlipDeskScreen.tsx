@@ -5,6 +5,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { type Organising, WithLedger } from "../../components/events/WithEvent";
 import { QrScanner } from "../../components/camera/QrScanner";
 import { Card, Failure, Label, List, Page, ProgressBar, Row } from "../../components/ui";
+import { Columns } from "../../components/ui/Columns";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWords } from "../../hooks/useWords";
 import { lacksSlip } from "../../services/events/desk";
@@ -29,19 +30,24 @@ function SlipScanner({ eventId }: { eventId: string }): ReactNode {
   const { share, slip, problem } = outcome;
   return (
     <Card>
-      <QrScanner
-        onCode={(frame) => void take(frame).catch((error: unknown) => setOutcome({ problem: problemOf(error) }))}
-      />
-      {share !== undefined && <ProgressBar label={t("events.slip.title")} share={share} />}
-      {problem ? (
-        <Failure problem={problem} />
-      ) : (
-        <Label kind={slip ? "strong" : "body"} tone={slip ? "success" : "muted"} centred role="status">
-          {slip
-            ? t("events.desk.taken", { name: slip.entry.driverName, count: slip.scores.length })
-            : t("events.desk.hint")}
-        </Label>
-      )}
+      <Columns
+        first={
+          <QrScanner
+            onCode={(frame) => void take(frame).catch((error: unknown) => setOutcome({ problem: problemOf(error) }))}
+          />
+        }
+      >
+        {share !== undefined && <ProgressBar label={t("events.slip.title")} share={share} />}
+        {problem ? (
+          <Failure problem={problem} />
+        ) : (
+          <Label kind={slip ? "strong" : "body"} tone={slip ? "success" : "muted"} centred role="status">
+            {slip
+              ? t("events.desk.taken", { name: slip.entry.driverName, count: slip.scores.length })
+              : t("events.desk.hint")}
+          </Label>
+        )}
+      </Columns>
     </Card>
   );
 }

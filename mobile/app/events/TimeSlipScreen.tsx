@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { type Competing, WithEntry } from "../../components/events/WithEvent";
 import { QrCode } from "../../components/camera/QrCode";
 import { Card, Label, Page, Row } from "../../components/ui";
+import { Columns } from "../../components/ui/Columns";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWords } from "../../hooks/useWords";
 import { ownSlipFrames } from "../../services/events/entries";
@@ -24,16 +25,15 @@ function TimeSlip({ event, own }: Competing): ReactNode {
   return (
     <Page title={t("events.slip.title")} subtitle={event.name}>
       <Card>
-        <Row icon="person" title={entry.driverName} description={entryLine(event, entry)} />
-        <QrCode text={frames[shown]} label={t("events.slip.title")} size={288} />
-        {frames.length > 1 && (
-          <Label kind="strong" centred>
-            {t("events.slip.frame", { shown: shown + 1, all: frames.length })}
-          </Label>
-        )}
-        <Label tone="muted" centred>
-          {t("events.slip.hint")}
-        </Label>
+        <Columns first={<QrCode text={frames[shown]} label={t("events.slip.title")} size={320} />}>
+          {frames.length > 1 && (
+            <Label kind="strong" centred>
+              {t("events.slip.frame", { shown: shown + 1, all: frames.length })}
+            </Label>
+          )}
+          <Row icon="person" title={entry.driverName} description={entryLine(event, entry)} />
+          <Label tone="muted">{t("events.slip.hint")}</Label>
+        </Columns>
       </Card>
     </Page>
   );

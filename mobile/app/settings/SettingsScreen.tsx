@@ -8,7 +8,7 @@ import { useWords } from "../../hooks/useWords";
 import { CrashReportsCard } from "../../components/crashes/CrashReportsCard";
 
 export function SettingsScreen(): ReactNode {
-  const { settings } = useServices();
+  const { settings, device } = useServices();
   const { t } = useWords();
   const navigation = useNavigation();
   const chosen = useWatch(settings);
@@ -49,6 +49,13 @@ export function SettingsScreen(): ReactNode {
       </Card>
       <CrashReportsCard />
       <Card>
+        <Row
+          icon="shield-checkmark"
+          tone="success"
+          title={t("settings.permissions")}
+          description={t("settings.permissionsHint")}
+          onPress={() => device.system.openSettings()}
+        />
         <Row
           icon="server"
           title={t("settings.storage.title")}

@@ -66,7 +66,7 @@ function SurveyorPanel({ onWalk }: { onWalk: () => void }): ReactNode {
 }
 
 export function NewSurveyScreen(): ReactNode {
-  const { surveyor, faults } = useServices();
+  const { surveyor, locator, faults } = useServices();
   const state = useWatch(surveyor);
   const { t } = useWords();
   const ask = useAsk();
@@ -74,10 +74,13 @@ export function NewSurveyScreen(): ReactNode {
   const isEmpty = state.points.length === 0;
   useEffect(() => {
     const { walking, points } = surveyor.state;
+    const { center, zoom } = viewpoint.state.view;
+    const { lat, lon } = locator.state.fix ?? center;
     if (walking) viewpoint.follow(WALK_ZOOM);
     else if (points.length > 0) viewpoint.fit(bboxOf(points));
-    else viewpoint.goTo(viewpoint.state.view.center, Math.max(viewpoint.state.view.zoom, TAP_ZOOM));
-  }, [surveyor, viewpoint]);
+    // A home map that is zoomed in shows the site already. From further out, the site is where the driver stands.
+    else if (zoom < TAP_ZOOM) viewpoint.goTo({ lat, lon }, TAP_ZOOM);
+  }, [surveyor, locator, viewpoint]);
 
   function askClear(): void {
     const choices = [{ label: t("survey.clear"), danger: true, act: () => surveyor.clear() }];

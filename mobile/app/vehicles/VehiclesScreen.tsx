@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { VEHICLE_PRESETS } from "@twotrack/core/contract/vehicle";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Button, Card, FadeIn, Notice, Page } from "../../components/ui";
+import { View } from "react-native";
+import { Button, Card, FadeIn, layout, Notice, Page } from "../../components/ui";
 import { VehicleRow } from "../../components/vehicles/VehicleRow";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
@@ -36,14 +36,14 @@ export function VehiclesScreen(): ReactNode {
         <FadeIn key={vehicle.id} order={order}>
           <Card>
             <VehicleRow vehicle={vehicle} onPress={() => open(vehicle)} />
-            <View style={styles.tools}>
+            <View style={layout.wrap}>
               {TOOLS.map(({ tab, icon, words }) => (
                 <Button
                   key={tab}
                   kind="quiet"
                   icon={icon}
                   label={t(words)}
-                  style={styles.tool}
+                  style={layout.grow}
                   onPress={() => navigation.navigate("Vehicle", { id: vehicle.id, tab })}
                 />
               ))}
@@ -60,8 +60,3 @@ export function VehiclesScreen(): ReactNode {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  tools: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  tool: { flexGrow: 1 },
-});

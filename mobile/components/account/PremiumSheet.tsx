@@ -8,6 +8,7 @@ import { useLoaded } from "../../hooks/useLoaded";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { Button, Failure, IconBadge, type IconName, Label, layout, Notice, toast } from "../ui";
+import { Columns } from "../ui/Columns";
 import { Sheet } from "./Sheet";
 import { SignInForm } from "./SignInForm";
 
@@ -86,8 +87,7 @@ export function PremiumSheet({
           <SignInForm onSignedIn={() => void take(async () => (account.isPremium ? undefined : afterSignIn()))} />
         </>
       ) : (
-        <>
-          <Benefits wanted={limit} />
+        <Columns first={<Benefits wanted={limit} />}>
           {problem && <Failure problem={problem} />}
           {device.billing ? (
             <Offer busy={busy} onChoose={take} />
@@ -95,7 +95,7 @@ export function PremiumSheet({
             <Notice icon="information-circle" text={t("premium.errors.unavailable")} />
           )}
           {extra && <Button kind="quiet" label={extra.label} onPress={() => onLeave(extra.act)} />}
-        </>
+        </Columns>
       )}
     </Sheet>
   );

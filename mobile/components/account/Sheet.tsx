@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADIUS, SCRIM } from "../../constants/theme";
+import { PAGE_WIDTH, RADIUS, SCRIM } from "../../constants/theme";
 import { useColors } from "../../contexts/ThemeContext";
+import { useLowWindow } from "../../hooks/useLowWindow";
 import { useWords } from "../../hooks/useWords";
 import { Gradient, Label, layout, RoundButton } from "../ui";
 
@@ -15,7 +16,8 @@ interface SheetProps {
 
 export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactNode {
   const { t } = useWords();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const padded = useLowWindow() ? styles.tight : styles.padded;
   return (
     <Modal
       aria-label={title}
@@ -25,13 +27,16 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
       statusBarTranslucent
       transparent
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + 12 }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: top + 12, paddingRight: right, paddingLeft: left }]}
+      >
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"
           style={[styles.sheet, { backgroundColor: useColors().card }]}
         >
-          <Gradient style={[layout.row, styles.padded]}>
+          <Gradient style={[layout.row, padded]}>
             <View style={layout.fill}>
               <Label kind="title" tone="white" role="heading">
                 {title}
@@ -40,7 +45,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
             </View>
             <RoundButton kind="glass" icon="close" label={t("common.close")} onPress={onClose} />
           </Gradient>
-          <View style={[layout.stack, styles.padded, { marginBottom: bottom }]}>{children}</View>
+          <View style={[layout.stack, padded, { marginBottom: bottom }]}>{children}</View>
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>
@@ -52,9 +57,10 @@ const styles = StyleSheet.create({
   sheet: {
     flexGrow: 0,
     width: "100%",
-    maxWidth: 520,
+    maxWidth: PAGE_WIDTH,
     borderTopLeftRadius: RADIUS.header,
     borderTopRightRadius: RADIUS.header,
   },
   padded: { padding: 20 },
+  tight: { paddingHorizontal: 20, paddingVertical: 12 },
 });

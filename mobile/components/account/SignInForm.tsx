@@ -6,6 +6,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useWords } from "../../hooks/useWords";
 import { Button, Field, Label, Notice } from "../ui";
+import { Columns } from "../ui/Columns";
 
 function AddressStep({ initial, onSent }: { initial: string; onSent: (email: string) => void }): ReactNode {
   const { account } = useServices();
@@ -70,7 +71,7 @@ function CodeStep({
     setCode("");
     setResent(true);
   }
-  return (
+  const entry = (
     <>
       <Notice
         icon="mail-unread"
@@ -86,10 +87,14 @@ function CodeStep({
         style={styles.code}
         onChangeText={type}
       />
+    </>
+  );
+  return (
+    <Columns first={entry}>
       <Button label={t("account.signIn")} busy={busy} onPress={() => run(() => signIn(code))} />
       <Button kind="quiet" label={t("account.resend")} onPress={() => run(resend)} />
       <Button kind="quiet" label={t("account.otherAddress")} onPress={onBack} />
-    </>
+    </Columns>
   );
 }
 

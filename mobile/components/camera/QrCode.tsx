@@ -3,11 +3,13 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { encode } from "uqr";
 import { RADIUS, WHITE } from "../../constants/theme";
+import { useSquare } from "../../hooks/useSquare";
 
 const QUIET_ZONE = 4;
 
 /** Black on white in both themes, which is what scanners expect. `label` is for screen readers. */
 export function QrCode({ text, label, size = 220 }: { text: string; label: string; size?: number }): ReactNode {
+  const side = useSquare(size);
   const { modules, path } = useMemo(() => {
     const { data, size: modules } = encode(text, { ecc: "M", border: QUIET_ZONE });
     return {
@@ -17,7 +19,7 @@ export function QrCode({ text, label, size = 220 }: { text: string; label: strin
   }, [text]);
   return (
     <View role="img" accessible aria-label={label} style={styles.paper}>
-      <Svg width={size} height={size} viewBox={`0 0 ${modules} ${modules}`}>
+      <Svg width={side} height={side} viewBox={`0 0 ${modules} ${modules}`}>
         <Path d={path} fill="black" />
       </Svg>
     </View>

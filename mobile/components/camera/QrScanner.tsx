@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SOLID, WHITE } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { usePermission } from "../../hooks/usePermission";
+import { useSquare } from "../../hooks/useSquare";
 import { useWords } from "../../hooks/useWords";
 import { CameraPrompt } from "./CameraPrompt";
 
@@ -15,6 +16,7 @@ export function QrScanner({ onCode }: { onCode: (text: string) => void }): React
   const { t } = useWords();
   const permission = usePermission(camera, { ask: true });
   const focused = useIsFocused();
+  const side = useSquare(320);
   const lastSeen = useRef({ text: "", at: 0 });
 
   function seen(text: string): void {
@@ -28,7 +30,7 @@ export function QrScanner({ onCode }: { onCode: (text: string) => void }): React
 
   if (permission === "refused") return <CameraPrompt hint={t("phone.scannerRefused")} />;
   return (
-    <View role="img" accessible aria-label={t("phone.scanner")} style={styles.window}>
+    <View role="img" accessible aria-label={t("phone.scanner")} style={[styles.window, { width: side, height: side }]}>
       {permission === "granted" && focused && <camera.Viewfinder onCode={seen} />}
       <View style={styles.target} />
     </View>
@@ -37,13 +39,10 @@ export function QrScanner({ onCode }: { onCode: (text: string) => void }): React
 
 const styles = StyleSheet.create({
   window: {
-    width: "100%",
-    maxWidth: 320,
-    aspectRatio: 1,
     alignSelf: "center",
     borderRadius: RADIUS.card,
     overflow: "hidden",
     backgroundColor: SOLID.slate,
   },
-  target: { flex: 1, margin: 44, borderRadius: RADIUS.field, borderWidth: 3, borderColor: WHITE },
+  target: { flex: 1, margin: 32, borderRadius: RADIUS.field, borderWidth: 3, borderColor: WHITE },
 });

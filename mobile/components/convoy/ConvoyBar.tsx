@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { SOLID, TOUCH } from "../../constants/theme";
+import { SOLID } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { usePermission } from "../../hooks/usePermission";
 import { useRide } from "../../hooks/useRide";
@@ -9,7 +9,7 @@ import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { isActive } from "../../services/convoy/sos";
 import { VOICE_KIND } from "../../services/convoy/talk";
-import { Banner, Button, type IconName, layout, Touchable } from "../ui";
+import { Banner, layout } from "../ui";
 import { SosButton } from "./SosButton";
 import { deliveryOf } from "./SosCard";
 import { TalkButton } from "./TalkButton";
@@ -26,23 +26,7 @@ export function SosReminder(): ReactNode {
     ? `${t("convoy.sos.mine")}: ${deliveryOf(wording, first).title}`
     : t("convoy.sos.from", { name: first.senderName });
   const label = more.length > 0 ? t("convoy.sos.several", { count: more.length + 1 }) : single;
-  return <Button large kind="danger" icon="warning" label={label} onPress={() => sos.bringToFront()} />;
-}
-
-export function TappableBanner({
-  icon,
-  text,
-  onPress,
-}: {
-  icon: IconName;
-  text: string;
-  onPress: () => unknown;
-}): ReactNode {
-  return (
-    <Touchable aria-label={text} onPress={onPress} style={styles.tappable}>
-      <Banner icon={icon} text={text} color={SOLID.amber} />
-    </Touchable>
-  );
+  return <Banner icon="warning" color={SOLID.red} text={label} onPress={() => sos.bringToFront()} />;
 }
 
 function VoiceBanners({ ride }: RideProps): ReactNode {
@@ -58,7 +42,8 @@ function VoiceBanners({ ride }: RideProps): ReactNode {
     );
   if (unsent.some(({ refused }) => refused))
     return (
-      <TappableBanner
+      <Banner
+        color={SOLID.amber}
         icon="alert-circle"
         text={t("convoy.voice.refused")}
         onPress={() => navigation.navigate("ConvoyVoice")}
@@ -75,7 +60,8 @@ function MicrophoneBanner(): ReactNode {
   const refused = usePermission(device.microphone, { ask: false }) === "refused";
   return (
     refused && (
-      <TappableBanner
+      <Banner
+        color={SOLID.amber}
         icon="mic-off"
         text={t("convoy.voice.microphoneOff")}
         onPress={() => device.system.openSettings()}
@@ -109,20 +95,14 @@ export function ConvoyButtons({ wide }: { wide?: boolean }): ReactNode {
   );
 }
 
-/** The news and the buttons, for the foot of a map. `children` is a button to go beside them. */
+/** `children` is a button to go beside Talk and SOS. */
 export function ConvoyBar({ children }: { children?: ReactNode }): ReactNode {
   return (
-    <>
-      <ConvoyNews />
-      <View style={[layout.row, layout.seeThrough, styles.row]}>
-        {children}
-        <ConvoyButtons wide={!children} />
-      </View>
-    </>
+    <View style={[layout.row, layout.seeThrough, styles.row]}>
+      {children}
+      <ConvoyButtons wide={!children} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { gap: 8 },
-  tappable: { alignSelf: "center", maxWidth: "100%", minHeight: TOUCH.thumb, justifyContent: "center" },
-});
+const styles = StyleSheet.create({ row: { gap: 8 } });

@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { leastBy } from "@twotrack/core/work/collections";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { SOLID, TOUCH } from "../../constants/theme";
-import { useServices } from "../../contexts/ServicesContext";
+import { TOUCH } from "../../constants/theme";
+import { useShortWindow } from "../../hooks/useLowWindow";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
-import { worryText } from "../../services/convoy/lookout";
 import { gapBetween } from "../../services/convoy/phrases";
-import { Banner, Card, Icon, Label, layout, RoundButton, Touchable } from "../ui";
+import { Card, Icon, Label, layout, RoundButton, Touchable } from "../ui";
+import { ConvoyRoute } from "./ConvoyRoute";
 import type { RideProps } from "./WithRide";
 
 /** A member sees how far off the leader is, and the leader how far the last vehicle. */
@@ -35,27 +35,10 @@ function MainGap({ ride: { roster, lookout } }: RideProps): ReactNode {
   );
 }
 
-function Worries({ ride: { roster, lookout } }: RideProps): ReactNode {
-  const { realtime, connection } = useServices();
-  const wording = useWords();
-  const { worries } = useWatch(lookout);
-  const { connected } = useWatch(realtime);
-  const { online } = useWatch(connection);
-  // With no signal at all, the map says so already.
-  if (!connected) return online && <Banner icon="cloud-offline" text={wording.t("convoy.outOfTouch")} />;
-  return (["grey", "behind"] as const).map((worry) => {
-    const members = roster.state.members.filter(({ memberId }) => worries.get(memberId) === worry);
-    return (
-      members.length > 0 && (
-        <Banner key={worry} icon="warning" color={SOLID.amber} text={worryText(wording, worry, members)} />
-      )
-    );
-  });
-}
-
 export function ConvoyHeader({ ride }: RideProps): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
+  const roomForCard = !useShortWindow();
   const name = useWatch(ride.roster, ({ convoy }) => convoy.name);
   const count = useWatch(ride.roster, ({ members }) => members.length);
   return (
@@ -85,7 +68,7 @@ export function ConvoyHeader({ ride }: RideProps): ReactNode {
           onPress={() => navigation.navigate("ConvoyOptions")}
         />
       </View>
-      <Worries ride={ride} />
+      {roomForCard && <ConvoyRoute ride={ride} asNews />}
     </>
   );
 }

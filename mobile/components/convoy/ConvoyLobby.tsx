@@ -6,7 +6,7 @@ import { useLoaded } from "../../hooks/useLoaded";
 import { useSignInGate } from "../../hooks/useSignInGate";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
-import { Button, Card, Failure, Label, Notice, Page, Row } from "../ui";
+import { Button, Card, EmptyState, Failure, Label, Loading, Notice, Page, Row } from "../ui";
 import { SosReminder } from "./ConvoyBar";
 
 function OwnConvoys(): ReactNode {
@@ -14,7 +14,8 @@ function OwnConvoys(): ReactNode {
   const { t } = useWords();
   const { value: seats, problem, retry } = useLoaded(useCallback(() => convoys.seats(), [convoys]));
   if (problem) return <Failure problem={problem} retry={retry} />;
-  if (!seats?.length) return null;
+  if (!seats) return <Loading />;
+  if (seats.length === 0) return <EmptyState icon="people" title={t("convoy.none")} hint={t("convoy.noneHint")} />;
   return (
     <Card>
       <Label kind="heading" role="heading">

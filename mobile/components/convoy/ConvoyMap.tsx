@@ -14,10 +14,10 @@ import { TouchLock } from "../map/TouchLock";
 import { Button, layout, RoundButton, toast } from "../ui";
 import { ConvoyBar } from "./ConvoyBar";
 import { ConvoyHeader } from "./ConvoyHeader";
-import { ConvoyPrompts } from "./ConvoyPrompts";
+import { ConvoyNotices } from "./ConvoyNotices";
 import type { RideProps } from "./WithRide";
 
-const FIRST_ZOOM = 14;
+const FIRST_ZOOM = 15;
 const ROOM_AROUND_M = 150;
 
 function GoButton({ ride }: RideProps): ReactNode {
@@ -72,12 +72,8 @@ export function ConvoyMap({ ride }: RideProps): ReactNode {
       viewpoint={viewpoint}
       {...scene}
       onMarkerTap={openMarker}
-      top={
-        <>
-          <ConvoyHeader ride={ride} />
-          <ConvoyPrompts ride={ride} />
-        </>
-      }
+      top={<ConvoyHeader ride={ride} />}
+      notices={<ConvoyNotices ride={ride} />}
       bottom={<ConvoyBar>{leads ? !laying && <GoButton ride={ride} /> : <FollowButton ride={ride} />}</ConvoyBar>}
       leftButtons={
         <>

@@ -1,13 +1,32 @@
 import { emergencyNumberSchema } from "@twotrack/core/contract/convoy";
 import { AppError } from "@twotrack/core/contract/error";
 import { type ReactNode, useState } from "react";
+import { useServices } from "../../contexts/ServicesContext";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
-import { Button, Card, Field, Label, toast } from "../ui";
+import { Button, Card, Field, Label, Row, toast } from "../ui";
 import type { RideProps } from "./WithRide";
 
-export function EmergencyNumber({ ride: { roster, lead } }: RideProps): ReactNode {
+export function EmergencyNumber({ ride: { roster } }: RideProps): ReactNode {
+  const { links } = useServices().device;
+  const { t } = useWords();
+  const number = useWatch(roster, ({ convoy }) => convoy.emergencyNumber);
+  if (!number) return null;
+  return (
+    <Card>
+      <Row
+        icon="call"
+        tone="danger"
+        title={t("convoy.options.emergency")}
+        description={number}
+        onPress={() => links.open(`tel:${number}`)}
+      />
+    </Card>
+  );
+}
+
+export function EmergencyNumberForm({ ride: { roster, lead } }: RideProps): ReactNode {
   const { t, explain } = useWords();
   const { run, busy, problem } = useAttempt();
   const saved = useWatch(roster, ({ convoy }) => convoy.emergencyNumber);
@@ -27,6 +46,7 @@ export function EmergencyNumber({ ride: { roster, lead } }: RideProps): ReactNod
         maxLength={30}
         error={problem && explain(problem)}
         onChangeText={setTyped}
+        onSubmitEditing={() => void run(save)}
       />
       <Label kind="small" tone="muted">
         {t("convoy.options.emergencyHint")}

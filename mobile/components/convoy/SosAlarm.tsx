@@ -2,12 +2,13 @@ import { type ReactNode, useEffect, useSyncExternalStore } from "react";
 import { Modal, Platform, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
-import { RADIUS, TOUCH, WHITE } from "../../constants/theme";
+import { PAGE_WIDTH, RADIUS, TOUCH, WHITE } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
+import { useSideways } from "../../hooks/useSideways";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { isActive } from "../../services/convoy/sos";
-import { Gradient, Label, layout, Touchable } from "../ui";
+import { Gradient, Label, layout, RoundButton, Touchable } from "../ui";
 import { SosCard } from "./SosCard";
 
 function OverEverything({ onClose, children }: { onClose: () => void; children: ReactNode }): ReactNode {
@@ -25,7 +26,8 @@ function OverEverything({ onClose, children }: { onClose: () => void; children: 
 export function SosAlarm(): ReactNode {
   const { sos, device, faults } = useServices();
   const { t } = useWords();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const sideways = useSideways();
   const { alerts, inFront } = useWatch(sos);
   const onScreen = useSyncExternalStore(device.onScreen.watch, device.onScreen.current);
   useEffect(() => {
@@ -36,8 +38,15 @@ export function SosAlarm(): ReactNode {
   const putAside = (): void => void sos.putAside().catch(faults.report);
   return (
     <OverEverything onClose={putAside}>
-      <Gradient kind="danger" style={[layout.fill, { paddingTop: top, paddingBottom: bottom }]}>
-        <ScrollView contentContainerStyle={[styles.column, styles.cards]}>
+      <Gradient
+        kind="danger"
+        style={[
+          layout.fill,
+          sideways && styles.abreast,
+          { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+        ]}
+      >
+        <ScrollView contentContainerStyle={styles.cards}>
           {alerts
             .filter(isActive)
             .reverse()
@@ -45,23 +54,43 @@ export function SosAlarm(): ReactNode {
               <SosCard key={alert.id} alert={alert} />
             ))}
         </ScrollView>
-        <Touchable onPress={putAside} style={[styles.column, styles.back]}>
-          <Label kind="heading" tone="white" centred>
-            {t("convoy.sos.putAside")}
-          </Label>
-        </Touchable>
+        {sideways ? (
+          <RoundButton
+            large
+            kind="glass"
+            icon="close"
+            label={t("convoy.sos.putAside")}
+            style={styles.close}
+            onPress={putAside}
+          />
+        ) : (
+          <Touchable onPress={putAside} style={styles.back}>
+            <Label kind="heading" tone="white" centred>
+              {t("convoy.sos.putAside")}
+            </Label>
+          </Touchable>
+        )}
       </Gradient>
     </OverEverything>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { width: "92%", maxWidth: 520, alignSelf: "center" },
-  cards: { flexGrow: 1, justifyContent: "center", gap: 14, paddingTop: 14 },
+  abreast: { flexDirection: "row" },
+  cards: {
+    flexGrow: 1,
+    justifyContent: "center",
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: PAGE_WIDTH,
+    gap: 12,
+    padding: 12,
+  },
+  close: { marginTop: 12, marginRight: 12 },
   back: {
     minHeight: TOUCH.glove,
     justifyContent: "center",
-    marginVertical: 12,
+    margin: 12,
     borderRadius: RADIUS.pill,
     borderWidth: 2,
     borderColor: WHITE,

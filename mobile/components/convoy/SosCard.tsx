@@ -1,15 +1,19 @@
 import { placeOf } from "@twotrack/core/convoy/presence";
+import { bearing, distanceM, type LatLon } from "@twotrack/core/geo/point";
 import { type ComponentProps, type ReactNode, useState } from "react";
 import { Platform, View } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useRide, useWatchIfAny } from "../../hooks/useRide";
 import { useRouteToThem } from "../../hooks/useRouteToThem";
+import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { ageText } from "../../services/base/age";
 import type { Wording } from "../../services/base/words";
 import type { Alert } from "../../services/convoy/sos";
-import { Button, Card, Failure, Label, layout, Notice } from "../ui";
+import { compassPoint } from "../../services/guide/phrases";
+import { Button, Card, Failure, Label, Notice } from "../ui";
+import { Columns } from "../ui/Columns";
 
 export function deliveryOf(
   { t, explain }: Wording,
@@ -44,6 +48,18 @@ function Resolve({ onResolve }: { onResolve: () => unknown }): ReactNode {
   );
 }
 
+function Whereabouts({ place }: { place: LatLon }): ReactNode {
+  const wording = useWords();
+  const { fix } = useWatch(useServices().locator);
+  if (!fix) return null;
+  const distance = wording.format.distance(distanceM(fix, place), 10);
+  return (
+    <Label kind="heading" centred>
+      {wording.t("convoy.sos.away", { distance, direction: compassPoint(wording, bearing(fix, place)) })}
+    </Label>
+  );
+}
+
 export function SosCard({ alert }: { alert: Alert }): ReactNode {
   const { sos, device } = useServices();
   const wording = useWords();
@@ -60,8 +76,8 @@ export function SosCard({ alert }: { alert: Alert }): ReactNode {
   const number = roster?.convoy.emergencyNumber ?? alert.emergencyNumber ?? "";
   const sms = `sms:${number}${Platform.OS === "ios" ? "&" : "?"}body=${encodeURIComponent(t("convoy.sos.smsText", { name, position, age }))}`;
 
-  return (
-    <Card>
+  const facts = (
+    <>
       <Label kind="title" tone="danger" role="heading" centred>
         {mine ? t("convoy.sos.mine") : t("convoy.sos.from", { name })}
       </Label>
@@ -76,17 +92,22 @@ export function SosCard({ alert }: { alert: Alert }): ReactNode {
           </Label>
         )}
       </View>
-      {problem && <Failure problem={problem} />}
-      {!mine && place && (
-        <Button
-          large
-          icon="navigate"
-          label={t("convoy.routeTo")}
-          busy={busy}
-          onPress={() => run(() => routeToThem(name, place).then(() => sos.putAside()))}
-        />
-      )}
-      <View style={layout.stack}>
+      {!mine && place && <Whereabouts place={place} />}
+    </>
+  );
+  return (
+    <Card>
+      <Columns first={facts}>
+        {problem && <Failure problem={problem} />}
+        {!mine && place && (
+          <Button
+            large
+            icon="navigate"
+            label={t("convoy.routeTo")}
+            busy={busy}
+            onPress={() => run(() => routeToThem(name, place).then(() => sos.putAside()))}
+          />
+        )}
         <Button
           large={mine}
           kind={mine ? "danger" : "quiet"}
@@ -102,8 +123,8 @@ export function SosCard({ alert }: { alert: Alert }): ReactNode {
             onPress={() => run(() => device.links.open(sms))}
           />
         )}
-      </View>
-      {(mine || ride?.roster.leads) && <Resolve onResolve={() => run(() => sos.resolve(alert))} />}
+        {(mine || ride?.roster.leads) && <Resolve onResolve={() => run(() => sos.resolve(alert))} />}
+      </Columns>
     </Card>
   );
 }

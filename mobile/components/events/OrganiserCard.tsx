@@ -10,18 +10,21 @@ import { useWords } from "../../hooks/useWords";
 import { lacksSlip } from "../../services/events/desk";
 import { Button, Card, Label, Row, toast } from "../ui";
 
-export function OrganiserCard({ event }: { event: Event }): ReactNode {
-  const { desk, shelf } = useServices().events;
+export function OrganiserCard({ event, competes }: { event: Event; competes: boolean }): ReactNode {
+  const { desk, shelf, sync } = useServices().events;
   const { t } = useWords();
   const { navigate } = useNavigation();
   const ask = useAsk();
   const { id, code } = event;
   const cards = useDocument(shelf.ledgers, id).value?.cards ?? [];
   const draft = useDocument(shelf.drafts, id).value;
-  const running = statusAt(event, useNow()) === "running";
+  const status = statusAt(event, useNow());
 
   function askRescore(): void {
-    const act = async (): Promise<void> => toast(t("events.rescore.done", await desk.rescore(id)));
+    async function act(): Promise<void> {
+      toast(t("events.rescore.done", await desk.rescore(id)));
+      if (competes) await sync.refresh(id);
+    }
     ask.choice({
       title: t("events.rescore.question"),
       body: t("events.rescore.explained"),
@@ -72,7 +75,15 @@ export function OrganiserCard({ event }: { event: Event }): ReactNode {
         description={t("events.rescore.hint")}
         onPress={askRescore}
       />
-      {running && <Button icon="flag" label={t("events.home.finish")} onPress={askFinish} />}
+      {!competes && status !== "finished" && (
+        <Row
+          icon="ticket"
+          tone="success"
+          title={t("events.home.takePart")}
+          onPress={() => navigate("EventJoin", { code })}
+        />
+      )}
+      {status === "running" && <Button icon="flag" label={t("events.home.finish")} onPress={askFinish} />}
     </Card>
   );
 }

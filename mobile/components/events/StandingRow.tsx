@@ -1,12 +1,12 @@
 import type { Standing } from "@twotrack/core/contract/score";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { SOLID } from "../../constants/theme";
 import { useColors } from "../../contexts/ThemeContext";
 import { useWords } from "../../hooks/useWords";
 import { Card, disc, Label, layout } from "../ui";
 
-const PODIUM = [SOLID.amber, SOLID.violet, SOLID.blue];
+/** Gold, silver and bronze, dark enough for white figures. */
+const PODIUM = ["#946C00", "#64748B", "#9A4A22"];
 
 export function StandingRow({
   standing,

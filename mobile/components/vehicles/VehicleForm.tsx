@@ -5,6 +5,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useWords } from "../../hooks/useWords";
 import type { VehicleDraft } from "../../services/vehicles/garage";
 import { readSize, type Size, SIZES, sizeText, sizeUnit, typedSize } from "../../services/vehicles/sizes";
+import { SideBySide } from "../forms/FormDialog";
 import { Card, Field, Label, Segmented } from "../ui";
 
 /** Whatever is valid is stored as it is typed, so leaving the screen loses nothing. */
@@ -47,18 +48,20 @@ export function VehicleForm({ id, vehicle }: { id: string; vehicle: VehicleDraft
       <Label kind="small" tone="muted">
         {t("vehicles.sizeHint")}
       </Label>
-      {SIZES.map((size) => (
-        <Field
-          key={size}
-          label={`${t(`vehicles.sizes.${size}`)} (${sizeUnit(size, format).name})`}
-          value={typed[size]?.text ?? typedSize(size, vehicle[size], format)}
-          error={typed[size]?.valid === false ? rangeOf(size) : undefined}
-          inputMode="decimal"
-          maxLength={8}
-          selectTextOnFocus
-          onChangeText={(text) => type(size, text)}
-        />
-      ))}
+      <SideBySide>
+        {SIZES.map((size) => (
+          <Field
+            key={size}
+            label={`${t(`vehicles.sizes.${size}`)} (${sizeUnit(size, format).name})`}
+            value={typed[size]?.text ?? typedSize(size, vehicle[size], format)}
+            error={typed[size]?.valid === false ? rangeOf(size) : undefined}
+            inputMode="decimal"
+            maxLength={8}
+            selectTextOnFocus
+            onChangeText={(text) => type(size, text)}
+          />
+        ))}
+      </SideBySide>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { isCurrent } from "@twotrack/core/weather/outlook";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useNow } from "../../hooks/useNow";
 import type { RadarPlayer } from "../../hooks/useRadar";
@@ -12,7 +12,9 @@ import { Slider } from "../ui/Slider";
 import { momentText } from "./moments";
 
 export function RadarControls({ index, playing, setPlaying, seek }: RadarPlayer): ReactNode {
-  const { film, problem } = useWatch(useServices().radar);
+  const { radar, connection } = useServices();
+  const { film, problem } = useWatch(radar);
+  const { online } = useWatch(connection);
   const wording = useWords();
   const { t, explain } = wording;
   const now = useNow(60_000);
@@ -36,11 +38,10 @@ export function RadarControls({ index, playing, setPlaying, seek }: RadarPlayer)
           onPress={() => setPlaying(!playing)}
         />
         <View style={layout.fill}>
-          <Label kind="heading" role="timer">
-            {momentText(wording, shown, now)}
-            {"\n"}
+          <View role="timer" accessible style={styles.time}>
+            <Label kind="heading">{momentText(wording, shown, now)}</Label>
             <Label tone="muted">{ageText(wording, now - shown)}</Label>
-          </Label>
+          </View>
           <Slider
             label={t("weather.time")}
             maximumValue={Math.max(film.frames.length - 1, 1)}
@@ -56,9 +57,13 @@ export function RadarControls({ index, playing, setPlaying, seek }: RadarPlayer)
             time: momentText(wording, newest, now),
             age: ageText(wording, now - newest),
           })}
-          . {problem ? explain(problem) : t("weather.errors.sourceDown")}
+          . {online && (problem ? explain(problem) : t("weather.errors.sourceDown"))}
         </Label>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  time: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 8 },
+});

@@ -1,7 +1,7 @@
 import type * as en from "../en";
 
 export const obd: typeof en.obd = {
-  title: "Anzeigen",
+  title: "Cockpit",
   measures: {
     speed: "Tempo",
     rpm: "Drehzahl",
@@ -15,7 +15,7 @@ export const obd: typeof en.obd = {
     refused: "Twotrack darf Bluetooth nicht nutzen",
     refusedHint: "Erlaube Bluetooth in den Einstellungen, unter Android „Geräte in der Nähe“ und den genauen Standort.",
     missing: "Dieses Handy hat kein Bluetooth LE",
-    missingHint: "Nimm für die Anzeigen ein anderes Handy.",
+    missingHint: "Nimm für das Cockpit ein anderes Handy.",
   },
   unpaired: "Kein Adapter gekoppelt",
   unpairedHint: "Stecke einen ELM327-Adapter in die OBD-II-Buchse und schalte die Zündung ein.",

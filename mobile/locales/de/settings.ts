@@ -13,6 +13,8 @@ export const settings: typeof en.settings = {
   dark: "Dunkel",
   voice: "Sprachansagen",
   voiceHint: "Warntöne bleiben auch ohne Ansagen an",
+  permissions: "Berechtigungen",
+  permissionsHint: "Standort, Kamera, Mikrofon und Mitteilungen",
   storage: {
     title: "Speicher",
     subtitle: "Was Twotrack auf diesem Handy ablegt",

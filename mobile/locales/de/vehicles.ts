@@ -2,7 +2,7 @@ import type * as en from "../en";
 
 export const vehicles: typeof en.vehicles = {
   title: "Fahrzeuge",
-  subtitle: "Maße, Anzeigen und Erinnerungen",
+  subtitle: "Maße, Cockpit und Termine",
   firstName: "Mein 4x4",
   add: "Fahrzeug hinzufügen",
   whichKind: "Was für ein Fahrzeug?",

@@ -11,6 +11,8 @@ export const settings = {
   dark: "Dark",
   voice: "Spoken prompts",
   voiceHint: "Alerts still sound when this is off",
+  permissions: "Permissions",
+  permissionsHint: "Location, camera, microphone and notifications",
   storage: {
     title: "Storage",
     subtitle: "What Twotrack keeps on this phone",

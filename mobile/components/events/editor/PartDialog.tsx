@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useAsk } from "../../../contexts/AskContext";
 import { useServices } from "../../../contexts/ServicesContext";
 import type { EventEditor, OpenPart } from "../../../hooks/events/useEventEditor";
 import { useWords } from "../../../hooks/useWords";
@@ -10,9 +11,15 @@ import { StageForm } from "./StageForm";
 export function PartDialog({ editor: { id, plan, opened, open, draw } }: { editor: EventEditor }): ReactNode {
   const { drafts } = useServices().events;
   const { t } = useWords();
+  const ask = useAsk();
   if (!opened) return null;
   const { kind, part } = opened;
   const onClose = (): void => open(null);
+  function askDelete(): void {
+    onClose();
+    const choices = [{ label: t("common.delete"), danger: true, act: () => drafts.remove(id, kind, part.id) }];
+    ask.choice({ title: t("events.editor.deleteQuestion", { name: part.name }), choices });
+  }
   const dialog = {
     title: t(`events.editor.${kind}.one`),
     onClose,
@@ -29,11 +36,7 @@ export function PartDialog({ editor: { id, plan, opened, open, draw } }: { edito
             }}
           />
         )}
-        <Button
-          kind="danger"
-          label={t("common.delete")}
-          onPress={() => drafts.remove(id, kind, part.id).then(onClose)}
-        />
+        <Button kind="quiet" icon="trash-outline" label={t("common.delete")} onPress={askDelete} />
       </>
     ),
   };
