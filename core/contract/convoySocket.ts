@@ -49,7 +49,6 @@ export const sosCallSchema = seatedSchema
 export type SosCall = z.infer<typeof sosCallSchema>;
 
 export const aboutAlertSchema = seatedSchema.extend({ id: z.uuid() });
-export type AboutAlert = z.infer<typeof aboutAlertSchema>;
 
 export const voiceUploadSchema = seatedSchema
   .extend(voiceNoteSchema.pick({ id: true, durationS: true }).shape)

@@ -10,4 +10,3 @@ export type SatelliteSource = z.infer<typeof satelliteSourceSchema>;
 
 /** The source is null when the operator has set none. */
 export const satelliteOfferSchema = z.object({ source: satelliteSourceSchema.nullable() });
-export type SatelliteOffer = z.infer<typeof satelliteOfferSchema>;

@@ -21,7 +21,6 @@ export const codeSchema = z.string().trim().length(CODE_LENGTH).regex(/^\d+$/);
 
 /** What only the guest's own phone knows. */
 export const guestKeySchema = z.object({ deviceId: z.uuid(), secret: z.string().min(32).max(128) });
-export type GuestKey = z.infer<typeof guestKeySchema>;
 
 export const guestRequestSchema = guestKeySchema.extend({ language: languageSchema });
 export type GuestRequest = z.infer<typeof guestRequestSchema>;

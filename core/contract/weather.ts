@@ -40,7 +40,6 @@ export const alertFeedSchema = freshnessSchema.extend({
   reach: z.array(shapeSchema).nullable(),
   alerts: z.array(weatherAlertSchema),
 });
-export type AlertFeed = z.infer<typeof alertFeedSchema>;
 
 export const alertReportSchema = z.object({ bbox: bboxSchema, feeds: z.array(alertFeedSchema) });
 export type AlertReport = z.infer<typeof alertReportSchema>;

@@ -28,12 +28,20 @@ function lineageOf(parent: Element | undefined, name: string): Element[] {
   return [];
 }
 
+function periodMs(period: string): number {
+  try {
+    return toSeconds(parseDuration(period), new Date(0)) * 1000;
+  } catch (cause) {
+    throw new Error(`The period ${period} is no ISO 8601 duration`, { cause });
+  }
+}
+
 /** One value of a time dimension: an instant, or start/end/period. */
 function instantsUpTo(now: number, value: string): number[] {
   const [first, last = first, period] = value.trim().split("/");
   const start = Date.parse(first);
   const end = Math.min(/^(current|present)$/i.test(last) ? now : Date.parse(last), now);
-  const stepMs = (period?.startsWith("P") && toSeconds(parseDuration(period), new Date(0)) * 1000) || FRAME_GAP_MS;
+  const stepMs = (period?.startsWith("P") && periodMs(period)) || FRAME_GAP_MS;
   const steps = Math.floor((end - start) / stepMs);
   return Array.from({ length: Math.min(steps + 1, MOST_STEPS) }, (_, back) =>
     Math.floor(start + (steps - back) * stepMs),
