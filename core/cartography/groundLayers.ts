@@ -19,7 +19,7 @@ export function groundLayers(palette: Palette): LayerSpecification[] {
       id: "shade",
       type: "raster",
       source: "shade",
-      paint: { "raster-opacity": byZoom({ 12: palette.shade, 17: palette.shade * 0.55 }) },
+      paint: { "raster-opacity": byZoom({ 12: palette.shade, 17: palette.shade * 0.75 }) },
     },
     {
       ...drawn("contour", "contour", FIRST_CONTOUR_ZOOM + 1),

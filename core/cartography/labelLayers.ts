@@ -33,6 +33,7 @@ export function labelLayers(
   const alongLine = {
     "symbol-placement": "line",
     "text-pitch-alignment": "viewport",
+    "text-max-angle": 25,
     "text-size": 10.5,
     "symbol-spacing": 160,
   } as const;

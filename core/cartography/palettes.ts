@@ -129,7 +129,7 @@ export const COMMUNITY_NIGHT: Palette = {
     scree: "#2A2E36",
     built: "#2F323B",
   },
-  shade: 0.2,
+  shade: 0.32,
   building: "#474B57",
   road: { motorway: "#A3606E", primary: "#9C7B4E", secondary: "#7E7F5C", minor: "#596170" },
   track: "#D19A55",
