@@ -63,9 +63,9 @@ export function MapScreen(): ReactNode {
       leftButtons={
         <>
           <ConvoyButtons />
-          <RecordButton />
-          <RoundButton icon="route" tone="secondary" label={t("map.plan")} onPress={() => openPlanner([])} />
           <TouchLock />
+          <RoundButton icon="route" tone="secondary" label={t("map.plan")} onPress={() => openPlanner([])} />
+          <RecordButton />
         </>
       }
     />

@@ -4,6 +4,7 @@ import { SOLID, WHITE } from "../../constants/theme";
 import type { MapLine } from "../../device/types/flatMap";
 import type { GpxContents, JoinedPart, OfferedLine } from "../../services/gpx/importer";
 import type { Scene } from "../map/scene";
+import { pieceLines } from "../routes/courseLines";
 
 /** A line in its place among those being joined. */
 export interface ChainLink extends JoinedPart, OfferedLine {
@@ -31,10 +32,7 @@ export function partColor(position: number): string {
 
 /** Lines that follow one another, told apart by colour. */
 export function partLines(parts: (readonly LatLon[])[]): MapLine[] {
-  return parts.flatMap((points, i) => [
-    { id: `casing-${i}`, points, color: WHITE, width: 10 },
-    { id: `part-${i}`, points, color: partColor(i), width: 6 },
-  ]);
+  return pieceLines(parts.map((points, i) => ({ points, straight: false, color: partColor(i) })));
 }
 
 export function chainScene(chain: ChainLink[]): Scene {

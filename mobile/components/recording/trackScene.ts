@@ -5,12 +5,12 @@ import type { MapLine } from "../../device/types/flatMap";
 import type { MapMarker } from "../map/scene";
 
 export function trackLines(segments: LatLon[][]): MapLine[] {
-  return segments.map((points, index) => ({ id: `track-${index}`, points, color: SOLID.red, width: 4 }));
+  return segments.map((points, index) => ({ id: `track-${index}`, points, color: SOLID.red, width: 5 }));
 }
 
 export function casedTrackLines(segments: LatLon[][]): MapLine[] {
   const lines = trackLines(segments);
-  return [...lines.map((line) => ({ ...line, id: `${line.id}-casing`, color: WHITE, width: 8 })), ...lines];
+  return [...lines.map((line) => ({ ...line, id: `${line.id}-casing`, color: WHITE, width: 9 })), ...lines];
 }
 
 export function waypointMarkers(waypoints: LatLon[], t: TFunction): MapMarker[] {

@@ -17,7 +17,6 @@ export const common: typeof en.common = {
   noSignal: "Kein Empfang",
   panel: "Details",
   expand: "Mehr anzeigen",
-  collapse: "Weniger anzeigen",
   clearSearch: "Suche leeren",
   notStarted: "Twotrack konnte nicht starten",
   notStartedHint: "Deine Daten sind unverändert. Gib Speicher frei, schließe die App und öffne sie erneut.",

@@ -15,7 +15,6 @@ export const common = {
   noSignal: "No signal",
   panel: "Details",
   expand: "Show more",
-  collapse: "Show less",
   clearSearch: "Clear the search",
   notStarted: "Twotrack could not start",
   notStartedHint: "Your data is untouched. Free some storage, then close the app and open it again.",
