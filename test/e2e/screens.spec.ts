@@ -22,6 +22,9 @@ tour("map, offline areas and search", async ({ app, words: { areas, common, map,
   await app.tap(areas.draw);
   await expect(app.text(areas.covers)).toBeVisible();
   await look("areas-draw");
+  await app.tap(map.zoomIn);
+  await expect(app.button(areas.fitToView)).toBeVisible();
+  await look("areas-draw-moved");
   await app.tap(areas.download);
   await look("areas-name");
   await app.signal(false);
@@ -139,7 +142,10 @@ tour(
     await look("guide");
     await app.tap(guide.more);
     await look("guide-details");
-    await app.tap(guide.more);
+    await app.tap(guide.detours.start);
+    await expect(app.button(guide.dropDetour)).toBeVisible();
+    await look("guide-detour");
+    await app.tap(guide.dropDetour);
 
     await fetch(`${server.url}/dev/weather/alerts/storm`, { method: "PUT" });
     const { inviteCode: code } = (await found(await newUser(server.url))).convoy;

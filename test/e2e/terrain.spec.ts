@@ -1,3 +1,4 @@
+import { travel } from "@twotrack/core/geo/point";
 import { choose, count, goOffline, trailWith } from "./support/layers";
 import { expect, test } from "./support/test";
 
@@ -9,19 +10,38 @@ test.use({
     }),
 });
 
-test("3D shows the terrain and a route with no signal, and gives way to the flat view when it fails", async ({
+test("3D shows the terrain, a track, a convoy and a route with no signal, and gives way to the flat view when it fails", async ({
   app,
 }) => {
   await goOffline(app);
   const track = await trailWith(app, "tracktype", "grade3");
-  await app.place(track);
+  await app.signal(true);
+  await app.page.evaluate(
+    async ([behind, ahead]) => {
+      const { fleet, phone, services } = window.simulator;
+      const code = await fleet.addLeader(ahead);
+      await services.convoys.join({ code, nickname: "Sweep", vehicleLabel: "Enduro" });
+      await phone.vehicle.drive(behind, 20);
+      await services.recorder.start();
+      await Promise.all([phone.vehicle.pass(40), fleet.pass(40)]);
+    },
+    [
+      [travel(track, 220, 750), track],
+      [track, travel(track, 90, 600)],
+    ],
+  );
   await app.panTo(track, 14);
+  await expect(app.map.getByAltText("Ibex")).toBeInViewport();
+  await app.signal(false);
   await choose(app, "3D terrain");
   const terrain = app.page.getByTestId("terrain");
   await expect(terrain).toHaveAttribute("aria-busy", "false", { timeout: 120_000 });
   await expect(terrain.getByAltText("Your position")).toBeVisible();
   expect(await count(app, 0xb5d39b, 25)).toBeGreaterThan(3000);
   expect(await count(app, 0x7a3410, 25)).toBeGreaterThan(50);
+  await expect(terrain.getByAltText("Ibex")).toBeInViewport();
+  expect(await count(app, 0xdc2626, 20)).toBeGreaterThan(60);
+  await app.shot("terrain-convoy");
 
   await app.page.mouse.move(150, 300);
   await app.page.mouse.down();

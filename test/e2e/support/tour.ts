@@ -13,6 +13,9 @@ const LOOKS = {
   night: { words: en, colorScheme: "dark", locale: "en-GB", viewport: { width: 740, height: 360 } },
 } as const;
 
+/** What the status bar and the system's own buttons take. */
+const SYSTEM_BARS = { light: { top: 47, bottom: 34 }, night: { top: 24, right: 48 } };
+
 const RAW = new RegExp(
   `\\b(${Object.keys(en).join("|")})\\.[a-z]\\w+|[%{]\\{\\w+|\\b(undefined|NaN)\\b|\\[object`,
   "g",
@@ -60,6 +63,11 @@ export function tour(title: string, walk: (tour: Tour) => Promise<void>, usual: 
     const { words, ...use } = LOOKS[name];
     test.describe(() => {
       test.use(use);
+      test.beforeEach(async ({ page }) => {
+        const session = await page.context().newCDPSession(page);
+        if (name in SYSTEM_BARS)
+          await session.send("Emulation.setSafeAreaInsetsOverride", { insets: SYSTEM_BARS[name] });
+      });
       test(`${title} @${name}`, ({ app, server, anotherPhone }) =>
         walk({ app, server, anotherPhone, words, look: (screen) => inspect(app, `${name}-${screen}`) }));
     });
