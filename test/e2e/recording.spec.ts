@@ -1,6 +1,7 @@
 import { travel } from "../../core/geo/point";
 import { lacks } from "../support/programs";
 import { App } from "./support/app";
+import { permit } from "./support/hands";
 import { expect, test } from "./support/test";
 
 async function startRecording(app: App) {
@@ -57,8 +58,10 @@ test("a recording takes waypoints, survives a relaunch, warns, and leads back", 
   await app.shot("recording");
 
   await app.tap("Pause");
-  await app.refuseLocation("background");
-  await expect(app.text("Recording stops when the screen locks")).toBeVisible();
+  await permit(app, "refused", "background");
+  await app.tap("Recording stops when the screen locks");
+  await app.tap("Open Settings");
+  expect(await app.heard()).toContain("opened: Settings");
   await app.shot("recording-paused");
   await app.tap("Resume");
   await app.tap("Backtrack");
@@ -67,7 +70,7 @@ test("a recording takes waypoints, survives a relaunch, warns, and leads back", 
 });
 
 test("without location, recording leads to Settings", async ({ app }) => {
-  await app.refuseLocation("foreground");
+  await permit(app, "refused", "foreground");
   await app.tap("Record");
   await app.tap("Open Settings");
   expect(await app.heard()).toContain("opened: Settings");

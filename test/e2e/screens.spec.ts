@@ -1,6 +1,7 @@
 import { travel } from "@twotrack/core/geo/point";
 import { newUser } from "../support/accounts";
 import { found } from "../support/convoys";
+import { choose, permit } from "./support/hands";
 import { reserveEdge, trailWith } from "./support/layers";
 import { gpxText, gpxTrack, openWithTwotrack, saveSamples } from "./support/routes";
 import { expect } from "./support/test";
@@ -96,7 +97,7 @@ tour("planner, routes and the check", async ({ app, server, words: { check, comm
   await expect(verdict).toBeVisible();
   await look("routes-one");
   await verdict.click();
-  await page.getByRole("radio", { name: check.colourings.difficulty }).click();
+  await choose(app, check.colourings.difficulty);
   await look("check");
   await verdict.click();
   await look("check-findings");
@@ -169,7 +170,7 @@ tour(
     await app.tap(map.title);
     await look("guide-crowded-map");
     await app.tap(guide.resume);
-    await app.refuseLocation("foreground");
+    await permit(app, "refused", "foreground");
     await look("guide-refused");
   },
   ["small", "wide"],
@@ -190,7 +191,7 @@ tour(
     await app.pass(10);
     await look("recording");
     await app.tap(recording.pause);
-    await app.refuseLocation("background");
+    await permit(app, "refused", "background");
     await app.signal(false);
     await look("recording-warned");
     await app.tap(recording.stop);
@@ -207,7 +208,7 @@ tour(
     await app.tab(more.title);
     await app.tap(starting(tracks.title));
     await look("recording-tracks");
-    await app.refuseLocation("foreground");
+    await permit(app, "refused", "foreground");
     await app.tap(tracks.record);
     await look("recording-refused");
   },

@@ -18,7 +18,7 @@ export interface ButtonProps extends TouchableProps {
 }
 
 export function Button({ label, icon, kind = "brand", large, busy, style, ...touchable }: ButtonProps): ReactNode {
-  const { primary } = useColors();
+  const { primary, card } = useColors();
   const tone = kind === "quiet" ? "primary" : "white";
   const pill = [styles.pill, { minHeight: large ? TOUCH.glove : TOUCH.thumb }];
   const content = (
@@ -34,7 +34,12 @@ export function Button({ label, icon, kind = "brand", large, busy, style, ...tou
     </>
   );
   return (
-    <Touchable aria-label={label} aria-busy={busy} {...touchable} style={[styles.round, style]}>
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      {...touchable}
+      style={[styles.round, kind === "quiet" && { backgroundColor: card }, style]}
+    >
       {kind === "quiet" ? (
         <View style={[pill, { backgroundColor: tinted(primary) }]}>{content}</View>
       ) : (

@@ -48,13 +48,6 @@ export class App {
     return this.page.evaluate((on) => window.simulator.phone.signal.set(on), on);
   }
 
-  refuseLocation(reach: "foreground" | "background") {
-    return this.page.evaluate((reach) => {
-      const { phone } = window.simulator;
-      phone.inSettings(() => phone.receiver.permissions[reach].set("refused"));
-    }, reach);
-  }
-
   place(place: Place) {
     return this.page.evaluate((place) => window.simulator.phone.vehicle.place(place), place);
   }
