@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import { fileURLToPath } from "node:url";
 import { runner } from "node-pg-migrate";
 import pg from "pg";
@@ -39,6 +40,11 @@ export async function migrate(pool: pg.Pool): Promise<void> {
 
 /** The pool, or the client of a transaction. */
 export type Database = Pick<pg.Pool, "query">;
+
+/** For the commonest statements, which PostgreSQL then plans once for each connection. */
+export function prepared(text: string): pg.QueryConfig {
+  return { text, name: hash("sha1", text) };
+}
 
 /** Commits when `work` resolves, and rolls back when it throws. */
 export async function transaction<Result>(

@@ -5,6 +5,7 @@ import type { Context } from "../context";
 import type { BodyHandler } from "../middlewares/body";
 import { Refusal } from "../middlewares/errors";
 import { userOf } from "../middlewares/identity";
+import { packJson, sendPacked } from "../middlewares/packedJson";
 import { idFrom } from "../middlewares/params";
 import {
   findRouteJson,
@@ -30,7 +31,7 @@ export function showCloudRoute({ pool }: Context): RequestHandler {
   return async (_request, response) => {
     const json = await findRouteJson(pool, keyOf(response));
     if (!json) throw new Refusal(404, "common.notFound");
-    response.type("json").send(json);
+    await sendPacked(response, await packJson(json));
   };
 }
 

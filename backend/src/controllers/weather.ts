@@ -4,6 +4,7 @@ import { RADAR_ZOOMS, radarIndexSchema } from "@twotrack/core/contract/weather";
 import type { RequestHandler } from "express";
 import { z } from "zod";
 import { Refusal } from "../middlewares/errors";
+import { packJson, sendPacked, withList } from "../middlewares/packedJson";
 import { checked, tileSchema, wholeNumberSchema } from "../middlewares/params";
 import type { AlertDesk } from "../services/weather/alerts";
 import type { RadarTiles } from "../services/weather/radar";
@@ -22,7 +23,11 @@ function required(radar?: RadarTiles): RadarTiles {
 export function listAlerts(desk: AlertDesk): RequestHandler {
   return async ({ query }, response) => {
     const { bbox, language } = checked(regionSchema, query);
-    response.json(await desk.report(bbox, language));
+    const { feeds, ...head } = await desk.report(bbox, language);
+    const pieces = withList(head, "feeds", feeds, ({ alerts, ...feed }) =>
+      withList(feed, "alerts", alerts, (alert) => [JSON.stringify(alert)]),
+    );
+    await sendPacked(response, await packJson(pieces));
   };
 }
 

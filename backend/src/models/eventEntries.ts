@@ -1,7 +1,7 @@
 import type { Entry, Readiness, Registration } from "@twotrack/core/contract/event";
 import type { TimeSpan } from "@twotrack/core/contract/score";
 import { EMPTY_TALLY, type Tally } from "@twotrack/core/scoring/leaderboard";
-import type { Database } from "../config/database";
+import { type Database, prepared } from "../config/database";
 
 /** A row of `event_entries` as an `Entry`. */
 export const ENTRY = `json_build_object('id', id, 'eventId', event_id, 'competitorId', competitor_id, 'number', number,
@@ -9,7 +9,7 @@ export const ENTRY = `json_build_object('id', id, 'eventId', event_id, 'competit
   'courseVersion', course_version, 'hasMap', has_map, 'syncedAt', synced_at, 'finishedAt', finished_at) AS entry`;
 
 async function oneEntry(db: Database, sql: string, values: unknown[]): Promise<Entry | undefined> {
-  return (await db.query<{ entry: Entry }>(sql, values)).rows[0]?.entry;
+  return (await db.query<{ entry: Entry }>(prepared(sql), values)).rows[0]?.entry;
 }
 
 /** In a transaction, whoever else changes the entry's scores waits for its end. */

@@ -1,7 +1,8 @@
+import type { Event, Readiness } from "@twotrack/core/contract/event";
 import type { DrivenScore, Ledger, Ruling, TracePoint } from "@twotrack/core/contract/score";
 import { packTrace } from "@twotrack/core/scoring/trace";
 import { ENTRY } from "./eventEntries";
-import type { Database } from "../config/database";
+import { type Database, prepared } from "../config/database";
 
 export type Card = Ledger["cards"][number];
 
@@ -16,7 +17,27 @@ const CARDS = `SELECT ${ENTRY}, rescored,
   FROM event_entries`;
 
 export async function cardOf(db: Database, entryId: string): Promise<Card> {
-  return (await db.query<Card>(`${CARDS} WHERE id = $1`, [entryId])).rows[0];
+  return (await db.query<Card>(prepared(`${CARDS} WHERE id = $1`), [entryId])).rows[0];
+}
+
+type Noted = Pick<Event, "version" | "finishedAt"> & { slipSecret: string; card: Card };
+
+/** One statement, since every competitor's phone does this each minute. Undefined unless the entry is the user's own. */
+export async function noteReadiness(
+  db: Database,
+  { eventId, entryId, userId }: Record<"eventId" | "entryId" | "userId", string>,
+  { courseVersion, hasMap }: Readiness,
+): Promise<Noted | undefined> {
+  // The changed row goes by its table's name, so that the card is made of it.
+  const { rows } = await db.query<Noted>(
+    prepared(`WITH event_entries AS (
+       UPDATE event_entries SET revision = revision + 1, course_version = $4, has_map = $5, synced_at = greatest($6, synced_at)
+       WHERE event_id = $1 AND id = $2 AND competitor_id = $3 RETURNING *)
+     SELECT version, finished_at::float8 AS "finishedAt", slip_secret AS "slipSecret", row_to_json(card) AS card
+     FROM events, (${CARDS}) card WHERE id = $1`),
+    [eventId, entryId, userId, courseVersion, hasMap, Date.now()],
+  );
+  return rows[0];
 }
 
 /** A whole field's cards can be many megabytes, so each stays text until it is needed. */

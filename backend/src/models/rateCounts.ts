@@ -1,4 +1,4 @@
-import type { Database } from "../config/database";
+import { type Database, prepared } from "../config/database";
 
 export interface RateCount {
   totalHits: number;
@@ -8,11 +8,11 @@ export interface RateCount {
 /** Counts one hit in the key's current window, which all nodes share. */
 export async function countHit(database: Database, key: string, windowS: number): Promise<RateCount> {
   const { rows } = await database.query<RateCount>(
-    `INSERT INTO rate_counts AS counted VALUES ($1, 1, now() + make_interval(secs => $2))
+    prepared(`INSERT INTO rate_counts AS counted VALUES ($1, 1, now() + make_interval(secs => $2))
      ON CONFLICT (key) DO UPDATE SET
        hits = CASE WHEN counted.resets_at > now() THEN counted.hits + 1 ELSE 1 END,
        resets_at = CASE WHEN counted.resets_at > now() THEN counted.resets_at ELSE excluded.resets_at END
-     RETURNING hits AS "totalHits", resets_at AS "resetTime"`,
+     RETURNING hits AS "totalHits", resets_at AS "resetTime"`),
     [key, windowS],
   );
   return rows[0];

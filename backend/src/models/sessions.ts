@@ -1,5 +1,5 @@
 import type { User } from "@twotrack/core/contract/user";
-import type { Database } from "../config/database";
+import { type Database, prepared } from "../config/database";
 import { USER_FIELDS } from "./users";
 
 const MOST_SESSIONS = 20;
@@ -20,8 +20,8 @@ export async function insertSession(database: Database, userId: string): Promise
 /** Also notes, once a day, that the session is in use. */
 export async function findSessionUser(database: Database, id: string): Promise<User | undefined> {
   const { rows } = await database.query<User & { isStale: boolean }>(
-    `SELECT ${USER_FIELDS}, used_at < now() - interval '1 day' AS "isStale"
-     FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = $1 AND ${OPEN}`,
+    prepared(`SELECT ${USER_FIELDS}, used_at < now() - interval '1 day' AS "isStale"
+     FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = $1 AND ${OPEN}`),
     [id],
   );
   if (!rows[0]) return undefined;

@@ -4,11 +4,12 @@ import { type Order, type Outcome, perform, type Tasks } from "./tasks";
 
 /** Less than this takes a few milliseconds, and is not worth a thread. */
 const SMALL_BYTES = 100_000;
+export const THREADS = 2;
 
 const threads = new Piscina<Order, Outcome>({
   filename: new URL("thread.mjs", import.meta.url).href,
   minThreads: 0,
-  maxThreads: 2,
+  maxThreads: THREADS,
   idleTimeout: Infinity,
 });
 

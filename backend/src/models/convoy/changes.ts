@@ -2,6 +2,7 @@ import type { SosAlert, VoiceNote } from "@twotrack/core/contract/convoy";
 import type { RosterChange, TrailHead } from "@twotrack/core/contract/convoySocket";
 import { LISTED_VOICE_MESSAGES } from "@twotrack/core/convoy/limits";
 import type { Pool } from "pg";
+import { prepared } from "../../config/database";
 import { CONVOY_JSON } from "./shapes";
 
 export interface Changes {
@@ -22,7 +23,7 @@ export interface Since {
 /** One statement, so that all of it is as of one moment. Nothing when the convoy has been erased. */
 export async function changesSince(pool: Pool, convoyId: string, since: Since): Promise<Changes | undefined> {
   const { rows } = await pool.query<Changes>(
-    `SELECT c.revision,
+    prepared(`SELECT c.revision,
       json_build_object('trailId', c.trail_id, 'length', c.trail_length) AS trail,
       (SELECT json_build_object(
           'revision', c.roster_revision,
@@ -45,7 +46,7 @@ export async function changesSince(pool: Pool, convoyId: string, since: Since): 
             a.position_age_s AS "positionAgeS", a.sent_at AS "sentAt", a.status, cardinality(a.seen_by) AS "seenBy", a.revision
           FROM sos_alerts a JOIN convoy_members m ON m.id = a.sender_id
           WHERE a.convoy_id = c.id AND coalesce(a.revision > $4, a.status = 'active')) alert) AS alerts
-    FROM convoys c WHERE c.id = $1`,
+    FROM convoys c WHERE c.id = $1`),
     [convoyId, since.roster, since.voice, since.alerts, LISTED_VOICE_MESSAGES],
   );
   return rows[0];

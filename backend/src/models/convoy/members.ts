@@ -1,6 +1,6 @@
 import type { Driver, Seat } from "@twotrack/core/contract/convoy";
 import type { PoolClient } from "pg";
-import type { Database } from "../../config/database";
+import { type Database, prepared } from "../../config/database";
 import { ROSTER_CHANGED, SEAT_JSON } from "./shapes";
 
 export interface Member {
@@ -17,9 +17,9 @@ export interface Member {
 
 async function membersWhere(database: Database, condition: string, value: string): Promise<Member[]> {
   const { rows } = await database.query<Member>(
-    `SELECT m.id, m.convoy_id AS "convoyId", m.user_id AS "userId", m.slot, m.nickname, m.status,
+    prepared(`SELECT m.id, m.convoy_id AS "convoyId", m.user_id AS "userId", m.slot, m.nickname, m.status,
       m.id = c.leader_id AS leads, c.ended_at IS NOT NULL AS "convoyEnded", c.revision AS "convoyRevision"
-    FROM convoy_members m JOIN convoys c ON c.id = m.convoy_id WHERE ${condition}`,
+    FROM convoy_members m JOIN convoys c ON c.id = m.convoy_id WHERE ${condition}`),
     [value],
   );
   return rows;

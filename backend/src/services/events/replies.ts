@@ -2,7 +2,7 @@ import type { Event } from "@twotrack/core/contract/event";
 import { loadOnce } from "@twotrack/core/work/loadOnce";
 import type { Pool } from "pg";
 import { Refusal } from "../../middlewares/errors";
-import { packJson } from "../../middlewares/packedJson";
+import { packJson, withList } from "../../middlewares/packedJson";
 import { slipSecretOf, wholeEventJson } from "../../models/events";
 import { cardJsonsOf } from "../../models/eventScores";
 
@@ -23,6 +23,6 @@ export function packedEvent(pool: Pool, event: Event): Promise<Buffer> {
 }
 
 export async function packedLedger(pool: Pool, eventId: string): Promise<Buffer> {
-  const cards = (await cardJsonsOf(pool, eventId)).map((json, index) => (index > 0 ? `,${json}` : json));
-  return packJson(`{"slipSecret":"${await slipSecretOf(pool, eventId)}","cards":[`, ...cards, "]}");
+  const slipSecret = await slipSecretOf(pool, eventId);
+  return packJson(withList({ slipSecret }, "cards", await cardJsonsOf(pool, eventId), (json) => [json]));
 }

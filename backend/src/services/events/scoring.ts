@@ -11,7 +11,7 @@ import type { Pool } from "pg";
 import { Refusal } from "../../middlewares/errors";
 import { changeEntries } from "../../models/eventEntries";
 import { markFinished, slipSecretOf } from "../../models/events";
-import { type Card, cardJsonsOf, cardOf, insertRuling, putScores } from "../../models/eventScores";
+import { type Card, cardJsonsOf, cardOf, insertRuling, noteReadiness, putScores } from "../../models/eventScores";
 import { type Database, transaction } from "../../config/database";
 import { type EntryRequest, type EventRequest, heldEntry, organisedEvent, requireOrganiser } from "./access";
 
@@ -62,15 +62,15 @@ export function scoreIntake(): typeof acceptScores {
     once(hash("sha256", JSON.stringify([asked, batch])), () => inLine(() => acceptScores(pool, asked, batch)));
 }
 
-/** A competitor's phone says what it holds, and hears what is on record. */
-export function checkIn(pool: Pool, asked: EntryRequest, readiness: Readiness): Promise<CheckIn> {
-  return transaction(pool, async (db) => {
-    const { event, entry } = await heldEntry(db, asked);
-    if (entry.competitorId === asked.userId)
-      await changeEntries(db, [{ ...readiness, id: entry.id, syncedAt: Date.now() }]);
-    const slipKey = slipKeyOf(await slipSecretOf(db, event.id), entry.id);
-    return { version: event.version, finishedAt: event.finishedAt, card: await cardOf(db, entry.id), slipKey };
-  });
+/** A competitor's phone says what it holds, and hears what is on record. The organiser's only hears. */
+export async function checkIn(pool: Pool, asked: EntryRequest, readiness: Readiness): Promise<CheckIn> {
+  const { version, finishedAt, card, slipSecret } =
+    (await noteReadiness(pool, asked, readiness)) ??
+    (await transaction(pool, async (db) => {
+      const { event, entry } = await heldEntry(db, asked);
+      return { ...event, card: await cardOf(db, entry.id), slipSecret: await slipSecretOf(db, event.id) };
+    }));
+  return { version, finishedAt, card, slipKey: slipKeyOf(slipSecret, card.entry.id) };
 }
 
 export function acceptRuling(pool: Pool, asked: EntryRequest, ruling: Ruling): Promise<void> {

@@ -4,6 +4,7 @@ import { type Rescore, SCORE_LIMITS, tracePointSchema } from "@twotrack/core/con
 import { tallying } from "@twotrack/core/scoring/leaderboard";
 import { unpackTrace } from "@twotrack/core/scoring/trace";
 import { sumOf } from "@twotrack/core/work/collections";
+import pLimit from "p-limit";
 import type { Pool } from "pg";
 import { Refusal } from "../../middlewares/errors";
 import { changeEntries } from "../../models/eventEntries";
@@ -16,7 +17,7 @@ import {
   tracePointCount,
 } from "../../models/eventScores";
 import { transaction } from "../../config/database";
-import { offLoop } from "../../work/offLoop";
+import { offLoop, THREADS } from "../../work/offLoop";
 import { type EntryRequest, type EventRequest, heldEntry, organisedEvent } from "./access";
 
 const pieceSchema = tracePointSchema.array().min(1).max(SCORE_LIMITS.piecePoints);
@@ -62,14 +63,16 @@ function rescoreEntry(pool: Pool, asked: EntryRequest): Promise<"same" | "change
 /** Entry by entry, so that uploads and other requests go on meanwhile. */
 export async function rescoreEvent(pool: Pool, asked: EventRequest): Promise<Rescore> {
   const { id } = await organisedEvent(pool, asked);
-  const counts = { replayed: 0, changed: 0 };
-  for (const entryId of await tracedEntryIds(pool, id)) {
-    try {
-      if ((await rescoreEntry(pool, { ...asked, entryId })) === "changed") counts.changed++;
-      counts.replayed++;
-    } catch (error) {
-      if (!hasCode(error, "events.gone")) throw error;
-    }
-  }
-  return counts;
+  const fewAtOnce = pLimit(THREADS);
+  const outcomes = await Promise.all(
+    (await tracedEntryIds(pool, id)).map((entryId) =>
+      fewAtOnce(rescoreEntry, pool, { ...asked, entryId }).catch((error: unknown) => {
+        if (!hasCode(error, "events.gone")) throw error;
+      }),
+    ),
+  ).finally(fewAtOnce.clearQueue);
+  return {
+    replayed: outcomes.filter(Boolean).length,
+    changed: outcomes.filter((outcome) => outcome === "changed").length,
+  };
 }

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { getOrMake } from "@twotrack/core/work/collections";
 import { loadOnce } from "@twotrack/core/work/loadOnce";
 import pLimit from "p-limit";
@@ -62,6 +63,8 @@ export class CapFeed {
   }
 
   private async readMessage(entries: Element[]): Promise<CapMessage | null> {
+    // A few at a time, since a feed may hold a thousand messages itself.
+    await this.downloads(() => letOthersRun());
     const [entry] = entries;
     const [inline] = [...childrenOf(entry, "alert"), ...childrenOf(entry, "content", "alert")];
     if (inline) return readCapMessage(inline);
