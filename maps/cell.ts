@@ -1,43 +1,43 @@
+import { readFile } from "node:fs/promises";
 import { encodeHeights, HeightGrid } from "@twotrack/core/cells/heights";
 import { encodePlaces } from "@twotrack/core/cells/places";
+import type { Places } from "@twotrack/core/contract/places";
 import { bboxHolds, cornersOf, widened } from "@twotrack/core/geo/bbox";
 import { type Tile, tileBbox } from "@twotrack/core/geo/tiles";
 import { loadOnce } from "@twotrack/core/work/loadOnce";
-import type { Position } from "geojson";
-import { TileType } from "pmtiles";
 import { BuildError } from "./buildError";
 import { ElevationFolder, squareName } from "./elevation/hgt";
 import { bakeHillshade } from "./elevation/hillshade";
 import { buildGraph } from "./graph/build";
 import { surroundingsOf } from "./graph/surroundings";
-import { type Drawable, featuresOf, positionOf } from "./osm/features";
+import type { Extract } from "./osm/extract";
+import { type Drawable, featuresOf } from "./osm/features";
 import { type Trail, trailsOf } from "./osm/trails";
 import { placesOf } from "./places";
 import { unionOf } from "./sources/slice";
 import type { SheetContent } from "./store";
-import { archiveOf } from "./tiles/archive";
 import { cutTiles } from "./tiles/cutter";
+import { AREA, type Geometry, geometryOf } from "./tiles/geometry";
 
-export interface CellTask {
+interface CellTask {
   cell: Tile;
-  slices: Uint8Array[];
-  sea: Position[][][];
+  /** Their paths, the oldest data first. */
+  slices: string[];
+  sea: Geometry[];
   dem: string;
 }
 
-/** An error loses its class on the way between threads, so a fault in the input travels as text. */
-export type CellResult = { content: SheetContent } | { fault: string };
+/** The shade is not yet encoded, so that the workers need not load sharp. */
+type CellContent = Omit<SheetContent, "shade"> & { shadePixels: Uint8ClampedArray };
 
 const elevationFolders = loadOnce<ElevationFolder>(1);
 
 function groundOf({ cell, sea }: CellTask): Drawable[] {
-  const corners = cornersOf(widened(tileBbox(cell), 100)).map(positionOf);
-  const polygon = (layer: Drawable["layer"], coordinates: Position[][]): Drawable => ({
-    layer,
-    properties: {},
-    geometry: { type: "Polygon", coordinates },
-  });
-  return [polygon("land", [[...corners, corners[0]]]), ...sea.map((rings) => polygon("water", rings))];
+  const corners = cornersOf(widened(tileBbox(cell), 100));
+  return [
+    { layer: "land", properties: {}, geometry: geometryOf(AREA, [[...corners, corners[0]]]) },
+    ...sea.map((geometry): Drawable => ({ layer: "water", properties: {}, geometry })),
+  ];
 }
 
 function requireElevation({ cell, dem }: CellTask, trails: Trail[], elevation: ElevationFolder): void {
@@ -49,36 +49,30 @@ function requireElevation({ cell, dem }: CellTask, trails: Trail[], elevation: E
   }
 }
 
-async function contentOf(task: CellTask): Promise<SheetContent> {
+async function mapOf(task: CellTask, extract: Extract, elevation: ElevationFolder): Promise<[Uint8Array, Places]> {
+  const features = featuresOf(extract);
+  for (const { properties, place } of features) {
+    if (place && properties.class === "peak") properties.ele ??= await elevation.heightAt(place);
+  }
+  return [cutTiles(task.cell, [...groundOf(task), ...features]), placesOf(task.cell, features)];
+}
+
+export async function buildCell(task: CellTask): Promise<CellContent> {
   const { cell, slices, dem } = task;
   const elevation = await elevationFolders(dem, () => ElevationFolder.open(dem));
   const { lattice, metres } = await elevation.window(tileBbox(cell));
   const heights = encodeHeights(lattice, metres);
   const grid = new HeightGrid(heights);
-  const shade = bakeHillshade(grid, cell);
 
-  const extract = unionOf(slices);
+  const extract = unionOf(await Promise.all(slices.map((path) => readFile(path))));
+  const [tiles, places] = await mapOf(task, extract, elevation);
   const trails = [...trailsOf(extract)];
   requireElevation(task, trails, elevation);
-  const features = [...featuresOf(extract)];
-  for (const { properties, bbox } of features) {
-    if (properties.class === "peak") properties.ele ??= await elevation.heightAt({ lat: bbox[0], lon: bbox[2] });
-  }
-  const places = placesOf(cell, features);
   return {
-    tiles: cutTiles(cell, [...groundOf(task), ...features]),
+    tiles,
     heights,
     graph: buildGraph(cell, trails, surroundingsOf(grid, places.protectedAreas)),
     places: encodePlaces(places),
-    shade: archiveOf(cell, [cell.z], TileType.Webp, [{ tile: cell, bytes: await shade }]),
+    shadePixels: bakeHillshade(grid, cell),
   };
-}
-
-export async function buildCell(task: CellTask): Promise<CellResult> {
-  try {
-    return { content: await contentOf(task) };
-  } catch (error) {
-    if (error instanceof BuildError) return { fault: error.message };
-    throw error;
-  }
 }

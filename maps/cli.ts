@@ -1,8 +1,9 @@
 import { join } from "node:path";
 import { parseArgs } from "node:util";
 import { config } from "dotenv";
-import { buildMaps, type BuildOptions, workFolder } from "./build";
+import { buildMaps, type BuildOptions } from "./build";
 import { BuildError } from "./buildError";
+import { workFolder } from "./files";
 import { fetchCountries } from "./sources/remote";
 
 const USAGE = `Usage: npm run maps -- build --osm FILE.osm.pbf --dem DIR --out DIR [--sea FILE.shp]

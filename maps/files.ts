@@ -1,6 +1,15 @@
 import { randomUUID } from "node:crypto";
 import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
-import { dirname } from "node:path";
+import { dirname, join } from "node:path";
+
+/** What an unfinished build has done so far. */
+export function workFolder(out: string): string {
+  return join(out, "work");
+}
+
+export function slicePath(folder: string, cell: number): string {
+  return join(folder, `${cell}.slice`);
+}
 
 /** A kill leaves the old file or the new one, never part of either. */
 export async function writeWhole(path: string, content: Uint8Array | string): Promise<void> {

@@ -1,4 +1,3 @@
-import { geoJSONToTile } from "@maplibre/geojson-vt";
 import {
   peakSchema,
   type Places,
@@ -9,31 +8,31 @@ import {
 import type { LatLon } from "@twotrack/core/geo/point";
 import { placeInTile, type Tile, tileAt, tileKey } from "@twotrack/core/geo/tiles";
 import type { MapFeature } from "./osm/features";
+import { type Precision, pyramidOf } from "./tiles/pyramid";
 
 /** Outlines are kept to about 5 m. */
-const OUTLINE = { extent: 16_384, tolerance: 3, buffer: 16, maxZoom: 11, clip: true };
+const OUTLINE: Precision = { extent: 16_384, tolerance: 3, buffer: 16 };
 
 function rounded({ lat, lon }: LatLon): LatLon {
   return { lat: Number(lat.toFixed(5)), lon: Number(lon.toFixed(5)) };
 }
 
 function ringsInside(cell: Tile, { geometry }: MapFeature): LatLon[][] {
-  const { features } = geoJSONToTile(geometry, cell.z, cell.x, cell.y, OUTLINE);
-  const rings = features.flatMap((feature) => (feature.type === 1 ? [] : feature.geometry));
+  const tiles = [...pyramidOf([{ geometry, firstZoom: cell.z }], cell, [cell.z], OUTLINE)];
+  const rings = tiles.flatMap(([, paths]) => paths.map(({ points }) => points));
   return rings.map((ring) => ring.map(([x, y]) => rounded(placeInTile(cell, x / OUTLINE.extent, y / OUTLINE.extent))));
 }
 
 export function placesOf(cell: Tile, features: MapFeature[]): Places {
   const places: Places = { pois: [], peaks: [], settlements: [], protectedAreas: [] };
   for (const feature of features) {
-    const { osmId, layer, bbox } = feature;
+    const { osmId, layer, place } = feature;
     const { class: kind, name = null, protectClass = null, ele } = feature.properties;
-    const place = { lat: bbox[0], lon: bbox[2] };
     if (layer === "protected") {
       const rings = ringsInside(cell, feature);
       if (rings.length > 0)
         places.protectedAreas.push(protectedAreaSchema.parse({ osmId, name, kind, protectClass, rings }));
-    } else if (layer === "point" && tileKey(tileAt(place, cell.z)) === tileKey(cell)) {
+    } else if (place && tileKey(tileAt(place, cell.z)) === tileKey(cell)) {
       const record = { osmId, kind, name, ele, ...rounded(place) };
       if (kind === "peak") places.peaks.push(peakSchema.parse(record));
       else if (poiSchema.shape.kind.safeParse(kind).success) places.pois.push(poiSchema.parse(record));

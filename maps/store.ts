@@ -18,6 +18,7 @@ import {
   type CountryPack,
   type MapFile,
   type Sheet,
+  type Sheets,
   sheetSchema,
 } from "@twotrack/core/contract/catalogue";
 import { type Bbox, bboxOf, cornersOf } from "@twotrack/core/geo/bbox";
@@ -38,10 +39,15 @@ function bboxOfCells(cells: Tile[]): Bbox {
 
 /** A folder of built maps. What is added can be read here at once, but by nobody else until it is published. */
 export class MapStore implements MapSource {
-  private readonly sheets = new Map<string, Sheet>();
+  private readonly sheets: Map<string, Sheet>;
   private readonly replaced: MapFile[] = [];
 
-  private constructor(private readonly folder: string) {}
+  constructor(
+    private readonly folder: string,
+    sheets: Sheets = {},
+  ) {
+    this.sheets = new Map(Object.entries(sheets));
+  }
 
   static async open(folder: string): Promise<MapStore> {
     const store = new MapStore(folder);
@@ -77,6 +83,16 @@ export class MapStore implements MapSource {
     return tiles.filter((tile) => tile.z === z && tileKey(ancestorOf(tile, above.z)) === tileKey(above));
   }
 
+  /** Those of the tiles that are built, in the same order. */
+  sheetsOf(tiles: Tile[]): Sheets {
+    const sheets: Sheets = {};
+    for (const key of tiles.map(tileKey)) {
+      const sheet = this.sheets.get(key);
+      if (sheet) sheets[key] = sheet;
+    }
+    return sheets;
+  }
+
   async add(tile: Tile, content: SheetContent): Promise<Sheet> {
     const sheet: Record<string, MapFile> = {};
     for (const [part, bytes] of Object.entries(content)) {
@@ -109,8 +125,7 @@ export class MapStore implements MapSource {
 
   private packOf(name: CountryPack["name"], numbers: number[]): CountryPack {
     const cells = numbers.map(cellFromNumber);
-    const keys = new Set(withOverviews(cells).map(tileKey));
-    const files = filesOf(Object.fromEntries([...this.sheets].filter(([key]) => keys.has(key))));
+    const files = filesOf(this.sheetsOf(withOverviews(cells)));
     return {
       name,
       cells: numbers.toSorted((a, b) => a - b),

@@ -5,7 +5,7 @@ import { type Lattice, NO_HEIGHT } from "@twotrack/core/cells/heights";
 import type { Bbox } from "@twotrack/core/geo/bbox";
 import type { LatLon } from "@twotrack/core/geo/point";
 import { loadOnce } from "@twotrack/core/work/loadOnce";
-import { unzipSync } from "fflate";
+import AdmZip from "adm-zip";
 import { BuildError } from "../buildError";
 import { fillVoids } from "./voids";
 
@@ -23,6 +23,7 @@ interface Square extends LatLon {
 const SAMPLES_PER_DEGREE = [1200, 3600];
 /** Enough for smooth heights and shade right up to a cell's edge. */
 const MARGIN_SAMPLES = 6;
+const DEEPEST_SEA_M = 11_000;
 
 /** Such as `N42E001`. */
 export function squareName(place: LatLon): string {
@@ -30,14 +31,20 @@ export function squareName(place: LatLon): string {
   return `${lat < 0 ? "S" : "N"}${String(Math.abs(lat)).padStart(2, "0")}${lon < 0 ? "W" : "E"}${String(Math.abs(lon)).padStart(3, "0")}`;
 }
 
-function unzipped(file: string, bytes: Uint8Array): Uint8Array {
+function unzipped(file: string, bytes: Buffer): Uint8Array {
   try {
     if (/\.gz$/i.test(file)) return gunzipSync(bytes);
-    const entries = unzipSync(bytes, { filter: ({ name }) => /(^|\/)[^./][^/]*\.hgt$/i.test(name) });
-    return Object.values(entries)[0] ?? new Uint8Array();
+    const entry = new AdmZip(bytes).getEntries().find(({ name }) => /^[^.].*\.hgt$/i.test(name));
+    return entry?.getData() ?? new Uint8Array();
   } catch (cause) {
     throw new BuildError(`${file} is cut short, or is not a ${extname(file).slice(1)} file.`, { cause });
   }
+}
+
+/** Sources have their spikes, but other data of the right size, or the other byte order, is mostly out of range. */
+function looksLikeHeights(metres: Int16Array, size: number): boolean {
+  const diagonal = Array.from({ length: size }, (_, i) => metres[i * size + i]);
+  return diagonal.filter((value) => value !== NO_HEIGHT && Math.abs(value) > DEEPEST_SEA_M).length < size / 4;
 }
 
 async function readSquare(file: string, corner: LatLon): Promise<Square> {
@@ -47,6 +54,7 @@ async function readSquare(file: string, corner: LatLon): Promise<Square> {
   if (!perDegree) throw new BuildError(`${file} is cut short, or holds no 1 or 3 arc-second .hgt heights.`);
   Buffer.from(bytes.buffer).swap16();
   const metres = new Int16Array(bytes.buffer);
+  if (!looksLikeHeights(metres, perDegree + 1)) throw new BuildError(`${file} holds no big-endian heights in metres.`);
   fillVoids(metres, perDegree + 1);
   return { ...corner, perDegree, metres };
 }

@@ -2,7 +2,6 @@ import { SHADE_PIXELS } from "@twotrack/core/cells/sheets";
 import type { HeightGrid } from "@twotrack/core/cells/heights";
 import { distanceM, RADIANS } from "@twotrack/core/geo/point";
 import { placeInTile, type Tile } from "@twotrack/core/geo/tiles";
-import sharp, { type Sharp } from "sharp";
 
 export const FLAT_GREY = 128;
 /** Mostly from the north-west, with side lights so that no slope is lost in one even shadow. */
@@ -12,11 +11,8 @@ const LIGHTS = [
   { azimuth: 10, share: 0.2 },
 ].map(({ azimuth, share }) => ({ east: Math.sin(azimuth * RADIANS), north: Math.cos(azimuth * RADIANS), share }));
 
-export function encodeShade(picture: Sharp): Promise<Uint8Array> {
-  return picture.webp({ quality: 72 }).toBuffer();
-}
-
-export function bakeHillshade(heights: HeightGrid, cell: Tile): Promise<Uint8Array> {
+/** Grey pixels, row by row. */
+export function bakeHillshade(heights: HeightGrid, cell: Tile): Uint8ClampedArray {
   const steps = SHADE_PIXELS - 1;
   const size = SHADE_PIXELS + 2;
   const grid = heights.resample(cell, steps, 1);
@@ -33,5 +29,5 @@ export function bakeHillshade(heights: HeightGrid, cell: Tile): Promise<Uint8Arr
       pixels[y * SHADE_PIXELS + x] = (FLAT_GREY * light) / Math.sqrt(1 + riseEast ** 2 + riseNorth ** 2);
     }
   }
-  return encodeShade(sharp(pixels, { raw: { width: SHADE_PIXELS, height: SHADE_PIXELS, channels: 1 } }));
+  return pixels;
 }

@@ -1,5 +1,5 @@
 import { encodeGraph, INDEX_STEP, KIND_BACKWARD, type Tags, UNITS_PER_DEGREE } from "@twotrack/core/cells/graphFormat";
-import { bboxOf } from "@twotrack/core/geo/bbox";
+import { type Bbox, bboxOf } from "@twotrack/core/geo/bbox";
 import { MeasuredLine } from "@twotrack/core/geo/line";
 import { type Tile, tileBbox, tileKey } from "@twotrack/core/geo/tiles";
 import { NODE_MASK } from "@twotrack/core/routing/searchSpace";
@@ -26,30 +26,44 @@ function storedLine({ vertices }: Edge): MeasuredLine {
   );
 }
 
-function shapesOf(lines: MeasuredLine[]): { edgeShape: number[]; shapes: Uint8Array } {
+interface Courses {
+  edgeShape: number[];
+  shapes: Uint8Array;
+  edgeLengthM: number[];
+  flags: number[];
+  boxes: Bbox[];
+}
+
+/** All that follows from where the edges run, in one pass so that no line outlives its turn. */
+function coursesOf(edges: Edge[], surroundings: Surroundings): Courses {
   const writer = new PbfWriter();
-  const edgeShape = [0];
-  for (const { points } of lines) {
+  const courses: Omit<Courses, "shapes"> = { edgeShape: [0], edgeLengthM: [], flags: [], boxes: [] };
+  for (const edge of edges) {
+    const line = storedLine(edge);
+    const { points } = line;
     for (let i = 1; i < points.length; i++) {
       writer.writeSVarint(units(points[i].lon) - units(points[i - 1].lon));
       writer.writeSVarint(units(points[i].lat) - units(points[i - 1].lat));
     }
-    edgeShape.push(writer.pos);
+    courses.edgeShape.push(writer.pos);
+    courses.edgeLengthM.push(line.lengthM);
+    courses.flags.push(surroundings(line, edge.trail.tags));
+    courses.boxes.push(bboxOf(points));
   }
-  return { edgeShape, shapes: writer.finish() };
+  return { ...courses, shapes: writer.finish() };
 }
 
-function indexOf(lines: MeasuredLine[], cell: Tile): { origin: number[]; index: Uint8Array } {
+function indexOf(boxes: Bbox[], cell: Tile): { origin: number[]; index: Uint8Array } {
   const [, cellSouth, , cellWest] = tileBbox(cell);
   const origin = [units(cellWest) - 1, units(cellSouth) - 1];
-  if (lines.length === 0) return { origin, index: new Uint8Array() };
+  if (boxes.length === 0) return { origin, index: new Uint8Array() };
   const step = (degrees: number, axis: number): number => Math.floor((units(degrees) - origin[axis]) / INDEX_STEP);
-  const boxes = new Flatbush(lines.length, 16, Uint16Array);
-  for (const [north, south, east, west] of lines.map(({ points }) => bboxOf(points))) {
-    boxes.add(step(west, 0), step(south, 1), step(east, 0) + 1, step(north, 1) + 1);
+  const index = new Flatbush(boxes.length, 16, Uint16Array);
+  for (const [north, south, east, west] of boxes) {
+    index.add(step(west, 0), step(south, 1), step(east, 0) + 1, step(north, 1) + 1);
   }
-  boxes.finish();
-  return { origin, index: new Uint8Array(boxes.data) };
+  index.finish();
+  return { origin, index: new Uint8Array(index.data) };
 }
 
 /** The graph file of one cell. */
@@ -57,8 +71,7 @@ export function buildGraph(cell: Tile, trails: Trail[], surroundings: Surroundin
   const edges = edgesInside(trails, cell);
   const { junctions, ends } = topologyOf(edges);
   if (junctions.length > NODE_MASK) throw new BuildError(`Cell ${tileKey(cell)} has more than ${NODE_MASK} junctions.`);
-  const lines = edges.map(storedLine);
-  const flags = lines.map((line, edge) => surroundings(line, edges[edge].trail.tags));
+  const { flags, boxes, ...courses } = coursesOf(edges, surroundings);
 
   const numbers = new Map(junctions.map((junction, number) => [junction, number]));
   const numberOf = (junction: Junction): number => numbers.get(junction) ?? 0;
@@ -93,7 +106,6 @@ export function buildGraph(cell: Tile, trails: Trail[], surroundings: Surroundin
     arcKind,
     edgeFrom: ends.map(([from]) => numberOf(from)),
     edgeTo: ends.map(([, to]) => numberOf(to)),
-    edgeLengthM: lines.map(({ lengthM }) => lengthM),
     edgeName: edges.map(({ trail }) => textOf(trail.name)),
     kindWayTags,
     kindNodeTags,
@@ -102,8 +114,8 @@ export function buildGraph(cell: Tile, trails: Trail[], surroundings: Surroundin
     portalCell: portals.map(({ neighbour }) => neighbour),
     portalKey: portals.map(({ id }) => id),
     copyOf: junctions.flatMap(({ copyOf }) => (copyOf ? [numberOf(copyOf)] : [])),
-    ...shapesOf(lines),
-    ...indexOf(lines, cell),
+    ...courses,
+    ...indexOf(boxes, cell),
   };
   return encodeGraph(values, [...texts.keys()]);
 }

@@ -1,6 +1,8 @@
 import { CELL_ZOOM, cellNumber } from "@twotrack/core/cells/sheets";
+import { cornersOf } from "@twotrack/core/geo/bbox";
 import { between } from "@twotrack/core/geo/point";
 import { type Tile, tileAt, tileBbox } from "@twotrack/core/geo/tiles";
+import { sumOf } from "@twotrack/core/work/collections";
 import type { Trail, TrailNode } from "../osm/trails";
 
 export interface Vertex extends TrailNode {
@@ -38,7 +40,8 @@ function* crossingsOf(from: TrailNode, to: TrailNode, first: Tile, last: Tile): 
   }
 }
 
-function runsInside({ nodes }: Trail, cell: number): Vertex[][] {
+function runsInside({ nodes, bbox }: Trail, cell: number): Vertex[][] {
+  if (cornersOf(bbox).every((corner) => cellNumber(tileAt(corner, CELL_ZOOM)) === cell)) return [nodes];
   const runs: Vertex[][] = [[]];
   const tiles = nodes.map((node) => tileAt(node, CELL_ZOOM));
   nodes.forEach((node, i) => {
@@ -53,17 +56,27 @@ function runsInside({ nodes }: Trail, cell: number): Vertex[][] {
   return runs.filter((run) => run.length > 1);
 }
 
+/** The ids of the nodes that are passed more than once. Sorting finds them far sooner than counting in a Map. */
+function sharedNodes(runs: Edge[]): Set<number> {
+  const ids = new Float64Array(sumOf(runs, ({ vertices }) => vertices.length));
+  let count = 0;
+  for (const { vertices } of runs) {
+    for (const { id, neighbour } of vertices) if (neighbour === undefined) ids[count++] = id;
+  }
+  ids.subarray(0, count).sort();
+  const shared = new Set<number>();
+  for (let i = 1; i < count; i++) if (ids[i] === ids[i - 1]) shared.add(ids[i]);
+  return shared;
+}
+
 /** Cuts trails at the cell's border, at junctions, and at gates and other obstacles. */
 export function edgesInside(trails: Trail[], cell: Tile): Edge[] {
   const runs = trails.flatMap((trail) => runsInside(trail, cellNumber(cell)).map((vertices) => ({ trail, vertices })));
-  const uses = new Map<number, number>();
-  for (const { vertices } of runs) {
-    for (const { id, neighbour } of vertices) if (neighbour === undefined) uses.set(id, (uses.get(id) ?? 0) + 1);
-  }
+  const shared = sharedNodes(runs);
   const edges: Edge[] = [];
   for (const { trail, vertices } of runs) {
     for (let first = 0, last = 1; last < vertices.length; last++) {
-      if (last < vertices.length - 1 && uses.get(vertices[last].id) === 1 && !vertices[last].tags) continue;
+      if (last < vertices.length - 1 && !shared.has(vertices[last].id) && !vertices[last].tags) continue;
       edges.push({ trail, vertices: vertices.slice(first, last + 1) });
       first = last;
     }

@@ -1,50 +1,68 @@
+import { bboxHolds, bboxOf } from "@twotrack/core/geo/bbox";
 import { distanceM, type LatLon } from "@twotrack/core/geo/point";
 import { ringsHold } from "@twotrack/core/geo/polygon";
 import { leastBy } from "@twotrack/core/work/collections";
-import type { Extract, OsmRelation } from "./extract";
-import type { OsmNode } from "./nodeStore";
+import type { Extract, OsmRelation, OsmWay } from "./extract";
+import type { NodeStore, Run } from "./nodeStore";
 
 /** An outline, then its holes. */
-export type Polygon = LatLon[][];
+export type Polygon = Run[];
 
-export function isRing(run: OsmNode[]): boolean {
-  return run.length > 3 && run[0].id === run[run.length - 1].id;
+function isRing(run: ArrayLike<number>): boolean {
+  return run.length > 3 && run[0] === run[run.length - 1];
 }
 
 /** Joins lines end to end. Where the extract's edge has taken a piece out, the nearest loose ends are joined. */
-function ringsOf(lines: OsmNode[][]): OsmNode[][] {
+function ringsOf(lines: Run[], nodes: NodeStore): Run[] {
   const rings = lines.filter(isRing);
-  const loose = new Set(lines.filter((line) => !isRing(line)));
-  for (let ring of loose) {
-    loose.delete(ring);
+  const loose = lines.filter((line) => !isRing(line));
+  for (let ring = loose.shift(); ring; ring = loose.shift()) {
     while (!isRing(ring)) {
       const end = ring[ring.length - 1];
-      const gapTo = (node: OsmNode): number => (node.id === end.id ? 0 : distanceM(end, node));
-      const gapToLine = (line: OsmNode[]): number => Math.min(gapTo(line[0]), gapTo(line[line.length - 1]));
-      const next = leastBy(loose, gapToLine);
+      const gapTo = (row: number): number => (row === end ? 0 : distanceM(nodes.placeAt(end), nodes.placeAt(row)));
+      const gapToLine = (line: Run): number => Math.min(gapTo(line[0]), gapTo(line[line.length - 1]));
+      const next = loose.find((line) => line[0] === end || line.at(-1) === end) ?? leastBy(loose, gapToLine);
       if (!next || gapTo(ring[0]) < gapToLine(next)) {
-        ring = [...ring, ring[0]];
+        ring.push(ring[0]);
         break;
       }
-      loose.delete(next);
-      const onward = gapTo(next[0]) === gapToLine(next) ? next : next.toReversed();
-      ring = ring.concat(onward[0].id === end.id ? onward.slice(1) : onward);
+      loose.splice(loose.indexOf(next), 1);
+      if (gapTo(next[0]) > gapToLine(next)) next.reverse();
+      for (let i = next[0] === end ? 1 : 0; i < next.length; i++) ring.push(next[i]);
     }
     if (isRing(ring)) rings.push(ring);
   }
   return rings;
 }
 
-export function polygonsOf(relation: OsmRelation, { ways, nodes }: Extract): Polygon[] {
-  const rings = (inner: boolean): OsmNode[][] => {
-    const members = relation.members.filter(({ type, role }) => type === "way" && (role === "inner") === inner);
-    return ringsOf(members.flatMap(({ ref }) => nodes.runsOf(ways.get(ref)?.refs ?? [])));
-  };
-  const polygons: Polygon[] = rings(false).map((outline) => [outline]);
-  for (const hole of rings(true)) {
+function addHoles(polygons: Polygon[], holes: Run[], nodes: NodeStore): void {
+  const tests = polygons.map(([outline]) => {
+    const ring = outline.map((row) => nodes.placeAt(row));
+    const bbox = bboxOf(ring);
+    return (place: LatLon): boolean => bboxHolds(bbox, place) && ringsHold([ring], place);
+  });
+  for (const hole of holes) {
     // A hole may touch its outline, so one point alone can mislead.
-    const probes = [0, 1, 2].map((third) => hole[Math.floor((third * hole.length) / 3)]);
-    polygons.find(([outline]) => probes.filter((probe) => ringsHold([outline], probe)).length >= 2)?.push(hole);
+    const probes = [0, 1, 2].map((third) => nodes.placeAt(hole[Math.floor((third * hole.length) / 3)]));
+    polygons.find((_, i) => probes.filter(tests[i]).length >= 2)?.push(hole);
   }
+}
+
+/** Whether it is drawn as an area, however little of it the extract has. */
+export function enclosesArea(element: OsmWay | OsmRelation): boolean {
+  return "refs" in element
+    ? isRing(element.refs)
+    : element.tags?.type === "multipolygon" || element.tags?.type === "boundary";
+}
+
+export function polygonsOf(element: OsmWay | OsmRelation, { ways, nodes }: Extract): Polygon[] {
+  if ("refs" in element) return ringsOf(nodes.runsOf(element.refs), nodes).map((outline) => [outline]);
+  const [outlines, holes] = [false, true].map((inner) => {
+    const members = element.members.filter(({ type, role }) => type === "way" && (role === "inner") === inner);
+    const lines = members.flatMap(({ ref }) => nodes.runsOf(ways.get(ref)?.refs ?? []));
+    return ringsOf(lines, nodes);
+  });
+  const polygons = outlines.map((outline) => [outline]);
+  if (holes.length > 0) addHoles(polygons, holes, nodes);
   return polygons;
 }

@@ -5,6 +5,7 @@ import { closuresOf } from "@twotrack/core/routing/closures";
 import { difficultyOf } from "@twotrack/core/routing/difficulty";
 import { metresOf } from "@twotrack/core/routing/measures";
 import { isFord, isTunnel, surfaceOf, wayClassOf } from "@twotrack/core/routing/ways";
+import { getOrMake } from "@twotrack/core/work/collections";
 
 export type LayerName =
   "land" | "cover" | "water" | "building" | "protected" | "waterway" | "cliff" | "border" | "way" | "point";
@@ -16,10 +17,18 @@ export interface Classified {
 
 /** Finds a class by the first of its `key=value` pairs that the tags have. */
 function classifier(pairsByClass: Record<string, string>): (tags: Tags) => string | undefined {
-  const pairs = Object.entries(pairsByClass).flatMap(([name, list]) =>
-    list.split(" ").map((pair) => [name, ...pair.split("=")]),
-  );
-  return (tags) => pairs.find(([, key, value]) => tags[key] === value)?.[0];
+  const names = Object.keys(pairsByClass);
+  const ranksByKey = new Map<string, Map<string | undefined, number>>();
+  for (const [rank, name] of names.entries()) {
+    for (const [key, value] of pairsByClass[name].split(" ").map((pair) => pair.split("=")))
+      getOrMake(ranksByKey, key, () => new Map()).set(value, rank);
+  }
+  const keys = [...ranksByKey].map(([key, ranks]) => ({ key, ranks }));
+  return (tags) => {
+    let first = names.length;
+    for (const { key, ranks } of keys) if (tags[key]) first = Math.min(first, ranks.get(tags[key]) ?? first);
+    return names.at(first);
+  };
 }
 
 /** In drawing order. */
@@ -60,22 +69,25 @@ const namedPointClass = classifier({
   pass: "natural=saddle mountain_pass=yes",
 });
 
-function classified(layer: LayerName, properties: Partial<Properties> = {}): Classified {
-  return {
-    layer,
-    properties: Object.fromEntries(Object.entries(properties).filter(([, value]) => value)) as Properties,
-  };
+function classified(layer: LayerName, offered: Partial<Properties> = {}): Classified {
+  const properties: Properties = {};
+  for (const key in offered) if (offered[key]) properties[key] = offered[key];
+  return { layer, properties };
+}
+
+/** Classes 21 to 29 protect culture, not nature. */
+export function protectionOf(tags: Tags): string | undefined {
+  return tags.protect_class?.match(/^2\d$/) ? undefined : protectedClass(tags);
 }
 
 export function classifyArea(tags: Tags): Classified[] {
   if (tags.building && tags.building !== "no") return [classified("building")];
   const found: Classified[] = [];
   const cover = coverClass(tags);
-  const protection = protectedClass(tags);
+  const protection = protectionOf(tags);
   if (waterClass(tags)) found.push(classified("water"));
   else if (cover) found.push(classified("cover", { class: cover }));
-  // Classes 21 to 29 protect culture, not nature.
-  if (protection && !/^2\d$/.test(tags.protect_class ?? "")) {
+  if (protection) {
     found.push(classified("protected", { class: protection, name: tags.name, protectClass: tags.protect_class }));
   }
   return found;

@@ -31,6 +31,8 @@ export interface Extract {
   relations: OsmRelation[];
 }
 
+const KNOWN_FEATURES = ["OsmSchema-V0.6", "DenseNodes"];
+
 function* blocksIn(file: Buffer): Generator<{ type: string; content: Uint8Array }> {
   let offset = 0;
   function next(length: number): Buffer {
@@ -53,15 +55,23 @@ function* blocksIn(file: Buffer): Generator<{ type: string; content: Uint8Array 
   }
 }
 
+function headerOf(file: string, content: Uint8Array): Header {
+  const { features, ...header } = readHeaderBlock(content);
+  const unknown = features.find((feature) => !KNOWN_FEATURES.includes(feature));
+  if (unknown) throw new BuildError(`${file} holds ${unknown}, which the builder can't read. Take a plain extract.`);
+  return header;
+}
+
 export async function readExtract(file: string): Promise<Extract & Header> {
   const extract: Extract & Header = { bbox: null, dated: 0, nodes: new NodeStore(), ways: new Map(), relations: [] };
   const bytes = await readFile(file);
   try {
     for (const { type, content } of blocksIn(bytes)) {
-      if (type === "OSMHeader") Object.assign(extract, readHeaderBlock(content));
+      if (type === "OSMHeader") Object.assign(extract, headerOf(file, content));
       else if (type === "OSMData") readDataBlock(content, extract);
     }
   } catch (cause) {
+    if (cause instanceof BuildError) throw cause;
     throw new BuildError(`${file} is cut short, or is not an OpenStreetMap .osm.pbf file.`, { cause });
   }
   return extract;

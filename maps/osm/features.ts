@@ -1,9 +1,8 @@
-import type { Tags } from "@twotrack/core/cells/graphFormat";
-import { type Bbox, bboxOf } from "@twotrack/core/geo/bbox";
 import type { LatLon } from "@twotrack/core/geo/point";
-import type { Geometry, Position } from "geojson";
+import { toWorld } from "@twotrack/core/geo/tiles";
 import polylabel from "polylabel";
-import { isRing, type Polygon, polygonsOf } from "./areas";
+import { AREA, type Geometry, geometryOf, LINE, type Path, POINT } from "../tiles/geometry";
+import { enclosesArea, type Polygon, polygonsOf } from "./areas";
 import {
   type Classified,
   classifyArea,
@@ -11,8 +10,10 @@ import {
   classifyMiddle,
   classifyNode,
   classifyObstacle,
+  protectionOf,
 } from "./classify";
-import type { Extract } from "./extract";
+import type { Extract, OsmRelation, OsmWay } from "./extract";
+import type { NodeStore, Run } from "./nodeStore";
 
 export interface Drawable extends Classified {
   geometry: Geometry;
@@ -20,60 +21,77 @@ export interface Drawable extends Classified {
 
 export interface MapFeature extends Drawable {
   osmId: number;
-  bbox: Bbox;
+  /** Only a point has one. */
+  place?: LatLon;
 }
 
-export function positionOf({ lat, lon }: LatLon): Position {
-  return [lon, lat];
+function featureOf(osmId: number, { layer, properties }: Classified, geometry: Geometry, place?: LatLon): MapFeature {
+  return { layer, properties, geometry, osmId, place };
 }
 
-function pointFeature(osmId: number, place: LatLon, kind: Classified | undefined): MapFeature[] {
-  return kind
-    ? [{ ...kind, osmId, bbox: bboxOf([place]), geometry: { type: "Point", coordinates: positionOf(place) } }]
-    : [];
+function pointFeature(osmId: number, kind: Classified, place: LatLon): MapFeature {
+  return featureOf(osmId, kind, geometryOf(POINT, [[place]]), place);
 }
 
-function* areaFeatures(osmId: number, tags: Tags, assemble: () => Polygon[]): Generator<MapFeature> {
+function pathOf(run: Run, nodes: NodeStore): Path {
+  const path = new Array<number>(2 * run.length);
+  for (let i = 0; i < run.length; i++) {
+    const { x, y } = toWorld(nodes.placeAt(run[i]));
+    path[2 * i] = x;
+    path[2 * i + 1] = y;
+  }
+  return path;
+}
+
+function middleOf(polygon: Polygon, nodes: NodeStore): LatLon {
+  const positionOf = ({ lat, lon }: LatLon): [number, number] => [lon, lat];
+  const rings = polygon.map((ring) => ring.map((row) => positionOf(nodes.placeAt(row))));
+  const [lon, lat] = polylabel(rings, 1e-4);
+  return { lat, lon };
+}
+
+function areaFeatures(element: OsmWay | OsmRelation, extract: Extract): MapFeature[] {
+  const { id: osmId, tags } = element;
+  if (!tags || !enclosesArea(element)) return [];
+  const { nodes } = extract;
   const kinds = classifyArea(tags);
   const label = classifyMiddle(tags);
-  const polygons = kinds.length > 0 || label ? assemble() : [];
-  if (polygons.length === 0) return;
-  const coordinates = polygons.map((polygon) => polygon.map((ring) => ring.map(positionOf)));
-  const bbox = bboxOf(polygons.flatMap(([outline]) => outline));
-  for (const kind of kinds) yield { ...kind, osmId, bbox, geometry: { type: "MultiPolygon", coordinates } };
-  if (!label) return;
-  const [lon, lat] = polylabel(coordinates[0] as [number, number][][], 1e-4);
-  yield* pointFeature(osmId, { lat, lon }, label);
+  const polygons = kinds.length > 0 || label ? polygonsOf(element, extract) : [];
+  if (polygons.length === 0) return [];
+  const shapes = polygons.map((rings) => rings.map((ring) => pathOf(ring, nodes)));
+  const features = kinds.map((kind) => featureOf(osmId, kind, { type: AREA, shapes }));
+  return label ? [...features, pointFeature(osmId, label, middleOf(polygons[0], nodes))] : features;
 }
 
 /** All that the map shows of an extract. */
-export function* featuresOf(extract: Extract): Generator<MapFeature> {
+export function featuresOf(extract: Extract): MapFeature[] {
   const { nodes, ways, relations } = extract;
+  const features: MapFeature[] = [];
   const taggedOnRoads = new Set<number>();
-  for (const { id, refs, tags } of ways.values()) {
-    if (!tags) continue;
-    const line = classifyLine(tags);
-    for (const run of nodes.runsOf(refs)) {
-      if (line)
-        yield {
-          ...line,
-          osmId: id,
-          bbox: bboxOf(run),
-          geometry: { type: "LineString", coordinates: run.map(positionOf) },
-        };
-      if (isRing(run)) yield* areaFeatures(id, tags, () => [[run]]);
+  for (const way of ways.values()) {
+    const line = way.tags && classifyLine(way.tags);
+    if (line) {
+      const isRoad = line.layer === "way" && line.properties.class !== "path";
+      for (const run of nodes.runsOf(way.refs)) {
+        features.push(featureOf(way.id, line, { type: LINE, shapes: [[pathOf(run, nodes)]] }));
+        if (isRoad) for (const row of run) if (nodes.taggedAt(row)) taggedOnRoads.add(nodes.columns.ids[row]);
+      }
     }
-    if (line?.layer === "way" && line.properties.class !== "path") {
-      for (const ref of refs) if (nodes.tagged.has(ref)) taggedOnRoads.add(ref);
-    }
+    features.push(...areaFeatures(way, extract));
   }
   for (const node of nodes.tagged.values()) {
     const { id, tags = {} } = node;
-    yield* pointFeature(id, node, classifyNode(tags) ?? (taggedOnRoads.has(id) ? classifyObstacle(tags) : undefined));
+    const kind = classifyNode(tags) ?? (taggedOnRoads.has(id) ? classifyObstacle(tags) : undefined);
+    if (kind) features.push(pointFeature(id, kind, node));
   }
-  for (const relation of relations) {
-    const { id, tags } = relation;
-    if (tags?.type === "multipolygon" || tags?.type === "boundary")
-      yield* areaFeatures(id, tags, () => polygonsOf(relation, extract));
-  }
+  for (const relation of relations) features.push(...areaFeatures(relation, extract));
+  return features;
+}
+
+/** Names the protected areas of which the extract has too little outline to enclose anything. */
+export function protectedAreasLeftOut(extract: Extract): string[] {
+  return [...extract.ways.values(), ...extract.relations]
+    .filter((element) => element.tags && enclosesArea(element) && protectionOf(element.tags))
+    .filter((element) => polygonsOf(element, extract).length === 0)
+    .map((element) => `${element.tags?.name ?? "unnamed"} (${"refs" in element ? "way" : "relation"} ${element.id})`);
 }

@@ -13,6 +13,9 @@ export interface NodeColumns {
   lons: Int32Array;
 }
 
+/** A line, as the rows of its nodes. */
+export type Run = number[];
+
 /** OpenStreetMap's own precision. */
 export const STEPS_PER_DEGREE = 1e7;
 
@@ -30,20 +33,30 @@ export function pickRows({ ids, lats, lons }: NodeColumns, rows: ArrayLike<numbe
   return picked;
 }
 
+function sortedById(columns: NodeColumns): NodeColumns {
+  const { ids } = columns;
+  let inOrder = 1;
+  while (inOrder < ids.length && ids[inOrder - 1] <= ids[inOrder]) inOrder++;
+  if (inOrder >= ids.length) return columns;
+  const rows = Array.from(ids.keys()).sort((a, b) => ids[a] - ids[b]);
+  return pickRows(columns, rows);
+}
+
 /** Nodes in columns sorted by id: a Map would hold only 16 million, at several times the memory. */
 export class NodeStore {
   readonly tagged = new Map<number, OsmNode>();
   private room = columnsFor(1024);
   private count = 0;
   private finished?: NodeColumns;
+  private taggedRows?: Uint8Array;
   private lastFound = 0;
 
-  add(node: OsmNode): void {
+  add({ id, lat, lon, tags }: OsmNode): void {
     const row = this.claim(1);
-    this.room.ids[row] = node.id;
-    this.room.lats[row] = Math.round(node.lat * STEPS_PER_DEGREE);
-    this.room.lons[row] = Math.round(node.lon * STEPS_PER_DEGREE);
-    if (node.tags) this.tagged.set(node.id, node);
+    this.room.ids[row] = id;
+    this.room.lats[row] = Math.round(lat * STEPS_PER_DEGREE);
+    this.room.lons[row] = Math.round(lon * STEPS_PER_DEGREE);
+    if (tags) this.tagged.set(id, { id, lat, lon, tags });
   }
 
   /** Of two nodes with one id, the one added later counts. */
@@ -53,16 +66,7 @@ export class NodeStore {
   }
 
   get columns(): NodeColumns {
-    if (this.finished) return this.finished;
-    const ids = this.room.ids.subarray(0, this.count);
-    const all = { ...this.room, ids };
-    const sorted = ids.every((id, row) => row === 0 || ids[row - 1] <= id);
-    return (this.finished = sorted
-      ? all
-      : pickRows(
-          all,
-          [...ids.keys()].sort((a, b) => ids[a] - ids[b]),
-        ));
+    return (this.finished ??= sortedById({ ...this.room, ids: this.room.ids.subarray(0, this.count) }));
   }
 
   /** -1 when the node is not there. A way's nodes often have consecutive ids, which saves the search. */
@@ -74,23 +78,41 @@ export class NodeStore {
   }
 
   /** A way's unbroken runs. An extract may lack the nodes outside it, and no line is drawn across such a gap. */
-  runsOf(refs: Iterable<number>): OsmNode[][] {
-    const { lats, lons } = this.columns;
-    const runs: OsmNode[][] = [[]];
-    for (const id of refs) {
-      const row = this.rowOf(id);
-      const run = runs[runs.length - 1];
-      if (row < 0) runs.push([]);
-      else if (run.at(-1)?.id !== id)
-        run.push({ id, lat: lats[row] / STEPS_PER_DEGREE, lon: lons[row] / STEPS_PER_DEGREE });
+  runsOf(refs: ArrayLike<number>): Run[] {
+    const runs: Run[] = [];
+    let run: Run = [];
+    for (let i = 0; i < refs.length; i++) {
+      if (i > 0 && refs[i] === refs[i - 1]) continue;
+      const row = this.rowOf(refs[i]);
+      if (row < 0) run = [];
+      else if (run.push(row) === 2) runs.push(run);
     }
-    return runs.filter((run) => run.length > 1);
+    return runs;
+  }
+
+  placeAt(row: number): LatLon {
+    const { lats, lons } = this.columns;
+    return { lat: lats[row] / STEPS_PER_DEGREE, lon: lons[row] / STEPS_PER_DEGREE };
+  }
+
+  /** Few nodes have tags, and the others are told without a search. */
+  taggedAt(row: number): OsmNode | undefined {
+    return (this.taggedRows ??= this.markTagged())[row] ? this.tagged.get(this.columns.ids[row]) : undefined;
+  }
+
+  private markTagged(): Uint8Array {
+    const marks = new Uint8Array(this.count);
+    for (const id of this.tagged.keys()) {
+      const row = this.rowOf(id);
+      if (row >= 0) marks[row] = 1;
+    }
+    return marks;
   }
 
   private claim(rows: number): number {
     const first = this.count;
     this.count += rows;
-    this.finished = undefined;
+    this.finished = this.taggedRows = undefined;
     if (this.count > this.room.ids.length) {
       const old = this.room;
       this.room = columnsFor(Math.ceil(this.count * 1.5));

@@ -7,6 +7,7 @@ import type { Extract, Header, OsmRelation } from "./extract";
  * every node and decode its author too, which takes twice as long as reading straight into columns.
  */
 
+const [NODE, DENSE_NODES, WAY, RELATION] = [1, 2, 3, 4];
 const MEMBER_TYPES = ["node", "way", "relation"] as const;
 
 interface Block {
@@ -22,10 +23,20 @@ export function eachField(bytes: Uint8Array, take: (field: number, pbf: PbfReade
   new PbfReader(bytes).readFields((field, _, pbf) => take(field, pbf), null);
 }
 
+/** What `readSVarint` gives, without its remainder, which is slow for numbers as large as ids. */
+function readSigned(pbf: PbfReader): number {
+  const zigzag = pbf.readVarint();
+  return zigzag & 1 ? (zigzag + 1) / -2 : zigzag / 2;
+}
+
+const scratch: number[] = [];
+
+/** Adds up a list of differences. The result takes no more room than it needs, as there are millions. */
 function readSummed(pbf: PbfReader): number[] {
-  const values = pbf.readPackedSVarint();
-  for (let i = 1; i < values.length; i++) values[i] += values[i - 1];
-  return values;
+  const end = pbf.readPackedEnd();
+  let count = 0;
+  for (let sum = 0; pbf.pos < end;) scratch[count++] = sum += readSigned(pbf);
+  return scratch.slice(0, count);
 }
 
 function addNode(
@@ -47,25 +58,40 @@ function readDenseNodes(bytes: Uint8Array, block: Block, extract: Extract): void
   for (let id = 0, lat = 0, lon = 0; ids && ids.pos < ids.length;) {
     let tags: Record<string, string> | undefined;
     for (let key = nextText(); key > 0; key = nextText()) (tags ??= {})[block.texts[key]] = block.texts[nextText()];
-    addNode(block, extract, (id += ids.readSVarint()), (lat += lats.readSVarint()), (lon += lons.readSVarint()), tags);
+    addNode(block, extract, (id += readSigned(ids)), (lat += readSigned(lats)), (lon += readSigned(lons)), tags);
   }
 }
 
-/** A node (kind 1), a way (3) or a relation (4). */
-function readElement(kind: number, bytes: Uint8Array, block: Block, extract: Extract): void {
+/** A node, a way or a relation. They share the numbers of their fields, if not the meanings. */
+interface Element {
+  kind: number;
+  id: number;
+  keys: number[];
+  values: number[];
+  /** A node's latitude, a way's nodes, or a relation's roles. */
+  first: number[];
+  /** A node's longitude, or a relation's members. */
+  second: number[];
+  types: number[];
+}
+
+function readElementField(field: number, element: Element, pbf: PbfReader): void {
+  if (field === 1) element.id = element.kind === NODE ? readSigned(pbf) : pbf.readVarint(true);
+  else if (field === 2) pbf.readPackedVarint(element.keys);
+  else if (field === 3) pbf.readPackedVarint(element.values);
+  else if (field === 8) element.first = element.kind === RELATION ? pbf.readPackedVarint() : readSummed(pbf);
+  else if (field === 9) element.second = readSummed(pbf);
+  else if (field === 10) pbf.readPackedVarint(element.types);
+}
+
+function readElement(kind: number, pbf: PbfReader, block: Block, extract: Extract): void {
   const { texts } = block;
-  const lists: number[][] = [];
-  let id = 0;
-  eachField(bytes, (field, pbf) => {
-    if (field === 1) id = kind === 1 ? pbf.readSVarint() : pbf.readVarint(true);
-    else if (field === 9 || (field === 8 && kind !== 4)) lists[field] = readSummed(pbf);
-    else if (field !== 4) lists[field] = pbf.readPackedVarint();
-  });
-  const { 2: keys = [], 3: values, 8: first = [], 9: second = [], 10: types } = lists;
+  const blank: Element = { kind, id: 0, keys: [], values: [], first: [], second: [], types: [] };
+  const { id, keys, values, first, second, types } = pbf.readMessage(readElementField, blank);
   let tags: Record<string, string> | undefined;
-  keys.forEach((key, i) => ((tags ??= {})[texts[key]] = texts[values[i]]));
-  if (kind === 1) return addNode(block, extract, id, first[0], second[0], tags);
-  if (kind === 3) return void extract.ways.set(id, { id, refs: first, tags });
+  for (let i = 0; i < keys.length; i++) (tags ??= {})[texts[keys[i]]] = texts[values[i]];
+  if (kind === NODE) return addNode(block, extract, id, first[0], second[0], tags);
+  if (kind === WAY) return void extract.ways.set(id, { id, refs: first, tags });
   const members: OsmRelation["members"] = second.map((ref, i) => ({
     type: MEMBER_TYPES[types[i]],
     ref,
@@ -85,19 +111,22 @@ export function readDataBlock(bytes: Uint8Array, extract: Extract): void {
   });
   for (const group of block.groups) {
     eachField(group, (kind, pbf) => {
-      if (kind === 2) readDenseNodes(pbf.readBytes(), block, extract);
-      else if (kind <= 4) readElement(kind, pbf.readBytes(), block, extract);
+      if (kind === DENSE_NODES) readDenseNodes(pbf.readBytes(), block, extract);
+      else if (kind <= RELATION) readElement(kind, pbf, block, extract);
     });
   }
 }
 
-export function readHeaderBlock(bytes: Uint8Array): Header {
+/** `features` are those that a reader must know. */
+export function readHeaderBlock(bytes: Uint8Array): Header & { features: string[] } {
   const sides: number[] = [];
+  const features: string[] = [];
   let dated = 0;
   eachField(bytes, (field, pbf) => {
     if (field === 1) eachField(pbf.readBytes(), (side, box) => (sides[side] = box.readSVarint() / 1e9));
+    else if (field === 4) features.push(pbf.readString());
     else if (field === 32) dated = pbf.readVarint() * 1000;
   });
   const [, west, east, north, south] = sides;
-  return { bbox: sides.length > 0 ? [north, south, east, west] : null, dated };
+  return { bbox: sides.length > 0 ? [north, south, east, west] : null, dated, features };
 }

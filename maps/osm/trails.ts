@@ -3,7 +3,7 @@ import { type Bbox, bboxOf } from "@twotrack/core/geo/bbox";
 import { ACCESS_KEYS } from "@twotrack/core/routing/access";
 import { wayClassOf } from "@twotrack/core/routing/ways";
 import { getOrMake } from "@twotrack/core/work/collections";
-import type { Extract, OsmRelation } from "./extract";
+import type { Extract } from "./extract";
 import type { OsmNode } from "./nodeStore";
 
 export interface TurnRestriction {
@@ -41,18 +41,29 @@ const WAY_KEYS = [
   ...LIMIT_KEYS,
 ];
 
-function picked(tags: Tags, keys: string[]): Tags {
-  return Object.fromEntries(keys.filter((key) => tags[key]).map((key) => [key, tags[key]]));
+/** Picks the given keys, always in one order, so that ways that are alike get the same text in the graph. */
+function picker(keys: string[]): (tags: Tags) => Tags {
+  const wanted = new Set(keys);
+  return (tags) => {
+    const found = Object.keys(tags).filter((key) => wanted.has(key) && tags[key]);
+    const picked: Record<string, string | undefined> = {};
+    for (const key of found.sort((a, b) => keys.indexOf(a) - keys.indexOf(b))) picked[key] = tags[key];
+    return picked;
+  };
 }
+
+const nodeTagsOf = picker(NODE_KEYS);
+const wayTagsOf = picker(WAY_KEYS);
 
 function obstacleTags(tags: Tags | undefined): Tags | undefined {
   // On a crossing, access tags are about those who cross.
-  const kept = tags && tags.highway !== "crossing" ? picked(tags, NODE_KEYS) : {};
+  if (!tags || tags.highway === "crossing") return undefined;
+  const kept = nodeTagsOf(tags);
   return Object.keys(kept).length > 0 ? kept : undefined;
 }
 
-function restrictionsByNode(relations: OsmRelation[]): Map<number, TurnRestriction[]> {
-  const byNode = new Map<number, TurnRestriction[]>();
+function restrictionsByRow({ relations, nodes }: Extract): Map<number, TurnRestriction[]> {
+  const byRow = new Map<number, TurnRestriction[]>();
   for (const { members, tags } of relations) {
     if (!tags?.type?.startsWith("restriction")) continue;
     const via = members.find(({ type, role }) => type === "node" && role === "via");
@@ -64,28 +75,26 @@ function restrictionsByNode(relations: OsmRelation[]): Map<number, TurnRestricti
       const [name, mode = tags.type.split(":")[1] ?? "vehicle"] = key.replace(":conditional", "").split(":");
       if (name !== "restriction" || !/^(no|only)_/.test(value)) continue;
       const scope = [mode, ...(tags.except?.split(/\s*;\s*/) ?? [])].join(";");
-      getOrMake(byNode, via.ref, () => []).push({ fromWays, toWays, scope, value });
+      getOrMake(byRow, nodes.rowOf(via.ref), () => []).push({ fromWays, toWays, scope, value });
     }
   }
-  return byNode;
+  return byRow;
 }
 
-export function* trailsOf({ nodes, ways, relations }: Extract): Generator<Trail> {
-  const restrictions = restrictionsByNode(relations);
+export function* trailsOf(extract: Extract): Generator<Trail> {
+  const { nodes, ways } = extract;
+  const restrictions = restrictionsByRow(extract);
+  function nodeAt(row: number): TrailNode {
+    const { lat, lon } = nodes.placeAt(row);
+    const tags = obstacleTags(nodes.taggedAt(row)?.tags);
+    return { id: nodes.columns.ids[row], lat, lon, tags, restrictions: restrictions.get(row) };
+  }
+
   for (const { id, refs, tags } of ways.values()) {
     if (!tags || !wayClassOf(tags) || tags.area === "yes" || tags.footway) continue;
-    for (const run of nodes.runsOf(refs) as TrailNode[][]) {
-      for (const node of run) {
-        if (nodes.tagged.has(node.id)) node.tags = obstacleTags(nodes.tagged.get(node.id)?.tags);
-        if (restrictions.has(node.id)) node.restrictions = restrictions.get(node.id);
-      }
-      yield {
-        wayId: id,
-        name: tags.name ?? tags.ref ?? "",
-        tags: picked(tags, WAY_KEYS),
-        nodes: run,
-        bbox: bboxOf(run),
-      };
+    for (const rows of nodes.runsOf(refs)) {
+      const run = rows.map(nodeAt);
+      yield { wayId: id, name: tags.name ?? tags.ref ?? "", tags: wayTagsOf(tags), nodes: run, bbox: bboxOf(run) };
     }
   }
 }

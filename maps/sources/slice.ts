@@ -37,12 +37,10 @@ function decodeSlice(file: Uint8Array): Slice {
 }
 
 function byId<Element extends { id: number }>(lists: Element[][]): Map<number, Element> {
-  return new Map(
-    lists
-      .flat()
-      .sort((a, b) => a.id - b.id)
-      .map((element) => [element.id, element]),
-  );
+  const elements = new Map<number, Element>();
+  for (const element of ([] as Element[]).concat(...lists).sort((a, b) => a.id - b.id))
+    elements.set(element.id, element);
+  return elements;
 }
 
 /** Joins by OpenStreetMap id. Where slices differ about an element, the later one is right. */

@@ -4,7 +4,7 @@ import { type Bbox, bboxOf, widened } from "@twotrack/core/geo/bbox";
 import { metresPerPoint, TILE_POINTS } from "@twotrack/core/geo/camera";
 import { type Tile, tilesIn } from "@twotrack/core/geo/tiles";
 import { wayClassOf } from "@twotrack/core/routing/ways";
-import { getOrMake } from "@twotrack/core/work/collections";
+import { getOrMake, sumOf } from "@twotrack/core/work/collections";
 import {
   type Classified,
   classifyArea,
@@ -17,10 +17,10 @@ import type { Extract, OsmRelation, OsmWay } from "../osm/extract";
 import { type NodeStore, type OsmNode, pickRows, STEPS_PER_DEGREE } from "../osm/nodeStore";
 import type { Slice } from "./slice";
 
-/** A way with the rows of its nodes, which are looked up only once. */
+/** A way with the rows of those of its nodes that the extract has, which are looked up only once. */
 interface Located {
   way: OsmWay;
-  rows: number[];
+  rows: Int32Array;
 }
 
 interface Share {
@@ -41,30 +41,50 @@ function reachOf(label: Classified | undefined, [lat, , lon]: Bbox): number {
     : MARGIN_M;
 }
 
+/** Each way may be located once. All rows lie in one array, which the garbage collector need not look into. */
+function locator({ nodes, ways }: Extract): (way: OsmWay) => Located {
+  const all = new Int32Array(sumOf(ways.values(), ({ refs }) => refs.length));
+  let end = 0;
+  return (way) => {
+    const start = end;
+    for (const ref of way.refs) {
+      const row = nodes.rowOf(ref);
+      if (row >= 0) all[end++] = row;
+    }
+    return { way, rows: all.subarray(start, end) };
+  };
+}
+
 function bboxOfWays(ways: Located[], nodes: NodeStore): Bbox | undefined {
   const { lats, lons } = nodes.columns;
-  let [north, south, east, west] = [-Infinity, Infinity, -Infinity, Infinity];
+  let north = -Infinity;
+  let south = Infinity;
+  let east = -Infinity;
+  let west = Infinity;
   for (const { rows } of ways) {
-    for (const row of rows) {
-      if (row < 0) continue;
-      north = Math.max(north, lats[row]);
-      south = Math.min(south, lats[row]);
-      east = Math.max(east, lons[row]);
-      west = Math.min(west, lons[row]);
+    for (let i = 0; i < rows.length; i++) {
+      const lat = lats[rows[i]] / STEPS_PER_DEGREE;
+      const lon = lons[rows[i]] / STEPS_PER_DEGREE;
+      if (lat > north) north = lat;
+      if (lat < south) south = lat;
+      if (lon > east) east = lon;
+      if (lon < west) west = lon;
     }
   }
-  return north < south ? undefined : ([north, south, east, west].map((steps) => steps / STEPS_PER_DEGREE) as Bbox);
+  return north < south ? undefined : [north, south, east, west];
 }
 
 function isArea(tags: Tags): boolean {
   return classifyArea(tags).length > 0 || classifyMiddle(tags) !== undefined;
 }
 
-function shareOut({ nodes, ways, relations }: Extract): Share[] {
+function wayIdsOf({ members }: OsmRelation): number[] {
+  return members.filter(({ type }) => type === "way").map(({ ref }) => ref);
+}
+
+function shareOut(extract: Extract): Share[] {
+  const { nodes, ways } = extract;
   const shares = new Map<number, Share>();
-  const located = new Map<OsmWay, Located>();
-  const locate = (way: OsmWay): Located =>
-    getOrMake(located, way, () => ({ way, rows: [...way.refs].map((ref) => nodes.rowOf(ref)) }));
   const shareOf = (cell: Tile): Share =>
     getOrMake(shares, cellNumber(cell), () => ({ cell, inhabited: false, points: [], ways: new Set(), relations: [] }));
   function reachedFrom(bbox: Bbox | undefined, label: Classified | undefined): Share[] {
@@ -77,18 +97,22 @@ function shareOut({ nodes, ways, relations }: Extract): Share[] {
     const label = classifyNode(node.tags ?? {});
     if (label) for (const share of reachedFrom(bboxOf([node]), label)) share.points.push(node);
   }
+  const relations = extract.relations.filter(({ tags = {} }) => tags.type?.startsWith("restriction") || isArea(tags));
+  const memberIds = new Set(relations.flatMap(wayIdsOf));
+  const locatedMembers = new Map<number, Located>();
+  const locate = locator(extract);
   for (const way of ways.values()) {
-    if (!way.tags || !(wayClassOf(way.tags) || isArea(way.tags) || classifyLine(way.tags))) continue;
-    for (const share of reachedFrom(bboxOfWays([locate(way)], nodes), classifyMiddle(way.tags)))
-      share.ways.add(locate(way));
+    const { id, tags } = way;
+    const isShown = tags && (wayClassOf(tags) || isArea(tags) || classifyLine(tags));
+    if (!isShown && !memberIds.has(id)) continue;
+    const located = locate(way);
+    if (memberIds.has(id)) locatedMembers.set(id, located);
+    if (!isShown) continue;
+    for (const share of reachedFrom(bboxOfWays([located], nodes), classifyMiddle(tags))) share.ways.add(located);
   }
   for (const relation of relations) {
-    const { tags = {} } = relation;
-    if (!tags.type?.startsWith("restriction") && !isArea(tags)) continue;
-    const members = relation.members
-      .flatMap(({ type, ref }) => (type === "way" ? (ways.get(ref) ?? []) : []))
-      .map(locate);
-    for (const share of reachedFrom(bboxOfWays(members, nodes), classifyMiddle(tags))) {
+    const members = wayIdsOf(relation).flatMap((id) => locatedMembers.get(id) ?? []);
+    for (const share of reachedFrom(bboxOfWays(members, nodes), classifyMiddle(relation.tags ?? {}))) {
       share.relations.push(relation);
       for (const member of members) share.ways.add(member);
     }
@@ -97,20 +121,22 @@ function shareOut({ nodes, ways, relations }: Extract): Share[] {
 }
 
 function sliceOf({ points, ways, relations }: Share, nodes: NodeStore, taken: Uint8Array): Slice {
-  const distinct: number[] = [];
+  const distinct = new Int32Array(sumOf(ways, ({ rows }) => rows.length));
+  let count = 0;
   const tagged = new Set(points);
   for (const { way, rows } of ways) {
-    for (const row of rows) {
-      if (taken[row] !== 0) continue;
+    const isHighway = Boolean(way.tags?.highway);
+    for (let i = 0; i < rows.length; i++) {
+      const row = rows[i];
+      if (!taken[row]) distinct[count++] = row;
       taken[row] = 1;
-      distinct.push(row);
-    }
-    for (const node of way.tags?.highway ? [...way.refs].map((ref) => nodes.tagged.get(ref)) : [])
+      const node = isHighway && nodes.taggedAt(row);
       if (node) tagged.add(node);
+    }
   }
-  for (const row of distinct) taken[row] = 0;
+  for (let i = 0; i < count; i++) taken[distinct[i]] = 0;
   return {
-    nodes: pickRows(nodes.columns, new Int32Array(distinct).sort()),
+    nodes: pickRows(nodes.columns, distinct.subarray(0, count).sort()),
     tagged: [...tagged],
     ways: [...ways].map(({ way }) => way),
     relations,

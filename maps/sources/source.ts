@@ -1,15 +1,11 @@
 import { readdir, rename, mkdir, rm, stat } from "node:fs/promises";
 import { join, resolve } from "node:path";
-import { cellNumber } from "@twotrack/core/cells/sheets";
 import type { CountryPack } from "@twotrack/core/contract/catalogue";
-import { bboxesMeet, widened } from "@twotrack/core/geo/bbox";
-import { ancestorOf, tileBbox, tileKey } from "@twotrack/core/geo/tiles";
+import { tileKey } from "@twotrack/core/geo/tiles";
 import { BuildError } from "../buildError";
 import { readNote, writeWhole } from "../files";
-import { readExtract } from "../osm/extract";
+import type { Workers } from "../workers";
 import { type Block, blocksOf } from "./blocks";
-import { encodeSlice } from "./slice";
-import { slicesOf } from "./slicer";
 
 export interface ExtractFile {
   /** A later extract of the same name takes this one's place. A country's is its code. */
@@ -32,37 +28,30 @@ export interface Source extends Omit<ExtractFile, "file"> {
   blocksDone: string[];
 }
 
+interface Slicing {
+  work: string;
+  splitAboveBytes: number;
+  workers: Workers;
+  report?: (line: string) => void;
+}
+
 export const DEFAULT_SPLIT_ABOVE_BYTES = 80e6;
 const NOTE = "source.json";
 const WHOLE = "whole";
 
-export function slicePath({ folder }: Source, cell: number): string {
-  return join(folder, `${cell}.slice`);
-}
-
-async function sliceBlock(source: Source, { file, tile, header }: Block): Promise<void> {
-  const extract = await readExtract(file);
-  if (!tile && extract.ways.size === 0) throw new BuildError(`${file} holds no ways: it is empty or cut short.`);
-  const { bbox, dated } = header ?? extract;
-  // An extract that ends on a cell's border does not cover the cell beyond.
-  const covered = bbox && widened(bbox, -50);
-  for (const { cell, inhabited, make } of slicesOf(extract)) {
-    if (tile && tileKey(ancestorOf(cell, tile.z)) !== tileKey(tile)) continue;
-    await writeWhole(slicePath(source, cellNumber(cell)), encodeSlice(make()));
-    source.sliced.push(cellNumber(cell));
-    if (inhabited && (!covered || bboxesMeet(covered, tileBbox(cell)))) source.cells.push(cellNumber(cell));
-  }
+async function addBlock(source: Source, block: Block, { workers, report }: Slicing): Promise<void> {
+  const { dated, cells, sliced, leftOut } = await workers.run("sliceBlock", { ...block, folder: source.folder });
+  for (const area of leftOut) report?.(`Protected area ${area} has too little outline in this extract to be drawn`);
   source.dated = dated;
-  source.blocksDone.push(tile ? tileKey(tile) : WHOLE);
+  source.cells = source.cells.concat(cells);
+  source.sliced = source.sliced.concat(sliced);
+  source.blocksDone.push(block.tile ? tileKey(block.tile) : WHOLE);
   await writeWhole(join(source.folder, NOTE), JSON.stringify({ ...source, folder: undefined }));
 }
 
 /** Slices an extract into the work folder, going on from where a killed build left off. */
-export async function sliceExtract(
-  { name, file, title }: ExtractFile,
-  work: string,
-  splitAboveBytes: number,
-): Promise<Source> {
+export async function sliceExtract({ name, file, title }: ExtractFile, slicing: Slicing): Promise<Source> {
+  const { work, splitAboveBytes } = slicing;
   const found = await stat(file).catch(() => null);
   if (!found?.isFile()) throw new BuildError(`There is no file at ${file}.`);
   const folder = join(work, "sources", name);
@@ -85,7 +74,7 @@ export async function sliceExtract(
       found.size > splitAboveBytes
         ? blocksOf(file, resolve(work), (tile) => source.blocksDone.includes(tileKey(tile)))
         : [{ file }];
-    for await (const block of blocks) await sliceBlock(source, block);
+    for await (const block of blocks) await addBlock(source, block, slicing);
   }
   if (source.cells.length === 0) throw new BuildError(`${file} holds nothing that a map would show.`);
   return source;

@@ -1,86 +1,82 @@
-import { GeoJSONVT, type GeoJSONVTFeature, type GeoJSONVTTile } from "@maplibre/geojson-vt";
 import { fromGeojsonVt } from "@maplibre/vt-pbf";
 import { VECTOR_ZOOMS } from "@twotrack/core/cells/sheets";
 import type { Properties } from "@twotrack/core/cells/vectorTile";
-import { descendantsOf, type Tile } from "@twotrack/core/geo/tiles";
+import { type Tile, tileFromKey, tileKey } from "@twotrack/core/geo/tiles";
 import { getOrMake } from "@twotrack/core/work/collections";
-import type { Feature } from "geojson";
 import { TileType } from "pmtiles";
-import { type Classified, COVER_TAGS, firstZoomOf, type LayerName } from "../osm/classify";
+import { COVER_TAGS, firstZoomOf, type LayerName } from "../osm/classify";
 import type { Drawable } from "../osm/features";
-import { archiveOf, type TileData } from "./archive";
+import { archiveOf } from "./archive";
+import { POINT } from "./geometry";
+import { type Cuttable, type Pair, type Precision, pyramidOf, type TilePath } from "./pyramid";
 
 const FULL_DETAIL_ZOOM = 14;
 const EXTENT = 4096;
 const COVER_ORDER = Object.keys(COVER_TAGS);
 
-type Pair = [number, number];
+type Layers = Parameters<typeof fromGeojsonVt>[0];
 
-function propertiesAt({ layer, properties }: Classified, zoom: number): Properties {
-  if (zoom === FULL_DETAIL_ZOOM || layer === "point") return properties;
-  const { name: _name, ...unnamed } = properties;
-  return unnamed;
+/** Features that are tagged alike share these objects. */
+interface Tagged extends Cuttable {
+  close: Properties;
+  distant: Properties;
+}
+
+function precisionOf(layer: LayerName): Precision {
+  // Labels reach far across a seam, and so do the rivals that can crowd them out.
+  return { extent: EXTENT, buffer: layer === "point" ? EXTENT : EXTENT / 64, tolerance: layer === "cover" ? 7 : 2 };
+}
+
+function byLayer(drawables: Drawable[]): Map<LayerName, Tagged[]> {
+  const layers = new Map<LayerName, Tagged[]>();
+  const known = new Map<string, Properties>();
+  const shared = (tags: Properties): Properties => getOrMake(known, JSON.stringify(tags), () => tags);
+  const unnamed = ({ name: _name, ...rest }: Properties): Properties => shared(rest);
+  for (const drawable of drawables) {
+    const { layer, geometry } = drawable;
+    const close = shared(drawable.properties);
+    const distant = layer !== "point" && "name" in close ? unnamed(close) : close;
+    getOrMake(layers, layer, () => []).push({ geometry, firstZoom: firstZoomOf(drawable), close, distant });
+  }
+  return layers;
 }
 
 /** Tiles that are never drawn much larger need only half the precision. */
-function halved({ type, geometry }: GeoJSONVTFeature): unknown[] {
-  const halve = (points: Pair[]): Pair[] => points.map(([x, y]) => [Math.round(x / 2), Math.round(y / 2)]);
-  return type === 1 ? halve(geometry) : geometry.map(halve);
+function halve(points: Pair[]): void {
+  for (const point of points) {
+    point[0] = (point[0] + 1) >> 1;
+    point[1] = (point[1] + 1) >> 1;
+  }
 }
 
 /** Features that are tagged alike become one, which the painter then styles once. */
-function merged(layer: LayerName, features: GeoJSONVTFeature[], zoom: number): GeoJSONVTTile {
-  const groups = new Map<string, GeoJSONVTFeature>();
-  for (const feature of features) {
-    const tags = propertiesAt({ layer, properties: feature.tags as Properties }, zoom);
-    const parts: unknown[] = getOrMake(groups, JSON.stringify(tags), () => ({
-      type: feature.type,
-      tags,
-      geometry: [],
-    })).geometry;
-    for (const part of zoom === FULL_DETAIL_ZOOM ? feature.geometry : halved(feature)) parts.push(part);
+function merged(paths: TilePath<Tagged>[], zoom: number): Layers[string] {
+  const groups = new Map<Properties, Pair[][]>();
+  for (const { feature, points } of paths) {
+    if (zoom !== FULL_DETAIL_ZOOM) halve(points);
+    getOrMake(groups, zoom === FULL_DETAIL_ZOOM ? feature.close : feature.distant, () => []).push(points);
   }
-  const order = ({ tags }: GeoJSONVTFeature): number => COVER_ORDER.indexOf(tags?.class as string);
-  return { features: [...groups.values()].sort((a, b) => order(a) - order(b)) };
-}
-
-function indexesOf(drawables: Drawable[], deepestZoom: number): Map<LayerName, GeoJSONVT> {
-  const layers = new Map<LayerName, Feature[]>();
-  for (const { layer, geometry, properties } of drawables)
-    getOrMake(layers, layer, () => []).push({ type: "Feature", geometry, properties });
-  return new Map(
-    [...layers].map(([layer, features]) => {
-      // Labels reach far across a seam, and so do the rivals that can crowd them out.
-      const buffer = layer === "point" ? EXTENT : EXTENT / 64;
-      const options = {
-        extent: EXTENT,
-        buffer,
-        tolerance: layer === "cover" ? 7 : 2,
-        maxZoom: deepestZoom + 1,
-        indexMaxZoom: 0,
-        wrap: false,
-      };
-      return [layer, new GeoJSONVT({ type: "FeatureCollection", features }, options)];
-    }),
-  );
-}
-
-function cutTile(tile: Tile, indexes: Map<LayerName, GeoJSONVT>): TileData[] {
-  const layers: Record<string, GeoJSONVTTile> = {};
-  for (const [layer, index] of indexes) {
-    const features = index
-      .getTile(tile.z, tile.x, tile.y)
-      ?.features.filter(({ tags }) => firstZoomOf({ layer, properties: tags as Properties }) <= tile.z);
-    if (features?.length) layers[layer] = merged(layer, features, tile.z);
-  }
-  const extent = tile.z === FULL_DETAIL_ZOOM ? EXTENT : EXTENT / 2;
-  return Object.keys(layers).length > 0 ? [{ tile, bytes: fromGeojsonVt(layers, { version: 2, extent }) }] : [];
+  const { type } = paths[0].feature.geometry;
+  const features = [...groups]
+    .sort(([a], [b]) => COVER_ORDER.indexOf(a.class as string) - COVER_ORDER.indexOf(b.class as string))
+    .map(([tags, parts]) =>
+      type === POINT ? { type, tags, geometry: parts.flat() } : { type, tags, geometry: parts },
+    );
+  return { features };
 }
 
 /** The vector tiles of a cell or an overview. */
 export function cutTiles(sheet: Tile, drawables: Drawable[]): Uint8Array {
   const zooms = VECTOR_ZOOMS[sheet.z];
-  const indexes = indexesOf(drawables, Math.max(...zooms));
-  const tiles = zooms.flatMap((zoom) => descendantsOf(sheet, zoom)).flatMap((tile) => cutTile(tile, indexes));
+  const encodedLayers = new Map<string, Uint8Array[]>();
+  for (const [layer, features] of byLayer(drawables)) {
+    for (const [tile, paths] of pyramidOf(features, sheet, zooms, precisionOf(layer))) {
+      const extent = tile.z === FULL_DETAIL_ZOOM ? EXTENT : EXTENT / 2;
+      const bytes = fromGeojsonVt({ [layer]: merged(paths, tile.z) }, { version: 2, extent });
+      getOrMake(encodedLayers, tileKey(tile), () => []).push(bytes);
+    }
+  }
+  // A vector tile is nothing but its layers, one after another.
+  const tiles = [...encodedLayers].map(([key, layers]) => ({ tile: tileFromKey(key), bytes: Buffer.concat(layers) }));
   return archiveOf(sheet, zooms, TileType.Mvt, tiles);
 }

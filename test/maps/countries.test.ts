@@ -1,6 +1,6 @@
 import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdir, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
+import { cp, mkdir, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
@@ -161,6 +161,14 @@ test("a park keeps what is known of it, and a border cell is the same whichever 
   await buildInTurn(out, ["AT"]);
   expect(await parkHolds()).toEqual([true, true]);
   expect(await catalogues(out)).toEqual(await catalogues(both));
+});
+
+test("the slices that version 1.0.0 kept of one country still complete its neighbour's border cell", async () => {
+  const out = join(folder, "upgraded");
+  await cp(join(import.meta.dirname, "kept-1.0.0"), join(out, "sources"), { recursive: true });
+  await buildInTurn(out, ["AT"]);
+  const borderCellOf = async (maps: string) => (await MapStore.open(maps)).sheet(tileAt(BORDER, 10));
+  expect(await borderCellOf(out)).toEqual(await borderCellOf(both));
 });
 
 test.skipIf(lacks("osmium"))("extracts that osmium splits into blocks give the same cells", async () => {

@@ -1,0 +1,67 @@
+import { join } from "node:path";
+import { MapReader } from "@twotrack/core/cells/reader";
+import { CELL_ZOOM, cellFromNumber, OVERVIEW_ZOOM, WORLD } from "@twotrack/core/cells/sheets";
+import type { Sheet } from "@twotrack/core/contract/catalogue";
+import { placeInTile, type Tile, tileKey } from "@twotrack/core/geo/tiles";
+import type { BuildOptions } from "./build";
+import { squareName } from "./elevation/hgt";
+import { cellShade, overviewShade } from "./elevation/shadeArchive";
+import { readNote, slicePath, workFolder, writeWhole } from "./files";
+import { seaOf } from "./sources/sea";
+import type { Source } from "./sources/source";
+import type { MapStore } from "./store";
+import type { Workers } from "./workers";
+
+/** Cells of one elevation file follow each other, so that a worker unpacks it only once. */
+function inBuildingOrder(numbers: number[]): number[] {
+  return numbers
+    .map((number) => ({ number, square: squareName(placeInTile(cellFromNumber(number), 0.5, 0.5)) }))
+    .sort((a, b) => (a.square === b.square ? a.number - b.number : a.square < b.square ? -1 : 1))
+    .map(({ number }) => number);
+}
+
+export async function buildCells(
+  numbers: number[],
+  sources: Source[],
+  store: MapStore,
+  workers: Workers,
+  { dem, sea, out, report }: BuildOptions,
+): Promise<void> {
+  const seaByCell = sea ? await seaOf(sea, new Set(numbers)) : undefined;
+  let done = 0;
+  await workers.keepBusy(inBuildingOrder(numbers), async (number) => {
+    const cell = cellFromNumber(number);
+    const own = sources.filter(({ sliced }) => sliced.includes(number));
+    const inputs = [dem, sea, ...own.map(({ stamp }) => stamp)].join();
+    const note = join(workFolder(out), "cells", `${number}.json`);
+    const earlier = await readNote<{ inputs: string; sheet: Sheet }>(note);
+    const isKept = earlier?.inputs === inputs;
+    if (isKept) {
+      store.list(cell, earlier.sheet);
+    } else {
+      const slices = own.map(({ folder }) => slicePath(folder, number));
+      const task = { cell, slices, dem, sea: seaByCell?.get(number) ?? [] };
+      const { shadePixels, ...content } = await workers.run("buildCell", task);
+      const sheet = await store.add(cell, { ...content, shade: await cellShade(cell, shadePixels) });
+      await writeWhole(note, JSON.stringify({ inputs, sheet }));
+    }
+    report?.(`${isKept ? "Kept" : "Built"} cell ${++done} of ${numbers.length} (${tileKey(cell)})`);
+  });
+}
+
+export async function buildOverviews(
+  overviews: Tile[],
+  store: MapStore,
+  workers: Workers,
+  folder: string,
+): Promise<void> {
+  const reader = new MapReader(store);
+  const tilesOf = (overview: Tile, below: Tile[]): Promise<Uint8Array> =>
+    workers.run("overviewTiles", { overview, below: store.sheetsOf(below), folder });
+  for (const overview of overviews) {
+    const cells = store.below(overview, CELL_ZOOM);
+    const [tiles, shade] = await Promise.all([tilesOf(overview, cells), overviewShade(reader, overview, cells)]);
+    await store.add(overview, { tiles, shade });
+  }
+  await store.add(WORLD, { tiles: await tilesOf(WORLD, store.below(WORLD, OVERVIEW_ZOOM)) });
+}

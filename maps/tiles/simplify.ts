@@ -1,0 +1,60 @@
+import type { Path } from "./geometry";
+
+/** Three numbers for each point: x, y, and the square of the coarsest tolerance at which it is still needed. */
+export type RankedPath = number[];
+
+export const STRIDE = 3;
+export const RANK = 2;
+/** The width of the world. */
+export const ALWAYS_NEEDED = 1;
+
+/** Ranks the point between two others that lies furthest from their chord. -1 when none lies beyond the tolerance. */
+function rankFurthest(points: RankedPath, first: number, last: number, tolerance: number): number {
+  const fromX = points[first];
+  const fromY = points[first + 1];
+  const runX = points[last] - fromX;
+  const runY = points[last + 1] - fromY;
+  const perSquaredRun = 1 / (runX * runX + runY * runY || 1);
+  const middle = (first + last) / 2;
+  let furthest = -1;
+  let greatest = tolerance * tolerance;
+  for (let at = first + STRIDE; at < last; at += STRIDE) {
+    const x = points[at] - fromX;
+    const y = points[at + 1] - fromY;
+    const along = (x * runX + y * runY) * perSquaredRun;
+    const share = along < 0 ? 0 : along > 1 ? 1 : along;
+    const offX = x - runX * share;
+    const offY = y - runY * share;
+    const squared = offX * offX + offY * offY;
+    if (squared < greatest) continue;
+    // Of equals the middle one is taken, or an even zigzag would take quadratic time.
+    if (squared > greatest || (furthest >= 0 && Math.abs(at - middle) < Math.abs(furthest - middle))) {
+      furthest = at;
+      greatest = squared;
+    }
+  }
+  if (furthest >= 0) points[furthest + RANK] = greatest;
+  return furthest;
+}
+
+/** Douglas-Peucker, run once for every tolerance down to the given one. */
+export function ranked(path: Path, tolerance: number): RankedPath {
+  const points = new Array<number>((path.length / 2) * STRIDE);
+  for (let from = 0, to = 0; from < path.length; from += 2, to += STRIDE) {
+    points[to] = path[from];
+    points[to + 1] = path[from + 1];
+    points[to + RANK] = from === 0 || from === path.length - 2 ? ALWAYS_NEEDED : 0;
+  }
+  const ends = [points.length - STRIDE];
+  for (let first = 0; ends.length > 0;) {
+    const last = ends[ends.length - 1];
+    const furthest = last - first > STRIDE ? rankFurthest(points, first, last, tolerance) : -1;
+    if (furthest >= 0) {
+      ends.push(furthest);
+    } else {
+      first = last;
+      ends.pop();
+    }
+  }
+  return points;
+}

@@ -1,0 +1,25 @@
+import { BuildError } from "./buildError";
+import { buildCell } from "./cell";
+import { sliceBlock } from "./sources/sliceBlock";
+import { overviewTiles } from "./tiles/overview";
+
+const TASKS = { sliceBlock, buildCell, overviewTiles };
+
+export type Tasks = typeof TASKS;
+
+export interface Call {
+  name: keyof Tasks;
+  task: unknown;
+}
+
+/** An error loses its class on the way between threads, so a fault in the input travels as text. */
+export type Outcome = { result: unknown } | { fault: string };
+
+export async function perform({ name, task }: Call): Promise<Outcome> {
+  try {
+    return { result: await TASKS[name](task as never) };
+  } catch (error) {
+    if (error instanceof BuildError) return { fault: error.message };
+    throw error;
+  }
+}
