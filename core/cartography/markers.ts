@@ -8,7 +8,8 @@ export type MarkerLook =
   | { kind: "dot"; color: string; heading?: number | null }
   | { kind: "ring"; color: string }
   | { kind: "arrow"; color: string; heading: number }
-  | { kind: "named"; color: string; name: string; heading?: number | null }
+  | { kind: "named"; color: string; name: string }
+  | { kind: "pointer"; color: string; heading: number }
   | { kind: "badge"; color: string; text: string };
 
 /** Larger than what is drawn, so that a gloved finger finds it. */
@@ -59,11 +60,10 @@ export async function paintMarker(canvas: Canvas, look: MarkerLook, ratio: numbe
   } else if (look.kind === "arrow") {
     ringed(20, look.color);
     surface.shape("M0 -14L10 11L0 6L-10 11Z", middle, look.heading * RADIANS, WHITE);
+  } else if (look.kind === "pointer") {
+    surface.shape("M0 -23L11 -7H-11Z", middle, look.heading * RADIANS, WHITE);
+    surface.shape("M0 -20L8 -8H-8Z", middle, look.heading * RADIANS, look.color);
   } else if (look.kind === "named") {
-    if (typeof look.heading === "number") {
-      surface.shape("M0 -23L11 -7H-11Z", middle, look.heading * RADIANS, WHITE);
-      surface.shape("M0 -20L8 -8H-8Z", middle, look.heading * RADIANS, look.color);
-    }
     ringed(8, look.color);
     const name = shortened(look.name);
     const natural = canvas.textWidth(name, whiteInk(11));

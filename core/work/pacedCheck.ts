@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { getOrMake } from "./collections";
 import type { Pace } from "./pace";
 import { isBulky, runsOf } from "./runs";
 
@@ -6,11 +7,9 @@ const runSchemas = new WeakMap<z.ZodType, z.ZodType>();
 
 /** The schema of one run of a list or table. Compiled, it checks eight times as fast where there is no JIT. */
 function runSchemaOf(schema: z.ZodArray | z.ZodRecord): z.ZodType {
-  const compiled =
-    runSchemas.get(schema) ??
-    z.compile(schema instanceof z.ZodArray ? z.array(schema.element) : z.record(schema.keyType, schema.valueType));
-  runSchemas.set(schema, compiled);
-  return compiled;
+  return getOrMake(runSchemas, schema, () =>
+    z.compile(schema instanceof z.ZodArray ? z.array(schema.element) : z.record(schema.keyType, schema.valueType)),
+  );
 }
 
 async function checkItems(schema: z.ZodArray, items: unknown[], pace: Pace): Promise<unknown[]> {

@@ -2,32 +2,18 @@ import { type Camera, MAX_ZOOM, MIN_ZOOM } from "@twotrack/core/geo/camera";
 import { type LatLon, RADIANS } from "@twotrack/core/geo/point";
 import { getOrMake } from "@twotrack/core/work/collections";
 import type { FlatMapProps } from "@twotrack/mobile/device/types/flatMap";
-import Feature from "ol/Feature";
-import LineString from "ol/geom/LineString";
-import Polygon from "ol/geom/Polygon";
 import { defaults as usualInteractions } from "ol/interaction/defaults";
-import VectorLayer from "ol/layer/Vector";
 import OpenLayersMap from "ol/Map";
 import Overlay from "ol/Overlay";
-import { fromLonLat, toLonLat } from "ol/proj";
-import VectorSource from "ol/source/Vector";
-import { Fill, Stroke, Style } from "ol/style";
 import View from "ol/View";
 import type { Disk } from "../../standins/disk";
 import { folderLayer } from "./folderLayer";
 import { ImageLayers } from "./imageLayers";
+import { OlShapes } from "./olShapes";
+import { project, unproject } from "./projection";
 
 const LONG_PRESS_MS = 550;
 const SLOP = 6;
-
-function project({ lat, lon }: LatLon): number[] {
-  return fromLonLat([lon, lat]);
-}
-
-function unproject(coordinate: number[]): LatLon {
-  const [lon, lat] = toLonLat(coordinate);
-  return { lat, lon };
-}
 
 function viewOptions({ center, zoom, heading }: Camera): { center: number[]; zoom: number; rotation: number } {
   return { center: project(center), zoom, rotation: -heading * RADIANS };
@@ -36,7 +22,7 @@ function viewOptions({ center, zoom, heading }: Camera): { center: number[]; zoo
 /** OpenLayers, doing what react-native-maps does on a phone. `props` is always the latest. */
 export class OlMap {
   private readonly map: OpenLayersMap;
-  private readonly shapes = new VectorSource();
+  private readonly shapes = new OlShapes();
   private readonly images: ImageLayers;
   private readonly overlays = new Map<string, Overlay>();
   private readonly imageUrls = new Map<string, string>();
@@ -52,12 +38,6 @@ export class OlMap {
       maxZoom: MAX_ZOOM,
       constrainRotation: false,
     });
-    const shapes = new VectorLayer({
-      className: "shapes",
-      source: this.shapes,
-      updateWhileAnimating: true,
-      updateWhileInteracting: true,
-    });
     this.images = new ImageLayers(disk);
     const interactions = usualInteractions({ doubleClickZoom: false });
     this.map = new OpenLayersMap({
@@ -66,12 +46,12 @@ export class OlMap {
       controls: [],
       interactions,
       moveTolerance: SLOP,
-      layers: [folderLayer(disk, () => this.props.tiles), this.images.group, shapes],
+      layers: [folderLayer(disk, () => this.props.tiles), this.images.group, this.shapes.layer],
     });
     this.map.on("moveend", () => this.reportView());
     this.listenForPresses(target);
     this.images.show(props.images);
-    this.showShapes();
+    this.shapes.show(props);
     this.showMarkers();
   }
 
@@ -86,7 +66,7 @@ export class OlMap {
     }
     if (props.tiles.revision !== before.tiles.revision) this.map.render();
     if (props.images !== before.images) this.images.show(props.images);
-    if (props.lines !== before.lines || props.polygons !== before.polygons) this.showShapes();
+    if (props.lines !== before.lines || props.polygons !== before.polygons) this.shapes.show(props);
     this.showMarkers();
   }
 
@@ -129,47 +109,23 @@ export class OlMap {
     });
   }
 
-  private showShapes(): void {
-    const shape = (geometry: Polygon | LineString, style: Style): Feature => {
-      const feature = new Feature(geometry);
-      feature.setStyle(style);
-      return feature;
-    };
-    this.shapes.clear();
-    this.shapes.addFeatures([
-      ...this.props.polygons.map(({ points, fill, outline }) =>
-        shape(
-          new Polygon([[...points, points[0]].map(project)]),
-          new Style({ fill: new Fill({ color: fill }), stroke: new Stroke({ color: outline, width: 2 }) }),
-        ),
-      ),
-      ...this.props.lines.map(({ points, color, width, dashed }, index) =>
-        shape(
-          new LineString(points.map(project)),
-          new Style({
-            zIndex: index + 1,
-            stroke: new Stroke({ color, width, lineDash: dashed ? [width, 2 * width] : undefined }),
-          }),
-        ),
-      ),
-    ]);
-  }
-
   private showMarkers(): void {
     const gone = new Map(this.overlays);
-    this.props.markers.forEach(({ id, position, label, imageUri, size, draggable }, index) => {
+    this.props.markers.forEach(({ id, position, label, imageUri, size, draggable, order }) => {
       gone.delete(id);
       const overlay = getOrMake(this.overlays, id, () => this.addMarker(id));
       const image = overlay.getElement() as HTMLImageElement;
+      const pointerEvents = draggable || (this.props.onMarkerTap && id !== "vehicle") ? "auto" : "none";
+      const look = [position.lat, position.lon, label, imageUri, order, pointerEvents].join();
+      // One that was dragged may have to go back to where it was.
+      if (overlay.get("look") === look && !draggable) return;
+      overlay.set("look", look, true);
       const url = getOrMake(this.imageUrls, imageUri, () =>
         URL.createObjectURL(new Blob([new Uint8Array(this.disk.bytesOf(imageUri) ?? [])])),
       );
       if (image.src !== url) image.src = url;
       Object.assign(image, { alt: label, ...size });
-      Object.assign(image.parentElement?.style ?? {}, {
-        zIndex: index,
-        pointerEvents: draggable || (this.props.onMarkerTap && id !== "vehicle") ? "auto" : "none",
-      });
+      Object.assign(image.parentElement?.style ?? {}, { zIndex: order, pointerEvents });
       if (!image.dataset.dragged) overlay.setPosition(project(position));
     });
     for (const [id, overlay] of gone) {

@@ -10,7 +10,6 @@ import { MapStage } from "../../components/map/MapStage";
 import { TouchLock } from "../../components/map/TouchLock";
 import { EngineStrip } from "../../components/obd/EngineStrip";
 import { useServices } from "../../contexts/ServicesContext";
-import { useConvoyScene } from "../../hooks/useConvoyScene";
 import { useGuideActions } from "../../hooks/useGuideActions";
 import { useGuideScene } from "../../hooks/useGuideScene";
 import { useViewpoint } from "../../hooks/useViewpoint";
@@ -36,7 +35,8 @@ export function NavigationScreen(): ReactNode {
     <MapStage
       driving
       viewpoint={viewpoint}
-      {...useConvoyScene(useGuideScene())}
+      {...useGuideScene()}
+      withConvoy
       top={
         <LocationPrompt>
           <Live show={(guidance) => <NextStepCard guidance={guidance} viewpoint={viewpoint} />} />

@@ -11,11 +11,9 @@ import { TouchLock } from "../../components/map/TouchLock";
 import { RecordButton } from "../../components/recording/RecordButton";
 import { RoundButton } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
-import { useConvoyScene } from "../../hooks/useConvoyScene";
 import { useFindingScene } from "../../hooks/useFindingScene";
 import { useHomeViewpoint } from "../../hooks/useHomeViewpoint";
 import { useOpenPlanner } from "../../hooks/useOpenPlanner";
-import { useRecordingScene } from "../../hooks/useRecordingScene";
 import { useShownRoutes } from "../../hooks/useShownRoutes";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
@@ -28,9 +26,8 @@ export function MapScreen(): ReactNode {
   const [choosingLayers, setChoosingLayers] = useState(false);
   const { finding } = useWatch(finder);
   const routes = useShownRoutes(viewpoint);
-  const recording = useRecordingScene();
   const found = useFindingScene(viewpoint);
-  const scene = useConvoyScene(useMemo(() => joinedScenes(routes, recording, found), [routes, recording, found]));
+  const scene = useMemo(() => joinedScenes(routes, found), [routes, found]);
 
   function tap(place: LatLon): void {
     if (choosingLayers) setChoosingLayers(false);
@@ -45,6 +42,8 @@ export function MapScreen(): ReactNode {
   return (
     <MapStage
       {...scene}
+      withConvoy
+      withRecording
       lowTop
       bare={Boolean(panel)}
       viewpoint={viewpoint}

@@ -8,7 +8,6 @@ import { RecordingWarnings } from "../../components/recording/RecordingWarnings"
 import { RoundButton } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useRecordingActions } from "../../hooks/useRecordingActions";
-import { useRecordingScene } from "../../hooks/useRecordingScene";
 import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
@@ -22,7 +21,7 @@ export function RecordingScreen(): ReactNode {
   return (
     <MapStage
       driving
-      {...useRecordingScene()}
+      withRecording
       viewpoint={useViewpoint(ZOOM)}
       top={
         <>

@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
+import { placeOf } from "@twotrack/core/convoy/presence";
 import { bboxOf, widened } from "@twotrack/core/geo/bbox";
 import { type ReactNode, useEffect } from "react";
 import { useServices } from "../../contexts/ServicesContext";
-import { useConvoyScene } from "../../hooks/useConvoyScene";
 import { useMemberActions } from "../../hooks/useMemberActions";
 import { useStartGuidance } from "../../hooks/useStartGuidance";
 import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { isFollowing, trailCourse } from "../../services/convoy/ride";
+import { isActive } from "../../services/convoy/sos";
 import { MapStage } from "../map/MapStage";
 import { TouchLock } from "../map/TouchLock";
 import { Button, layout, RoundButton, toast } from "../ui";
@@ -51,14 +52,17 @@ export function ConvoyMap({ ride }: RideProps): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
   const viewpoint = useViewpoint(FIRST_ZOOM);
-  const scene = useConvoyScene();
   const openMember = useMemberActions(ride);
   const leads = useWatch(ride.roster, () => ride.roster.leads);
   const laying = useWatch(ride.trail, (trail) => trail.laying);
   useEffect(() => viewpoint.setHeadingUp(false), [viewpoint]);
 
   function fitEveryone(): void {
-    const places = (scene.markers ?? []).map(({ position }) => position).concat(locator.state.fix ?? []);
+    const places = [
+      ...ride.roster.state.members.map(({ lastLat, lastLon }) => placeOf(lastLat, lastLon)),
+      ...sos.state.alerts.filter(isActive).map(({ lat, lon }) => placeOf(lat, lon)),
+      locator.state.fix,
+    ].filter((place) => place !== null);
     if (places.length > 0) viewpoint.fit(widened(bboxOf(places), ROOM_AROUND_M));
   }
   function openMarker(id: string): void {
@@ -70,7 +74,7 @@ export function ConvoyMap({ ride }: RideProps): ReactNode {
   return (
     <MapStage
       viewpoint={viewpoint}
-      {...scene}
+      withConvoy
       onMarkerTap={openMarker}
       top={<ConvoyHeader ride={ride} />}
       notices={<ConvoyNotices ride={ride} />}

@@ -1,16 +1,21 @@
 import { markerSize } from "@twotrack/core/cartography/markers";
 import { paletteOf } from "@twotrack/core/cartography/style";
 import { tilesInView } from "@twotrack/core/geo/camera";
+import { isInSight } from "@twotrack/core/geo/sight";
 import { tileKey } from "@twotrack/core/geo/tiles";
 import { type ReactNode, useId } from "react";
 import { PixelRatio } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useSentCamera } from "../../hooks/useSentCamera";
+import { useSight } from "../../hooks/useSight";
 import { useWatch } from "../../hooks/useWatch";
 import { useWhileFocused } from "../../hooks/useWhileFocused";
 import { DEEPEST_TILE_ZOOM } from "../../services/maps/tileFolder";
 import type { Viewpoint, ViewpointState } from "../../services/maps/viewpoint";
 import type { ViewProps } from "./scene";
+
+/** Each is a view of its own, so of more than this only those in sight are shown. */
+const FEW_MARKERS = 30;
 
 /** Between two zooms the platforms differ in which they ask for, so the other one is painted too, afterwards. */
 function useTilesInView(viewpoint: Viewpoint): void {
@@ -42,9 +47,11 @@ export function FlatView({ viewpoint, options, markers, ...scene }: ViewProps): 
   const camera = useSentCamera(viewpoint);
   useWatch(markerImages);
   useTilesInView(viewpoint);
-  const pictured = markers.flatMap(({ look, ...pin }) => {
+  const sight = useSight(viewpoint, scene.size);
+  const pictured = markers.flatMap(({ look, ...pin }, order) => {
+    if (markers.length > FEW_MARKERS && !isInSight(sight, pin.position)) return [];
     const imageUri = markerImages.uriOf(look, PixelRatio.get());
-    return imageUri ? [{ ...pin, imageUri, size: markerSize(look) }] : [];
+    return imageUri ? [{ ...pin, imageUri, order, size: markerSize(look) }] : [];
   });
   return (
     <device.FlatMap

@@ -1,15 +1,19 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { MarkerLook } from "@twotrack/core/cartography/markers";
 import type { Size } from "@twotrack/core/geo/camera";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useMemo } from "react";
 import { PixelRatio } from "react-native";
 import { SOLID } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import type { MapGestures } from "../../device/types/flatMap";
+import { useConvoyScene } from "../../hooks/useConvoyScene";
 import { useMapOptions } from "../../hooks/useMapOptions";
+import { useRecordingScene } from "../../hooks/useRecordingScene";
+import { useSight, useThinned } from "../../hooks/useSight";
 import { useWatch } from "../../hooks/useWatch";
 import { useWhileFocused } from "../../hooks/useWhileFocused";
 import { useWords } from "../../hooks/useWords";
+import type { LocatorState } from "../../services/location/locator";
 import type { Viewpoint } from "../../services/maps/viewpoint";
 import { TerrainView } from "../terrain/TerrainView";
 import { FlatView } from "./FlatView";
@@ -21,6 +25,9 @@ export interface SceneViewProps extends Scene, MapGestures {
   driving?: boolean;
   /** Stays flat though the driver has chosen 3D, as a map with `images` does. */
   flat?: boolean;
+  /** These change every second, so the map adds them by itself, and the screen round it does not render. */
+  withConvoy?: boolean;
+  withRecording?: boolean;
 }
 
 const HEADING_STEP = 10;
@@ -31,14 +38,23 @@ function onScreen(look: MarkerLook, mapHeading: number): MarkerLook {
   return { ...look, heading: (Math.round((look.heading - mapHeading + 720) / HEADING_STEP) * HEADING_STEP) % 360 };
 }
 
+function shownFix({ foreground, fix }: LocatorState): LocatorState["fix"] {
+  return foreground === "granted" ? fix : null;
+}
+
 function useVehicle(viewpoint: Viewpoint, driving: boolean): MapMarker[] {
   const { locator } = useServices();
   const { t } = useWords();
-  const focused = useIsFocused();
-  const fix = useWatch(locator, (state) => (focused && state.foreground === "granted" ? state.fix : null));
+  const fix = useWatch(locator, shownFix);
   const color = useWatch(locator, ({ gpsLost }) => (gpsLost ? SOLID.slate : SOLID.blue));
   useWhileFocused(() => locator.hold("foreground"));
-  useEffect(() => viewpoint.track(fix), [fix, viewpoint]);
+  useWhileFocused(() => {
+    viewpoint.track(shownFix(locator.state));
+    // Not in an effect on the fix, or the map would render a second time for its camera.
+    return locator.store.subscribe(
+      (now, before) => shownFix(now) !== shownFix(before) && viewpoint.track(shownFix(now)),
+    );
+  });
   if (!fix) return [];
   const look: MarkerLook =
     driving && fix.heading !== null
@@ -52,6 +68,8 @@ export function SceneView({
   size,
   driving = false,
   flat,
+  withConvoy = false,
+  withRecording = false,
   images,
   lines = NONE,
   polygons = NONE,
@@ -64,8 +82,25 @@ export function SceneView({
   const heading = useWatch(viewpoint, ({ view }) => Math.round(view.heading / 2) * 2);
   const vehicle = useVehicle(viewpoint, driving);
   useEffect(() => tiles.restyle(options, PixelRatio.get()), [options, tiles]);
-  const turned = [...markers, ...vehicle].map((marker) => ({ ...marker, look: onScreen(marker.look, heading) }));
-  const view = { ...gestures, viewpoint, size, options, lines, polygons, images: images ?? NONE, markers: turned };
+  const convoy = useConvoyScene(withConvoy);
+  const recording = useRecordingScene(withRecording);
+  const drawn = useThinned(
+    useMemo(() => [...convoy.lines, ...lines, ...recording.lines], [convoy.lines, lines, recording.lines]),
+    useSight(viewpoint, size),
+  );
+  const others = [...recording.markers, ...markers, ...convoy.markers];
+  const stacked = driving || withConvoy ? [...others, ...vehicle] : [...vehicle, ...others];
+  const turned = stacked.map((marker) => ({ ...marker, look: onScreen(marker.look, heading) }));
+  const view = {
+    ...gestures,
+    viewpoint,
+    size,
+    options,
+    lines: drawn,
+    polygons,
+    images: images ?? NONE,
+    markers: turned,
+  };
   if (!useWatch(mapChoices).terrain || flat || images) return <FlatView {...view} />;
   // A web view is heavy, so the screens below the top one keep none.
   return focused && <TerrainView {...view} />;

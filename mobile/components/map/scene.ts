@@ -17,6 +17,9 @@ export interface Scene {
   markers?: MapMarker[];
 }
 
+/** What changes as the vehicles drive. Each list is a new one only when something in it has changed. */
+export type LiveScene = Required<Pick<Scene, "lines" | "markers">>;
+
 /** What the flat view and the 3D view each take. */
 export interface ViewProps extends Required<Scene>, MapGestures {
   viewpoint: Viewpoint;

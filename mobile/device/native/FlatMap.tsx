@@ -1,6 +1,6 @@
 import { type Camera, MAX_ZOOM, MIN_ZOOM, metresPerPoint, type Size } from "@twotrack/core/geo/camera";
 import { type LatLon, RADIANS } from "@twotrack/core/geo/point";
-import { memo, type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
+import { memo, type ReactNode, type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
 import { PixelRatio, Platform } from "react-native";
 import MapView, {
   type LatLng,
@@ -11,7 +11,7 @@ import MapView, {
   Polyline,
   UrlTile,
 } from "react-native-maps";
-import type { FlatMapProps, MapLine } from "../types/flatMap";
+import type { FlatMapProps, MapGestures, MapLine, MapPolygon, PicturedPin } from "../types/flatMap";
 
 /** Apple Maps takes an altitude in place of a zoom, and sees 30° from the top of the view to the bottom. */
 const VIEW_PER_ALTITUDE = 2 * Math.tan(15 * RADIANS);
@@ -58,6 +58,29 @@ const Line = memo(function Line({ points, color, width, dashed, order }: MapLine
   );
 });
 
+const Patch = memo(function Patch({ points, fill, outline }: MapPolygon): ReactNode {
+  return <Polygon coordinates={points.map(toNative)} fillColor={fill} strokeColor={outline} strokeWidth={2} />;
+});
+
+type PinProps = Omit<PicturedPin, "position" | "size"> & LatLon & { gestures: RefObject<MapGestures> };
+
+const Pin = memo(function Pin({ id, label, draggable, imageUri, order, gestures, ...position }: PinProps): ReactNode {
+  return (
+    <Marker
+      coordinate={toNative(position)}
+      image={{ uri: imageUri }}
+      anchor={MIDDLE}
+      zIndex={order}
+      accessibilityLabel={label}
+      draggable={draggable}
+      tracksViewChanges={false}
+      stopPropagation
+      onPress={() => gestures.current.onMarkerTap?.(id)}
+      onDragEnd={({ nativeEvent }) => gestures.current.onMarkerDrop?.(id, fromNative(nativeEvent.coordinate))}
+    />
+  );
+});
+
 export function FlatMap({
   size,
   camera,
@@ -72,6 +95,9 @@ export function FlatMap({
   const map = useRef<MapView>(null);
   const [firstCamera] = useState(() => nativeCamera(camera, size));
   const [ready, setReady] = useState(false);
+  // So that a new handler renders no marker again.
+  const gestures = useRef(on);
+  useEffect(() => void (gestures.current = on));
 
   const moveTo = useEffectEvent((target: Camera) =>
     map.current?.animateCamera(nativeCamera(target, size), { duration: MOVE_MS }),
@@ -132,27 +158,15 @@ export function FlatMap({
             ]}
           />
         ))}
-      {polygons.map(({ id, points, fill, outline }) => (
-        <Polygon key={id} coordinates={points.map(toNative)} fillColor={fill} strokeColor={outline} strokeWidth={2} />
+      {polygons.map((polygon) => (
+        <Patch key={polygon.id} {...polygon} />
       ))}
       {lines.map((line, index) => (
         // Android never takes the dashes off a line again.
         <Line key={`${line.id} ${line.dashed}`} {...line} order={index + 1} />
       ))}
-      {markers.map(({ id, position, label, draggable, imageUri }, index) => (
-        <Marker
-          key={id}
-          coordinate={toNative(position)}
-          image={{ uri: imageUri }}
-          anchor={MIDDLE}
-          zIndex={index}
-          accessibilityLabel={label}
-          draggable={draggable}
-          tracksViewChanges={false}
-          stopPropagation
-          onPress={() => on.onMarkerTap?.(id)}
-          onDragEnd={({ nativeEvent }) => on.onMarkerDrop?.(id, fromNative(nativeEvent.coordinate))}
-        />
+      {markers.map(({ position: { lat, lon }, size, ...pin }) => (
+        <Pin key={pin.id} {...pin} lat={lat} lon={lon} gestures={gestures} />
       ))}
     </MapView>
   );

@@ -34,6 +34,13 @@ export interface MapPin {
   draggable?: boolean;
 }
 
+export interface PicturedPin extends MapPin {
+  imageUri: string;
+  size: Size;
+  /** The higher lies on top. */
+  order: number;
+}
+
 export interface MapGestures {
   onTap?: (place: LatLon) => void;
   onLongPress?: (place: LatLon) => void;
@@ -53,7 +60,7 @@ export interface FlatMapProps extends MapGestures {
   images: MapImage[];
   lines: MapLine[];
   polygons: MapPolygon[];
-  markers: (MapPin & { imageUri: string; size: Size })[];
+  markers: PicturedPin[];
   /** What the map shows, during a move and after it. */
   onView: (camera: Camera) => void;
 }

@@ -11,6 +11,14 @@ interface LiveLineState {
   waypoints: TrackPoint[];
 }
 
+/** One line for each segment, which the map can then thin out as a whole. */
+function withPiece(lines: RecordedPoint[][], piece: RecordedPoint[]): RecordedPoint[][] {
+  const last = lines.at(-1);
+  return last?.[0].segment === piece[0].segment
+    ? [...lines.slice(0, -1), last.concat(piece.slice(1))]
+    : [...lines, piece];
+}
+
 /** The recording as the map draws it. Only a short piece changes with each point, however long the trip. */
 export class LiveLine extends Observable<LiveLineState> {
   constructor() {
@@ -28,7 +36,7 @@ export class LiveLine extends Observable<LiveLineState> {
     if (joined && point.distanceM <= last.distanceM) return;
     if (joined && growing.length < PIECE_POINTS) return this.set({ growing: [...growing, point] });
     this.set({
-      settled: growing.length > 1 ? [...settled, growing] : settled,
+      settled: growing.length > 1 ? withPiece(settled, growing) : settled,
       growing: joined ? [last, point] : [point],
     });
   }

@@ -1,0 +1,13 @@
+import type { LatLon } from "@twotrack/core/geo/point";
+import { getTransform, toLonLat } from "ol/proj";
+
+const toMercator = getTransform("EPSG:4326", "EPSG:3857");
+
+export function project({ lat, lon }: LatLon): number[] {
+  return toMercator([lon, lat]);
+}
+
+export function unproject(coordinate: number[]): LatLon {
+  const [lon, lat] = toLonLat(coordinate);
+  return { lat, lon };
+}
