@@ -21,6 +21,25 @@ export function lastAtMost(ascending: ArrayLike<number>, value: number): number 
   return low;
 }
 
+/** Over a step of fewer degrees than this, the earth's curve adds less than a micrometre. */
+const FLAT_DEGREES = 0.002;
+
+function measure(points: readonly LatLon[], alongM: Float64Array, first: number): void {
+  if (first >= points.length) return;
+  let from = points[first - 1];
+  let fromScale = Math.cos(from.lat * RADIANS);
+  for (let index = first, metres = alongM[first - 1]; index < points.length; index++) {
+    const to = points[index];
+    const toScale = Math.cos(to.lat * RADIANS);
+    const north = to.lat - from.lat;
+    const east = to.lon - from.lon;
+    const degrees = Math.sqrt(north * north + fromScale * toScale * east * east);
+    alongM[index] = metres += degrees < FLAT_DEGREES ? degrees * METRES_PER_DEGREE : distanceM(from, to);
+    from = to;
+    fromScale = toScale;
+  }
+}
+
 /** A line of at least one point that knows how far along each of its points lies. */
 export class MeasuredLine {
   readonly alongM: Float64Array;
@@ -34,8 +53,7 @@ export class MeasuredLine {
     const alongM = new Float64Array(points.length);
     const known = earlier?.grewInto(points) ? earlier.alongM : undefined;
     if (known) alongM.set(known);
-    for (let i = known?.length ?? 1; i < points.length; i++)
-      alongM[i] = alongM[i - 1] + distanceM(points[i - 1], points[i]);
+    measure(points, alongM, known?.length ?? 1);
     this.alongM = alongM;
     this.lengthM = alongM[points.length - 1] ?? 0;
   }

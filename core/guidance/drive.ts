@@ -40,8 +40,7 @@ export interface DriveStep<Driven> {
   warnings: Warning[];
 }
 
-export function startDrive(course: GuidedCourse): Drive {
-  const line = new RouteLine(course.geometry);
+export function startDrive(course: GuidedCourse, line: RouteLine = new RouteLine(course.geometry)): Drive {
   return {
     course,
     line,

@@ -47,7 +47,7 @@ export function onDetour(before: Guidance, kind: DetourKind, { course, rejoinM }
 export function withoutDetour(guidance: Guidance): Guidance {
   if (!guidance.detour) return guidance;
   const { route, leftAtM } = guidance.detour;
-  if (leftAtM === null) return startDrive(route.course);
+  if (leftAtM === null) return startDrive(route.course, route.line);
   return placedAt(route, leftAtM, route.state.joinedAtM ?? leftAtM);
 }
 

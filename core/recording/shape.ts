@@ -5,10 +5,8 @@ import type { LatLon } from "../geo/point";
 
 export function segmentsOf(points: readonly RecordedPoint[]): RecordedPoint[][] {
   const segments: RecordedPoint[][] = [];
-  for (const [index, point] of points.entries()) {
-    if (point.segment === points[index - 1]?.segment) segments[segments.length - 1].push(point);
-    else segments.push([point]);
-  }
+  for (let first = 0, end = 1; end <= points.length; end++)
+    if (points[end]?.segment !== points[first].segment) segments.push(points.slice(first, (first = end)));
   return segments;
 }
 

@@ -3,6 +3,7 @@ import type { Pace } from "@twotrack/core/work/pace";
 import type { Clock } from "../../device/types/system";
 
 export const SLICE_MS = 20;
+const LONG_LINE_POINTS = 10_000;
 
 export function paceOn(clock: Clock, signal?: AbortSignal): Pace {
   let sliceBegan = Date.now();
@@ -16,4 +17,17 @@ export function paceOn(clock: Clock, signal?: AbortSignal): Pace {
       goOn();
     });
   };
+}
+
+/** One pass over a line that can't pause. A long line's gets a task of its own, so that such passes don't add up. */
+export async function apart<Line extends readonly unknown[], Outcome>(
+  clock: Clock,
+  line: Line,
+  pass: (line: Line) => Outcome,
+): Promise<Outcome> {
+  if (line.length < LONG_LINE_POINTS) return pass(line);
+  await clock.breathe();
+  const outcome = pass(line);
+  await clock.breathe();
+  return outcome;
 }

@@ -8,6 +8,7 @@ import type { z } from "zod";
 import type { AccountServices } from "../account";
 import type { BaseServices } from "../base";
 import { NO_CONTENT } from "../base/api";
+import { paceOn } from "../base/pacing";
 import type { RouteServices } from "../routes";
 import { type LinkKey, type Links, nameOf, seenVersions } from "./links";
 
@@ -47,7 +48,8 @@ export class Exchange {
       // What the server has lost counts as never sent, and so goes up again.
       for (const link of Object.values(this.links.state.links ?? {}))
         if (link.ownerId === ownerId && link.synced !== null && !listed.has(link.id)) await this.links.remove(link);
-      for (const entry of entries) await this.follow({ ownerId, id: entry.id }, entry);
+      const pace = paceOn(this.given.device.clock);
+      for (const entry of entries) await this.follow({ ownerId, id: entry.id }, entry).then(pace);
     });
   }
 

@@ -23,7 +23,7 @@ import type { Stop } from "../../device/types/system";
 import type { BaseServices } from "../base";
 import { announce } from "../base/announce";
 import { Observable } from "../base/observable";
-import { paceOn } from "../base/pacing";
+import { apart, paceOn } from "../base/pacing";
 import type { MapServices } from "../maps";
 import type { VehicleServices } from "../vehicles";
 import { type Announcement, announcementsOf } from "./announcements";
@@ -78,9 +78,11 @@ export class Guide extends Observable<GuideStatus> {
 
   /** Guidance starts even when it can't be stored: it then only would not survive a kill. */
   async start(course: GuidedCourse, kept?: Omit<LogbookEntry, "guidance">): Promise<void> {
-    this.given.device.speaker.hush();
+    const { clock, speaker } = this.given.device;
+    const guidance = await apart(clock, course.geometry, () => startDrive(course));
+    speaker.hush();
     this.logbook.erase().catch(this.given.faults.report);
-    this.takeUp({ ...kept, guidance: startDrive(course) });
+    this.takeUp({ ...kept, guidance });
     await this.notePlace();
   }
 
@@ -94,7 +96,9 @@ export class Guide extends Observable<GuideStatus> {
   async reverse(): Promise<void> {
     const { guidance, blocked, tripM, muted } = this.state;
     const course = guidance && routeOf(guidance).course;
-    if (course) await this.start({ name: course.name, ...reversedCourse(course) }, { blocked, tripM, muted });
+    if (!course) return;
+    const reversed = await apart(this.given.device.clock, course.geometry, () => reversedCourse(course));
+    await this.start({ name: course.name, ...reversed }, { blocked, tripM, muted });
   }
 
   /** For a course started as `growing`. `geometry` is the whole line: what it was, and more at its end. */

@@ -5,6 +5,7 @@ import { detourKindSchema, type Guidance, routeOf } from "@twotrack/core/guidanc
 import pLimit from "p-limit";
 import { z } from "zod";
 import type { BaseServices } from "../base";
+import { apart } from "../base/pacing";
 
 const placeSchema = z.object({
   file: z.string(),
@@ -40,7 +41,7 @@ export class Logbook {
   /** By a course's waypoints, which stay the same list while its line grows. */
   private files = new WeakMap<GuidedCourse["waypoints"], string>();
 
-  constructor(private readonly base: Pick<BaseServices, "records" | "device">) {}
+  constructor(private readonly base: Pick<BaseServices, "records" | "device" | "reserve">) {}
 
   async read(): Promise<LogbookEntry | undefined> {
     const entry = await this.base.records.get(ENTRY);
@@ -56,11 +57,13 @@ export class Logbook {
   }
 
   write({ guidance, blocked, tripM, muted }: LogbookEntry): Promise<void> {
-    return this.inOrder(async () => {
-      const route = await this.placeOn(routeOf(guidance));
-      const detour = guidance.detour && { ...(await this.placeOn(guidance)), ...guidance.detour };
-      await this.base.records.put(ENTRY, { route, detour, blocked, tripM, muted });
-    });
+    return this.inOrder(() =>
+      this.base.reserve.cover(async () => {
+        const route = await this.placeOn(routeOf(guidance));
+        const detour = guidance.detour && { ...(await this.placeOn(guidance)), ...guidance.detour };
+        await this.base.records.put(ENTRY, { route, detour, blocked, tripM, muted });
+      }),
+    );
   }
 
   erase(): Promise<void> {
@@ -80,7 +83,7 @@ export class Logbook {
   private async driveAt({ file, alongM, joinedAtM, setOut }: Place): Promise<Drive> {
     const course = await this.base.records.getFile(COURSE, file);
     this.files.set(course.waypoints, file);
-    const drive = { ...startDrive(course), setOut };
+    const drive = { ...(await apart(this.base.device.clock, course.geometry, () => startDrive(course))), setOut };
     return joinedAtM === null ? drive : placedAt(drive, alongM, joinedAtM);
   }
 }

@@ -10,6 +10,8 @@ import { expectedPhotoBytes } from "./photoShelf";
 import { sizeOf } from "./shelf";
 
 const AREA = { name: "area", schema: storedAreaSchema };
+/** A country comes in thousands of pieces, which are not each worth a render. */
+const PROGRESS_STEP = 0.002;
 
 export type NewArea = Pick<StoredArea, "name" | "bbox" | "kind" | "country" | "photos" | "freeUntil" | "replaces">;
 
@@ -179,9 +181,7 @@ export class Areas extends Observable<AreasState> {
     const abort = new AbortController();
     this.running = { id, abort };
     const fetchAll = (aimed: StoredArea): Promise<number> =>
-      this.files.fetch(aimed, abort.signal, (bytes) =>
-        this.set({ areas: this.changed(id, { progress: Math.min(bytes / aimed.sizeBytes, 1) }) }),
-      );
+      this.files.fetch(aimed, abort.signal, (bytes) => this.showProgress(id, Math.min(bytes / aimed.sizeBytes, 1)));
     try {
       await this.keep(id, { status: "downloading", problem: null });
       const sizeBytes = await fetchAll(area).catch((error: unknown) =>
@@ -197,6 +197,11 @@ export class Areas extends Observable<AreasState> {
       this.running = undefined;
     }
     await this.files.release(area.outdated);
+  }
+
+  private showProgress(id: string, progress: number): void {
+    if (Math.abs(progress - (this.find(id)?.progress ?? 0)) >= PROGRESS_STEP)
+      this.set({ areas: this.changed(id, { progress }) });
   }
 
   /** For a download that was left so long that the server has newer files in its place. */

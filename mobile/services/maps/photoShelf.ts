@@ -4,6 +4,7 @@ import type { SatelliteSource } from "@twotrack/core/contract/satellite";
 import { ancestorOf, descendantsOf, distinctTiles, type Tile, tileFromKey, tileKey } from "@twotrack/core/geo/tiles";
 import { sumOf } from "@twotrack/core/work/collections";
 import type { BaseServices } from "../base";
+import { paceOn } from "../base/pacing";
 import { photoPath, type Satellite } from "./satellite";
 import { ensureRoom } from "./shelf";
 
@@ -44,8 +45,10 @@ export class PhotoShelf {
   /** Fetches what is missing. Reports how many of the expected bytes are done, and returns the true size. */
   async fetch(cover: PhotoCover | undefined, signal: AbortSignal, report: (bytes: number) => void): Promise<number> {
     const tiles = tilesOf(cover);
+    const pace = paceOn(this.base.device.clock);
     let bytes = 0;
     for (let done = 0; done < tiles.length; done += AT_ONCE) {
+      await pace();
       report(done * USUAL_PHOTO_BYTES);
       const sizes = tiles.slice(done, done + AT_ONCE).map((tile) => this.keep(tile, tiles.length - done, signal));
       // None may still be writing when a failure lets a deletion have its turn.
@@ -57,9 +60,13 @@ export class PhotoShelf {
 
   async remove(cover: PhotoCover | undefined, others: (PhotoCover | undefined)[]): Promise<void> {
     if (!cover) return;
+    const { files, clock } = this.base.device;
+    const pace = paceOn(clock);
     const used = new Set(others.flatMap(tilesOf).map(tileKey));
-    for (const tile of tilesOf(cover))
-      if (!used.has(tileKey(tile))) await this.base.device.files.remove(photoPath(tile));
+    for (const tile of tilesOf(cover)) {
+      await pace();
+      if (!used.has(tileKey(tile))) await files.remove(photoPath(tile));
+    }
   }
 
   private async keep(tile: Tile, tilesLeft: number, signal: AbortSignal): Promise<number> {

@@ -1,3 +1,4 @@
+import { toHex } from "@exodus/bytes/hex.js";
 import { filesOf } from "@twotrack/core/cells/sheets";
 import type { MapFile, Sheets } from "@twotrack/core/contract/catalogue";
 import { AppError } from "@twotrack/core/contract/error";
@@ -5,6 +6,7 @@ import { sumOf } from "@twotrack/core/work/collections";
 import type { Device } from "../../device/device";
 import type { Files } from "../../device/types/storage";
 import type { BaseServices } from "../base";
+import { paceOn } from "../base/pacing";
 import type { MapServer } from "./mapServer";
 
 const FOLDER = "maps";
@@ -16,7 +18,7 @@ const RESERVE_BYTES = 50e6;
 
 export async function isWhole({ crypto }: Pick<Device, "crypto">, file: MapFile, bytes: Uint8Array): Promise<boolean> {
   const digest = new Uint8Array(await crypto.sha256(bytes));
-  return Array.from(digest, (byte) => byte.toString(16).padStart(2, "0")).join("") === file.hash;
+  return toHex(digest) === file.hash;
 }
 
 export function shelfPath({ hash }: MapFile): string {
@@ -63,9 +65,12 @@ export class Shelf {
   }
 
   async remove(unwanted: MapFile[]): Promise<void> {
-    for (const path of unwanted.map(shelfPath)) {
-      await this.base.device.files.remove(path);
-      await this.base.device.files.remove(`${path}.part`);
+    const { files, clock } = this.base.device;
+    const pace = paceOn(clock);
+    const hashes = new Set(unwanted.map(({ hash }) => hash));
+    for (const name of await this.names()) {
+      if (hashes.has(name.replace(".part", ""))) await files.remove(`${FOLDER}/${name}`);
+      await pace();
     }
   }
 

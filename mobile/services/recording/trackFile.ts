@@ -37,17 +37,22 @@ export class TrackFile {
   async read(): Promise<TrackLog> {
     const pace = paceOn(this.base.device.clock);
     const size = await this.size();
-    const pieces: TrackLog[] = [];
+    const log: TrackLog = { points: [], waypoints: [] };
+    function add(text: string): void {
+      const { points, waypoints } = readLog(text);
+      log.points.push(...points);
+      log.waypoints.push(...waypoints);
+    }
     let rest = "";
     for (let offset = 0; offset < size; offset += PIECE_BYTES) {
       const text = rest + (await this.text(offset, Math.min(offset + PIECE_BYTES, size)));
       const cut = Math.max(text.lastIndexOf("\n"), 0);
-      pieces.push(readLog(text.slice(0, cut)));
+      add(text.slice(0, cut));
       rest = text.slice(cut);
       await pace();
     }
-    pieces.push(readLog(rest + this.unwritten.join("")));
-    return { points: pieces.flatMap(({ points }) => points), waypoints: pieces.flatMap(({ waypoints }) => waypoints) };
+    [rest, ...this.unwritten].forEach(add);
+    return log;
   }
 
   /** Reads from the end, so it takes no longer after a day's drive. */

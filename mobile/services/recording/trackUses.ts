@@ -6,6 +6,7 @@ import type { GpxPoint } from "@twotrack/core/gpx/document";
 import type { TrackLog } from "@twotrack/core/recording/log";
 import { drivenSegments, segmentsOf } from "@twotrack/core/recording/shape";
 import type { BaseServices } from "../base";
+import { apart } from "../base/pacing";
 import type { GpxServices } from "../gpx";
 import type { RouteServices } from "../routes";
 
@@ -13,11 +14,13 @@ function gpxPoint({ lat, lon, ele, t }: TrackPoint): GpxPoint {
   return { lat, lon, t, ele: ele ?? undefined };
 }
 
+function routePoint({ lat, lon, ele }: TrackPoint): GpxPoint {
+  return { lat, lon, ele: ele ?? undefined };
+}
+
 /** Like an imported track, it keeps its own line. */
 function courseAlong(points: RecordedPoint[], waypoints: GpxPoint[]): RouteCourse {
-  const segments = drivenSegments(points).map((segment) =>
-    segment.map((point) => ({ ...gpxPoint(point), t: undefined })),
-  );
+  const segments = drivenSegments(points).map((segment) => segment.map(routePoint));
   if (segments.length === 0) throw new AppError("recording.notMoved");
   return importedCourse(geometryOf(segments), waypoints);
 }
@@ -26,13 +29,16 @@ function courseAlong(points: RecordedPoint[], waypoints: GpxPoint[]): RouteCours
 export class TrackUses {
   constructor(private readonly given: BaseServices & RouteServices & GpxServices) {}
 
-  exportGpx({ name, points, waypoints }: Track): Promise<void> {
-    const segments = segmentsOf(points).map((segment) => segment.map(gpxPoint));
+  async exportGpx({ name, points, waypoints }: Track): Promise<void> {
+    const segments = await apart(this.given.device.clock, points, () =>
+      segmentsOf(points).map((segment) => segment.map(gpxPoint)),
+    );
     return this.given.gpx.share(name, { tracks: [{ name, segments }], waypoints: this.named(waypoints) });
   }
 
   async saveAsRoute({ name, points, waypoints }: Track): Promise<Route> {
-    return this.given.routes.save({ ...courseAlong(points, this.named(waypoints)), name, source: "gpx" });
+    const course = await apart(this.given.device.clock, points, () => courseAlong(points, this.named(waypoints)));
+    return this.given.routes.save({ ...course, name, source: "gpx" });
   }
 
   wayBack({ points, waypoints }: TrackLog): RouteCourse {

@@ -14,7 +14,7 @@ import pLimit from "p-limit";
 import { z } from "zod";
 import type { BaseServices } from "../base";
 import { Observable } from "../base/observable";
-import { paceOn } from "../base/pacing";
+import { apart, paceOn } from "../base/pacing";
 
 const ROUTE = { name: "route", schema: routeSummarySchema.extend({ file: z.string() }) };
 const COURSE = { name: "routes", schema: routeCourseSchema };
@@ -49,7 +49,10 @@ export class RouteLibrary extends Observable<{ routes: StoredRoute[] | null }> {
     const { device, records } = this.base;
     const id = draft.id ?? device.crypto.uuid();
     const { ownerId = null, cloud = false } = (await records.get(ROUTE, id)) ?? {};
-    const figures = { distanceM: new MeasuredLine(draft.geometry).lengthM, ascentM: climbOf(draft.geometry).ascentM };
+    const figures = await apart(device.clock, draft.geometry, (points) => ({
+      distanceM: new MeasuredLine(points).lengthM,
+      ascentM: climbOf(points).ascentM,
+    }));
     const route = { ...draft, ...figures, id, ownerId, cloud, name: draft.name.trim(), updatedAt: device.clock.now() };
     await this.put(route);
     return route;
