@@ -1,10 +1,8 @@
 import type { LatLon } from "@twotrack/core/geo/point";
-import { getTransform, toLonLat } from "ol/proj";
-
-const toMercator = getTransform("EPSG:4326", "EPSG:3857");
+import { fromLonLat, toLonLat } from "ol/proj";
 
 export function project({ lat, lon }: LatLon): number[] {
-  return toMercator([lon, lat]);
+  return fromLonLat([lon, lat]);
 }
 
 export function unproject(coordinate: number[]): LatLon {

@@ -25,6 +25,8 @@ export function List<Item>({ items, keyOf, show, above, empty }: ListProps<Item>
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // A keyboard can then scroll a list that holds no button.
+      tabIndex={0}
       contentContainerStyle={styles.content}
     />
   );
