@@ -2,7 +2,8 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { codeInLink, spacedCode, typedCode } from "@twotrack/core/convoy/invite";
 import { type ReactNode, useState } from "react";
 import { QrScanner } from "../../components/camera/QrScanner";
-import { Button, Card, Failure, Label, Notice, Page, toast } from "../../components/ui";
+import { DriverCard } from "../../components/convoy/DriverCard";
+import { Button, Failure, Notice, Page, toast } from "../../components/ui";
 import { Columns } from "../../components/ui/Columns";
 import { useServices } from "../../contexts/ServicesContext";
 import { useAttempt } from "../../hooks/useAttempt";
@@ -39,12 +40,7 @@ function JoinForm({ invited }: { invited: string }): ReactNode {
 
   return (
     <Page title={t("convoy.join")}>
-      <Card>
-        {form.fields.code}
-        {form.fields.nickname}
-        {form.fields.vehicleLabel}
-        <Notice icon="lock-closed" text={t("convoy.privacy")} />
-      </Card>
+      <DriverCard {...form.fields}>{form.fields.code}</DriverCard>
       {leaving && <Notice icon="swap-horizontal" tone="warning" text={t("convoy.switching", { name: leaving })} />}
       {problem && <Failure problem={problem} />}
       <Button large icon="people" label={t("convoy.joinAction")} busy={busy} onPress={() => run(join)} />
@@ -66,11 +62,8 @@ export function JoinConvoyScreen({
     else toast(t("convoy.notAnInvite"), "error");
   }
   return (
-    <Page title={t("convoy.scan")}>
+    <Page title={t("convoy.scan")} subtitle={t("convoy.scanHint")}>
       <Columns first={<QrScanner onCode={read} />}>
-        <Label tone="muted" centred>
-          {t("convoy.scanHint")}
-        </Label>
         <Button kind="quiet" icon="keypad" label={t("convoy.type")} onPress={() => setScanned("")} />
       </Columns>
     </Page>

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { type ReactNode } from "react";
-import { Button, Card, Failure, Notice, Page } from "../../components/ui";
+import { DriverCard } from "../../components/convoy/DriverCard";
+import { Button, Failure, Page } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useDriverInputs } from "../../hooks/useDriverInputs";
@@ -28,12 +29,7 @@ export function NewConvoyScreen(): ReactNode {
 
   return (
     <Page title={t("convoy.create")}>
-      <Card>
-        {form.fields.name}
-        {form.fields.nickname}
-        {form.fields.vehicleLabel}
-        <Notice icon="lock-closed" text={t("convoy.privacy")} />
-      </Card>
+      <DriverCard {...form.fields}>{form.fields.name}</DriverCard>
       {problem && <Failure problem={problem} />}
       <Button
         large

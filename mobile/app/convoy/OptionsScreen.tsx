@@ -73,6 +73,7 @@ function Options({ ride }: RideProps): ReactNode {
           description={t("convoy.vehicles", { count })}
           onPress={() => navigate("ConvoyMembers")}
         />
+        <Row icon="chatbubbles" title={t("convoy.voice.title")} onPress={() => navigate("ConvoyVoice")} />
         {leads && (
           <Row
             icon="attach"

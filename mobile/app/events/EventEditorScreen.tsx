@@ -18,7 +18,11 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useCourseViewpoint } from "../../hooks/events/useCourseViewpoint";
 import { useDocument } from "../../hooks/events/useDocument";
 import { useEventEditor } from "../../hooks/events/useEventEditor";
+import { useShortWindow } from "../../hooks/useLowWindow";
 import { useWords } from "../../hooks/useWords";
+
+/** More would hide the map. Checkpoints never show, because the panel must not grow while they are tapped in. */
+const PARTS_IN_VIEW = 3;
 
 /** A marker's id is its corner's index. */
 function drawingScene(plan: EventPlan, zone: NoGoZone, t: TFunction): Scene {
@@ -46,6 +50,7 @@ function Editor({ id, plan, unpublished }: { id: string; plan: EventPlan; unpubl
   const { tab, drawing } = editor;
   const [describing, setDescribing] = useState(false);
   const onCheckpoints = tab === "checkpoints";
+  const listFolded = plan[tab].length > (useShortWindow() || onCheckpoints ? 0 : PARTS_IN_VIEW);
   const scene = useMemo(
     () => (drawing ? drawingScene(plan, drawing, t) : courseScene(plan, { draggable: onCheckpoints })),
     [plan, drawing, onCheckpoints, t],
@@ -65,23 +70,29 @@ function Editor({ id, plan, unpublished }: { id: string; plan: EventPlan; unpubl
         {...editor.gestures}
         viewpoint={viewpoint}
         top={
-          <MapTitle title={plan.name} subtitle={t(unpublished ? "events.status.draft" : "events.status.published")}>
-            <RoundButton icon="calendar" label={t("events.details.title")} onPress={() => setDescribing(true)} />
-          </MapTitle>
+          <MapTitle title={plan.name} subtitle={t(unpublished ? "events.status.draft" : "events.status.published")} />
         }
         leftButtons={
-          unpublished && (
-            <RoundButton icon="trash-outline" tone="danger" label={t("events.editor.discard")} onPress={askDiscard} />
+          !drawing && (
+            <>
+              <RoundButton icon="calendar" label={t("events.details.title")} onPress={() => setDescribing(true)} />
+              {unpublished && (
+                <RoundButton
+                  icon="trash-outline"
+                  tone="danger"
+                  label={t("events.editor.discard")}
+                  onPress={askDiscard}
+                />
+              )}
+            </>
           )
         }
         sheet={
           drawing
             ? { summary: <ZonePanel zone={drawing} editor={editor} /> }
             : {
-                summary: (
-                  <EditorPanel editor={editor}>{!onCheckpoints && <PartList editor={editor} count={2} />}</EditorPanel>
-                ),
-                details: onCheckpoints && plan.checkpoints.length > 0 && <PartList editor={editor} count={20} />,
+                summary: <EditorPanel editor={editor} listFolded={listFolded} />,
+                details: listFolded && <PartList editor={editor} />,
               }
         }
       />

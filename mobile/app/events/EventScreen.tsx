@@ -36,7 +36,7 @@ function Home({ event, listed }: { event: Event; listed: ListedEvent }): ReactNo
       {listed.gone && <Notice icon="cloud-offline" tone="warning" text={t("events.errors.gone")} />}
       {listed.changed && (
         <Notice icon="sync" text={t("events.changed")}>
-          <Button kind="quiet" label={t("common.close")} onPress={() => shelf.note(id, { changed: false })} />
+          <Button label={t("common.close")} onPress={() => shelf.note(id, { changed: false })} />
         </Notice>
       )}
       {own && <CompetitorCard event={event} own={own} />}

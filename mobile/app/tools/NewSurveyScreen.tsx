@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { bboxOf } from "@twotrack/core/geo/bbox";
+import { bboxAround, bboxOf } from "@twotrack/core/geo/bbox";
 import { type ReactNode, useEffect, useMemo } from "react";
 import { View } from "react-native";
 import { MapStage } from "../../components/map/MapStage";
@@ -13,7 +13,8 @@ import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 
-const TAP_ZOOM = 15;
+const TAP_ZOOM = 14;
+const SITE_M = 250;
 const WALK_ZOOM = 17;
 
 function SurveyorPanel({ onWalk }: { onWalk: () => void }): ReactNode {
@@ -75,11 +76,10 @@ export function NewSurveyScreen(): ReactNode {
   useEffect(() => {
     const { walking, points } = surveyor.state;
     const { center, zoom } = viewpoint.state.view;
-    const { lat, lon } = locator.state.fix ?? center;
     if (walking) viewpoint.follow(WALK_ZOOM);
     else if (points.length > 0) viewpoint.fit(bboxOf(points));
     // A home map that is zoomed in shows the site already. From further out, the site is where the driver stands.
-    else if (zoom < TAP_ZOOM) viewpoint.goTo({ lat, lon }, TAP_ZOOM);
+    else if (zoom < TAP_ZOOM) viewpoint.fit(bboxAround(locator.state.fix ?? center, SITE_M));
   }, [surveyor, locator, viewpoint]);
 
   function askClear(): void {

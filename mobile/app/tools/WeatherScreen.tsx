@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { bboxAround } from "@twotrack/core/geo/bbox";
 import { type ReactNode, useEffect, useMemo } from "react";
 import { MapStage } from "../../components/map/MapStage";
 import { MapTitle } from "../../components/map/MapTitle";
@@ -12,7 +13,8 @@ import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 
-const WEATHER_ZOOM = 9;
+/** About what a shower travels in the next half hour. */
+const IN_VIEW_M = 20_000;
 
 export function WeatherScreen(): ReactNode {
   const { radar, guide, locator } = useServices();
@@ -22,11 +24,10 @@ export function WeatherScreen(): ReactNode {
   const player = useRadar(viewpoint);
   const credit = useWatch(radar, ({ film }) => film?.credit);
   const course = useWatch(guide, ({ guidance }) => guidance?.course);
-  useEffect(() => {
-    const { center, zoom } = viewpoint.state.view;
-    const { lat, lon } = locator.state.fix ?? center;
-    viewpoint.goTo({ lat, lon }, Math.min(zoom, WEATHER_ZOOM));
-  }, [locator, viewpoint]);
+  useEffect(
+    () => viewpoint.fit(bboxAround(locator.state.fix ?? viewpoint.state.view.center, IN_VIEW_M)),
+    [locator, viewpoint],
+  );
 
   return (
     <MapStage

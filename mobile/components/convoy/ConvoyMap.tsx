@@ -2,8 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { placeOf } from "@twotrack/core/convoy/presence";
 import { bboxOf, widened } from "@twotrack/core/geo/bbox";
 import { type ReactNode, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useMemberActions } from "../../hooks/useMemberActions";
+import { useSideways } from "../../hooks/useSideways";
 import { useStartGuidance } from "../../hooks/useStartGuidance";
 import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWatch } from "../../hooks/useWatch";
@@ -51,6 +53,7 @@ export function ConvoyMap({ ride }: RideProps): ReactNode {
   const { locator, sos } = useServices();
   const { t } = useWords();
   const navigation = useNavigation();
+  const sideways = useSideways();
   const viewpoint = useViewpoint(FIRST_ZOOM);
   const openMember = useMemberActions(ride);
   const leads = useWatch(ride.roster, () => ride.roster.leads);
@@ -71,6 +74,7 @@ export function ConvoyMap({ ride }: RideProps): ReactNode {
     else if (sos.state.alerts.some((alert) => alert.id === id)) sos.bringToFront();
   }
 
+  const bar = <ConvoyBar>{leads ? !laying && <GoButton ride={ride} /> : <FollowButton ride={ride} />}</ConvoyBar>;
   return (
     <MapStage
       viewpoint={viewpoint}
@@ -78,18 +82,24 @@ export function ConvoyMap({ ride }: RideProps): ReactNode {
       onMarkerTap={openMarker}
       top={<ConvoyHeader ride={ride} />}
       notices={<ConvoyNotices ride={ride} />}
-      bottom={<ConvoyBar>{leads ? !laying && <GoButton ride={ride} /> : <FollowButton ride={ride} />}</ConvoyBar>}
+      lowTop
+      bottom={!sideways && bar}
       leftButtons={
         <>
+          {sideways && <View style={styles.bar}>{bar}</View>}
           <RoundButton icon="scan" label={t("convoy.fitAll")} onPress={fitEveryone} />
-          <RoundButton
-            icon="chatbubbles-outline"
-            label={t("convoy.voice.title")}
-            onPress={() => navigation.navigate("ConvoyVoice")}
-          />
+          {!sideways && (
+            <RoundButton
+              icon="chatbubbles-outline"
+              label={t("convoy.voice.title")}
+              onPress={() => navigation.navigate("ConvoyVoice")}
+            />
+          )}
           <TouchLock />
         </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ bar: { width: 316 } });

@@ -41,10 +41,11 @@ function Resolve({ onResolve }: { onResolve: () => unknown }): ReactNode {
       <Button kind="quiet" icon="checkmark-done" label={t("convoy.sos.resolve")} onPress={() => setAsking(true)} />
     );
   return (
-    <Notice icon="help-circle" text={t("convoy.sos.resolveHint")}>
+    <>
+      <Label centred>{t("convoy.sos.resolveHint")}</Label>
       <Button label={t("convoy.sos.resolveYes")} onPress={onResolve} />
       <Button kind="quiet" label={t("common.cancel")} onPress={() => setAsking(false)} />
-    </Notice>
+    </>
   );
 }
 

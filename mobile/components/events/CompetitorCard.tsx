@@ -22,7 +22,6 @@ export function MapOffer({ event }: Pick<Competing, "event">): ReactNode {
   return (
     <Notice icon="map" tone="warning" text={t("events.home.mapHint")}>
       <Button
-        kind="quiet"
         icon="download"
         label={t("events.home.downloadMap")}
         onPress={() => download(event.name, coursePath(event), { freeUntil: closingTime(event) })}

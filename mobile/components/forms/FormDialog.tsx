@@ -1,9 +1,8 @@
-import { Children, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode } from "react";
 import { useAttempt } from "../../hooks/useAttempt";
 import type { Form } from "../../hooks/useForm";
 import { useWords } from "../../hooks/useWords";
-import { Button, Dialog, type DialogProps, Failure, layout } from "../ui";
+import { Button, Dialog, type DialogProps, Failure } from "../ui";
 
 interface FormDialogProps<Values> extends DialogProps {
   form: Form<Values>;
@@ -12,16 +11,6 @@ interface FormDialogProps<Values> extends DialogProps {
   act: (values: Values) => unknown;
   /** Further buttons. */
   below?: ReactNode;
-}
-
-export function SideBySide({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <View style={[layout.row, styles.fields]}>
-      {Children.map(children, (field) => (
-        <View style={layout.fill}>{field}</View>
-      ))}
-    </View>
-  );
 }
 
 /** Stays open, with what was typed, until the action has worked. */
@@ -48,5 +37,3 @@ export function FormDialog<Values>({
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ fields: { alignItems: "flex-start" } });

@@ -55,6 +55,7 @@ export function GaugesTab({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { obd, vehicles, device } = useServices();
   const { t } = useWords();
   const radio = useWatch(obd, (state) => state.radio);
+  const allIsWell = useWatch(obd, ({ link, overheating }) => link === "connected" && !overheating);
   useWhileFocused(() => obd.hold(vehicle.id));
   useWhileFocused(() => device.system.keepAwake());
 
@@ -71,12 +72,13 @@ export function GaugesTab({ vehicle }: { vehicle: Vehicle }): ReactNode {
   if (!vehicle.obdDeviceId) return <Pairing vehicle={vehicle} />;
   return (
     <>
-      <LinkNotice />
+      {!allIsWell && <LinkNotice />}
       <Card style={styles.gauges}>
         {(Object.keys(COMMANDS) as Measure[]).map((measure) => (
           <Gauge key={measure} measure={measure} />
         ))}
       </Card>
+      {allIsWell && <LinkNotice />}
       <FaultCodes />
       <GaugeOptions />
       <Button kind="quiet" label={t("obd.unpair")} onPress={() => vehicles.change(vehicle.id, { obdDeviceId: null })} />

@@ -51,9 +51,10 @@ export const PeakControls = memo(function PeakControls({
           </Label>
         </View>
         {onUnshift && (
-          <RoundButton kind="inset" icon="compass-outline" label={t("peaks.unshift")} onPress={onUnshift} />
+          <RoundButton large kind="inset" icon="compass-outline" label={t("peaks.unshift")} onPress={onUnshift} />
         )}
         <RoundButton
+          large
           kind="inset"
           icon="aperture"
           label={t("peaks.lens")}

@@ -18,7 +18,7 @@ function NotificationsPrompt(): ReactNode {
   if (usePermission(notifications, { ask: false }) !== "refused") return null;
   return (
     <Notice icon="notifications-off" tone="warning" text={t("reminders.refused")}>
-      <Button kind="quiet" label={t("common.openSettings")} onPress={() => system.openSettings()} />
+      <Button label={t("common.openSettings")} onPress={() => system.openSettings()} />
     </Notice>
   );
 }

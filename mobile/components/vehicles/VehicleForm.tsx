@@ -5,7 +5,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useWords } from "../../hooks/useWords";
 import type { VehicleDraft } from "../../services/vehicles/garage";
 import { readSize, type Size, SIZES, sizeText, sizeUnit, typedSize } from "../../services/vehicles/sizes";
-import { SideBySide } from "../forms/FormDialog";
+import { SideBySide } from "../forms/SideBySide";
 import { Card, Field, Label, Segmented } from "../ui";
 
 /** Whatever is valid is stored as it is typed, so leaving the screen loses nothing. */

@@ -93,6 +93,7 @@ export const events: typeof en.events = {
   },
   editor: {
     add: "Neu",
+    list: "Liste zeigen",
     publish: "Veröffentlichen",
     flawed: "Noch nicht bereit",
     changesPublished: "Veröffentlicht. Jedes Handy erhält die Änderung beim nächsten Abgleich.",

@@ -91,6 +91,7 @@ export const events = {
   },
   editor: {
     add: "Add",
+    list: "Show the list",
     publish: "Publish",
     flawed: "Not ready to publish",
     changesPublished: "Published. Each phone gets the change at its next sync.",

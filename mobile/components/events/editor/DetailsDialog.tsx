@@ -8,7 +8,8 @@ import { type Input, useForm } from "../../../hooks/useForm";
 import { useWords } from "../../../hooks/useWords";
 import { Label, Segmented } from "../../ui";
 import { Calendar } from "../../ui/Calendar";
-import { FormDialog, SideBySide } from "../../forms/FormDialog";
+import { FormDialog } from "../../forms/FormDialog";
+import { SideBySide } from "../../forms/SideBySide";
 import { Unfolding } from "../Unfolding";
 
 const DAY = "yyyy-MM-dd";

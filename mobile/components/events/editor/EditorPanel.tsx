@@ -6,8 +6,10 @@ import { useColors } from "../../../contexts/ThemeContext";
 import type { EventEditor } from "../../../hooks/events/useEventEditor";
 import { useWords } from "../../../hooks/useWords";
 import type { PartKind } from "../../../services/events/drafts";
+import { PanelButton } from "../../map/Panel";
 import { Button, Icon, Label, layout, RoundButton, Touchable } from "../../ui";
 import { PART_ICONS } from "../icons";
+import { PartList } from "./PartList";
 import { PublishButton } from "./PublishButton";
 
 function EditorTabs({ editor: { tab, setTab, plan } }: { editor: EventEditor }): ReactNode {
@@ -42,7 +44,7 @@ function EditorTabs({ editor: { tab, setTab, plan } }: { editor: EventEditor }):
   );
 }
 
-export function EditorPanel({ editor, children }: { editor: EventEditor; children?: ReactNode }): ReactNode {
+export function EditorPanel({ editor, listFolded }: { editor: EventEditor; listFolded: boolean }): ReactNode {
   const { t } = useWords();
   return (
     <>
@@ -50,9 +52,10 @@ export function EditorPanel({ editor, children }: { editor: EventEditor; childre
       <Label kind="small" tone="muted">
         {t(`events.editor.${editor.tab}.hint`)}
       </Label>
-      {children}
-      <View style={layout.row}>
-        <Button kind="quiet" icon="add" label={t("events.editor.add")} onPress={editor.add} />
+      {!listFolded && <PartList editor={editor} />}
+      <View style={[layout.row, styles.buttons]}>
+        {listFolded && <PanelButton icon="list" label={t("events.editor.list")} />}
+        <Button kind="quiet" label={t("events.editor.add")} onPress={editor.add} />
         <PublishButton id={editor.id} plan={editor.plan} />
       </View>
     </>
@@ -96,6 +99,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: RADIUS.field,
   },
+  buttons: { gap: 6 },
   chosen: { backgroundColor: SOLID.blue },
   count: { flexDirection: "row", alignItems: "center", gap: 4 },
 });

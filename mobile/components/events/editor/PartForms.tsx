@@ -10,7 +10,8 @@ import type { ReactNode } from "react";
 import { useInputs } from "../../../hooks/useInputs";
 import { useForm } from "../../../hooks/useForm";
 import { useWords } from "../../../hooks/useWords";
-import { FormDialog, SideBySide } from "../../forms/FormDialog";
+import { FormDialog } from "../../forms/FormDialog";
+import { SideBySide } from "../../forms/SideBySide";
 
 export interface PartFormProps<Part> {
   title: string;

@@ -16,13 +16,13 @@ function describe({ t, format }: Wording, { kind, part }: OpenPart): string | un
   return kind === "categories" ? undefined : t("events.penaltyPoints", { count: part.penaltyPoints });
 }
 
-export function PartList({ editor: { plan, tab, open }, count }: { editor: EventEditor; count: number }): ReactNode {
+export function PartList({ editor: { plan, tab, open } }: { editor: EventEditor }): ReactNode {
   const wording = useWords();
   const parts = tab === "checkpoints" ? inCourseOrder(plan.checkpoints) : plan[tab];
   return (
     <FirstFew
       key={tab}
-      count={count}
+      count={20}
       items={parts.map((part) => ({ kind: tab, part }) as OpenPart)}
       show={(item) => (
         <Row

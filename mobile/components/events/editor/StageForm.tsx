@@ -13,7 +13,8 @@ import { usePickGpx } from "../../../hooks/usePickGpx";
 import { useWords } from "../../../hooks/useWords";
 import type { StageEnds, StageLine } from "../../../services/events/stageLines";
 import { Failure, Label, Loading, Row } from "../../ui";
-import { FormDialog, SideBySide } from "../../forms/FormDialog";
+import { FormDialog } from "../../forms/FormDialog";
+import { SideBySide } from "../../forms/SideBySide";
 import { UnfoldingList } from "../Unfolding";
 import type { PartFormProps } from "./PartForms";
 
