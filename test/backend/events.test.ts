@@ -109,6 +109,14 @@ describe("a competitor", () => {
   });
 });
 
+test("a check-in records what the competitor's phone holds, and the organiser's look changes nothing", async () => {
+  const [organiser, competitor] = [await newUser(url), await newGuest(url)];
+  const { path } = await entered(competitor, await published(organiser));
+  const own = await competitor.http.put(`${path}/readiness`).send({ courseVersion: 1, hasMap: true }).expect(200);
+  expect(own.body.card.entry).toMatchObject({ courseVersion: 1, hasMap: true, syncedAt: expect.any(Number) });
+  await organiser.http.put(`${path}/readiness`).send({ courseVersion: 0, hasMap: false }).expect(200, own.body);
+});
+
 test("uploads that race each other count once, and the earliest driven wins", async () => {
   const { organiser, entry, points } = await anEvent({ stages: [stage] });
   const batches = [

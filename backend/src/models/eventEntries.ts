@@ -1,4 +1,4 @@
-import type { Entry, Readiness, Registration } from "@twotrack/core/contract/event";
+import type { Entry, Registration } from "@twotrack/core/contract/event";
 import type { TimeSpan } from "@twotrack/core/contract/score";
 import { EMPTY_TALLY, type Tally } from "@twotrack/core/scoring/leaderboard";
 import { type Database, prepared } from "../config/database";
@@ -56,7 +56,7 @@ export async function fieldOf(db: Database, eventId: string): Promise<{ entry: E
   return (await db.query(`SELECT ${ENTRY}, tally FROM event_entries WHERE event_id = $1`, [eventId])).rows;
 }
 
-export interface EntryChange extends Partial<Readiness> {
+export interface EntryChange {
   tally?: Tally;
   rescored?: TimeSpan[];
   syncedAt?: number;
@@ -68,10 +68,8 @@ export async function changeEntries(db: Database, changes: (EntryChange & { id: 
   await db.query(
     `UPDATE event_entries e SET revision = revision + 1,
        tally = coalesce(c.tally, e.tally), rescored = coalesce(c.rescored, e.rescored),
-       course_version = coalesce(c."courseVersion", course_version), has_map = coalesce(c."hasMap", has_map),
        synced_at = greatest(c."syncedAt", synced_at), finished_at = greatest(c."finishedAt", finished_at)
-     FROM json_to_recordset($1) c(id uuid, tally jsonb, rescored jsonb, "courseVersion" integer, "hasMap" boolean,
-       "syncedAt" bigint, "finishedAt" bigint)
+     FROM json_to_recordset($1) c(id uuid, tally jsonb, rescored jsonb, "syncedAt" bigint, "finishedAt" bigint)
      WHERE e.id = c.id AND e.id = ANY($2)`,
     [JSON.stringify(changes), changes.map(({ id }) => id)],
   );
