@@ -45,8 +45,11 @@ function parsed(xml: string): XmlNode[] | null {
     // Indentation would be half of all the nodes.
     return parser.parse(xml.includes("<![CDATA[") ? xml : xml.replace(INDENTATION, "><")) as XmlNode[];
   } catch (error) {
-    if (/nested tags/.test((error as Error).message)) throw new AppError("gpx.tooDeep", { limit: MAX_DEPTH });
-    return null;
+    if (!/nested tags/.test((error as Error).message)) return null;
+    // A web page's unclosed tags nest too.
+    throw /<([\w.-]+:)?gpx\b/.test(xml)
+      ? new AppError("gpx.tooDeep", { limit: MAX_DEPTH })
+      : new AppError("gpx.notGpx");
   }
 }
 

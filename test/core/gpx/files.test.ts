@@ -73,8 +73,9 @@ test.each([
   [gpxText(POINT, "1.0"), "gpx.version"],
   [`<gpx>${POINT}</gpx>`, "gpx.noVersion"],
   [gpxText("<trk><trkseg/></trk>"), "gpx.noPoints"],
-  [gpxText(`${"<a>".repeat(5000)}${"</a>".repeat(5000)}`), "gpx.malformed"],
-  [gpxText(`<!--${"x".repeat(3e6)}`), "gpx.malformed"],
+  [gpxText(`${"<a>".repeat(5000)}${"</a>".repeat(5000)}`), "gpx.tooDeep"],
+  [gpxText(`<!--${"x".repeat(3e6)}`), "gpx.longText"],
+  [`<html>${"<p>Text".repeat(99)}</html>`, "gpx.notGpx"],
   ...["91", "", "1,5", "0x10", "NaN", "1°"].map((lat) => [gpxText(`<wpt lat="${lat}" lon="2"/>`), "gpx.latitude"]),
   [gpxText('<wpt lat="1"/>'), "gpx.longitude"],
 ])("bad file %# is refused with its cause", (text, code) => expect(parseGpx(text)).rejects.toThrow(code));
