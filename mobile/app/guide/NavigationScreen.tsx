@@ -51,7 +51,7 @@ export function NavigationScreen(): ReactNode {
       }
       sheet={{
         summary: <Live show={(guidance) => <TripSummary guidance={guidance} />} />,
-        details: <Live show={(guidance) => <TripDetails guidance={guidance} />} />,
+        details: <TripDetails />,
       }}
       leftButtons={
         <>

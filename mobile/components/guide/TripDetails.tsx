@@ -74,10 +74,9 @@ function RouteChange({ act, ...button }: ButtonProps & { act: () => Promise<void
   return <Button large {...button} onPress={press} />;
 }
 
-export function TripDetails({ guidance }: { guidance: Guidance }): ReactNode {
+function Details({ guidance, tripM }: { guidance: Guidance; tripM: number }): ReactNode {
   const { guide } = useServices();
   const { t, format } = useWords();
-  const tripM = useWatch(guide, (state) => state.tripM);
   const { relief, ascentM } = useClimbAhead(guidance);
   const { arrived, joinedAtM, offSince } = guidance.state;
   const detour =
@@ -115,4 +114,13 @@ export function TripDetails({ guidance }: { guidance: Guidance }): ReactNode {
       )}
     </>
   );
+}
+
+/** Follows the fixes only while the panel is open. */
+export function TripDetails(): ReactNode {
+  const { guide } = useServices();
+  const { isOpen } = usePanel();
+  useWatch(guide, (status) => (isOpen ? status : status.guidance?.state.arrived));
+  const { guidance, tripM } = guide.state;
+  return guidance && <Details guidance={guidance} tripM={tripM} />;
 }
