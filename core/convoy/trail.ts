@@ -1,4 +1,4 @@
-import type { TrailPiece } from "../contract/convoySocket";
+import type { TrailHead, TrailPiece } from "../contract/convoySocket";
 import type { Fix } from "../fixes/fix";
 import type { LineMatch } from "../geo/line";
 import { bearing, distanceM, type LatLon, turnAngle } from "../geo/point";
@@ -16,6 +16,10 @@ const SIDEWAYS_WEIGHT = 20;
 
 export function lengthensTrail(last: LatLon | undefined, fix: Fix): boolean {
   return fix.good && (!last || (fix.moving && distanceM(last, fix) >= POINT_EVERY_M));
+}
+
+export function headAfter({ trailId, from, points }: TrailPiece): TrailHead {
+  return { trailId, length: from + points.length };
 }
 
 export function toSteps(points: LatLon[]): TrailSteps {

@@ -125,6 +125,36 @@ test("an SOS reaches the other node even when the broadcast is lost", async () =
   await eventually(() => expect(member.got).toHaveBeenCalledWith("sos", expect.objectContaining({ lat: 42.5 })));
 });
 
+test("a piece of trail that crosses nodes does not hide an SOS whose broadcast was lost", async () => {
+  const { leader, member } = await convoyOfTwo((await addNode()).url);
+  const trailId = randomUUID();
+  const pieceAt = (from: number) => ({ trailId, from, points: [[from, from]] });
+  const lay = async (from: number) => {
+    await leader.ask("trail", pieceAt(from));
+    await eventually(() => expect(member.got).toHaveBeenCalledWith("trail", pieceAt(from)));
+  };
+  for (const from of [0, 1]) await lay(from);
+  const lost = vi.spyOn(hub.io, "serverSideEmit").mockReturnValue(true);
+  await leader.ask("sos", aCall()).finally(() => lost.mockRestore());
+  await lay(2);
+  expect(member.got).toHaveBeenCalledWith("sos", expect.objectContaining({ lat: 42.5 }));
+});
+
+test("a trail takes each point once, however its pieces repeat, overlap or skip, and a new trail replaces it", async () => {
+  const { leader, member } = await convoyOfTwo();
+  const [trailId, nextId] = [randomUUID(), randomUUID()];
+  const points = [1, 2, 3, 4, 5, 6].map((step) => [step, -step]);
+  const lay = async (from: number, to: number, id = trailId) =>
+    (await leader.ask("trail", { trailId: id, from, points: points.slice(from, to) })).reply.length;
+  const stored = async () => (await member.ask("trail_piece", { from: 0 })).reply;
+  expect(await lay(0, 2)).toBe(2);
+  expect(await Promise.all([lay(2, 3), lay(2, 3)])).toEqual([3, 3]);
+  expect([await lay(5, 6), await lay(1, 5)]).toEqual([3, 5]);
+  expect(await stored()).toEqual({ trailId, from: 0, points: points.slice(0, 5) });
+  expect(await lay(0, 1, nextId)).toBe(1);
+  expect(await stored()).toEqual({ trailId: nextId, from: 0, points: points.slice(0, 1) });
+});
+
 test("positions cross nodes again after PostgreSQL has dropped every connection", async () => {
   const { leader, member } = await convoyOfTwo((await addNode()).url);
   await pool.query(

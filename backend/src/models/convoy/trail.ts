@@ -1,7 +1,27 @@
 import type { TrailHead, TrailPiece } from "@twotrack/core/contract/convoySocket";
 import { TRAIL_PIECE_POINTS } from "@twotrack/core/convoy/limits";
 import type { Pool } from "pg";
-import { transaction } from "../../config/database";
+import { type Database, transaction } from "../../config/database";
+
+/** Resolves to the convoy's new revision, or to nothing unless the piece begins just where the trail ends. */
+export async function appendToTrail(
+  db: Database,
+  convoyId: string,
+  { trailId, from, points }: TrailPiece,
+): Promise<number | undefined> {
+  const { rows } = await db.query<{ revision: number }>(
+    `WITH head AS (
+        UPDATE convoys SET trail_length = $3 + json_array_length($4), revision = revision + 1
+        WHERE id = $1 AND trail_id = $2 AND trail_length = $3 RETURNING revision),
+      added AS (
+        INSERT INTO convoy_trail_points
+        SELECT $1, $3 + number - 1, (point->>0)::integer, (point->>1)::integer
+        FROM head, json_array_elements($4) WITH ORDINALITY AS piece(point, number))
+    SELECT revision FROM head`,
+    [convoyId, trailId, from, JSON.stringify(points)],
+  );
+  return rows[0]?.revision;
+}
 
 /** Another trail's first piece replaces the trail. A piece that would leave a gap is not taken. */
 export function extendTrail(pool: Pool, convoyId: string, { trailId, from, points }: TrailPiece): Promise<TrailHead> {
@@ -13,14 +33,13 @@ export function extendTrail(pool: Pool, convoyId: string, { trailId, from, point
     const known = rows[0]?.trailId === trailId ? rows[0].length : 0;
     const length = from + points.length;
     if (from > known || length <= known) return { trailId, length: known };
-    if (known === 0) await client.query("DELETE FROM convoy_trail_points WHERE convoy_id = $1", [convoyId]);
-    await client.query(
-      `WITH head AS (UPDATE convoys SET trail_id = $2, trail_length = $3, revision = revision + 1 WHERE id = $1)
-      INSERT INTO convoy_trail_points
-        SELECT $1, $4::integer + number - 1, (point->>0)::integer, (point->>1)::integer
-        FROM json_array_elements($5) WITH ORDINALITY AS added(point, number)`,
-      [convoyId, trailId, length, known, JSON.stringify(points.slice(known - from))],
-    );
+    if (known === 0)
+      await client.query(
+        `WITH erased AS (DELETE FROM convoy_trail_points WHERE convoy_id = $1)
+        UPDATE convoys SET trail_id = $2, trail_length = 0 WHERE id = $1`,
+        [convoyId, trailId],
+      );
+    await appendToTrail(client, convoyId, { trailId, from: known, points: points.slice(known - from) });
     return { trailId, length };
   });
 }

@@ -1,20 +1,13 @@
-import {
-  entrySchema,
-  positionSchema,
-  seatedSchema,
-  trailQuerySchema,
-  trailUploadSchema,
-  type Welcome,
-} from "@twotrack/core/contract/convoySocket";
+import { entrySchema, positionSchema, seatedSchema, type Welcome } from "@twotrack/core/contract/convoySocket";
 import { Refusal } from "../../middlewares/errors";
 import { changesSince } from "../../models/convoy/changes";
-import { extendTrail, trailFrom } from "../../models/convoy/trail";
 import { leaveConvoy } from "../../services/convoy/membership";
 import type { LiveContext } from "../hub";
 import { Positions } from "./positions";
 import { announceChange, Rooms } from "./rooms";
 import { seated } from "./seated";
 import { serveSos } from "./sos";
+import { serveTrail } from "./trail";
 import { serveVoice } from "./voice";
 
 export function serveConvoys(context: LiveContext): void {
@@ -51,18 +44,7 @@ export function serveConvoys(context: LiveContext): void {
     positions.take(member, position);
   });
 
-  hub.on("trail", { schema: trailUploadSchema, perMinute: 300 }, async (_client, piece) => {
-    const { convoyId, leads } = await seated(pool, piece);
-    if (!leads) throw new Refusal(403, "convoy.notLeader");
-    const head = await extendTrail(pool, convoyId, piece);
-    announceChange(hub, convoyId);
-    return head;
-  });
-
-  hub.on("trail_piece", { schema: trailQuerySchema, perMinute: 600 }, async (_client, query) =>
-    trailFrom(pool, (await seated(pool, query)).convoyId, query.from),
-  );
-
+  serveTrail(context);
   serveSos(context);
   serveVoice(context);
 }

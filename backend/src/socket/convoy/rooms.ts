@@ -1,4 +1,5 @@
-import type { TrailHead } from "@twotrack/core/contract/convoySocket";
+import type { TrailHead, TrailPiece } from "@twotrack/core/contract/convoySocket";
+import { headAfter } from "@twotrack/core/convoy/trail";
 import { getOrMake } from "@twotrack/core/work/collections";
 import pLimit, { type LimitFunction } from "p-limit";
 import { changesSince, latestRevisions } from "../../models/convoy/changes";
@@ -12,14 +13,27 @@ interface Room {
   trail?: TrailHead;
   clients: Set<Client>;
   inOrder: LimitFunction;
+  readIsDue?: boolean;
 }
 
+interface TrailNews {
+  convoyId: string;
+  revision: number;
+  piece: TrailPiece;
+}
+
+const TRAIL_GREW = "convoy_trail_grew";
 const CHANGED = "convoy_changed";
 const POLL_MS = 2000;
 
 /** Has every node pass on what was just stored. */
 export function announceChange(hub: Hub, convoyId: string): void {
   hub.tellNodes(CHANGED, convoyId);
+}
+
+/** The commonest change comes with its announcement, so that a node that is up to date need not read it. */
+export function announceTrail(hub: Hub, news: TrailNews): void {
+  hub.tellNodes(TRAIL_GREW, JSON.stringify(news));
 }
 
 /** The members connected to this node. What they hear is read from the database, so a lost broadcast only delays it. */
@@ -31,6 +45,7 @@ export class Rooms {
     const { hub } = context;
     hub.io.on("connection", (client) => client.on("disconnect", () => this.exit(client)));
     hub.hearNodes(CHANGED, (convoyId: string) => this.refresh(convoyId));
+    hub.hearNodes(TRAIL_GREW, (news) => this.passOnTrail(JSON.parse(news) as TrailNews));
     hub.every(POLL_MS, () => this.poll());
   }
 
@@ -69,16 +84,32 @@ export class Rooms {
     const rooms = [...this.rooms];
     if (rooms.length === 0) return;
     const latest = await latestRevisions(this.context.pool, this.convoyIds);
-    for (const [convoyId, { revision }] of rooms) if (latest.get(convoyId) !== revision) this.refresh(convoyId);
+    for (const [convoyId, { revision }] of rooms)
+      if ((latest.get(convoyId) ?? Infinity) > revision) this.refresh(convoyId);
   }
 
   private refresh(convoyId: string): void {
     const room = this.rooms.get(convoyId);
     // One that has yet to start will find this change too.
-    if (!room || room.inOrder.pendingCount > 0) return;
+    if (!room || room.readIsDue) return;
+    room.readIsDue = true;
     room
-      .inOrder(() => this.passOn(convoyId, room))
+      .inOrder(() => {
+        room.readIsDue = false;
+        return this.passOn(convoyId, room);
+      })
       .catch(({ message }: Error) => this.context.logger.warn(`A convoy's news could not be read: ${message}`));
+  }
+
+  private passOnTrail({ convoyId, revision, piece }: TrailNews): void {
+    const room = this.rooms.get(convoyId);
+    void room?.inOrder(() => {
+      if (revision <= room.revision) return;
+      if (revision > room.revision + 1) return this.refresh(convoyId);
+      room.revision = revision;
+      room.trail = headAfter(piece);
+      this.send(convoyId, "trail", piece);
+    });
   }
 
   private async passOn(convoyId: string, room: Room): Promise<void> {
