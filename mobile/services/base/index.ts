@@ -2,6 +2,7 @@ import { type Settings, settingsSchema } from "@twotrack/core/contract/settings"
 import type { Device } from "../../device/device";
 import { Locator } from "../location/locator";
 import { Arrears } from "../storage/arrears";
+import { warnOfFullDisk } from "../storage/fullDiskWarning";
 import { Records } from "../storage/records";
 import { Reserve } from "../storage/reserve";
 import { StoredValue } from "../storage/storedValue";
@@ -36,17 +37,8 @@ export async function createBaseServices(device: Device): Promise<BaseServices> 
   const words = new Words(settings, device.system);
   const connection = new Connection(device.connected, schedule);
   const locator = new Locator({ device, schedule, faults, words });
-  return {
-    device,
-    faults,
-    schedule,
-    records,
-    reserve,
-    arrears,
-    settings,
-    words,
-    connection,
-    api: new Api(device),
-    locator,
-  };
+  const api = new Api(device);
+  const base = { device, faults, schedule, records, reserve, arrears, settings, words, connection, api, locator };
+  warnOfFullDisk(base);
+  return base;
 }

@@ -8,7 +8,7 @@ import { Observable } from "../base/observable";
 import type { Given } from "./given";
 import type { Roster } from "./roster";
 
-export const NOTES = { name: "convoyVoice", schema: z.array(voiceNoteSchema) };
+export const NOTES = { name: "convoyVoice", schema: z.lazy(() => z.compile(z.array(voiceNoteSchema))) };
 const ALOUD_FOR_MS = 120_000;
 /** A player that is interrupted by a call never says that it has ended. */
 const OVERRUN_MS = 3000;
@@ -40,10 +40,13 @@ export class Radio extends Observable<{ notes: VoiceNote[]; playing: VoiceNote |
   }
 
   async take(arrived: VoiceNote[]): Promise<void> {
-    const { arrears, records, faults } = this.given;
+    const { arrears, records, device, faults } = this.given;
     const news = arrived.filter(({ revision }) => revision > this.revision);
     if (news.length > 0) {
-      this.set({ notes: [...this.state.notes, ...news].slice(-LISTED_VOICE_MESSAGES) });
+      const notes = [...this.state.notes, ...news];
+      for (const unlisted of notes.slice(0, -LISTED_VOICE_MESSAGES))
+        device.files.remove(this.fileOf(unlisted)).catch(faults.report);
+      this.set({ notes: notes.slice(-LISTED_VOICE_MESSAGES) });
       await arrears
         .insist(NOTES.name, () => records.put(NOTES, this.state.notes, this.seat.convoy.id))
         .catch(faults.report);
@@ -72,7 +75,7 @@ export class Radio extends Observable<{ notes: VoiceNote[]; playing: VoiceNote |
       const [next] = this.queue;
       try {
         const aloud = next.askedFor || this.roster.state.now - next.note.sentAt <= ALOUD_FOR_MS;
-        if (aloud && !(await this.play(next.note, await this.fileOf(next.note)))) continue;
+        if (aloud && !(await this.fetchAndPlay(next.note))) continue;
       } catch (error) {
         if (isPassing(error) && !next.askedFor) break;
         this.given.faults.report(error);
@@ -82,7 +85,15 @@ export class Radio extends Observable<{ notes: VoiceNote[]; playing: VoiceNote |
     this.busy = false;
   }
 
-  /** Resolves to whether it got to the end. */
+  /** Resolves to whether it got to the end. On a full disk a message only borrows its room from the reserve. */
+  private async fetchAndPlay(note: VoiceNote): Promise<boolean> {
+    const { device, reserve } = this.given;
+    const file = this.fileOf(note);
+    if (await device.files.size(file)) return this.play(note, file);
+    await this.fetch(note, file);
+    return this.play(note, file).finally(() => reserve.state.inUse && device.files.remove(file));
+  }
+
   private async play(note: VoiceNote, file: string): Promise<boolean> {
     const { device, schedule } = this.given;
     if (this.hushed) return false;
@@ -98,11 +109,13 @@ export class Radio extends Observable<{ notes: VoiceNote[]; playing: VoiceNote |
     });
   }
 
-  private async fileOf({ id, convoyId }: VoiceNote): Promise<string> {
-    const { device, realtime, records } = this.given;
+  private fileOf({ id, convoyId }: VoiceNote): string {
+    return `convoy/${convoyId}/${id}.${this.given.device.voicePlayer.format === "aac" ? "m4a" : "ogg"}`;
+  }
+
+  private async fetch({ id, convoyId }: VoiceNote, file: string): Promise<void> {
+    const { device, realtime, records, reserve } = this.given;
     const { format } = device.voicePlayer;
-    const file = `convoy/${convoyId}/${id}.${format === "aac" ? "m4a" : "ogg"}`;
-    if (await device.files.size(file)) return file;
     if (this.partial.id !== id) this.partial = { id, pieces: [], count: Infinity };
     const { partial } = this;
     while (partial.pieces.length < partial.count) {
@@ -113,8 +126,8 @@ export class Radio extends Observable<{ notes: VoiceNote[]; playing: VoiceNote |
     }
     // Under another name first, so that a message that a kill or a full disk cut short never passes for whole.
     const arriving = `convoy/${convoyId}/arriving`;
-    await records.writing(() => device.files.write(arriving, fromBase64(partial.pieces.join(""))));
+    const bytes = fromBase64(partial.pieces.join(""));
+    await reserve.cover(() => records.writing(() => device.files.write(arriving, bytes)));
     await device.files.move(arriving, file);
-    return file;
   }
 }

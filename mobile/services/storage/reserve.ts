@@ -61,9 +61,10 @@ export class Reserve extends Observable<{ inUse: boolean }> {
     });
   }
 
-  /** Resolves to whether there was room for all of it. */
+  /** Resolves to whether it is whole. */
   private async fill(): Promise<boolean> {
     const { files, clock } = this.device;
+    const { givenUp } = this;
     const held = await files.list(RESERVE_FOLDER);
     for (let piece = 0; piece < RESERVE_PIECES; piece++) {
       if (held.includes(`${piece}`)) continue;
@@ -71,6 +72,6 @@ export class Reserve extends Observable<{ inUse: boolean }> {
       await files.write(`${RESERVE_FOLDER}/${piece}`, new Uint8Array(PIECE_BYTES));
       await clock.breathe();
     }
-    return true;
+    return this.givenUp === givenUp;
   }
 }

@@ -128,3 +128,14 @@ test("a track, a score and a trace outlive kills while the disk is still full", 
   await expect.poll(() => onRecord("event_traces")).toMatchObject([{ point_count: scored }]);
   for (const { state } of [competitor.faults, relaunched.faults, faults]) expect(state.latest).toBeNull();
 });
+
+test("a message is heard on a full disk, and gives its room back", async () => {
+  const leader = await leaderOn(url);
+  const member = await memberOf(leader);
+  const { disk } = member.phone;
+  await reserveIsMade(member.phone);
+  disk.freeBytes = 0;
+  await leader.talk.send(rideOf(leader).seat.key, mumble(1));
+  await expect.poll(() => heard(member, "played")).toHaveLength(1);
+  await expect.poll(() => disk.files.list("convoy")).toEqual([]);
+});

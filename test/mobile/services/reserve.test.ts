@@ -45,3 +45,16 @@ test("it is made whole again once there is room to spare, and not from the last 
   await expect.poll(() => reserve.state.inUse).toBe(false);
   expect(await piecesInReserve(disk)).toBe(RESERVE_PIECES);
 });
+
+test("the driver is told once, aloud and by a notification that goes when there is room again", async () => {
+  const { disk, phone, write } = await fullPhone();
+  await phone.notifications.ask();
+  await write("a", 1_000_000);
+  expect(phone.log.current().filter((line) => line.includes("storage is full"))).toEqual([
+    expect.stringMatching(/^said/),
+    expect.stringMatching(/^notified/),
+  ]);
+  disk.freeBytes = 1e9;
+  phone.clock.move(30_000);
+  await expect.poll(phone.notifications.shown.current).toEqual([]);
+});

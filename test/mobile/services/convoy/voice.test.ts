@@ -1,7 +1,7 @@
 import { expect, test, vi } from "vitest";
 import { mumble } from "../../../../dev/standins/voice";
 import { lacks } from "../../../support/programs";
-import { eventually, heard, leaderOn, memberOf, rideOf } from "../../../support/riders";
+import { eventually, heard, leaderOn, memberOf, rideOf, type Rider } from "../../../support/riders";
 import { testServer } from "../../../support/server";
 
 const { url } = await testServer();
@@ -59,4 +59,23 @@ test.skipIf(lacks("ffmpeg"))("a broken recording is shown as refused, and blocks
   const id = await leader.talk.send(seat.key, mumble(1));
   await eventually(() => expect(radio.state.notes).toMatchObject([{ id }]));
   expect(leader.outbox.state.items[0].refused.code).toBe("convoy.notAudio");
+});
+
+test("a message whose file was cut short is replayed whole", async () => {
+  const leader = await leaderOn(url);
+  const [lucky, unlucky] = [await memberOf(leader), await memberOf(leader)];
+  const { files } = unlucky.phone.disk;
+  const { write } = files;
+  const breakOff = vi.spyOn(files, "write").mockImplementation(async (path, bytes) => {
+    if (!path.startsWith("convoy/")) return write(path, bytes);
+    breakOff.mockRestore();
+    await write(path, bytes.subarray(0, 10));
+    throw new Error("No space left on device");
+  });
+  await leader.talk.send(rideOf(leader).seat.key, mumble(1));
+  await eventually(() => expect(unlucky.faults.state.latest).not.toBeNull());
+  const { radio } = rideOf(unlucky);
+  radio.replay(radio.state.notes[0]);
+  const played = (rider: Rider) => rider.device.files.read(heard(rider, "played")[0].replace("played: ", ""));
+  await eventually(async () => expect(await played(unlucky)).toEqual(await played(lucky)));
 });
