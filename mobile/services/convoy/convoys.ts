@@ -176,15 +176,15 @@ export class Convoys extends Observable<Membership & { ride: Ride | null }> {
     this.set({ ride });
   }
 
-  private async getOff(tellServer: boolean): Promise<void> {
+  private async getOff(byChoice: boolean): Promise<void> {
     const { ride } = this.state;
     if (!ride) return;
     const { key, convoy } = ride.seat;
-    if (tellServer && !ride.roster.leads)
+    if (byChoice && !ride.roster.leads)
       await this.given.outbox.add(LEAVE, { key }, key).catch(this.given.faults.report);
     this.link?.cut();
     this.set({ ride: null });
-    await eraseRide(this.given, ride);
+    await eraseRide(this.given, ride, byChoice);
     await this.sos.drop(convoy.id);
     await this.keep({ seat: null });
   }

@@ -52,8 +52,10 @@ export async function openRide(given: Given, seat: Seat): Promise<Ride> {
   };
 }
 
-export async function eraseRide({ records, device }: Given, { seat }: Ride): Promise<void> {
-  for (const kind of [ROSTER, TRAIL, BEACON, NOTES, SHARED_ROUTE]) await records.remove(kind, seat.convoy.id);
+/** Whoever may come back keeps the note that they have the leader's route, so that they get no second copy. */
+export async function eraseRide({ records, device }: Given, { seat }: Ride, mayComeBack: boolean): Promise<void> {
+  for (const kind of [ROSTER, TRAIL, BEACON, NOTES]) await records.remove(kind, seat.convoy.id);
+  if (!mayComeBack) await records.remove(SHARED_ROUTE, seat.convoy.id);
   await device.files.remove(`convoy/${seat.convoy.id}`);
 }
 

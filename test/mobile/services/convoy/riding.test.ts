@@ -145,10 +145,15 @@ test("members get the leader's route once, and the leader gets no copy", async (
   const leader = await leaderOn(url);
   const { id } = await leader.routes.save({ ...A_ROUTE, source: "planned" });
   await rideOf(leader).route.attach(id);
+  await eventually(() => expect(rideOf(leader).route.state.routeId).toBe(id));
   const first = await memberOf(leader);
   await eventually(() => expect(rideOf(first).route.state.isNews).toBe(true));
   const member = await first.relaunch();
   await rideOf(member).route.catchUp();
+  const { seat } = rideOf(leader);
+  await leader.convoys.leave();
+  await leader.convoys.take(seat);
+  await eventually(() => expect(rideOf(leader).route.state).toMatchObject({ routeId: id, isNews: false }));
   for (const { routes } of [leader, member]) expect(await routes.list()).toMatchObject([{ name: A_ROUTE.name }]);
 });
 
