@@ -15,6 +15,8 @@ import type { Device } from "../../device/device";
 import { paceOn } from "./pacing";
 
 const TIMEOUT_MS = 15_000;
+/** For a call that may carry megabytes over a weak signal. */
+export const TRANSFER_TIMEOUT_MS = 120_000;
 const IDEMPOTENT_METHODS = ["get", "head", "put", "delete"];
 const PASSING_STATUSES = [401, 408, 429];
 const PASSING_CODES = [

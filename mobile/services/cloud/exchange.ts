@@ -7,7 +7,7 @@ import pLimit from "p-limit";
 import type { z } from "zod";
 import type { AccountServices } from "../account";
 import type { BaseServices } from "../base";
-import { NO_CONTENT } from "../base/api";
+import { NO_CONTENT, TRANSFER_TIMEOUT_MS } from "../base/api";
 import { paceOn } from "../base/pacing";
 import type { RouteServices } from "../routes";
 import { type LinkKey, type Links, nameOf, seenVersions } from "./links";
@@ -15,7 +15,6 @@ import { type LinkKey, type Links, nameOf, seenVersions } from "./links";
 export type CloudNeeds = BaseServices & AccountServices & Pick<RouteServices, "routes" | "planner">;
 
 /** A long route on a weak signal. */
-const TRANSFER_TIMEOUT_MS = 120_000;
 
 export function isInCloudOf(ownerId: string | null, route: RouteSummary | undefined): boolean {
   return route?.cloud === true && route.ownerId === ownerId;

@@ -1,6 +1,7 @@
 import { convoyRouteSchema } from "@twotrack/core/contract/convoy";
+import type { AxiosRequestConfig } from "axios";
 import { z } from "zod";
-import { isPassing } from "../base/api";
+import { isPassing, TRANSFER_TIMEOUT_MS } from "../base/api";
 import { Observable } from "../base/observable";
 import type { Given } from "./given";
 import type { Roster } from "./roster";
@@ -32,15 +33,15 @@ export class SharedRoute extends Observable<Copy> {
     return new SharedRoute(given, roster, stored ?? { revision: 0, routeId: null, isNews: false });
   }
 
-  private get url(): string {
-    return `/api/convoys/${this.roster.state.convoy.id}/route`;
+  private get request(): AxiosRequestConfig {
+    return { url: `/api/convoys/${this.roster.state.convoy.id}/route`, timeout: TRANSFER_TIMEOUT_MS };
   }
 
   async attach(routeId: string): Promise<void> {
     const { api, routes } = this.given;
     const data = convoyRouteSchema.parse(await routes.get(routeId));
     this.attachedId = routeId;
-    await api.send({ method: "put", url: this.url, data }).catch((error: unknown) => {
+    await api.send({ ...this.request, method: "put", data }).catch((error: unknown) => {
       this.attachedId = null;
       throw error;
     });
@@ -55,7 +56,7 @@ export class SharedRoute extends Observable<Copy> {
     this.fetching = true;
     try {
       const routeId =
-        own ?? (await routes.save({ ...(await api.call(convoyRouteSchema, { url: this.url })), source: "gpx" })).id;
+        own ?? (await routes.save({ ...(await api.call(convoyRouteSchema, this.request)), source: "gpx" })).id;
       await this.keep({ revision, routeId, isNews: !own });
     } catch (error) {
       if (!isPassing(error)) this.set({ revision });

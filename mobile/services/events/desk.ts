@@ -16,8 +16,9 @@ import { readSlip, type Slip, type SlipScan, slipSchema } from "@twotrack/core/s
 import { z } from "zod";
 import type { EventBase } from ".";
 import { PRIORITY } from "../account/outbox";
+import { NO_CONTENT, TRANSFER_TIMEOUT_MS } from "../base/api";
 import { aboutEventSchema } from "./entries";
-import { eventPath, noContentSchema } from "./shelf";
+import { eventPath } from "./shelf";
 
 const DEED = "eventDeed";
 const RESCORE_PATIENCE_MS = 300_000;
@@ -89,7 +90,7 @@ export class EventDesk {
     const deeds = this.waiting(eventId);
     this.unseen.add(deeds);
     const ledger = await api
-      .call(ledgerSchema, { url: `${eventPath(eventId)}/ledger` })
+      .call(ledgerSchema, { url: `${eventPath(eventId)}/ledger`, timeout: TRANSFER_TIMEOUT_MS })
       .finally(() => this.unseen.delete(deeds));
     const cards = deeds.filter((deed) => deed.eventId === eventId).reduce(withDeed, ledger.cards);
     await shelf.ledgers.put(eventId, { ...ledger, cards, receivedAt: device.clock.now() });
@@ -126,7 +127,8 @@ export class EventDesk {
   }
 
   review(eventId: string, entryId: string, signal?: AbortSignal): Promise<TraceReview> {
-    return this.given.api.call(traceReviewSchema, { url: `${eventPath(eventId, entryId)}/trace`, signal });
+    const url = `${eventPath(eventId, entryId)}/trace`;
+    return this.given.api.call(traceReviewSchema, { url, signal, timeout: TRANSFER_TIMEOUT_MS });
   }
 
   async rescore(eventId: string): Promise<Rescore> {
@@ -167,6 +169,6 @@ export class EventDesk {
         : deed.kind === "ruling"
           ? { method: "post", url: `${eventPath(deed.eventId, deed.entryId)}/rulings`, data: deed.ruling }
           : { method: "post", url: `${eventPath(deed.eventId, deed.slip.entry.id)}/scores`, data: deed.slip };
-    return this.given.api.call(noContentSchema, request);
+    return this.given.api.call(NO_CONTENT, request);
   }
 }

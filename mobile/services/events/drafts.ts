@@ -13,6 +13,7 @@ import type { LatLon } from "@twotrack/core/geo/point";
 import { flawsOf } from "@twotrack/core/scoring/checks";
 import { byId } from "@twotrack/core/scoring/courseIndex";
 import type { EventBase } from ".";
+import { TRANSFER_TIMEOUT_MS } from "../base/api";
 import { eventPath } from "./shelf";
 
 export type PartKind = keyof EventParts;
@@ -81,7 +82,8 @@ export class EventDrafts {
     const [flaw] = flawsOf(plan);
     if (flaw) throw new AppError(flaw.code, flaw.params);
     if (JSON.stringify(plan).length > EVENT_LIMITS.planBytes) throw new AppError("events.tooLarge");
-    const event = await shelf.keep(await api.call(eventSchema, { method: "put", url: eventPath(id), data: plan }));
+    const request = { method: "put", url: eventPath(id), data: plan, timeout: TRANSFER_TIMEOUT_MS };
+    const event = await shelf.keep(await api.call(eventSchema, request));
     if ((await shelf.drafts.find(id)) === plan) await shelf.drafts.put(id, null);
     return event;
   }

@@ -7,8 +7,9 @@ import pLimit from "p-limit";
 import { z } from "zod";
 import type { EventBase } from ".";
 import { PRIORITY } from "../account/outbox";
+import { NO_CONTENT, TRANSFER_TIMEOUT_MS } from "../base/api";
 import { hasCourseMap } from "./courseMap";
-import { eventPath, noContentSchema, type OwnEntry } from "./shelf";
+import { eventPath, type OwnEntry } from "./shelf";
 
 const SCORES = "eventScores";
 export const aboutEventSchema = z.object({ eventId: z.string() });
@@ -76,7 +77,7 @@ export class OwnEntries {
   /** Stores the event as the server has it. A competitor is told when that changes their course. */
   async fetch(id: string): Promise<Event> {
     const { api, shelf, device, words, faults } = this.given;
-    const fetched = await api.call(eventSchema, { url: eventPath(id) });
+    const fetched = await api.call(eventSchema, { url: eventPath(id), timeout: TRANSFER_TIMEOUT_MS });
     const before = await shelf.published.find(id).catch(() => null);
     const event = await shelf.keep(fetched);
     if (before && before.version < event.version && (await shelf.entries.find(id))) {
@@ -112,7 +113,7 @@ export class OwnEntries {
     if (!held) return;
     const sent = held.unsent;
     const data: ScoreBatch = { scores: sent, finishedAt: held.finishedAt };
-    await api.call(noContentSchema, { method: "post", url: `${eventPath(eventId, held.card.entry.id)}/scores`, data });
+    await api.call(NO_CONTENT, { method: "post", url: `${eventPath(eventId, held.card.entry.id)}/scores`, data });
     await shelf.entries.change(eventId, (own) => ({
       ...own,
       card: ownCard({ ...own, unsent: sent }),

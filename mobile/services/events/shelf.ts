@@ -23,7 +23,7 @@ const listedEventSchema = eventDetailsSchema.extend({
   /** The server does not show it to whoever uses this phone now. */
   gone: z.boolean().default(false),
 });
-const LISTED = { name: "event", schema: listedEventSchema };
+const LISTED = { name: "event", schema: z.lazy(() => z.compile(listedEventSchema)) };
 export type ListedEvent = z.infer<typeof listedEventSchema>;
 
 const ownEntrySchema = z.object({
@@ -40,9 +40,6 @@ const heldLedgerSchema = ledgerSchema.extend(received);
 const heldBoardSchema = leaderboardSchema.extend(received);
 export type HeldLedger = z.infer<typeof heldLedgerSchema>;
 export type HeldBoard = z.infer<typeof heldBoardSchema>;
-
-/** The server's 204. A campsite's sign-in page must not pass for an acknowledgement. */
-export const noContentSchema = z.literal("");
 
 export function eventPath(eventId: string, entryId?: string): string {
   return `/api/events/${eventId}${entryId ? `/entries/${entryId}` : ""}`;

@@ -4,8 +4,9 @@ import { packTrace, POINT_BYTES, unpackTrace } from "@twotrack/core/scoring/trac
 import { z } from "zod";
 import type { EventBase } from ".";
 import { PRIORITY } from "../account/outbox";
+import { NO_CONTENT } from "../base/api";
 import { aboutEventSchema } from "./entries";
-import { eventPath, noContentSchema } from "./shelf";
+import { eventPath } from "./shelf";
 
 const TRACE = "eventTrace";
 export const pieceSchema = aboutEventSchema.extend({ entryId: z.string(), path: z.string() });
@@ -66,7 +67,7 @@ export class TraceFiles {
     // A full disk keeps a piece from closing, so it may need several calls. A lone point is also the first of the next.
     for (let first = 0; first < points.length - 1; first += SCORE_LIMITS.piecePoints - 1) {
       const data = { points: toBase64(packTrace(points.slice(first, first + SCORE_LIMITS.piecePoints))) };
-      await this.given.api.call(noContentSchema, { method: "post", url, data });
+      await this.given.api.call(NO_CONTENT, { method: "post", url, data });
     }
     await this.given.device.files.remove(piece.path);
   }

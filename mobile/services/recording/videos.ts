@@ -8,13 +8,12 @@ import type { Stop } from "../../device/types/system";
 import type { AccountServices } from "../account";
 import { Errand } from "../account/errand";
 import type { BaseServices } from "../base";
-import { isPassing } from "../base/api";
+import { isPassing, TRANSFER_TIMEOUT_MS } from "../base/api";
 import { Observable } from "../base/observable";
 
 const POLL_MS = 1500;
 /** Small enough to arrive within a call's time limit on a weak signal. */
 const PIECE_BYTES = 250_000;
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 const TRIP = { name: "videoTrips", schema: filmedTripSchema };
 const VIDEO = {
@@ -115,7 +114,7 @@ export class Videos extends Observable<{ videos: Video[] | null; stalled: boolea
     if (video.withdrawn) return api.send({ method: "delete", url }).then(() => this.forget(video));
     if (video.job) return this.change(video, { job: await api.call(videoJobSchema, { url }) });
     const data = await records.getFile(TRIP, video.tripFile);
-    const job = await api.call(videoJobSchema, { method: "put", url, data, timeout: UPLOAD_TIMEOUT_MS });
+    const job = await api.call(videoJobSchema, { method: "put", url, data, timeout: TRANSFER_TIMEOUT_MS });
     await this.change(video, { job });
     await device.files.remove(video.tripFile);
   }
