@@ -8,6 +8,7 @@ import {
   welcomeSchema,
 } from "@twotrack/core/contract/convoySocket";
 import { hasCode, type Problem, problemOf, problemSchema } from "@twotrack/core/contract/error";
+import { headAfter } from "@twotrack/core/convoy/trail";
 import type { Fix } from "@twotrack/core/fixes/fix";
 import pLimit from "p-limit";
 import { z } from "zod";
@@ -18,7 +19,9 @@ import { isFollowing, type Ride } from "./ride";
 import type { Sos } from "./sos";
 
 const TICK_MS = 5000;
-const KEEP_EVERY_TICKS = 6;
+const KEEP_OWN_PLACE_EVERY_TICKS = 6;
+/** The roster is large, and is also kept whenever the signal goes. */
+const KEEP_ROSTER_EVERY_TICKS = 24;
 const LOST_AFTER_TICKS = 4;
 const UNSEATED = ["convoy.ended", "convoy.notMember"];
 
@@ -41,7 +44,7 @@ export class Link {
     private readonly onUnseated: (why: Problem) => unknown,
   ) {
     const { realtime, locator, device, guide } = given;
-    const { trail, beacon } = ride;
+    const { trail, beacon, lookout } = ride;
     const lengthenCourse = (): void => void (trail.state.points.length > 1 && guide.lengthen(trail.state.points));
     this.stops = [
       ...this.listen(),
@@ -51,6 +54,7 @@ export class Link {
       ),
       device.onScreen.watch(() => {
         beacon.noteOpened();
+        lookout.place();
         this.holdLocator();
         this.keep();
       }),
@@ -87,9 +91,7 @@ export class Link {
       news("position", z.base64(), (frame) => this.takeFrame(frame)),
       news("roster", rosterChangeSchema, (change) => this.takeRoster(change)),
       news("voice", voiceNoteSchema, (note) => radio.take([note])),
-      news("trail", trailPieceSchema, (piece) =>
-        this.inBackground(trail.catchUp({ trailId: piece.trailId, length: piece.from + piece.points.length }, piece)),
-      ),
+      news("trail", trailPieceSchema, (piece) => this.inBackground(trail.catchUp(headAfter(piece), piece))),
     ];
   }
 
@@ -147,15 +149,18 @@ export class Link {
 
   private tick(): void {
     const { schedule, device, words } = this.given;
-    const { roster, beacon, route, radio, trail } = this.ride;
+    const { roster, beacon, route, radio, trail, lookout } = this.ride;
     if (this.isCut) return;
     this.stopTicking = schedule.after(TICK_MS, () => this.tick());
     if (device.onScreen.current()) beacon.noteOpened();
     this.holdLocator();
-    if (++this.ticks % KEEP_EVERY_TICKS === 0) this.keep();
+    if (++this.ticks % KEEP_OWN_PLACE_EVERY_TICKS === 0) this.keep([beacon]);
+    if (this.ticks % KEEP_ROSTER_EVERY_TICKS === 0) this.keep([roster]);
     if (this.welcomed)
       return [route.catchUp(), radio.playOn(), trail.upload()].forEach((work) => this.inBackground(work));
     roster.letTimePass();
+    // Not on the first tick, which is part of the launch.
+    if (this.ticks > 1 && lookout.state.alongM.size === 0) lookout.place();
     if (this.ticksAlone++ === LOST_AFTER_TICKS)
       tellDriver(this.given, "convoy-lost", words.state.t("convoy.outOfTouch"));
   }
@@ -174,8 +179,8 @@ export class Link {
   }
 
   /** The server gives all this again, so a full disk is not worth an alarm every half minute. */
-  private keep(): void {
-    Promise.all([this.ride.roster.keep(), this.ride.beacon.keep()]).catch(() => undefined);
+  private keep(parts: { keep(): Promise<void> }[] = [this.ride.roster, this.ride.beacon]): void {
+    for (const part of parts) part.keep().catch(() => undefined);
   }
 
   /** What the signal cuts short is taken up again later. A seat or a lead that is lost is told by the server's news. */

@@ -13,7 +13,7 @@ const OUTAGE_MS = 90_000;
 const COMING_BACK_MS = 30_000;
 
 interface LookoutState {
-  /** By member id. Empty until there is a trail. */
+  /** By member id. Empty until there is a trail, and on a member's phone while its screen is off. */
   alongM: Map<string, number>;
   /** By member id. Only the leader has any. */
   worries: Map<string, Worry>;
@@ -36,6 +36,10 @@ export class Lookout extends Observable<LookoutState> {
     private readonly trail: Trail,
   ) {
     super({ alongM: new Map(), worries: new Map() });
+  }
+
+  /** For when no frame is to be waited for: with no signal, and when the screen comes on. */
+  place(): void {
     this.set({ alongM: this.placeAll() });
   }
 
@@ -73,11 +77,10 @@ export class Lookout extends Observable<LookoutState> {
   private placeAll(): Map<string, number> {
     const { points } = this.trail.state;
     const alongM = new Map<string, number>();
-    if (points.length < 2) return alongM;
-    if (this.line?.points !== points) {
-      this.line = new RouteLine(points, this.line);
-      this.placed = new WeakMap();
-    }
+    if (points.length < 2 || !(this.roster.leads || this.given.device.onScreen.current())) return alongM;
+    // On a trail that has only grown, those who have not moved are where they were.
+    if (!this.line?.grewInto(points)) this.placed = new WeakMap();
+    if (this.line?.points !== points) this.line = new RouteLine(points, this.line);
     for (const member of this.roster.state.members) {
       const place = placeOf(member.lastLat, member.lastLon);
       if (!place) continue;

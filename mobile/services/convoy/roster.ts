@@ -16,7 +16,7 @@ export const ROSTER = {
   name: "convoyRoster",
   schema: z.object({
     convoy: convoySchema,
-    members: z.array(convoyMemberSchema),
+    members: z.lazy(() => z.compile(z.array(convoyMemberSchema))),
     revision: z.int(),
     offsetMs: z.number(),
   }),

@@ -1,4 +1,5 @@
 import { type Leaderboard, leaderboardSchema } from "@twotrack/core/contract/score";
+import { z } from "zod";
 import type { EventBase } from ".";
 import type { Stop } from "../../device/types/system";
 
@@ -17,7 +18,7 @@ export function watchLeaderboard({ realtime, shelf, device, faults }: EventBase,
     storedAt = held.receivedAt;
     await shelf.boards.put(eventId, held);
   };
-  const stopListening = realtime.on("score", leaderboardSchema, keep);
+  const stopListening = realtime.on("score", z.compile(leaderboardSchema), keep);
   const release = realtime.hold(() => realtime.request("score_watch", { eventId }, leaderboardSchema).then(keep));
   return () => {
     stopListening();

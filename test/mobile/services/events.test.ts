@@ -4,7 +4,7 @@ import { lacksSlip } from "@twotrack/mobile/services/events/desk";
 import { ownCard, ownSlipFrames } from "@twotrack/mobile/services/events/entries";
 import { shareResults } from "@twotrack/mobile/services/events/results";
 import { AxiosError, getAdapter } from "axios";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { callerOf, signIn } from "../../support/accounts";
 import { checkpointAt, planWith, registrationFor, spot, stageOf, zoneFrom } from "../../support/events";
 import { testPhone } from "../../support/phone";
@@ -172,4 +172,41 @@ test("with no signal the organiser takes slips and penalties, finishes and expor
     finishedAt: expect.any(Number),
     standings: [{ points: 20 }, { points: 15 }],
   });
+});
+
+test("each minute a competitor makes one request, stores nothing unless there is news, and learns that the event has gone", async () => {
+  const { organiser, event, id } = await organise();
+  const { phone, events, api, records } = await testPhone(url);
+  await events.sync.register(event.code, registrationFor(event));
+  const [sent, stored] = [vi.spyOn(api, "send"), vi.spyOn(records, "putFile")];
+  const aMinuteLater = (read) => soon(() => (phone.clock.move(60_000), read()));
+
+  await aMinuteLater(() => sent.mock.calls.slice(-3).filter(([{ url }]) => url.endsWith("/readiness"))).toHaveLength(3);
+  expect(stored).not.toHaveBeenCalled();
+
+  await organiser.events.desk.rule(id, events.shelf.state.events[0].entryId, {
+    kind: "manual",
+    points: 5,
+    reason: "Towed",
+  });
+  await aMinuteLater(() => events.shelf.entries.state.open[id].card.rulings).toHaveLength(1);
+  await soon(() => stored).toHaveBeenCalledOnce();
+  await organiser.api.send({ method: "delete", url: `/api/events/${id}` });
+  await aMinuteLater(() => events.shelf.state.events).toMatchObject([{ gone: true }]);
+});
+
+test("a live leaderboard is shown at once, and stored when the watching ends", async () => {
+  const { organiser, event, id } = await organise();
+  const stored = vi.spyOn(organiser.records, "putFile");
+  const standings = async ({ events }) => (await events.shelf.boards.find(id))?.standings;
+  const boardsStored = () => stored.mock.calls.filter(([kind]) => kind.name === "eventBoard").length;
+  const stopWatching = organiser.events.watchLeaderboard(id);
+  await soon(() => standings(organiser)).toEqual([]);
+  await compete(event);
+  await soon(() => standings(organiser)).toHaveLength(1);
+  expect(boardsStored()).toBe(1);
+  stopWatching();
+  await soon(boardsStored).toBe(2);
+  await organiser.events.shelf.boards.change(id, (board) => board);
+  expect(await standings(await organiser.relaunch())).toHaveLength(1);
 });
