@@ -4,6 +4,7 @@ import { createInterface } from "node:readline";
 import { dropDatabase, ensureDatabase } from "../../dev/server/database";
 import type { DevMaps } from "../../dev/server/devMaps";
 import { databaseProxy } from "../support/databaseProxy";
+import { sqlOn } from "../support/sql";
 
 const LOG_KEPT = 4000;
 
@@ -56,6 +57,8 @@ export type Cluster = Awaited<ReturnType<typeof startCluster>>;
 export async function startCluster(maps: DevMaps) {
   const name = `twotrack_test_${randomUUID().slice(0, 8)}`;
   const databaseUrl = await ensureDatabase(name);
+  // PostgreSQL itself never stops here, so waiting for its disk would test nothing.
+  await sqlOn(databaseUrl)(`ALTER DATABASE ${name} SET synchronous_commit = off`);
   const database = await databaseProxy(databaseUrl);
   const errors: string[] = [];
   const startNode = (): ServerNode => new ServerNode(database.url, maps, (line) => errors.push(line));

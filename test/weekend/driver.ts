@@ -29,6 +29,7 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
   readonly alarmed: string[] = [];
   readonly faults = new Set<string>();
   isDiskFull = false;
+  private isInValley = false;
   private skewMs = 0;
   private stopNoting?: () => void;
 
@@ -90,8 +91,10 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
   /** Half of the phones stamp a fix with the satellites' time, and the others with their own. */
   async drive(line: MeasuredLine, second: number): Promise<void> {
     const { phone, guide, sos } = this.app;
+    phone.clock.move(1000);
     const t = phone.clock.now() - (this.number % 4 < 2 ? 0 : this.skewMs);
-    await phone.receiver.deliver([{ ...this.placeAt(line, second), t, accuracy: 5, speed: SPEED, heading: null }]);
+    const { lat, lon, ele } = this.placeAt(line, second);
+    await phone.receiver.deliver([{ lat, lon, ele, t, accuracy: 5, speed: SPEED, heading: null }]);
     if (!guide.state.guidance) this.faults.add(`${this.name} is no longer guided`);
     if (guide.state.guidance?.state.arrived) await guide.reverse();
     if (sos.state.inFront) await sos.putAside();
@@ -126,7 +129,12 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
   }
 
   findSignal(): void {
-    this.app.phone.signal.set(true);
+    this.app.phone.signal.set(!this.isInValley);
+  }
+
+  beInValley(isInValley: boolean): void {
+    this.isInValley = isInValley;
+    this.findSignal();
   }
 
   fillDisk(): void {

@@ -1,3 +1,4 @@
+import { setFlagsFromString } from "node:v8";
 import { Piscina } from "piscina";
 import { bundled } from "../support/bundle";
 import type { Party, PartyPlan } from "./party";
@@ -12,9 +13,16 @@ export class Parties {
 
   static async start(plans: PartyPlan[]): Promise<Parties> {
     const filename = await bundled(new URL("partyThread.ts", import.meta.url));
+    // The threads keep every core busy, so the collector's helpers would only be waited for.
+    setFlagsFromString("--no-parallel-scavenge");
     // With atomics a thread would sleep between calls, and its phones would hear nothing.
     const options = { filename, minThreads: 1, maxThreads: 1, atomics: "disabled" } as const;
-    return new Parties(plans.map((workerData) => new Piscina({ ...options, execArgv: [], workerData })));
+    return new Parties(
+      plans.map(
+        (workerData) =>
+          new Piscina({ ...options, execArgv: [], resourceLimits: { maxYoungGenerationSizeMb: 96 }, workerData }),
+      ),
+    );
   }
 
   all<Name extends keyof Methods>(...call: Call<Name>): Promise<Answer<Name>[]> {

@@ -11,7 +11,7 @@ import { auditCalls, auditEvents, auditTracks, auditTrail, Tally } from "./audit
 import { Driver, type World } from "./driver";
 import { heapBytes } from "./heap";
 import { formConvoy, planRoute, publishHunt } from "./preparations";
-import { type Deed, drawSpell, type Mishap, SPEED, type Spell, SPELL_STEPS, STEP_S } from "./script";
+import { type Deed, drawSpell, drawValleys, type Mishap, SPEED, type Spell, SPELL_STEPS, STEP_S } from "./script";
 import { Traffic } from "./traffic";
 
 const DEEDS: Deed[] = ["talk", "callForHelp"];
@@ -30,8 +30,8 @@ export interface Findings {
     "tracks" | "alerts" | "voice" | "trails" | "scores" | "traces",
     Pick<Tally, "expected" | "lost" | "doubled">
   >;
-  /** Each thing that happened to a phone. */
-  happened: (Deed | Mishap | "killWithFullDisk")[];
+  /** Each thing that happened to a phone or to the convoy. */
+  happened: (Deed | Mishap | "killWithFullDisk" | "valley")[];
   /** Errors other than a full disk that a driver was shown, and whatever never left an outbox. */
   faults: string[];
 }
@@ -46,6 +46,7 @@ export class Party implements World {
   private readonly happened: Findings["happened"] = [];
   private readonly trails = new Tally();
   private spells: Spell[] = [];
+  private valleys = new Set<number>();
   private line!: MeasuredLine;
 
   constructor(private readonly plan: PartyPlan) {
@@ -69,18 +70,17 @@ export class Party implements World {
   async setOff(route: Route, event: Event): Promise<void> {
     this.line = new MeasuredLine(route.geometry);
     this.events.push(event);
+    this.valleys = drawValleys(this.drivers[0].random, this.spellsADay);
     await Promise.all(this.drivers.map((driver) => driver.setOff(route, event)));
   }
 
   async drive(step: number, nodeUrls: string[]): Promise<void> {
-    const { drivers, line, plan } = this;
-    const share = (SPELL_STEPS * STEP_S) / plan.dayS / drivers.length;
     this.nodeUrls = nodeUrls;
-    if (step % SPELL_STEPS === 0) this.spells = drivers.map(({ random }, seat) => drawSpell(random, seat, share));
+    if (step % SPELL_STEPS === 0) this.beginSpell(step / SPELL_STEPS);
     await this.traffic.keepUp();
-    for (let second = step * STEP_S; second < (step + 1) * STEP_S; second++) {
-      this.moveClocks(1000);
-      for (const driver of drivers) await driver.drive(line, second);
+    this.aheadMs += STEP_S * 1000;
+    for (const driver of this.drivers) {
+      for (let second = step * STEP_S; second < (step + 1) * STEP_S; second++) await driver.drive(this.line, second);
       await nextTurn();
     }
     await this.callOffWhatWasHeard();
@@ -103,7 +103,8 @@ export class Party implements World {
     const { drivers } = this;
     this.nodeUrls = nodeUrls;
     await this.traffic.quiet();
-    this.moveClocks(ms);
+    this.aheadMs += ms;
+    for (const { app } of drivers) app.phone.clock.move(ms);
     await this.callOffWhatWasHeard();
     await this.traffic.quiet();
     const { radio, trail } = drivers[0].ride;
@@ -144,6 +145,17 @@ export class Party implements World {
     return { tallies, happened, faults: [...drivers.flatMap(({ faults }) => [...faults]), ...unsent] };
   }
 
+  private get spellsADay(): number {
+    return this.plan.dayS / STEP_S / SPELL_STEPS;
+  }
+
+  private beginSpell(spell: number): void {
+    const { drivers, valleys, spellsADay } = this;
+    this.spells = drivers.map(({ random }, seat) => drawSpell(random, seat, drivers.length, spellsADay));
+    for (const driver of drivers) driver.beInValley(valleys.has(spell));
+    if (valleys.has(spell) && !valleys.has(spell - 1)) this.happened.push("valley");
+  }
+
   private async befall(kinds: (Deed | Mishap)[], step: number): Promise<void> {
     for (const [seat, driver] of this.drivers.entries())
       for (const kind of kinds.filter((due) => this.spells[seat][due] === step % SPELL_STEPS)) {
@@ -155,10 +167,5 @@ export class Party implements World {
 
   private async callOffWhatWasHeard(): Promise<void> {
     for (const driver of this.drivers) await driver.callOffOnceHeard(this.drivers);
-  }
-
-  private moveClocks(ms: number): void {
-    this.aheadMs += ms;
-    for (const { app } of this.drivers) app.phone.clock.move(ms);
   }
 }
