@@ -39,6 +39,17 @@ test("waypoints are dragged, reordered and deleted, and each step is undone", as
   await expect.poll(kilometres).toBe(long);
 });
 
+test("the panel's figures don't hide the waypoint that was just set", async ({ app, server }) => {
+  const [first, second] = server.samples.route.waypoints;
+  await app.panTo({ ...VIEW, lat: second.lat + 0.07 }, 11.3);
+  expect((await app.pixelOf(second))[1]).toBeGreaterThan(560);
+  await app.plan([first, second]);
+  const lowerEdge = (locator) => locator.boundingBox().then(({ y, height }) => y + height);
+  await expect
+    .poll(async () => (await lowerEdge(app.button("Details"))) - (await lowerEdge(app.map.getByAltText("Waypoint 2"))))
+    .toBeGreaterThan(100);
+});
+
 test("a leg that can't be routed says why, and becomes a straight line only when asked", async ({ app, server }) => {
   await app.plan(server.samples.route.waypoints.slice(0, 2));
   const atSea = { lat: 44.72, lon: -24.7 };

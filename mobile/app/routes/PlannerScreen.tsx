@@ -1,4 +1,3 @@
-import { bboxOf } from "@twotrack/core/geo/bbox";
 import { type ReactNode, useEffect, useMemo } from "react";
 import { MapStage } from "../../components/map/MapStage";
 import { MapTitle } from "../../components/map/MapTitle";
@@ -7,21 +6,16 @@ import { PlanSummary } from "../../components/planner/PlanSummary";
 import { WaypointList } from "../../components/planner/WaypointList";
 import { RoundButton } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
-import { useViewpoint } from "../../hooks/useViewpoint";
+import { usePlanViewpoint } from "../../hooks/usePlanViewpoint";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 
 export function PlannerScreen(): ReactNode {
   const { planner } = useServices();
   const { t } = useWords();
-  const viewpoint = useViewpoint();
+  const viewpoint = usePlanViewpoint();
   const { waypoints, legs, history } = useWatch(planner);
-  useEffect(() => {
-    if (planner.state.waypoints.length > 1) viewpoint.fit(bboxOf(planner.state.waypoints));
-    void planner.route();
-    // Once the driver edits, the map must hold still under their finger.
-    return planner.store.subscribe((plan, before) => plan.waypoints !== before.waypoints && viewpoint.letGo());
-  }, [planner, viewpoint]);
+  useEffect(() => void planner.route(), [planner]);
 
   return (
     <MapStage
