@@ -1,11 +1,23 @@
 import { travel } from "@twotrack/core/geo/point";
 import { newUser } from "../support/accounts";
 import { found } from "../support/convoys";
+import type { App } from "./support/app";
 import { choose, permit } from "./support/hands";
 import { reserveEdge, trailWith } from "./support/layers";
 import { gpxText, gpxTrack, openWithTwotrack, saveSamples } from "./support/routes";
 import { expect } from "./support/test";
 import { starting, tour } from "./support/tour";
+
+/** The buttons that lie within a finger's width of the vehicle. */
+function besideVehicle({ map }: App) {
+  return map.getByAltText(/^(Your|Deine) position$/i).evaluate((vehicle) => {
+    const { left, right, top, bottom } = vehicle.getBoundingClientRect();
+    const middle = (top + bottom) / 2;
+    return [left - 16, right + 16].flatMap(
+      (x) => document.elementFromPoint(x, middle).closest("[role=button]")?.ariaLabel ?? [],
+    );
+  });
+}
 
 tour("map, offline areas and search", async ({ app, words: { areas, common, map, more }, look }) => {
   const { page } = app;
@@ -33,6 +45,8 @@ tour("map, offline areas and search", async ({ app, words: { areas, common, map,
   await look("areas-waiting");
   await app.signal(true);
   await expect(app.text(areas.status.ready)).toBeAttached();
+  const [north, south] = await page.evaluate(() => window.simulator.services.areas.state.areas[0].bbox);
+  expect((north + south) / 2, "the area lies round the middle of the view").toBeCloseTo(44.58, 2);
   await app.tap(/^Gullhaven.* kB/);
   await look("areas-one");
   await app.tap(common.back);
@@ -166,9 +180,11 @@ tour(
     await app.stray(150);
     await app.pass(20);
     await look("guide-crowded");
+    await expect.poll(() => besideVehicle(app)).toEqual([]);
     await app.tap(guide.more);
     await app.tap(map.title);
     await look("guide-crowded-map");
+    await expect.poll(() => besideVehicle(app)).toEqual([]);
     await app.tap(guide.resume);
     await permit(app, "refused", "foreground");
     await look("guide-refused");

@@ -76,16 +76,15 @@ export class App {
     return this.page.getByTestId("map").filter({ visible: true }).last();
   }
 
-  async panTo(place: Place, zoom: number) {
-    await this.map.evaluate((host, [place, zoom]) => host.map.panTo(place, zoom), [place, zoom]);
-    // Until the next frame is drawn, `pixelOf` answers for the old view.
-    await this.page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))));
+  panTo(place: Place, zoom: number) {
+    return this.map.evaluate((host, [place, zoom]) => host.map.panTo(place, zoom), [place, zoom]);
   }
 
   async pixelOf(place: Place): Promise<[number, number]> {
     const find = () => this.map.evaluate((host, place) => host.map.pixelOf(place), place);
     await expect.poll(find).not.toBeNull();
-    return find();
+    const [[x, y], corner] = await Promise.all([find(), this.map.boundingBox()]);
+    return [corner.x + x, corner.y + y];
   }
 
   async tapMap(place: Place) {
