@@ -10,7 +10,7 @@ export type MarkerLook =
   | { kind: "arrow"; color: string; heading: number }
   | { kind: "named"; color: string; name: string }
   | { kind: "pointer"; color: string; heading: number }
-  | { kind: "badge"; color: string; text: string };
+  | { kind: "badge"; color: string; text: string; small?: boolean };
 
 /** Larger than what is drawn, so that a gloved finger finds it. */
 const MARKER_POINTS = 56;
@@ -78,7 +78,7 @@ export async function paintMarker(canvas: Canvas, look: MarkerLook, ratio: numbe
     surface.stroke(plate, middle, { color: look.color, width: 17 * ratio, cap: "round" });
     if (name) surface.text(name, { x: middle.x, y: middle.y + 30 * ratio }, 0, whiteInk((22 * ratio * half) / natural));
   } else {
-    ringed(13, look.color);
+    ringed(look.small ? 7 : 13, look.color);
     surface.text(look.text, { x: middle.x, y: middle.y + 5 * ratio }, 0, whiteInk(14 * ratio));
   }
   return surface.encode("png");

@@ -67,7 +67,7 @@ test("of the radar's frames only the visible one is on the map, always in the sa
 
 test("dashes have one length on both platforms, and a line that loses them is made anew", async () => {
   const line = { id: "leg", points: [HERE, HERE], color: "#00f", width: 4 };
-  await shown({ lines: [{ ...line, dashed: true }] });
+  await shown({ lines: [{ ...line, dash: [1, 2] }] });
   const [dashed] = nativeViews(/Polyline/);
   expect(dashed.props.lineDashPattern).toEqual([4, 8].map((points) => points * (ON_IOS ? 1 : PixelRatio.get())));
   screen.rerender(<FlatMap {...EMPTY} lines={[line]} />);

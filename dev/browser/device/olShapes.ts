@@ -18,8 +18,16 @@ function geometryOf({ points, ...look }: Shape): Polygon | LineString {
 function styleOf(shape: Shape, zIndex: number): Style {
   if ("fill" in shape)
     return new Style({ fill: new Fill({ color: shape.fill }), stroke: new Stroke({ color: shape.outline, width: 2 }) });
-  const { color, width, dashed } = shape;
-  return new Style({ zIndex, stroke: new Stroke({ color, width, lineDash: dashed ? [width, 2 * width] : undefined }) });
+  const { color, width, dash } = shape;
+  return new Style({
+    zIndex,
+    stroke: new Stroke({
+      color,
+      width,
+      lineDash: dash?.map((widths) => widths * width),
+      lineCap: dash ? "butt" : "round",
+    }),
+  });
 }
 
 /** The lines and polygons. As on a phone, one is built again only when its points have changed. */

@@ -39,7 +39,7 @@ function CheckSummary({ check, view }: { check: Loaded<RouteCheck | undefined>; 
             value={view.colouring}
             onChange={view.colourBy}
           />
-          <Breakdown check={check.value} shares={view.shares} />
+          <Breakdown check={check.value} shares={view.shares} patterned={view.colouring === "difficulty"} />
         </>
       )}
       <CheckStatus {...check} onPress={open} />

@@ -21,8 +21,8 @@ export interface EntryRef {
 
 export function colouredLines(line: MeasuredLine, shares: Share[]): MapLine[] {
   return pieceLines(
-    shares.flatMap(({ spans, color, checked }) =>
-      spans.map(({ fromM, toM }) => ({ points: line.slice(fromM, toM), color, straight: !checked })),
+    shares.flatMap(({ spans, color, dash }) =>
+      spans.map(({ fromM, toM }) => ({ points: line.slice(fromM, toM), color, dash })),
     ),
   );
 }

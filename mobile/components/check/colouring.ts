@@ -5,6 +5,7 @@ import type { Section } from "@twotrack/core/routing/findings";
 import { merged, spanLengthM } from "@twotrack/core/routing/spans";
 import { sumOf } from "@twotrack/core/work/collections";
 import type { TFunction } from "i18next";
+import { OFF_TRAIL } from "../routes/courseLines";
 
 export type Colouring = "surface" | "difficulty";
 
@@ -21,13 +22,17 @@ const COLORS = {
   },
   difficulty: Object.fromEntries(TRAIL_MARKS.map(({ day }, step) => [step || "unrated", day])),
 };
+/** As on the map, so that the steps can be told apart without their colours. */
+const DIFFICULTY_DASHES = Object.fromEntries(
+  TRAIL_MARKS.map(({ dash }, step) => [step || "unrated", dash[1] > 0 ? dash : undefined]),
+);
 const UNCHECKED = "#A8B1BF";
 
 /** One surface or one difficulty, or what could not be checked. */
 export interface Share {
   name: string;
   color: string;
-  checked: boolean;
+  dash?: number[];
   spans: Span[];
   lengthM: number;
 }
@@ -41,9 +46,10 @@ export function sharesOf({ sections, unchecked }: RouteCheck, colouring: Colouri
   return Object.entries(COLORS[colouring])
     .map(([value, color]) => {
       const spans = sections.filter((section) => valueOf(section) === value);
-      return { name: names[value], color, checked: true, spans: merged<Span>(spans, () => true) };
+      const dash = colouring === "difficulty" ? DIFFICULTY_DASHES[value] : undefined;
+      return { name: names[value], color, dash, spans: merged<Span>(spans, () => true) };
     })
-    .concat({ name: t("check.unchecked"), color: UNCHECKED, checked: false, spans: unchecked })
+    .concat({ name: t("check.unchecked"), color: UNCHECKED, dash: OFF_TRAIL, spans: unchecked })
     .map((share) => ({ ...share, lengthM: sumOf(share.spans, spanLengthM) }))
     .filter(({ lengthM }) => lengthM > 0);
 }

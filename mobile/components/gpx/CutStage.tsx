@@ -15,6 +15,7 @@ import { fittedName, saveAll } from "../../services/gpx/saveAll";
 import type { SheetContent } from "../map/MapSheet";
 import { MapStage } from "../map/MapStage";
 import { MapTitle } from "../map/MapTitle";
+import { OFF_TRAIL } from "../routes/courseLines";
 import { Button, Failure, Loading, Page } from "../ui";
 import { partLines } from "./chain";
 
@@ -41,7 +42,7 @@ export function CutStage({ title, route, cuts, badges, parts, save, summary, det
   useEffect(() => viewpoint.fit(widened(bboxOf(line.points), Math.min(line.lengthM / 20, 20_000))), [viewpoint, line]);
   const lines = useMemo(
     () => [
-      { id: "whole", points: line.points, color: SOLID.slate, width: 4, dashed: true },
+      { id: "whole", points: line.points, color: SOLID.slate, width: 4, dash: OFF_TRAIL },
       ...partLines(parts.map(({ fromM, toM }) => line.slice(fromM, toM))),
     ],
     [line, parts],

@@ -4,7 +4,7 @@ import { SOLID, WHITE } from "../../constants/theme";
 import type { MapLine } from "../../device/types/flatMap";
 import type { GpxContents, JoinedPart, OfferedLine } from "../../services/gpx/importer";
 import type { Scene } from "../map/scene";
-import { pieceLines } from "../routes/courseLines";
+import { OFF_TRAIL, pieceLines } from "../routes/courseLines";
 
 /** A line in its place among those being joined. */
 export interface ChainLink extends JoinedPart, OfferedLine {
@@ -32,12 +32,12 @@ export function partColor(position: number): string {
 
 /** Lines that follow one another, told apart by colour. */
 export function partLines(parts: (readonly LatLon[])[]): MapLine[] {
-  return pieceLines(parts.map((points, i) => ({ points, straight: false, color: partColor(i) })));
+  return pieceLines(parts.map((points, i) => ({ points, color: partColor(i) })));
 }
 
 export function chainScene(chain: ChainLink[]): Scene {
   const gaps = chain.flatMap(({ gapM, start }, i) =>
-    gapM > 0 ? { id: `gap-${i}`, points: [chain[i - 1].end, start], color: SOLID.red, width: 4, dashed: true } : [],
+    gapM > 0 ? { id: `gap-${i}`, points: [chain[i - 1].end, start], color: SOLID.red, width: 4, dash: OFF_TRAIL } : [],
   );
   return {
     lines: [...partLines(chain.map(({ geometry }) => geometry)), ...gaps],

@@ -2,27 +2,21 @@ import { CLOSURE_MARKS, closureBeads, TRAIL_MARKS } from "@twotrack/core/cartogr
 import { DIFFICULTIES, type Difficulty } from "@twotrack/core/routing/difficulty";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Path, Svg } from "react-native-svg";
+import { Path } from "react-native-svg";
 import { useIsDark } from "../../contexts/ThemeContext";
 import { useWords } from "../../hooks/useWords";
+import { LineSample } from "../map/LineSample";
 import { Label, layout } from "../ui";
 
 type Closure = keyof typeof CLOSURE_MARKS;
 
-const WIDTH = 3.5;
 const BEAD = 9;
 
 function Entry({ text, difficulty, closure }: { text: string; difficulty?: Difficulty; closure?: Closure }): ReactNode {
   const { day, night, dash } = TRAIL_MARKS[difficulty ?? 0];
   return (
     <View role="listitem" style={styles.entry}>
-      <Svg width={44} height={12}>
-        <Path
-          d="M0 6H44"
-          stroke={useIsDark() ? night : day}
-          strokeWidth={WIDTH}
-          strokeDasharray={dash.map((widths) => widths * WIDTH)}
-        />
+      <LineSample color={useIsDark() ? night : day} dash={dash}>
         {closure &&
           closureBeads(closure).map(({ color, size, dash: dots }) => (
             <Path
@@ -34,7 +28,7 @@ function Entry({ text, difficulty, closure }: { text: string; difficulty?: Diffi
               strokeDasharray={dots.map((widths) => widths * BEAD * size)}
             />
           ))}
-      </Svg>
+      </LineSample>
       <Label kind="small" style={layout.fill}>
         {text}
       </Label>

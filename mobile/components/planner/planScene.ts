@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 import { SOLID } from "../../constants/theme";
 import { middleOfLeg, type PlannerState } from "../../services/routes/planner";
 import type { MapMarker, Scene } from "../map/scene";
-import { pieceLines } from "../routes/courseLines";
+import { OFF_TRAIL, pieceLines } from "../routes/courseLines";
 
 /** With more legs than this, their handles would hide the line. */
 const MOST_HANDLES = 30;
@@ -29,12 +29,14 @@ export function planScene({ waypoints, legs }: Pick<PlannerState, "waypoints" | 
         position,
         label,
         draggable: true,
-        look: { kind: "badge", color: SOLID.slate, text: "+" },
+        look: { kind: "badge", color: SOLID.slate, text: "+", small: true },
       },
     ];
   });
   return {
-    lines: pieceLines(legs.flatMap(({ leg }) => (leg ? [{ points: leg.line.points, straight: leg.straight }] : []))),
+    lines: pieceLines(
+      legs.flatMap(({ leg }) => (leg ? [{ points: leg.line.points, dash: leg.straight ? OFF_TRAIL : undefined }] : [])),
+    ),
     markers: handles.concat(
       waypoints.map((waypoint, index) => ({
         id: String(index),

@@ -1,4 +1,5 @@
 import type { RecordedPoint } from "@twotrack/core/contract/track";
+import type { Size } from "@twotrack/core/geo/camera";
 import { clamp } from "@twotrack/core/geo/point";
 import { memo, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -6,10 +7,10 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { LineChart } from "react-native-gifted-charts";
 import type { Tone } from "../../constants/theme";
 import { useColors } from "../../contexts/ThemeContext";
+import { useLowWindow } from "../../hooks/useLowWindow";
 import { useWords } from "../../hooks/useWords";
 import { Icon, type IconName, Label } from "../ui";
 
-const HEIGHT = 68;
 /** So that a flat trip does not look like mountains. */
 const LEAST_RANGE_M = 60;
 const STEPS_BY_READER = 5;
@@ -21,7 +22,7 @@ interface TrackGraphProps {
   onCursor: (cursor: number) => void;
 }
 
-const Curves = memo(function Curves({ samples, width }: { samples: RecordedPoint[]; width: number }): ReactNode {
+const Curves = memo(function Curves({ samples, width, height }: Size & { samples: RecordedPoint[] }): ReactNode {
   const { secondary, warning } = useColors();
   const heights = samples.flatMap(({ ele }) => ele ?? []);
   const lowest = Math.min(...heights);
@@ -41,7 +42,7 @@ const Curves = memo(function Curves({ samples, width }: { samples: RecordedPoint
       areaChart1
       maxValue={100}
       width={width}
-      height={HEIGHT - 10}
+      height={height - 10}
       spacing={width / (samples.length - 1)}
       initialSpacing={0}
       endSpacing={0}
@@ -58,6 +59,7 @@ export function TrackGraph({ samples, cursor, onCursor }: TrackGraphProps): Reac
   const { t, format } = useWords();
   const { text } = useColors();
   const [width, setWidth] = useState(0);
+  const height = useLowWindow() ? 44 : 68;
   const last = samples.length - 1;
   const moveTo = (index: number): void => onCursor(clamp(Math.round(index), 0, last));
   const follow = ({ x }: { x: number }): void => moveTo((x / width) * last);
@@ -96,10 +98,10 @@ export function TrackGraph({ samples, cursor, onCursor }: TrackGraphProps): Reac
       <GestureDetector gesture={drag}>
         <View
           collapsable={false}
-          style={styles.graph}
+          style={[styles.graph, { height }]}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
-          {width > 0 && <Curves samples={samples} width={width} />}
+          {width > 0 && <Curves samples={samples} width={width} height={height} />}
           <View style={[styles.cursor, { left: ((width - 2) * cursor) / last, backgroundColor: text }]} />
         </View>
       </GestureDetector>
@@ -110,6 +112,6 @@ export function TrackGraph({ samples, cursor, onCursor }: TrackGraphProps): Reac
 const styles = StyleSheet.create({
   readings: { flexDirection: "row", justifyContent: "space-between" },
   reading: { flexDirection: "row", alignItems: "center", gap: 4 },
-  graph: { height: HEIGHT, overflow: "hidden", pointerEvents: "box-only" },
+  graph: { overflow: "hidden", pointerEvents: "box-only" },
   cursor: { position: "absolute", top: 4, bottom: 0, width: 2, borderRadius: 1 },
 });

@@ -13,8 +13,14 @@ const LINE = {
 
 export const SHAPE_LAYERS: LayerSpecification[] = [
   { id: "shape-fill", type: "fill", source: SHAPES, filter: ["has", "fill"], paint: { "fill-color": ["get", "fill"] } },
-  { ...LINE, id: "shape-line", filter: ["!", ["get", "dashed"]] },
-  { ...LINE, id: "shape-dashes", filter: ["get", "dashed"], paint: { ...LINE.paint, "line-dasharray": [1, 2] } },
+  { ...LINE, id: "shape-line", filter: ["!", ["has", "dash"]] },
+  {
+    ...LINE,
+    id: "shape-dashes",
+    filter: ["has", "dash"],
+    layout: { "line-join": "round" },
+    paint: { ...LINE.paint, "line-dasharray": ["array", "number", ["get", "dash"]] },
+  },
 ];
 
 function positions(points: readonly LatLon[]): number[][] {
@@ -26,11 +32,11 @@ export function shapesText(lines: MapLine[], polygons: MapPolygon[]): string {
   const features = [
     ...polygons.map(({ points, fill, outline }) => ({
       geometry: { type: "Polygon", coordinates: [positions([...points, ...points.slice(0, 1)])] },
-      properties: { fill, color: outline, width: 2, dashed: false },
+      properties: { fill, color: outline, width: 2 },
     })),
-    ...lines.map(({ points, color, width, dashed = false }) => ({
+    ...lines.map(({ points, color, width, dash }) => ({
       geometry: { type: "LineString", coordinates: positions(points) },
-      properties: { color, width, dashed },
+      properties: { color, width, dash },
     })),
   ];
   return JSON.stringify({

@@ -45,14 +45,15 @@ function ownCamera({ center, heading, zoom = MIN_ZOOM, altitude = 1 }: NativeCam
   };
 }
 
-const Line = memo(function Line({ points, color, width, dashed, order }: MapLine & { order: number }): ReactNode {
-  const dash = dashed ? [width * DASH_UNIT, 2 * width * DASH_UNIT] : undefined;
+const Line = memo(function Line({ points, color, width, dash, order }: MapLine & { order: number }): ReactNode {
   return (
     <Polyline
       coordinates={points.map(toNative)}
       strokeColor={color}
       strokeWidth={width}
-      lineDashPattern={dash}
+      lineDashPattern={dash?.map((widths) => widths * width * DASH_UNIT)}
+      // With round caps, Android draws every dash as a dot.
+      lineCap={dash ? "butt" : "round"}
       zIndex={order}
     />
   );
@@ -163,7 +164,7 @@ export function FlatMap({
       ))}
       {lines.map((line, index) => (
         // Android never takes the dashes off a line again.
-        <Line key={`${line.id} ${line.dashed}`} {...line} order={index + 1} />
+        <Line key={`${line.id} ${String(line.dash)}`} {...line} order={index + 1} />
       ))}
       {markers.map(({ position: { lat, lon }, size, ...pin }) => (
         <Pin key={pin.id} {...pin} lat={lat} lon={lon} gestures={gestures} />

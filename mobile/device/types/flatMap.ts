@@ -7,7 +7,8 @@ export interface MapLine {
   points: readonly LatLon[];
   color: string;
   width: number;
-  dashed?: boolean;
+  /** Dashes and gaps in turn, in line widths. Solid without. */
+  dash?: readonly number[];
 }
 
 export interface MapPolygon {

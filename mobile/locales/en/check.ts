@@ -13,7 +13,7 @@ export const check = {
   cautions_one: "{{count}} warning",
   cautions_other: "{{count}} warnings",
   uncheckedFor: "{{metres, distance}} not checked",
-  unknownFor: "access unknown for {{metres, distance}}",
+  unknownFor: "Access unknown for {{metres, distance}}",
   unchecked: "Not checked",
   colourBy: "Colour the route by",
   colourings: { surface: "Surface", difficulty: "Difficulty" },
