@@ -1,19 +1,9 @@
 import { rm } from "node:fs/promises";
 import { basename } from "node:path";
-import { cellFromNumber, OVERVIEW_ZOOM } from "@twotrack/core/cells/sheets";
-import { ancestorOf, distinctTiles, type Tile } from "@twotrack/core/geo/tiles";
-import { ElevationFolder } from "./elevation/hgt";
+import type { Tile } from "@twotrack/core/geo/tiles";
+import { squareFilesIn } from "./elevation/squareFiles";
 import { workFolder } from "./files";
-import { fetchElevation } from "./sources/remote";
-import {
-  DEFAULT_SPLIT_ABOVE_BYTES,
-  type ExtractFile,
-  keepSource,
-  sliceExtract,
-  type Source,
-  withKeptSources,
-} from "./sources/source";
-import { MapStore } from "./store";
+import { DEFAULT_SPLIT_ABOVE_BYTES, type ExtractFile, sliceExtract, type Source } from "./sources/source";
 import { Workers } from "./workers";
 
 export interface BuildOptions {
@@ -46,28 +36,13 @@ async function sliceExtracts(options: BuildOptions, workers: Workers): Promise<S
 
 /** Builds cells into a folder, beside any that are there. Nothing changes for readers until the end. */
 export async function buildMaps(options: BuildOptions): Promise<Tile[]> {
-  const { dem, out, demUrl, report } = options;
-  const store = await MapStore.open(out);
-  if (!demUrl) await ElevationFolder.open(dem);
+  const { dem, out, demUrl } = options;
+  if (!demUrl) await squareFilesIn(dem);
   const workers = await Workers.start(workFolder(out));
   try {
     // The later steps' libraries load while a worker reads.
-    const [fresh, { buildCells, buildOverviews }] = await Promise.all([
-      sliceExtracts(options, workers),
-      import("./sheets"),
-    ]);
-    const sources = await withKeptSources(fresh, out);
-    const inhabited = new Set(sources.flatMap(({ cells }) => cells));
-    const numbers = [...new Set(fresh.flatMap(({ sliced }) => sliced))].filter((number) => inhabited.has(number));
-    const cells = numbers.map(cellFromNumber);
-    if (demUrl) await fetchElevation(cells, demUrl, dem, report);
-    await buildCells(numbers, sources, store, workers, options);
-
-    report?.("Building overviews");
-    const overviews = distinctTiles(cells.map((cell) => ancestorOf(cell, OVERVIEW_ZOOM)));
-    await buildOverviews(overviews, store, workers, out);
-    for (const source of fresh) await keepSource(source, out);
-    await store.publish(overviews, sources);
+    const [fresh, { publishSheets }] = await Promise.all([sliceExtracts(options, workers), import("./sheets")]);
+    const cells = await publishSheets(fresh, workers, options);
     await rm(workFolder(out), { recursive: true });
     return cells;
   } finally {

@@ -1,17 +1,18 @@
 import { readFile } from "node:fs/promises";
+import { deflateRawSync } from "node:zlib";
 import { encodeHeights, HeightGrid } from "@twotrack/core/cells/heights";
 import { encodePlaces } from "@twotrack/core/cells/places";
-import type { Places } from "@twotrack/core/contract/places";
 import { bboxHolds, cornersOf, widened } from "@twotrack/core/geo/bbox";
 import { type Tile, tileBbox } from "@twotrack/core/geo/tiles";
 import { loadOnce } from "@twotrack/core/work/loadOnce";
 import { BuildError } from "./buildError";
-import { ElevationFolder, squareName } from "./elevation/hgt";
+import { ElevationFolder } from "./elevation/hgt";
 import { bakeHillshade } from "./elevation/hillshade";
+import { squareName } from "./elevation/squareFiles";
 import { buildGraph } from "./graph/build";
 import { surroundingsOf } from "./graph/surroundings";
 import type { Extract } from "./osm/extract";
-import { type Drawable, featuresOf } from "./osm/features";
+import { type Drawable, featuresOf, protectedFeaturesOf } from "./osm/features";
 import { type Trail, trailsOf } from "./osm/trails";
 import { placesOf } from "./places";
 import { unionOf } from "./sources/slice";
@@ -28,11 +29,11 @@ interface CellTask {
 }
 
 /** The shade is not yet encoded, so that the workers need not load sharp. */
-type CellContent = Omit<SheetContent, "shade"> & { shadePixels: Uint8ClampedArray };
+type Ground = Pick<SheetContent, "heights" | "graph"> & { shadePixels: Uint8ClampedArray };
 
 const elevationFolders = loadOnce<ElevationFolder>(1);
 
-function groundOf({ cell, sea }: CellTask): Drawable[] {
+function landAndSeaOf({ cell, sea }: CellTask): Drawable[] {
   const corners = cornersOf(widened(tileBbox(cell), 100));
   return [
     { layer: "land", properties: {}, geometry: geometryOf(AREA, [[...corners, corners[0]]]) },
@@ -49,30 +50,37 @@ function requireElevation({ cell, dem }: CellTask, trails: Trail[], elevation: E
   }
 }
 
-async function mapOf(task: CellTask, extract: Extract, elevation: ElevationFolder): Promise<[Uint8Array, Places]> {
+async function inputsOf({ slices, dem }: CellTask): Promise<[Extract, ElevationFolder]> {
+  const extract = unionOf(await Promise.all(slices.map((path) => readFile(path))));
+  return [extract, await elevationFolders(dem, () => ElevationFolder.open(dem))];
+}
+
+/** One half of a cell. The two are built side by side, so that even a small country fills the cores. */
+export async function mapOf(task: CellTask): Promise<Pick<SheetContent, "tiles" | "places">> {
+  const [extract, elevation] = await inputsOf(task);
   const features = featuresOf(extract);
   for (const { properties, place } of features) {
     if (place && properties.class === "peak") properties.ele ??= await elevation.heightAt(place);
   }
-  return [cutTiles(task.cell, [...groundOf(task), ...features]), placesOf(task.cell, features)];
+  return {
+    tiles: cutTiles(task.cell, [...landAndSeaOf(task), ...features]),
+    places: encodePlaces(placesOf(task.cell, features)),
+  };
 }
 
-export async function buildCell(task: CellTask): Promise<CellContent> {
-  const { cell, slices, dem } = task;
-  const elevation = await elevationFolders(dem, () => ElevationFolder.open(dem));
+/** The other half. */
+export async function groundOf(task: CellTask): Promise<Ground> {
+  const { cell } = task;
+  const [extract, elevation] = await inputsOf(task);
   const { lattice, metres } = await elevation.window(tileBbox(cell));
-  const heights = encodeHeights(lattice, metres);
+  const heights = encodeHeights(lattice, metres, deflateRawSync);
   const grid = new HeightGrid(heights);
-
-  const extract = unionOf(await Promise.all(slices.map((path) => readFile(path))));
-  const [tiles, places] = await mapOf(task, extract, elevation);
   const trails = [...trailsOf(extract)];
   requireElevation(task, trails, elevation);
+  const { protectedAreas } = placesOf(cell, protectedFeaturesOf(extract));
   return {
-    tiles,
     heights,
-    graph: buildGraph(cell, trails, surroundingsOf(grid, places.protectedAreas)),
-    places: encodePlaces(places),
+    graph: buildGraph(cell, trails, surroundingsOf(grid, protectedAreas)),
     shadePixels: bakeHillshade(grid, cell),
   };
 }

@@ -2,14 +2,15 @@ import { join } from "node:path";
 import { MapReader } from "@twotrack/core/cells/reader";
 import { CELL_ZOOM, cellFromNumber, OVERVIEW_ZOOM, WORLD } from "@twotrack/core/cells/sheets";
 import type { Sheet } from "@twotrack/core/contract/catalogue";
-import { placeInTile, type Tile, tileKey } from "@twotrack/core/geo/tiles";
+import { ancestorOf, distinctTiles, placeInTile, type Tile, tileKey } from "@twotrack/core/geo/tiles";
 import type { BuildOptions } from "./build";
-import { squareName } from "./elevation/hgt";
+import { squareName } from "./elevation/squareFiles";
 import { cellShade, overviewShade } from "./elevation/shadeArchive";
 import { readNote, slicePath, workFolder, writeWhole } from "./files";
+import { fetchElevation } from "./sources/remote";
 import { seaOf } from "./sources/sea";
-import type { Source } from "./sources/source";
-import type { MapStore } from "./store";
+import { keepSource, type Source, withKeptSources } from "./sources/source";
+import { MapStore } from "./store";
 import type { Workers } from "./workers";
 
 /** Cells of one elevation file follow each other, so that a worker unpacks it only once. */
@@ -20,7 +21,7 @@ function inBuildingOrder(numbers: number[]): number[] {
     .map(({ number }) => number);
 }
 
-export async function buildCells(
+async function buildCells(
   numbers: number[],
   sources: Source[],
   store: MapStore,
@@ -41,20 +42,18 @@ export async function buildCells(
     } else {
       const slices = own.map(({ folder }) => slicePath(folder, number));
       const task = { cell, slices, dem, sea: seaByCell?.get(number) ?? [] };
-      const { shadePixels, ...content } = await workers.run("buildCell", task);
-      const sheet = await store.add(cell, { ...content, shade: await cellShade(cell, shadePixels) });
+      const [map, { shadePixels, ...ground }] = await Promise.all([
+        workers.run("mapOf", task),
+        workers.run("groundOf", task),
+      ]);
+      const sheet = await store.add(cell, { ...map, ...ground, shade: await cellShade(cell, shadePixels) });
       await writeWhole(note, JSON.stringify({ inputs, sheet }));
     }
     report?.(`${isKept ? "Kept" : "Built"} cell ${++done} of ${numbers.length} (${tileKey(cell)})`);
   });
 }
 
-export async function buildOverviews(
-  overviews: Tile[],
-  store: MapStore,
-  workers: Workers,
-  folder: string,
-): Promise<void> {
+async function buildOverviews(overviews: Tile[], store: MapStore, workers: Workers, folder: string): Promise<void> {
   const reader = new MapReader(store);
   const tilesOf = (overview: Tile, below: Tile[]): Promise<Uint8Array> =>
     workers.run("overviewTiles", { overview, below: store.sheetsOf(below), folder });
@@ -64,4 +63,23 @@ export async function buildOverviews(
     await store.add(overview, { tiles, shade });
   }
   await store.add(WORLD, { tiles: await tilesOf(WORLD, store.below(WORLD, OVERVIEW_ZOOM)) });
+}
+
+/** Builds and publishes every cell that the fresh sources reach, with its overviews. */
+export async function publishSheets(fresh: Source[], workers: Workers, options: BuildOptions): Promise<Tile[]> {
+  const { dem, out, demUrl, report } = options;
+  const store = await MapStore.open(out);
+  const sources = await withKeptSources(fresh, out);
+  const inhabited = new Set(sources.flatMap(({ cells }) => cells));
+  const numbers = [...new Set(fresh.flatMap(({ sliced }) => sliced))].filter((number) => inhabited.has(number));
+  const cells = numbers.map(cellFromNumber);
+  if (demUrl) await fetchElevation(cells, demUrl, dem, report);
+  await buildCells(numbers, sources, store, workers, options);
+
+  report?.("Building overviews");
+  const overviews = distinctTiles(cells.map((cell) => ancestorOf(cell, OVERVIEW_ZOOM)));
+  await buildOverviews(overviews, store, workers, out);
+  for (const source of fresh) await keepSource(source, out);
+  await store.publish(overviews, sources);
+  return cells;
 }

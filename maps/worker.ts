@@ -1,9 +1,9 @@
 import { BuildError } from "./buildError";
-import { buildCell } from "./cell";
+import { groundOf, mapOf } from "./cell";
 import { sliceBlock } from "./sources/sliceBlock";
 import { overviewTiles } from "./tiles/overview";
 
-const TASKS = { sliceBlock, buildCell, overviewTiles };
+const TASKS = { sliceBlock, mapOf, groundOf, overviewTiles };
 
 export type Tasks = typeof TASKS;
 

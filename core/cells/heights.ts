@@ -19,7 +19,11 @@ export interface Lattice {
 }
 
 /** Each sample is stored as its difference from the plane through its left, upper and upper-left neighbours. */
-export function encodeHeights({ perDegree, west, north, width, height }: Lattice, metres: Int16Array): Uint8Array {
+export function encodeHeights(
+  { perDegree, west, north, width, height }: Lattice,
+  metres: Int16Array,
+  deflate: (bytes: Uint8Array) => Uint8Array = deflateSync,
+): Uint8Array {
   const bands: Uint8Array[] = [];
   for (let top = 0; top < height; top += BAND_ROWS) {
     const writer = new PbfWriter();
@@ -31,7 +35,7 @@ export function encodeHeights({ perDegree, west, north, width, height }: Lattice
         previousRise = rise;
       }
     }
-    bands.push(deflateSync(writer.finish()));
+    bands.push(deflate(writer.finish()));
   }
   return packSections(FORMAT, [Int32Array.of(perDegree, west, north, width, height), ...bands]);
 }

@@ -1,7 +1,7 @@
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import type { LatLon } from "@twotrack/core/geo/point";
-import { squareName } from "@twotrack/maps/elevation/hgt";
+import { squareName } from "@twotrack/maps/elevation/squareFiles";
 
 /** Writes invented heights for the degree square that holds a place. */
 export async function writeHgt(

@@ -1,5 +1,5 @@
-import { readdir, readFile } from "node:fs/promises";
-import { extname, join } from "node:path";
+import { readFile } from "node:fs/promises";
+import { extname } from "node:path";
 import { gunzipSync } from "node:zlib";
 import { type Lattice, NO_HEIGHT } from "@twotrack/core/cells/heights";
 import type { Bbox } from "@twotrack/core/geo/bbox";
@@ -7,6 +7,7 @@ import type { LatLon } from "@twotrack/core/geo/point";
 import { loadOnce } from "@twotrack/core/work/loadOnce";
 import AdmZip from "adm-zip";
 import { BuildError } from "../buildError";
+import { squareFilesIn, squareName } from "./squareFiles";
 import { fillVoids } from "./voids";
 
 export interface HeightWindow {
@@ -24,12 +25,6 @@ const SAMPLES_PER_DEGREE = [1200, 3600];
 /** Enough for smooth heights and shade right up to a cell's edge. */
 const MARGIN_SAMPLES = 6;
 const DEEPEST_SEA_M = 11_000;
-
-/** Such as `N42E001`. */
-export function squareName(place: LatLon): string {
-  const [lat, lon] = [Math.floor(place.lat), Math.floor(place.lon)];
-  return `${lat < 0 ? "S" : "N"}${String(Math.abs(lat)).padStart(2, "0")}${lon < 0 ? "W" : "E"}${String(Math.abs(lon)).padStart(3, "0")}`;
-}
 
 function unzipped(file: string, bytes: Buffer): Uint8Array {
   try {
@@ -63,13 +58,20 @@ function copyInto({ lattice, metres }: HeightWindow, square: Square): void {
   const { perDegree, west, north, width, height } = lattice;
   const left = square.lon * perDegree - west;
   const top = north - (square.lat + 1) * perDegree;
+  const [firstColumn, lastColumn] = [Math.max(left, 0), Math.min(left + perDegree, width - 1)];
+  if (lastColumn < firstColumn) return;
   const coarser = perDegree / square.perDegree;
   const inRow = (row: number, x: number): number => {
     const start = row * (square.perDegree + 1);
     return square.metres[start + Math.floor(x)] * (1 - (x % 1)) + square.metres[start + Math.ceil(x)] * (x % 1);
   };
   for (let row = Math.max(top, 0); row <= Math.min(top + perDegree, height - 1); row++) {
-    for (let column = Math.max(left, 0); column <= Math.min(left + perDegree, width - 1); column++) {
+    if (coarser === 1) {
+      const start = (row - top) * (perDegree + 1) - left;
+      metres.set(square.metres.subarray(start + firstColumn, start + lastColumn + 1), row * width + firstColumn);
+      continue;
+    }
+    for (let column = firstColumn; column <= lastColumn; column++) {
       const x = (column - left) / coarser;
       const y = (row - top) / coarser;
       metres[row * width + column] = Math.round(
@@ -86,12 +88,7 @@ export class ElevationFolder {
   private constructor(private readonly files: Map<string, string>) {}
 
   static async open(folder: string): Promise<ElevationFolder> {
-    const names = await readdir(folder).catch(() => null);
-    if (!names) throw new BuildError(`There is no folder at ${folder}.`);
-    const files = names.filter((name) => /^[NS]\d\d[EW]\d{3}(\..+)?\.hgt(\.zip|\.gz)?$/i.test(name));
-    if (files.length === 0)
-      throw new BuildError(`${folder} holds no elevation files, such as N42E001.hgt or N42E001.hgt.zip.`);
-    return new ElevationFolder(new Map(files.map((name) => [name.slice(0, 7).toUpperCase(), join(folder, name)])));
+    return new ElevationFolder(await squareFilesIn(folder));
   }
 
   covers(place: LatLon): boolean {

@@ -11,6 +11,15 @@ const LIGHTS = [
   { azimuth: 10, share: 0.2 },
 ].map(({ azimuth, share }) => ({ east: Math.sin(azimuth * RADIANS), north: Math.cos(azimuth * RADIANS), share }));
 
+function greyOf(riseEast: number, riseNorth: number): number {
+  let light = 0;
+  for (let i = 0; i < LIGHTS.length; i++) {
+    const { east, north, share } = LIGHTS[i];
+    light += share * Math.max(0, 1 - riseEast * east - riseNorth * north);
+  }
+  return (FLAT_GREY * light) / Math.sqrt(1 + riseEast * riseEast + riseNorth * riseNorth);
+}
+
 /** Grey pixels, row by row. */
 export function bakeHillshade(heights: HeightGrid, cell: Tile): Uint8ClampedArray {
   const steps = SHADE_PIXELS - 1;
@@ -23,10 +32,7 @@ export function bakeHillshade(heights: HeightGrid, cell: Tile): Uint8ClampedArra
       const at = (y + 1) * size + x + 1;
       const riseEast = (grid[at + 1] - grid[at - 1]) / (2 * stepM) || 0;
       const riseNorth = (grid[at - size] - grid[at + size]) / (2 * stepM) || 0;
-      let light = 0;
-      for (const { east, north, share } of LIGHTS)
-        light += share * Math.max(0, 1 - riseEast * east - riseNorth * north);
-      pixels[y * SHADE_PIXELS + x] = (FLAT_GREY * light) / Math.sqrt(1 + riseEast ** 2 + riseNorth ** 2);
+      pixels[y * SHADE_PIXELS + x] = greyOf(riseEast, riseNorth);
     }
   }
   return pixels;

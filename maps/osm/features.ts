@@ -88,10 +88,19 @@ export function featuresOf(extract: Extract): MapFeature[] {
   return features;
 }
 
+function protectedElementsOf({ ways, relations }: Extract): (OsmWay | OsmRelation)[] {
+  return [...ways.values(), ...relations].filter(
+    (element) => element.tags && protectionOf(element.tags) && enclosesArea(element),
+  );
+}
+
+export function protectedFeaturesOf(extract: Extract): MapFeature[] {
+  return protectedElementsOf(extract).flatMap((element) => areaFeatures(element, extract));
+}
+
 /** Names the protected areas of which the extract has too little outline to enclose anything. */
 export function protectedAreasLeftOut(extract: Extract): string[] {
-  return [...extract.ways.values(), ...extract.relations]
-    .filter((element) => element.tags && enclosesArea(element) && protectionOf(element.tags))
+  return protectedElementsOf(extract)
     .filter((element) => polygonsOf(element, extract).length === 0)
     .map((element) => `${element.tags?.name ?? "unnamed"} (${"refs" in element ? "way" : "relation"} ${element.id})`);
 }

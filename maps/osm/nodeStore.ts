@@ -1,5 +1,4 @@
 import type { Tags } from "@twotrack/core/cells/graphFormat";
-import { lastAtMost } from "@twotrack/core/geo/line";
 import type { LatLon } from "@twotrack/core/geo/point";
 
 export interface OsmNode extends LatLon {
@@ -33,23 +32,31 @@ export function pickRows({ ids, lats, lons }: NodeColumns, rows: ArrayLike<numbe
   return picked;
 }
 
-function sortedById(columns: NodeColumns): NodeColumns {
-  const { ids } = columns;
-  let inOrder = 1;
-  while (inOrder < ids.length && ids[inOrder - 1] <= ids[inOrder]) inOrder++;
-  if (inOrder >= ids.length) return columns;
-  const rows = Array.from(ids.keys()).sort((a, b) => ids[a] - ids[b]);
-  return pickRows(columns, rows);
+/** A hash table by the low bits of the id. It holds each row plus one, so that 0 ends a chain. */
+interface Index {
+  firstInChain: Int32Array;
+  nextInChain: Int32Array;
 }
 
-/** Nodes in columns sorted by id: a Map would hold only 16 million, at several times the memory. */
+function indexOf(ids: Float64Array): Index {
+  const firstInChain = new Int32Array(2 ** Math.ceil(Math.log2(ids.length + 1)));
+  const nextInChain = new Int32Array(ids.length);
+  for (let row = 0; row < ids.length; row++) {
+    const chain = ids[row] & (firstInChain.length - 1);
+    nextInChain[row] = firstInChain[chain];
+    firstInChain[chain] = row + 1;
+  }
+  return { firstInChain, nextInChain };
+}
+
+/** Nodes in columns: a Map would hold only 16 million, at several times the memory. */
 export class NodeStore {
   readonly tagged = new Map<number, OsmNode>();
   private room = columnsFor(1024);
   private count = 0;
   private finished?: NodeColumns;
   private taggedRows?: Uint8Array;
-  private lastFound = 0;
+  private index?: Index;
 
   add({ id, lat, lon, tags }: OsmNode): void {
     const row = this.claim(1);
@@ -66,15 +73,15 @@ export class NodeStore {
   }
 
   get columns(): NodeColumns {
-    return (this.finished ??= sortedById({ ...this.room, ids: this.room.ids.subarray(0, this.count) }));
+    return (this.finished ??= { ...this.room, ids: this.room.ids.subarray(0, this.count) });
   }
 
-  /** -1 when the node is not there. A way's nodes often have consecutive ids, which saves the search. */
+  /** -1 when the node is not there. */
   rowOf(id: number): number {
-    const { ids } = this.columns;
-    const next = this.lastFound + 1;
-    this.lastFound = ids[next] === id && ids[next + 1] !== id ? next : lastAtMost(ids, id);
-    return ids[this.lastFound] === id ? this.lastFound : -1;
+    const { firstInChain, nextInChain } = (this.index ??= indexOf(this.columns.ids));
+    let row = firstInChain[id & (firstInChain.length - 1)] - 1;
+    while (row >= 0 && this.room.ids[row] !== id) row = nextInChain[row] - 1;
+    return row;
   }
 
   /** A way's unbroken runs. An extract may lack the nodes outside it, and no line is drawn across such a gap. */
@@ -112,7 +119,7 @@ export class NodeStore {
   private claim(rows: number): number {
     const first = this.count;
     this.count += rows;
-    this.finished = this.taggedRows = undefined;
+    this.finished = this.index = this.taggedRows = undefined;
     if (this.count > this.room.ids.length) {
       const old = this.room;
       this.room = columnsFor(Math.ceil(this.count * 1.5));

@@ -3,7 +3,7 @@ import { COUNTRIES } from "@twotrack/core/cells/countries";
 import { cornersOf, widened } from "@twotrack/core/geo/bbox";
 import { type Tile, tileBbox } from "@twotrack/core/geo/tiles";
 import { BuildError } from "../buildError";
-import { squareName } from "../elevation/hgt";
+import { squareName } from "../elevation/squareFiles";
 import { download } from "./download";
 import type { ExtractFile } from "./source";
 

@@ -136,7 +136,7 @@ function sliceOf({ points, ways, relations }: Share, nodes: NodeStore, taken: Ui
   }
   for (let i = 0; i < count; i++) taken[distinct[i]] = 0;
   return {
-    nodes: pickRows(nodes.columns, distinct.subarray(0, count).sort()),
+    nodes: pickRows(nodes.columns, distinct.subarray(0, count)),
     tagged: [...tagged],
     ways: [...ways].map(({ way }) => way),
     relations,
