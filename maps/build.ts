@@ -34,18 +34,18 @@ async function sliceExtracts(options: BuildOptions, workers: Workers): Promise<S
   return sources;
 }
 
+async function buildWith(workers: Workers, options: BuildOptions): Promise<Tile[]> {
+  // The later steps' libraries load while a worker reads.
+  const [fresh, { publishSheets }] = await Promise.all([sliceExtracts(options, workers), import("./sheets")]);
+  return publishSheets(fresh, workers, options);
+}
+
 /** Builds cells into a folder, beside any that are there. Nothing changes for readers until the end. */
 export async function buildMaps(options: BuildOptions): Promise<Tile[]> {
   const { dem, out, demUrl } = options;
   if (!demUrl) await squareFilesIn(dem);
   const workers = await Workers.start(workFolder(out));
-  try {
-    // The later steps' libraries load while a worker reads.
-    const [fresh, { publishSheets }] = await Promise.all([sliceExtracts(options, workers), import("./sheets")]);
-    const cells = await publishSheets(fresh, workers, options);
-    await rm(workFolder(out), { recursive: true });
-    return cells;
-  } finally {
-    await workers.stop();
-  }
+  const cells = await buildWith(workers, options).finally(() => workers.stop());
+  await rm(workFolder(out), { recursive: true });
+  return cells;
 }

@@ -3,6 +3,7 @@ import { deflateRawSync } from "node:zlib";
 import { encodeHeights, HeightGrid } from "@twotrack/core/cells/heights";
 import { encodePlaces } from "@twotrack/core/cells/places";
 import { bboxHolds, cornersOf, widened } from "@twotrack/core/geo/bbox";
+import type { LatLon } from "@twotrack/core/geo/point";
 import { type Tile, tileBbox } from "@twotrack/core/geo/tiles";
 import { loadOnce } from "@twotrack/core/work/loadOnce";
 import { BuildError } from "./buildError";
@@ -43,11 +44,10 @@ function landAndSeaOf({ cell, sea }: CellTask): Drawable[] {
 
 function requireElevation({ cell, dem }: CellTask, trails: Trail[], elevation: ElevationFolder): void {
   const bbox = tileBbox(cell);
-  for (const { nodes } of trails) {
-    if ([nodes[0], nodes[nodes.length - 1]].every((end) => bboxHolds(bbox, end) && !elevation.covers(end))) {
-      throw new BuildError(`${dem} lacks the elevation of the trails in ${squareName(nodes[0])}.hgt.`);
-    }
-  }
+  const isBare = (place: LatLon): boolean => bboxHolds(bbox, place) && !elevation.covers(place);
+  if (!cornersOf(bbox).some(isBare)) return;
+  const trail = trails.find(({ nodes }) => isBare(nodes[0]) && isBare(nodes[nodes.length - 1]));
+  if (trail) throw new BuildError(`${dem} lacks the elevation of the trails in ${squareName(trail.nodes[0])}.hgt.`);
 }
 
 async function inputsOf({ slices, dem }: CellTask): Promise<[Extract, ElevationFolder]> {
@@ -59,12 +59,12 @@ async function inputsOf({ slices, dem }: CellTask): Promise<[Extract, ElevationF
 export async function mapOf(task: CellTask): Promise<Pick<SheetContent, "tiles" | "places">> {
   const [extract, elevation] = await inputsOf(task);
   const features = featuresOf(extract);
-  for (const { properties, place } of features) {
-    if (place && properties.class === "peak") properties.ele ??= await elevation.heightAt(place);
+  for (const { properties, place } of features.filter((feature) => feature.properties.class === "peak")) {
+    if (place) properties.ele ??= await elevation.heightAt(place);
   }
   return {
     tiles: cutTiles(task.cell, [...landAndSeaOf(task), ...features]),
-    places: encodePlaces(placesOf(task.cell, features)),
+    places: encodePlaces(placesOf(task.cell, features), deflateRawSync),
   };
 }
 
@@ -75,7 +75,7 @@ export async function groundOf(task: CellTask): Promise<Ground> {
   const { lattice, metres } = await elevation.window(tileBbox(cell));
   const heights = encodeHeights(lattice, metres, deflateRawSync);
   const grid = new HeightGrid(heights);
-  const trails = [...trailsOf(extract)];
+  const trails = trailsOf(extract);
   requireElevation(task, trails, elevation);
   const { protectedAreas } = placesOf(cell, protectedFeaturesOf(extract));
   return {

@@ -25,7 +25,7 @@ function ringsInside(cell: Tile, { geometry }: MapFeature): LatLon[][] {
 
 export function placesOf(cell: Tile, features: MapFeature[]): Places {
   const places: Places = { pois: [], peaks: [], settlements: [], protectedAreas: [] };
-  for (const feature of features) {
+  for (const feature of features.filter(({ layer }) => layer === "protected" || layer === "point")) {
     const { osmId, layer, place } = feature;
     const { class: kind, name = null, protectClass = null, ele } = feature.properties;
     if (layer === "protected") {

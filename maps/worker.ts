@@ -3,6 +3,10 @@ import { groundOf, mapOf } from "./cell";
 import { sliceBlock } from "./sources/sliceBlock";
 import { overviewTiles } from "./tiles/overview";
 
+/**
+ * Their passes over a whole cell use `forEach`. Given a long `for` loop, V8 optimises all of the function round it,
+ * several times in each thread, and that costs more than the pass.
+ */
 const TASKS = { sliceBlock, mapOf, groundOf, overviewTiles };
 
 export type Tasks = typeof TASKS;

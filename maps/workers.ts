@@ -7,27 +7,37 @@ import { Piscina } from "piscina";
 import { BuildError } from "./buildError";
 import type { Call, Outcome, Tasks } from "./worker";
 
-const THREADS = availableParallelism();
+const CORES = availableParallelism();
+/** Over half, so that a large machine stays busy when one team has less to do. */
+const THREADS_PER_TEAM = Math.round(0.6 * CORES);
 /** The bundle's CommonJS libraries need it for Node's own modules. */
 const REQUIRE = 'const require = process.getBuiltinModule("module").createRequire(import.meta.url);';
 
-/** One thread for each core. */
+type Team = Piscina<Call, Outcome>;
+
+function teamOf(filename: string): Team {
+  return new Piscina({
+    filename,
+    name: "perform",
+    // Or each thread would load this one's TypeScript loader.
+    execArgv: [],
+    minThreads: THREADS_PER_TEAM,
+    maxThreads: THREADS_PER_TEAM,
+    // A cell is millions of short-lived points, which a roomy nursery need not copy.
+    resourceLimits: { maxYoungGenerationSizeMb: 96 },
+  });
+}
+
+/** Each thread optimises for itself the code that it runs, at a cost of seconds. In two teams each runs only half. */
 export class Workers {
-  private readonly pool: Piscina<Call, Outcome>;
+  private readonly teams: Record<keyof Tasks, Team>;
 
   private constructor(filename: string) {
-    this.pool = new Piscina({
-      filename,
-      name: "perform",
-      execArgv: [],
-      minThreads: THREADS,
-      maxThreads: THREADS,
-      // A cell is millions of short-lived points, which a roomy nursery need not copy.
-      resourceLimits: { maxYoungGenerationSizeMb: 96 },
-    });
+    const [cutters, others] = [teamOf(filename), teamOf(filename)];
+    this.teams = { mapOf: cutters, overviewTiles: cutters, sliceBlock: others, groundOf: others };
   }
 
-  /** Their code is compiled once, into `folder`. A TypeScript loader in each thread takes ten times as long to start. */
+  /** Their code is compiled once, into `folder`. A TypeScript loader in each thread is far slower to start. */
   static async start(folder: string): Promise<Workers> {
     const outfile = resolve(folder, "worker.mjs");
     const entry = fileURLToPath(new URL("worker.ts", import.meta.url));
@@ -46,14 +56,14 @@ export class Workers {
     name: Name,
     task: Parameters<Tasks[Name]>[0],
   ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
-    const outcome = await this.pool.run({ name, task });
+    const outcome = await this.teams[name].run({ name, task });
     if ("fault" in outcome) throw new BuildError(outcome.fault);
     return outcome.result as Awaited<ReturnType<Tasks[Name]>>;
   }
 
-  /** Has enough jobs under way that no thread waits while a result is stored. After a failure only those are finished. */
+  /** Has enough jobs under way that no thread waits while a result is stored. A failure starts no more. */
   async keepBusy<Item>(items: Item[], job: (item: Item) => Promise<void>): Promise<void> {
-    const limit = pLimit(2 * THREADS);
+    const limit = pLimit(2 * CORES);
     const failures: unknown[] = [];
     async function attempt(item: Item): Promise<void> {
       if (failures.length === 0) await job(item).catch((error: unknown) => failures.push(error));
@@ -62,7 +72,7 @@ export class Workers {
     if (failures.length > 0) throw failures[0];
   }
 
-  stop(): Promise<void> {
-    return this.pool.destroy();
+  async stop(): Promise<void> {
+    for (const team of new Set(Object.values(this.teams))) await team.destroy();
   }
 }

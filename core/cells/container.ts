@@ -10,6 +10,9 @@ export interface ContainerFormat {
   version: number;
 }
 
+/** The builder hands the encoders Node's own, which is faster. */
+export type Deflate = (bytes: Uint8Array, options?: { level: 9 }) => Uint8Array;
+
 const HEADER_BYTES = 8;
 
 function aligned(offset: number): number {

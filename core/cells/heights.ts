@@ -2,7 +2,7 @@ import { deflateSync, inflateSync } from "fflate";
 import { PbfReader, PbfWriter } from "pbf";
 import { clamp, type LatLon } from "../geo/point";
 import { placeInTile, type Tile } from "../geo/tiles";
-import { type ContainerFormat, packSections, unpackSections, viewAs } from "./container";
+import { type ContainerFormat, type Deflate, packSections, unpackSections, viewAs } from "./container";
 
 const FORMAT: ContainerFormat = { magic: "TTHT", version: 1 };
 /** Rows are packed in bands, so that a close look at a cell unpacks little of it. */
@@ -22,7 +22,7 @@ export interface Lattice {
 export function encodeHeights(
   { perDegree, west, north, width, height }: Lattice,
   metres: Int16Array,
-  deflate: (bytes: Uint8Array) => Uint8Array = deflateSync,
+  deflate: Deflate = deflateSync,
 ): Uint8Array {
   const bands: Uint8Array[] = [];
   for (let top = 0; top < height; top += BAND_ROWS) {

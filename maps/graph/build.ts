@@ -38,7 +38,7 @@ interface Courses {
 function coursesOf(edges: Edge[], surroundings: Surroundings): Courses {
   const writer = new PbfWriter();
   const courses: Omit<Courses, "shapes"> = { edgeShape: [0], edgeLengthM: [], flags: [], boxes: [] };
-  for (const edge of edges) {
+  edges.forEach((edge) => {
     const line = storedLine(edge);
     const { points } = line;
     for (let i = 1; i < points.length; i++) {
@@ -49,7 +49,7 @@ function coursesOf(edges: Edge[], surroundings: Surroundings): Courses {
     courses.edgeLengthM.push(line.lengthM);
     courses.flags.push(surroundings(line, edge.trail.tags));
     courses.boxes.push(bboxOf(points));
-  }
+  });
   return { ...courses, shapes: writer.finish() };
 }
 
@@ -59,9 +59,9 @@ function indexOf(boxes: Bbox[], cell: Tile): { origin: number[]; index: Uint8Arr
   if (boxes.length === 0) return { origin, index: new Uint8Array() };
   const step = (degrees: number, axis: number): number => Math.floor((units(degrees) - origin[axis]) / INDEX_STEP);
   const index = new Flatbush(boxes.length, 16, Uint16Array);
-  for (const [north, south, east, west] of boxes) {
+  boxes.forEach(([north, south, east, west]) => {
     index.add(step(west, 0), step(south, 1), step(east, 0) + 1, step(north, 1) + 1);
-  }
+  });
   index.finish();
   return { origin, index: new Uint8Array(index.data) };
 }

@@ -1,5 +1,5 @@
 import { CELL_ZOOM, cellNumber } from "@twotrack/core/cells/sheets";
-import { cornersOf } from "@twotrack/core/geo/bbox";
+import type { Bbox } from "@twotrack/core/geo/bbox";
 import { between } from "@twotrack/core/geo/point";
 import { type Tile, tileAt, tileBbox } from "@twotrack/core/geo/tiles";
 import { sumOf } from "@twotrack/core/work/collections";
@@ -40,8 +40,7 @@ function* crossingsOf(from: TrailNode, to: TrailNode, first: Tile, last: Tile): 
   }
 }
 
-function runsInside({ nodes, bbox }: Trail, cell: number): Vertex[][] {
-  if (cornersOf(bbox).every((corner) => cellNumber(tileAt(corner, CELL_ZOOM)) === cell)) return [nodes];
+function runsInside({ nodes }: Trail, cell: number): Vertex[][] {
   const runs: Vertex[][] = [[]];
   const tiles = nodes.map((node) => tileAt(node, CELL_ZOOM));
   nodes.forEach((node, i) => {
@@ -56,30 +55,36 @@ function runsInside({ nodes, bbox }: Trail, cell: number): Vertex[][] {
   return runs.filter((run) => run.length > 1);
 }
 
+function liesWithin(inner: Bbox, outer: Bbox): boolean {
+  return inner[0] < outer[0] && inner[1] > outer[1] && inner[2] < outer[2] && inner[3] > outer[3];
+}
+
 /** The ids of the nodes that are passed more than once. Sorting finds them far sooner than counting in a Map. */
 function sharedNodes(runs: Edge[]): Set<number> {
   const ids = new Float64Array(sumOf(runs, ({ vertices }) => vertices.length));
   let count = 0;
-  for (const { vertices } of runs) {
+  runs.forEach(({ vertices }) => {
     for (const { id, neighbour } of vertices) if (neighbour === undefined) ids[count++] = id;
-  }
-  ids.subarray(0, count).sort();
-  const shared = new Set<number>();
-  for (let i = 1; i < count; i++) if (ids[i] === ids[i - 1]) shared.add(ids[i]);
-  return shared;
+  });
+  const sorted = ids.subarray(0, count).sort();
+  return new Set(sorted.filter((id, i) => i > 0 && id === sorted[i - 1]));
 }
 
 /** Cuts trails at the cell's border, at junctions, and at gates and other obstacles. */
 export function edgesInside(trails: Trail[], cell: Tile): Edge[] {
-  const runs = trails.flatMap((trail) => runsInside(trail, cellNumber(cell)).map((vertices) => ({ trail, vertices })));
+  const bbox = tileBbox(cell);
+  const runs = trails.flatMap((trail) => {
+    const inside = liesWithin(trail.bbox, bbox) ? [trail.nodes] : runsInside(trail, cellNumber(cell));
+    return inside.map((vertices) => ({ trail, vertices }));
+  });
   const shared = sharedNodes(runs);
   const edges: Edge[] = [];
-  for (const { trail, vertices } of runs) {
+  runs.forEach(({ trail, vertices }) => {
     for (let first = 0, last = 1; last < vertices.length; last++) {
       if (last < vertices.length - 1 && !shared.has(vertices[last].id) && !vertices[last].tags) continue;
       edges.push({ trail, vertices: vertices.slice(first, last + 1) });
       first = last;
     }
-  }
+  });
   return edges;
 }

@@ -67,25 +67,22 @@ function areaFeatures(element: OsmWay | OsmRelation, extract: Extract): MapFeatu
 export function featuresOf(extract: Extract): MapFeature[] {
   const { nodes, ways, relations } = extract;
   const features: MapFeature[] = [];
-  const taggedOnRoads = new Set<number>();
-  for (const way of ways.values()) {
-    const line = way.tags && classifyLine(way.tags);
-    if (line) {
-      const isRoad = line.layer === "way" && line.properties.class !== "path";
-      for (const run of nodes.runsOf(way.refs)) {
-        features.push(featureOf(way.id, line, { type: LINE, shapes: [[pathOf(run, nodes)]] }));
-        if (isRoad) for (const row of run) if (nodes.taggedAt(row)) taggedOnRoads.add(nodes.columns.ids[row]);
-      }
-    }
+  const isOnRoad = new Uint8Array(nodes.columns.ids.length);
+  function addLine(osmId: number, kind: Classified, run: Run): void {
+    features.push(featureOf(osmId, kind, { type: LINE, shapes: [[pathOf(run, nodes)]] }));
+    if (kind.layer === "way" && kind.properties.class !== "path") run.forEach((row) => (isOnRoad[row] = 1));
+  }
+
+  ways.forEach((way) => {
+    const kind = way.tags && classifyLine(way.tags);
+    if (kind) nodes.runsOf(way.refs).forEach((run) => addLine(way.id, kind, run));
     features.push(...areaFeatures(way, extract));
-  }
-  for (const node of nodes.tagged.values()) {
-    const { id, tags = {} } = node;
-    const kind = classifyNode(tags) ?? (taggedOnRoads.has(id) ? classifyObstacle(tags) : undefined);
-    if (kind) features.push(pointFeature(id, kind, node));
-  }
-  for (const relation of relations) features.push(...areaFeatures(relation, extract));
-  return features;
+  });
+  nodes.tagged.forEach(({ id, lat, lon, tags = {} }) => {
+    const kind = classifyNode(tags) ?? (isOnRoad[nodes.rowOf(id)] ? classifyObstacle(tags) : undefined);
+    if (kind) features.push(pointFeature(id, kind, { lat, lon }));
+  });
+  return features.concat(relations.flatMap((relation) => areaFeatures(relation, extract)));
 }
 
 function protectedElementsOf({ ways, relations }: Extract): (OsmWay | OsmRelation)[] {

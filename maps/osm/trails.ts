@@ -81,7 +81,7 @@ function restrictionsByRow({ relations, nodes }: Extract): Map<number, TurnRestr
   return byRow;
 }
 
-export function* trailsOf(extract: Extract): Generator<Trail> {
+export function trailsOf(extract: Extract): Trail[] {
   const { nodes, ways } = extract;
   const restrictions = restrictionsByRow(extract);
   function nodeAt(row: number): TrailNode {
@@ -90,11 +90,11 @@ export function* trailsOf(extract: Extract): Generator<Trail> {
     return { id: nodes.columns.ids[row], lat, lon, tags, restrictions: restrictions.get(row) };
   }
 
-  for (const { id, refs, tags } of ways.values()) {
-    if (!tags || !wayClassOf(tags) || tags.area === "yes" || tags.footway) continue;
-    for (const rows of nodes.runsOf(refs)) {
+  return [...ways.values()].flatMap(({ id, refs, tags }) => {
+    if (!tags || !wayClassOf(tags) || tags.area === "yes" || tags.footway) return [];
+    return nodes.runsOf(refs).map((rows) => {
       const run = rows.map(nodeAt);
-      yield { wayId: id, name: tags.name ?? tags.ref ?? "", tags: wayTagsOf(tags), nodes: run, bbox: bboxOf(run) };
-    }
-  }
+      return { wayId: id, name: tags.name ?? tags.ref ?? "", tags: wayTagsOf(tags), nodes: run, bbox: bboxOf(run) };
+    });
+  });
 }

@@ -38,8 +38,8 @@ function decodeSlice(file: Uint8Array): Slice {
 
 function byId<Element extends { id: number }>(lists: Element[][]): Map<number, Element> {
   const elements = new Map<number, Element>();
-  for (const element of ([] as Element[]).concat(...lists).sort((a, b) => a.id - b.id))
-    elements.set(element.id, element);
+  const all = ([] as Element[]).concat(...lists);
+  all.sort((a, b) => a.id - b.id).forEach((element) => elements.set(element.id, element));
   return elements;
 }
 

@@ -47,8 +47,8 @@ function locator({ nodes, ways }: Extract): (way: OsmWay) => Located {
   let end = 0;
   return (way) => {
     const start = end;
-    for (const ref of way.refs) {
-      const row = nodes.rowOf(ref);
+    for (let i = 0; i < way.refs.length; i++) {
+      const row = nodes.rowOf(way.refs[i]);
       if (row >= 0) all[end++] = row;
     }
     return { way, rows: all.subarray(start, end) };
@@ -87,10 +87,12 @@ function shareOut(extract: Extract): Share[] {
   const shares = new Map<number, Share>();
   const shareOf = (cell: Tile): Share =>
     getOrMake(shares, cellNumber(cell), () => ({ cell, inhabited: false, points: [], ways: new Set(), relations: [] }));
+  const sharesIn = (bbox: Bbox): Share[] => Array.from(tilesIn(bbox, CELL_ZOOM), shareOf);
   function reachedFrom(bbox: Bbox | undefined, label: Classified | undefined): Share[] {
     if (!bbox) return [];
-    for (const cell of tilesIn(bbox, CELL_ZOOM)) shareOf(cell).inhabited = true;
-    return [...tilesIn(widened(bbox, reachOf(label, bbox)), CELL_ZOOM)].map(shareOf);
+    const reached = sharesIn(widened(bbox, reachOf(label, bbox)));
+    for (const share of reached.length === 1 ? reached : sharesIn(bbox)) share.inhabited = true;
+    return reached;
   }
 
   for (const node of nodes.tagged.values()) {
@@ -101,15 +103,15 @@ function shareOut(extract: Extract): Share[] {
   const memberIds = new Set(relations.flatMap(wayIdsOf));
   const locatedMembers = new Map<number, Located>();
   const locate = locator(extract);
-  for (const way of ways.values()) {
+  ways.forEach((way) => {
     const { id, tags } = way;
     const isShown = tags && (wayClassOf(tags) || isArea(tags) || classifyLine(tags));
-    if (!isShown && !memberIds.has(id)) continue;
+    if (!isShown && !memberIds.has(id)) return;
     const located = locate(way);
     if (memberIds.has(id)) locatedMembers.set(id, located);
-    if (!isShown) continue;
+    if (!isShown) return;
     for (const share of reachedFrom(bboxOfWays([located], nodes), classifyMiddle(tags))) share.ways.add(located);
-  }
+  });
   for (const relation of relations) {
     const members = wayIdsOf(relation).flatMap((id) => locatedMembers.get(id) ?? []);
     for (const share of reachedFrom(bboxOfWays(members, nodes), classifyMiddle(relation.tags ?? {}))) {

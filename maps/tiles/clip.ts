@@ -70,11 +70,11 @@ function addClipped<Origin>(
 /** What lies between two values of x, or of y, in its old order. */
 export function clipped<Origin>(pieces: Piece<Origin>[], axis: Axis, start: number, end: number): Piece<Origin>[] {
   const inside: Piece<Origin>[] = [];
-  for (const piece of pieces) {
+  pieces.forEach((piece) => {
     const least = axis === X ? piece.left : piece.top;
     const most = axis === X ? piece.right : piece.bottom;
     if (least >= start && most < end) inside.push(piece);
     else if (most >= start && least < end) addClipped(inside, piece, axis, start, end);
-  }
+  });
   return inside;
 }

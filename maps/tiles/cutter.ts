@@ -32,30 +32,28 @@ function byLayer(drawables: Drawable[]): Map<LayerName, Tagged[]> {
   const known = new Map<string, Properties>();
   const shared = (tags: Properties): Properties => getOrMake(known, JSON.stringify(tags), () => tags);
   const unnamed = ({ name: _name, ...rest }: Properties): Properties => shared(rest);
-  for (const drawable of drawables) {
+  drawables.forEach((drawable) => {
     const { layer, geometry } = drawable;
     const close = shared(drawable.properties);
     const distant = layer !== "point" && "name" in close ? unnamed(close) : close;
     getOrMake(layers, layer, () => []).push({ geometry, firstZoom: firstZoomOf(drawable), close, distant });
-  }
+  });
   return layers;
 }
 
 /** Tiles that are never drawn much larger need only half the precision. */
-function halve(points: Pair[]): void {
-  for (const point of points) {
-    point[0] = (point[0] + 1) >> 1;
-    point[1] = (point[1] + 1) >> 1;
-  }
+function halve(point: Pair): void {
+  point[0] = (point[0] + 1) >> 1;
+  point[1] = (point[1] + 1) >> 1;
 }
 
 /** Features that are tagged alike become one, which the painter then styles once. */
 function merged(paths: TilePath<Tagged>[], zoom: number): Layers[string] {
   const groups = new Map<Properties, Pair[][]>();
-  for (const { feature, points } of paths) {
-    if (zoom !== FULL_DETAIL_ZOOM) halve(points);
+  paths.forEach(({ feature, points }) => {
+    if (zoom !== FULL_DETAIL_ZOOM) points.forEach(halve);
     getOrMake(groups, zoom === FULL_DETAIL_ZOOM ? feature.close : feature.distant, () => []).push(points);
-  }
+  });
   const { type } = paths[0].feature.geometry;
   const features = [...groups]
     .sort(([a], [b]) => COVER_ORDER.indexOf(a.class as string) - COVER_ORDER.indexOf(b.class as string))

@@ -49,13 +49,14 @@ function sizeOf(type: Geometry["type"], path: Path): number {
 
 function piecesOf<Feature extends Cuttable>(features: Feature[], tolerance: number): Piece<Origin<Feature>>[] {
   const pieces: Piece<Origin<Feature>>[] = [];
-  for (const feature of features) {
+  features.forEach((feature) => {
     const { type, shapes } = feature.geometry;
-    for (const shape of shapes) {
-      for (const path of shape)
-        pieces.push(pieceOf({ feature, shape, size: sizeOf(type, path) }, type === AREA, ranked(path, tolerance)));
-    }
-  }
+    shapes.forEach((shape) =>
+      shape.forEach((path) =>
+        pieces.push(pieceOf({ feature, shape, size: sizeOf(type, path) }, type === AREA, ranked(path, tolerance))),
+      ),
+    );
+  });
   return pieces;
 }
 
@@ -87,15 +88,15 @@ function pathsOn<Feature extends Cuttable>(
   const tolerance = toleranceAt(tile.z, precision);
   const paths: TilePath<Feature>[] = [];
   let lastShape: Path[] | undefined;
-  for (const { origin, isRing, points: all } of pieces) {
+  pieces.forEach(({ origin, isRing, points: all }) => {
     const { feature, shape, size } = origin;
-    if (feature.firstZoom > tile.z || size < tolerance) continue;
+    if (feature.firstZoom > tile.z || size < tolerance) return;
     const points = neededPoints(all, tile, precision.extent, tolerance);
     const isHole = shape === lastShape;
     if (isRing && windingOf(points) * (isHole ? -1 : 1) < 0) points.reverse();
     paths.push({ feature, points });
     lastShape = shape;
-  }
+  });
   return paths;
 }
 
