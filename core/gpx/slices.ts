@@ -78,9 +78,10 @@ export class SlicedXml {
   constructor(private readonly listener: XmlListener) {}
 
   write(text: string): void {
+    if (!this.pending && /^\s*[^<\s]/.test(text)) throw new AppError("gpx.notGpx");
     this.pending = this.pending ? this.pending + text : text.trimStart();
-    if (this.pending && this.pending[0] !== "<") throw new AppError("gpx.notGpx");
-    if (this.pending.length < this.retryAt) return;
+    // With no new tag there is no new place to cut, and looking for one would copy a long text over and over.
+    if (this.pending.length < this.retryAt || !text.includes("<")) return;
     const slice = this.pending.slice(0, Math.max(0, this.pending.lastIndexOf("<")));
     const nodes = parsed(`${this.reopened(slice)}<${CUT}/>`);
     const open = nodes && openAtCut(nodes);

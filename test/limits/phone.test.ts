@@ -44,6 +44,11 @@ test.each([
   await expectRefusal(() => parseGpx(past), code);
 });
 
+test("a plain text may fill a whole file", async () => {
+  const { waypoints } = await parseGpx(withinWaypoint(`<desc>${"x".repeat(2e6)}</desc>`));
+  expect(waypoints[0].desc.length).toBe(2e6);
+});
+
 test("a line that is too long to check, or for a stage, says so", async () => {
   const roundTheWorld = [0, 60, 120].map((lon) => ({ lat: 0, lon }));
   await expectRefusal(() => checkRoute(null, roundTheWorld, null, flatOut), "check.tooLong");
