@@ -4,6 +4,8 @@ import { promisify } from "node:util";
 import { createGzip, gunzip } from "node:zlib";
 import type { Response } from "express";
 
+const BATCH_CHARACTERS = 256_000;
+
 /** The JSON of `head` with a long list as its last field, piece by piece. */
 export function* withList<Item>(
   head: object,
@@ -13,18 +15,29 @@ export function* withList<Item>(
 ): Generator<string> {
   yield JSON.stringify({ ...head, [field]: [] }).slice(0, -"]}".length);
   for (const [index, item] of items.entries()) {
-    let comma = index > 0 ? "," : "";
-    for (const piece of piecesOf(item)) {
-      yield comma + piece;
-      comma = "";
-    }
+    if (index > 0) yield ",";
+    yield* piecesOf(item);
   }
   yield "]}";
 }
 
-/** Compresses the pieces of a long reply on zlib's threads. The result is small enough to keep for the next who asks. */
-export function packJson(pieces: Iterable<string>): Promise<Buffer> {
-  return buffer(Readable.from(pieces).pipe(createGzip({ chunkSize: 256 * 1024 })));
+/** Each trip to zlib's threads has a cost of its own, so short pieces go together. */
+function* batched(pieces: Iterable<string>): Generator<string> {
+  let batch = "";
+  for (const piece of pieces) {
+    batch += piece;
+    if (batch.length < BATCH_CHARACTERS) continue;
+    yield batch;
+    batch = "";
+  }
+  yield batch;
+}
+
+/** Compresses a long reply, whole or in pieces, on zlib's threads. The result is small enough to keep. */
+export function packJson(json: string | Generator<string>): Promise<Buffer> {
+  return buffer(
+    Readable.from(typeof json === "string" ? json : batched(json)).pipe(createGzip({ chunkSize: BATCH_CHARACTERS })),
+  );
 }
 
 export async function sendPacked(response: Response, packed: Buffer): Promise<void> {
