@@ -2,7 +2,7 @@ import { travel } from "@twotrack/core/geo/point";
 import { newUser } from "../support/accounts";
 import { found } from "../support/convoys";
 import type { App } from "./support/app";
-import { choose, permit } from "./support/hands";
+import { choose, hold, permit } from "./support/hands";
 import { reserveEdge, trailWith } from "./support/layers";
 import { gpxText, gpxTrack, openWithTwotrack, saveSamples } from "./support/routes";
 import { expect } from "./support/test";
@@ -76,6 +76,7 @@ tour("map, offline areas and search", async ({ app, words: { areas, common, map,
   await app.panTo({ lat: 46, lon: -24 }, 12);
   await app.tap(map.lock);
   await look("map-locked-offline");
+  await hold(app, map.unlock, () => expect(app.button(map.unlock)).toBeHidden());
 });
 
 tour("planner, routes and the check", async ({ app, server, words: { check, common, map, planner, route }, look }) => {

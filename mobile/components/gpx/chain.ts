@@ -1,6 +1,6 @@
 import { distanceM, type LatLon } from "@twotrack/core/geo/point";
 import { NOTABLE_GAP_M } from "@twotrack/core/gpx/courses";
-import { SOLID, WHITE } from "../../constants/theme";
+import { SOLID } from "../../constants/theme";
 import type { MapLine } from "../../device/types/flatMap";
 import type { GpxContents, JoinedPart, OfferedLine } from "../../services/gpx/importer";
 import type { Scene } from "../map/scene";

@@ -1,6 +1,5 @@
 import type { RouteCourse } from "@twotrack/core/contract/route";
 import { MeasuredLine } from "@twotrack/core/geo/line";
-import type { LatLon } from "@twotrack/core/geo/point";
 import { SOLID, WHITE } from "../../constants/theme";
 import type { MapLine } from "../../device/types/flatMap";
 
