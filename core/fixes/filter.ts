@@ -5,10 +5,10 @@ import { type Motion, nextMotion } from "./motion";
 const TOP_SPEED = 250 / 3.6;
 const FIXES_TO_OVERRIDE = 3;
 /** A batch that the phone delivers again is recognised for at least this many fixes. */
-const REMEMBERED_FIXES = 600;
+export const REMEMBERED_FIXES = 600;
 
-interface Seen {
-  fix: RawFix;
+/** Just enough of a fix to know it again. */
+interface Seen extends Pick<RawFix, "t" | "lat" | "lon" | "accuracy"> {
   count: number;
   earlier: Seen | null;
 }
@@ -45,7 +45,7 @@ export function canFollow(earlier: RawFix, later: RawFix): boolean {
 
 function holds(list: Seen | null, { t, lat, lon }: RawFix): boolean {
   for (let seen = list; seen; seen = seen.earlier)
-    if (seen.fix.t === t && seen.fix.lat === lat && seen.fix.lon === lon) return true;
+    if (seen.t === t && seen.lat === lat && seen.lon === lon) return true;
   return false;
 }
 
@@ -60,7 +60,7 @@ function pass({ state, passed }: FilterStep, raw: RawFix): FilterStep {
   const height = typeof ele === "number" && Number.isFinite(ele) ? ele : null;
   return {
     state: {
-      seen: { fix: raw, count: (earlier?.count ?? 0) + 1, earlier },
+      seen: { t, lat, lon, accuracy, count: (earlier?.count ?? 0) + 1, earlier },
       seenBefore: full ? state.seen : state.seenBefore,
       doubted: [],
       motion: good ? motion : state.motion,
@@ -76,7 +76,7 @@ function pass({ state, passed }: FilterStep, raw: RawFix): FilterStep {
 /** The one filter in front of recording, guidance, scoring and the convoy. */
 export function filterFix(state: FilterState, raw: RawFix): FilterStep {
   if (!isPlace(raw)) return { state, passed: [] };
-  if (!state.seen || canFollow(state.seen.fix, raw)) return pass({ state, passed: [] }, raw);
+  if (!state.seen || canFollow(state.seen, raw)) return pass({ state, passed: [] }, raw);
   const lastDoubted = state.doubted.at(-1);
   if (lastDoubted?.t === raw.t || holds(state.seen, raw) || holds(state.seenBefore, raw)) return { state, passed: [] };
   const doubted = lastDoubted && canFollow(lastDoubted, raw) ? [...state.doubted, raw] : [raw];
