@@ -41,8 +41,10 @@ export class EventSync {
   ) {
     const { run } = (this.errand = new Errand(given, () => this.refresh()));
     given.account.store.subscribe(({ token }, before) => token !== before.token && run());
-    given.areas.store.subscribe(
-      ({ sheets }, before) => Object.keys(sheets).length !== Object.keys(before.sheets).length && run(),
+    void given.areas.opened.then(() =>
+      given.areas.store.subscribe(
+        ({ sheets }, before) => Object.keys(sheets).length !== Object.keys(before.sheets).length && run(),
+      ),
     );
     given.schedule.after(AFTER_LAUNCH_MS, run);
   }
