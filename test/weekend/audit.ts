@@ -19,8 +19,8 @@ const TRAIL_GAP_M = 20 + SPEED + 2;
 /** Sets what should be there against what is. Each finding says where. */
 export class Tally {
   expected = 0;
-  readonly lost: string[] = [];
-  readonly doubled: string[] = [];
+  lost: string[] = [];
+  doubled: string[] = [];
 
   compare(where: string, expected: string[], found: string[]): void {
     const missing = new Set(expected);

@@ -1,9 +1,11 @@
+import { deserialize, serialize } from "node:v8";
 import type { Event } from "@twotrack/core/contract/event";
 import type { Route } from "@twotrack/core/contract/route";
 import type { MeasuredLine } from "@twotrack/core/geo/line";
 import type { LinePoint } from "@twotrack/core/geo/point";
 import type { Ride } from "@twotrack/mobile/services/convoy/ride";
 import { isActive } from "@twotrack/mobile/services/convoy/sos";
+import { RESERVE_FOLDER } from "@twotrack/mobile/services/storage/reserve";
 import { Disk } from "../../dev/standins/disk";
 import { mumble } from "../../dev/standins/voice";
 import { type App, killApp, launchApp } from "../support/app";
@@ -47,6 +49,11 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
     return `Car ${this.number}`;
   }
 
+  /** Half of the phones stamp a fix with the satellites' time, and the others with their own. */
+  private get fixTime(): number {
+    return this.app.phone.clock.now() - (this.number % 4 < 2 ? 0 : this.skewMs);
+  }
+
   /** Up and down the line all day. */
   placeAt(line: MeasuredLine, second: number): LinePoint {
     const drivenM = (this.number + second * SPEED) % (2 * line.lengthM);
@@ -88,13 +95,11 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
     if (this.ride.roster.leads) await this.ride.trail.go();
   }
 
-  /** Half of the phones stamp a fix with the satellites' time, and the others with their own. */
   async drive(line: MeasuredLine, second: number): Promise<void> {
     const { phone, guide, sos } = this.app;
     phone.clock.move(1000);
-    const t = phone.clock.now() - (this.number % 4 < 2 ? 0 : this.skewMs);
     const { lat, lon, ele } = this.placeAt(line, second);
-    await phone.receiver.deliver([{ lat, lon, ele, t, accuracy: 5, speed: SPEED, heading: null }]);
+    await phone.receiver.deliver([{ lat, lon, ele, t: this.fixTime, accuracy: 5, speed: SPEED, heading: null }]);
     if (!guide.state.guidance) this.faults.add(`${this.name} is no longer guided`);
     if (guide.state.guidance?.state.arrived) await guide.reverse();
     if (sos.state.inFront) await sos.putAside();
@@ -106,6 +111,24 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
     phone.onScreen.set(true);
     await events.run.finish();
     await recorder.stop();
+  }
+
+  /** Hands over the fixes of the last seconds in one batch. */
+  standStill(length: number): Promise<void> {
+    const { fixTime } = this;
+    const { lat, lon } = this.app.locator.state.fix!;
+    return this.app.phone.receiver.deliver(
+      Array.from({ length }, (_, second) => ({ lat, lon, t: fixTime - 1000 * (length - 1 - second), accuracy: 5 })),
+    );
+  }
+
+  /** Into a buffer, which lies outside the heap. Returns what unpacks it. The reserve is large and never grows. */
+  packDisk(): () => void {
+    const { entries } = this.app.phone.disk;
+    const packed = serialize([...entries].filter(([key]) => !key.startsWith(RESERVE_FOLDER) && entries.delete(key)));
+    return () => {
+      for (const [key, entry] of deserialize(packed)) entries.set(key, entry);
+    };
   }
 
   async talk(): Promise<void> {

@@ -98,6 +98,10 @@ export class Party implements World {
     for (const driver of this.drivers) await driver.makeCamp();
   }
 
+  async standStill(seconds: number): Promise<void> {
+    for (const driver of this.drivers) await driver.standStill(seconds);
+  }
+
   /** Resolves to whether all that was waiting has reached everyone. */
   async rest(ms: number, nodeUrls: string[]): Promise<boolean> {
     const { drivers } = this;
@@ -122,14 +126,11 @@ export class Party implements World {
   /** Resolves to the size of the heap. */
   turnIn(): Promise<number> {
     auditTrail(this.trails, this.drivers);
-    // Each file is made one piece, so that what is on the disks lies outside the heap.
-    for (const { disk } of this.drivers.map(({ app }) => app.phone))
-      for (const [path, entry] of disk.entries) if (typeof entry !== "string") disk.bytesOf(path);
     return this.heapBytes();
   }
 
   heapBytes(): Promise<number> {
-    return heapBytes();
+    return heapBytes(this.drivers.filter(({ app }) => app).map((driver) => () => driver.packDisk()));
   }
 
   async audit(): Promise<Findings> {

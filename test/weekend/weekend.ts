@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { REMEMBERED_FIXES } from "@twotrack/core/fixes/filter";
 import { DAY_MS } from "@twotrack/core/premium/limits";
 import { sumOf } from "@twotrack/core/work/collections";
 import type { DevMaps } from "../../dev/server/devMaps";
@@ -14,6 +15,8 @@ const LEEWAY_STEPS = 2;
 const SERVER_TROUBLE_EVERY_S = 2 * 3600;
 const DATABASE_DOWN_STEPS = 8;
 const DATABASE_STARTING_STEPS = 4;
+/** Fills every phone's filter, so that the first evening of a short weekend is as warm as the second. */
+const PARKED_S = 2 * REMEMBERED_FIXES;
 /** In real time. It runs out only when something has been lost. */
 const EVENING_PATIENCE_MS = 45_000;
 /** News that no request waits for may still be on its way when all first seems level. */
@@ -113,6 +116,8 @@ class Weekend {
   /** In camp there is a signal, and time for all that is waiting to arrive. */
   private async spendEvening(): Promise<void> {
     await this.parties.all("makeCamp");
+    await this.rest(PARKED_S * 1000);
+    await this.parties.all("standStill", PARKED_S);
     const giveUpAt = Date.now() + EVENING_PATIENCE_MS;
     for (let levelFor = 0; levelFor < LEVEL_STEPS && Date.now() < giveUpAt; await sleep(50))
       levelFor = (await this.rest(STEP_S * 1000)).every(Boolean) ? levelFor + 1 : 0;
