@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SHADOW } from "../../constants/theme";
@@ -54,6 +54,11 @@ export function MapSheet({ summary, details, tallest, isOpen, onOpen, onRest }: 
   const [detailsHeight, setDetailsHeight] = useState(Infinity);
   const restOf = (height: number): number => Math.min(Math.round(height) + HANDLE_HEIGHT, tallest - 1);
   const rest = restOf(summaryHeight);
+  const hasDetails = Boolean(details);
+  // The sheet stays at a snap point that has been taken away.
+  useEffect(() => {
+    if (!hasDetails) sheet.current?.collapse();
+  }, [hasDetails, rest]);
 
   function revealDetails(): void {
     if (tallest - rest < LEAST_GAIN) scroller.current?.scrollTo({ y: summaryHeight });
