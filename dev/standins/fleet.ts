@@ -54,9 +54,9 @@ export class Fleet {
   }
 
   /** Lends a phone that is no companion, and is switched off afterwards. */
-  async withSparePhone<Result>(use: (spare: Services) => Promise<Result>): Promise<Result> {
+  async withSparePhone<Result>(job: (spare: Services) => Promise<Result>): Promise<Result> {
     const spare = await this.phoneOn(new Disk());
-    return use(spare).finally(() => spare.phone.clock.stop());
+    return job(spare).finally(() => spare.phone.clock.stop());
   }
 
   setOff(): void {

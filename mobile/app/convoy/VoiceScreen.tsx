@@ -32,6 +32,7 @@ function Messages({ ride: { radio, roster } }: RideProps): ReactNode {
   const wording = useWords();
   const { notes, playing } = useWatch(radio);
   const now = useWatch(roster, (state) => state.now);
+  const anyUnsent = useWatch(useServices().outbox, ({ items }) => items.some(({ kind }) => kind === VOICE_KIND));
   const { t } = wording;
   const show = (note: VoiceNote): ReactNode => (
     <Card>
@@ -55,8 +56,12 @@ function Messages({ ride: { radio, roster } }: RideProps): ReactNode {
         items={[...notes].reverse()}
         keyOf={({ id }) => id}
         show={show}
-        above={<Unsent />}
-        empty={<EmptyState icon="mic" title={t("convoy.voice.empty")} hint={t("convoy.voice.emptyHint")} />}
+        above={anyUnsent && <Unsent />}
+        empty={
+          anyUnsent ? undefined : (
+            <EmptyState icon="mic" title={t("convoy.voice.empty")} hint={t("convoy.voice.emptyHint")} />
+          )
+        }
       />
       <View style={styles.foot}>
         <ConvoyNews />

@@ -11,7 +11,7 @@ import { WithDocument } from "../../components/events/WithEvent";
 import { MapStage } from "../../components/map/MapStage";
 import { MapTitle } from "../../components/map/MapTitle";
 import type { Scene } from "../../components/map/scene";
-import { RoundButton } from "../../components/ui";
+import { Button, RoundButton } from "../../components/ui";
 import { SOLID } from "../../constants/theme";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
@@ -57,6 +57,7 @@ function Editor({ id, plan, unpublished }: { id: string; plan: EventPlan; unpubl
   );
 
   function askDiscard(): void {
+    setDescribing(false);
     const choices = [
       { label: t("common.delete"), danger: true, act: () => drafts.discard(id).then(navigation.goBack) },
     ];
@@ -74,17 +75,7 @@ function Editor({ id, plan, unpublished }: { id: string; plan: EventPlan; unpubl
         }
         leftButtons={
           !drawing && (
-            <>
-              <RoundButton icon="calendar" label={t("events.details.title")} onPress={() => setDescribing(true)} />
-              {unpublished && (
-                <RoundButton
-                  icon="trash-outline"
-                  tone="danger"
-                  label={t("events.editor.discard")}
-                  onPress={askDiscard}
-                />
-              )}
-            </>
+            <RoundButton icon="options" label={t("events.details.title")} onPress={() => setDescribing(true)} />
           )
         }
         sheet={
@@ -101,6 +92,11 @@ function Editor({ id, plan, unpublished }: { id: string; plan: EventPlan; unpubl
         <DetailsDialog
           title={t("events.details.title")}
           details={plan}
+          below={
+            unpublished && (
+              <Button kind="quiet" icon="trash-outline" label={t("events.editor.discard")} onPress={askDiscard} />
+            )
+          }
           act={(details) => drafts.describe(id, details)}
           onClose={() => setDescribing(false)}
         />

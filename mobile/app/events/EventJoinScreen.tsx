@@ -16,13 +16,13 @@ import { useLoaded } from "../../hooks/useLoaded";
 import { useWords } from "../../hooks/useWords";
 import { eventTimes } from "../../services/events/phrases";
 
-function CodeCard({ onCode }: { onCode: (code: string) => void }): ReactNode {
+function CodeCard({ initial, onCode }: { initial: string; onCode: (code: string) => void }): ReactNode {
   const { t } = useWords();
   const [scanning, setScanning] = useState(false);
   const form = useForm({
     code: {
       label: t("events.join.code"),
-      initial: "",
+      initial,
       autoCapitalize: "characters",
       autoCorrect: false,
       error: t("events.join.codeNeeded"),
@@ -68,7 +68,7 @@ function RegistrationCard({ code, invitation }: { code: string; invitation: Even
     const typed = form.values();
     if (!typed) return;
     const id = await events.sync.register(code, { ...typed, categoryId });
-    navigation.dispatch(StackActions.replace("Event", { id }));
+    navigation.dispatch(StackActions.popTo("Event", { id }));
     device.notifications.ask().catch(faults.report);
   }
 
@@ -113,7 +113,11 @@ export function EventJoinScreen({ route: { params } }: StaticScreenProps<{ code?
   }
   return (
     <Page title={t("events.join.title")}>
-      {code && invitation ? <RegistrationCard code={code} invitation={invitation} /> : <CodeCard onCode={look} />}
+      {code && invitation ? (
+        <RegistrationCard code={code} invitation={invitation} />
+      ) : (
+        <CodeCard initial={code ?? ""} onCode={look} />
+      )}
       {problem && <Failure problem={problem} />}
       {code && !invitation && !problem ? <Loading /> : null}
     </Page>

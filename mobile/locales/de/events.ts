@@ -289,7 +289,7 @@ export const events: typeof en.events = {
     results: "Die Ergebnisse",
     live: "Live",
     stored: "Aktualisiert {{ago}}",
-    desk: "Auf diesem Handy gewertet. Letzter Abgleich {{ago}}.",
+    desk: "Auf diesem Handy gewertet · Abgleich {{ago}}",
     offlineHint: "Die Rangliste erscheint, sobald du Empfang hast.",
     checkpoints_one: "{{count}} Checkpoint",
     checkpoints_other: "{{count}} Checkpoints",

@@ -38,7 +38,7 @@ export const convoy = {
   follow: "Follow leader",
   noTrailYet: "The leader has not set off yet.",
   outOfTouch: "No connection to the convoy",
-  unlocated: "Allow location to be seen",
+  unlocated: "Allow location",
   keepScreenOn: "Keep the screen on",
   backgroundRefused: "Your position stops, and an SOS may not reach you, when the screen locks.",
   notificationsRefused: "Notifications are off, so an SOS won't show on a locked screen.",

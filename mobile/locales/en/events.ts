@@ -286,7 +286,7 @@ export const events = {
     results: "The results",
     live: "Live",
     stored: "Updated {{ago}}",
-    desk: "Ranked on this phone. Synced {{ago}}.",
+    desk: "Ranked on this phone · Synced {{ago}}",
     offlineHint: "The standings appear once you have a signal.",
     checkpoints_one: "{{count}} checkpoint",
     checkpoints_other: "{{count}} checkpoints",

@@ -39,6 +39,8 @@ interface DetailsDialogProps {
   title: string;
   details: EventDetails;
   act: (details: EventDetails) => unknown;
+  /** Further buttons. */
+  below?: ReactNode;
   onClose: () => void;
 }
 
