@@ -1,5 +1,6 @@
 import { travel } from "@twotrack/core/geo/point";
 import type { App } from "./support/app";
+import { permit } from "./support/hands";
 import { expect, test } from "./support/test";
 
 async function openTool(app: App, name: RegExp) {
@@ -123,15 +124,10 @@ test("a paired adapter feeds the gauges and Navigation, and overheating sounds t
 });
 
 test("the peak finder labels a peak where the camera points, and follows a drag", async ({ app, page }) => {
-  const allowCamera = (answer: string) =>
-    page.evaluate((answer) => {
-      const { phone } = window.simulator;
-      phone.inSettings(() => phone.camera.allowed.set(answer));
-    }, answer);
-  await allowCamera("refused");
+  await permit(app, "refused", "camera");
   await openTool(app, /^Peak Finder/);
   await expect(app.button("Open Settings")).toBeVisible();
-  await allowCamera("granted");
+  await permit(app, "granted", "camera");
   await expect(app.text(/\d+ peaks? in sight/)).toBeVisible();
 
   const name = await page.evaluate(() => {
