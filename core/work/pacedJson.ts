@@ -1,4 +1,4 @@
-import { strFromU8, strToU8 } from "fflate";
+import { strFromU8 } from "fflate";
 import type { Pace } from "./pace";
 import { isBulky, runsOf } from "./runs";
 
@@ -28,14 +28,14 @@ function* linesOf(value: object, lead: string): Generator<string> {
   yield isList ? "]" : "}";
 }
 
-export async function writeJson(value: object, pace: Pace): Promise<Uint8Array> {
-  if (!isBulky(value)) return strToU8(JSON.stringify(value));
+export async function writeJson(value: object, pace: Pace): Promise<string> {
+  if (!isBulky(value)) return JSON.stringify(value);
   const lines: string[] = [];
   for (const line of linesOf(value, "")) {
     lines.push(line);
     await pace();
   }
-  return strToU8(lines.join("\n"));
+  return lines.join("\n");
 }
 
 /** Returns the members that the text held. */

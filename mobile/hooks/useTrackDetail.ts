@@ -7,6 +7,7 @@ import { casedTrackLines, waypointMarkers } from "../components/recording/trackS
 import { SOLID } from "../constants/theme";
 import { useServices } from "../contexts/ServicesContext";
 import type { MapLine } from "../device/types/flatMap";
+import { apart } from "../services/base/pacing";
 import type { Viewpoint } from "../services/maps/viewpoint";
 import { type Loaded, useLoaded } from "./useLoaded";
 import { useViewpoint } from "./useViewpoint";
@@ -33,13 +34,16 @@ function drawn(track: Track): { track: Track; lines: MapLine[]; samples: Recorde
 }
 
 export function useTrackDetail(id: string): TrackDetail {
-  const { tracks } = useServices();
+  const { tracks, device } = useServices();
   const { t } = useWords();
   const viewpoint = useViewpoint();
   const [cursor, onCursor] = useState(0);
   const listed = useWatch(tracks, (state) => state.tracks?.find((track) => track.id === id));
   const { value, ...loading } = useLoaded(
-    useCallback(() => tracks.list().then(async () => drawn(await tracks.get(id))), [tracks, id]),
+    useCallback(async () => {
+      const track = await tracks.list().then(() => tracks.get(id));
+      return apart(device.clock, track.points, () => drawn(track));
+    }, [tracks, device, id]),
   );
   useEffect(() => {
     if (value?.samples.length) viewpoint.fit(bboxOf(value.samples));

@@ -2,7 +2,6 @@ import { AppError, type Problem, problemOf } from "@twotrack/core/contract/error
 import type { GpxDocument } from "@twotrack/core/gpx/document";
 import { checkGpxSize, isConvertible, readGpx, type ReadOptions } from "@twotrack/core/gpx/read";
 import { writeGpx } from "@twotrack/core/gpx/write";
-import { strToU8 } from "fflate";
 import type { PickedFile } from "../../device/types/exchange";
 import type { BaseServices } from "../base";
 import { paceOn } from "../base/pacing";
@@ -45,10 +44,9 @@ export class GpxFiles {
   }
 
   async share(name: string, document: Partial<GpxDocument>): Promise<void> {
-    const { files, sharing, clock } = this.base.device;
+    const { sharing, clock } = this.base.device;
     const path = `${EXPORTS}/${fileNameFor(name)}`;
-    const bytes = strToU8(await writeGpx({ name, ...document }, paceOn(clock)));
-    await this.base.records.writing(() => files.write(path, bytes));
+    await this.base.records.writeText(path, await writeGpx({ name, ...document }, paceOn(clock)));
     await sharing.file(path, "application/gpx+xml");
   }
 }

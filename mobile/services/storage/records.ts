@@ -1,6 +1,7 @@
 import { AppError } from "@twotrack/core/contract/error";
 import { checkPaced } from "@twotrack/core/work/pacedCheck";
 import { readJson, writeJson } from "@twotrack/core/work/pacedJson";
+import { strToU8 } from "fflate";
 import pLimit from "p-limit";
 import { z } from "zod";
 import type { Device } from "../../device/device";
@@ -19,6 +20,7 @@ const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown()
 const NEARLY_FULL_BYTES = 20e6;
 /** Android can't read a row of over 2 MB back, and a character takes up to three bytes. */
 const MOST_CHARACTERS = 650_000;
+const WRITE_CHARACTERS_AT_ONCE = 250_000;
 const READ_AT_ONCE = 200;
 
 function sealed<Value>({ upgrades = [] }: RecordKind<Value>, data: Value): object {
@@ -83,14 +85,27 @@ export class Records {
   async putFile<Value>(kind: RecordKind<Value>, value: Value): Promise<string> {
     const { files, crypto, clock } = this.device;
     const path = `${kind.name}/${crypto.uuid()}.json`;
-    const bytes = await writeJson(sealed(kind, value), paceOn(clock));
+    const text = await writeJson(sealed(kind, value), paceOn(clock));
     try {
-      await this.writing(() => files.write(path, bytes));
+      await this.writeText(path, text);
     } catch (error) {
       await files.remove(path);
       throw error;
     }
     return path;
+  }
+
+  /** Some lines at a time, because a phone writes on the thread that draws the screen. */
+  writeText(path: string, text: string): Promise<void> {
+    const { files, clock } = this.device;
+    const pace = paceOn(clock);
+    return this.writing(async () => {
+      for (let start = 0, end = 0; start < text.length; start = end) {
+        end = text.indexOf("\n", start + WRITE_CHARACTERS_AT_ONCE) + 1 || text.length;
+        await files[start === 0 ? "write" : "append"](path, strToU8(text.slice(start, end)));
+        if (end < text.length) await pace();
+      }
+    });
   }
 
   async getFile<Value>(kind: RecordKind<Value>, path: string): Promise<Value> {

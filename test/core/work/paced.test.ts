@@ -28,8 +28,8 @@ test("any value is written as JSON.stringify has it, but for line breaks, and is
   await fc.assert(
     fc.asyncProperty(within(within(bulky)), async (data) => {
       const plain = JSON.stringify({ data });
-      const bytes = await writeJson({ data }, flatOut);
-      expect(Buffer.from(bytes).toString().replaceAll("\n", "")).toBe(plain);
+      const bytes = Buffer.from(await writeJson({ data }, flatOut));
+      expect(bytes.toString().replaceAll("\n", "")).toBe(plain);
       for (const stored of [bytes, Buffer.from(plain)])
         expect(JSON.stringify(await readJson(stored, flatOut))).toBe(plain);
     }),
@@ -38,7 +38,7 @@ test("any value is written as JSON.stringify has it, but for line breaks, and is
 });
 
 test("a file that is cut short anywhere is refused", async () => {
-  const bytes = await writeJson({ geometry: course.geometry.slice(0, 2000) }, flatOut);
+  const bytes = Buffer.from(await writeJson({ geometry: course.geometry.slice(0, 2000) }, flatOut));
   const lineEnds = [...bytes.keys()].filter((index) => bytes[index] === 10);
   for (const end of [0, ...lineEnds.flatMap((index) => [index - 1, index, index + 1])])
     await expect(readJson(bytes.subarray(0, end), flatOut)).rejects.toThrow();
@@ -46,7 +46,7 @@ test("a file that is cut short anywhere is refused", async () => {
 
 test("a long route is written, read and checked with a pause at least every 1,000 points", async () => {
   const [writing, reading, checking] = [vi.fn(), vi.fn(), vi.fn()];
-  const read = await readJson(await writeJson(course, writing), reading);
+  const read = await readJson(Buffer.from(await writeJson(course, writing)), reading);
   expect(await checkPaced(routeCourseSchema, read, checking)).toEqual(routeCourseSchema.parse(course));
   for (const { mock } of [writing, reading, checking]) expect(mock.calls.length).toBeGreaterThan(20);
 });
