@@ -1,5 +1,4 @@
-import { BaseNavigationContainer } from "@react-navigation/native";
-import { act, cleanup, render, screen } from "@testing-library/react-native/pure";
+import { cleanup, screen } from "@testing-library/react-native/pure";
 import { travel } from "@twotrack/core/geo/point";
 import * as screens from "@twotrack/mobile/app/screens";
 import type { Services } from "@twotrack/mobile/services";
@@ -10,62 +9,25 @@ import { deliver } from "./modules/location";
 import { strangers } from "./modules/networking";
 import { questions } from "./modules/permissions";
 import { setNetwork } from "./modules/system";
-import { fixesOn, prepareOuting, setOff, startApp } from "./support/app";
+import { fixesOn, prepareOuting, setOff } from "./support/app";
+import { open, settle, showApp } from "./support/screens";
 import { nativeViews } from "./support/views";
-import { eventually, pause } from "./support/waiting";
+import { eventually } from "./support/waiting";
 
-const frame = { x: 0, y: 0, width: 390, height: 844 };
-/** What a native view reports once it is mounted. */
-const FIRST_EVENTS = {
-  onInsetsChange: () => ({ frame, insets: { top: 47, right: 0, bottom: 34, left: 0 } }),
-  onLayout: ({ style }) => ({ layout: { ...frame, height: style?.flex ? frame.height : 120 } }),
-  onMapReady: () => ({}),
-};
 const TABS = ["Map", "Routes", "Convoy", "Events", "More"];
 const NEED_A_FILE = ["GpxImport", "JoinTracks"];
 const SEGMENT = '<trkseg><trkpt lat="44.5" lon="-24.6"/><trkpt lat="44.51" lon="-24.6"/></trkseg>';
 const GPX = `<?xml version="1.0" encoding="ISO-8859-1"?><gpx>${`<trk><name>Höhenweg</name>${SEGMENT}</trk>`.repeat(2)}</gpx>`;
 
 const errors = jest.spyOn(console, "error");
-const greeted = new WeakSet();
 let app: Services;
-let Root;
-
-function settle() {
-  return act(async () => {
-    for (const view of nativeViews(/./).filter((view) => !greeted.has(view))) {
-      greeted.add(view);
-      for (const [name, event] of Object.entries(FIRST_EVENTS))
-        view.props[name]?.({ nativeEvent: event(view.props), persist() {} });
-    }
-    await pause(10);
-  });
-}
-
-async function open(route: { name: string; params?: object }, { onTop = false } = {}) {
-  const navigation = screen.UNSAFE_getByType(BaseNavigationContainer).props.ref.current;
-  await act(async () =>
-    onTop ? navigation.navigate(route.name, route.params) : navigation.reset({ routes: [route] }),
-  );
-  await settle();
-  await eventually(() => {
-    expect(nativeViews(/./).filter((view) => !greeted.has(view)).length).toBe(0);
-    expect(nativeViews(/ActivityIndicator/).length).toBe(0);
-  }, settle);
-  expect(nativeViews(/^Text$/).length).toBeGreaterThan(1);
-  return navigation.getCurrentRoute().name;
-}
 
 async function opensTab(name: string) {
   expect(await open({ name: "Tabs", params: { screen: name } })).toBe(name);
 }
 
 beforeAll(async () => {
-  // Services change the screens at any time, not only inside `act`.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  ({ app, Root } = await startApp());
-  render(<Root />);
-  await eventually(() => screen.getByRole("tab", { name: "Map" }), settle);
+  app = await showApp();
 });
 
 afterEach(() => {
