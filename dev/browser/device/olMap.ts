@@ -1,3 +1,4 @@
+import { toBase64 } from "@exodus/bytes/base64.js";
 import { type Camera, MAX_ZOOM, MIN_ZOOM } from "@twotrack/core/geo/camera";
 import { type LatLon, RADIANS } from "@twotrack/core/geo/point";
 import { getOrMake } from "@twotrack/core/work/collections";
@@ -72,7 +73,6 @@ export class OlMap {
 
   dispose(): void {
     this.map.setTarget(undefined);
-    this.imageUrls.forEach((url) => URL.revokeObjectURL(url));
   }
 
   private reportView(): void {
@@ -120,8 +120,10 @@ export class OlMap {
       // One that was dragged may have to go back to where it was.
       if (overlay.get("look") === look && !draggable) return;
       overlay.set("look", look, true);
-      const url = getOrMake(this.imageUrls, imageUri, () =>
-        URL.createObjectURL(new Blob([new Uint8Array(this.disk.bytesOf(imageUri) ?? [])])),
+      const url = getOrMake(
+        this.imageUrls,
+        imageUri,
+        () => `data:image/png;base64,${toBase64(this.disk.bytesOf(imageUri) ?? new Uint8Array())}`,
       );
       if (image.src !== url) image.src = url;
       Object.assign(image, { alt: label, ...size });
