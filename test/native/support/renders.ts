@@ -20,6 +20,7 @@ globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
 /** Every render of a component during the work, with the screen that it is part of. */
 export async function rendersDuring(work: () => Promise<unknown>) {
   const renders = (noted = []);
-  await work().finally(() => (noted = undefined));
+  await work();
+  noted = undefined;
   return renders;
 }
