@@ -57,12 +57,17 @@ export class Frame {
     const top = (-margin - y) / scale;
     const right = (this.pixels + margin - x) / scale;
     const bottom = (this.pixels + margin - y) / scale;
-    const inView = (part: Part): boolean =>
-      part.left <= right && part.right >= left && part.top <= bottom && part.bottom >= top;
     const shown: Shown[] = [];
-    for (const { feature, look } of styled) {
-      const parts = feature.parts.filter(inView);
-      if (parts.length > 0) shown.push({ feature, look, parts });
+    // With no JIT, a call for each part would be a tenth of painting close up.
+    for (let index = 0; index < styled.length; index++) {
+      const { feature, look, parts } = styled[index];
+      let inView: Part[] | undefined;
+      for (let at = 0; at < parts.length; at++) {
+        const part = parts[at];
+        if (part.left <= right && part.right >= left && part.top <= bottom && part.bottom >= top)
+          (inView ??= []).push(part);
+      }
+      if (inView) shown.push({ feature, look, parts: inView });
     }
     return shown;
   }

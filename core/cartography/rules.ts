@@ -52,6 +52,10 @@ function evaluatorsOf(layer: LayerSpecification): Record<string, Evaluator> {
   const evaluators: Record<string, Evaluator> = {};
   for (const group of ["layout", "paint"] as const) {
     for (const [name, value] of Object.entries(layer[group] ?? {})) {
+      if (typeof value !== "object") {
+        evaluators[name] = () => value;
+        continue;
+      }
       const specification = reference[`${group}_${layer.type}`][name];
       const expression = normalizePropertyExpression(value, name, specification);
       const isText = ["color", "formatted", "resolvedImage"].includes(specification.type);
