@@ -176,10 +176,6 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
     this.skewMs = skewMs;
   }
 
-  switchOff(): void {
-    if (this.app) killApp(this.app.phone);
-  }
-
   /** If the disk was full, whatever filled it has also taken the room that the app had made. */
   async kill(): Promise<void> {
     const hasSignal = this.app.phone.signal.current();
