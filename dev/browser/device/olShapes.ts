@@ -1,59 +1,94 @@
 import type { LatLon } from "@twotrack/core/geo/point";
 import { getOrMake } from "@twotrack/core/work/collections";
 import type { FlatMapProps, MapLine, MapPolygon } from "@twotrack/mobile/device/types/flatMap";
-import Feature from "ol/Feature";
-import LineString from "ol/geom/LineString";
-import Polygon from "ol/geom/Polygon";
-import VectorLayer from "ol/layer/Vector";
-import VectorSource from "ol/source/Vector";
-import { Fill, Stroke, Style } from "ol/style";
+import Layer from "ol/layer/Layer";
 import { project } from "./projection";
 
 type Shape = MapLine | MapPolygon;
 
-function geometryOf({ points, ...look }: Shape): Polygon | LineString {
-  return "fill" in look ? new Polygon([[...points, points[0]].map(project)]) : new LineString(points.map(project));
+/** A path counts steps from its own first point, since SVG keeps too few digits for the whole world. */
+interface Outline {
+  origin: number[];
+  steps: string;
 }
 
-function styleOf(shape: Shape, zIndex: number): Style {
-  if ("fill" in shape)
-    return new Style({ fill: new Fill({ color: shape.fill }), stroke: new Stroke({ color: shape.outline, width: 2 }) });
+const STEPS_PER_METRE = 20;
+
+function element(name: string): SVGElement {
+  return document.createElementNS("http://www.w3.org/2000/svg", name);
+}
+
+function onScreen(points: number): string {
+  return `calc(var(--steps) * ${points}px)`;
+}
+
+function styleOf(shape: Shape): Partial<CSSStyleDeclaration> {
+  if ("fill" in shape) return { fill: shape.fill, stroke: shape.outline, strokeWidth: onScreen(2) };
   const { color, width, dash } = shape;
-  return new Style({
-    zIndex,
-    stroke: new Stroke({
-      color,
-      width,
-      lineDash: dash?.map((widths) => widths * width),
-      lineCap: dash ? "butt" : "round",
-    }),
-  });
+  return {
+    fill: "none",
+    stroke: color,
+    strokeWidth: onScreen(width),
+    strokeLinecap: dash ? "butt" : "round",
+    strokeDasharray: dash?.map((widths) => onScreen(widths * width)).join() ?? "none",
+  };
 }
 
-/** The lines and polygons. As on a phone, one is built again only when its points have changed. */
+function outlineOf(points: readonly LatLon[]): Outline {
+  const places = points.map(project);
+  const [left, top] = places[0] ?? [0, 0];
+  const steps = places.map(
+    ([x, y]) => `${Math.round(STEPS_PER_METRE * (x - left))} ${Math.round(STEPS_PER_METRE * (y - top))}`,
+  );
+  return { origin: [left, top], steps: steps.join("L") };
+}
+
+/**
+ * The lines and polygons, as SVG. The browser paints that on other threads than the app's, as a phone's map does, where
+ * OpenLayers' own vector layer would paint on the app's.
+ */
 export class OlShapes {
-  private readonly source = new VectorSource({ wrapX: false });
-  readonly layer = new VectorLayer({
-    className: "shapes",
-    source: this.source,
-    updateWhileAnimating: true,
-    updateWhileInteracting: true,
-  });
-  private readonly shown = new Map<string, { feature: Feature; points?: readonly LatLon[] }>();
+  private readonly svg = element("svg");
+  private readonly shown = new Map<string, { path: SVGElement; outline?: Outline }>();
+  /** A line and its casing share one. */
+  private readonly outlines = new WeakMap<readonly LatLon[], Outline>();
+  readonly layer: Layer;
+
+  constructor() {
+    const frame = Object.assign(document.createElement("div"), { ariaHidden: "true" });
+    frame.append(this.svg);
+    this.svg.style.cssText =
+      "position: absolute; width: 100%; height: 100%; stroke-linejoin: round; pointer-events: none";
+    this.layer = new Layer({
+      render: ({ coordinateToPixelTransform, viewState }) => {
+        this.svg.style.setProperty("--steps", String(viewState.resolution * STEPS_PER_METRE));
+        const toPixels = new DOMMatrix(coordinateToPixelTransform);
+        for (const { path, outline } of this.shown.values())
+          path.setAttribute(
+            "transform",
+            String(toPixels.translate(...(outline?.origin ?? [])).scale(1 / STEPS_PER_METRE)),
+          );
+        return frame;
+      },
+    });
+  }
 
   show({ polygons, lines }: FlatMapProps): void {
-    const gone = new Map(this.shown);
-    [...polygons, ...lines].forEach((shape, index) => {
+    const gone = new Set(this.shown.keys());
+    const paths = [...polygons, ...lines].map((shape) => {
       const key = `${"fill" in shape} ${shape.id}`;
-      const drawn = getOrMake(this.shown, key, () => ({ feature: new Feature() }));
-      if (drawn.points !== shape.points) drawn.feature.setGeometry(geometryOf(shape));
-      drawn.points = shape.points;
-      drawn.feature.setStyle(styleOf(shape, index + 1));
-      if (!gone.delete(key)) this.source.addFeature(drawn.feature);
+      const drawn = getOrMake(this.shown, key, () => ({ path: element("path") }));
+      const outline = getOrMake(this.outlines, shape.points, () => outlineOf(shape.points));
+      if (drawn.outline !== outline)
+        drawn.path.setAttribute("d", outline.steps && `M${outline.steps}${"fill" in shape ? "Z" : ""}`);
+      drawn.outline = outline;
+      Object.assign(drawn.path.style, styleOf(shape));
+      gone.delete(key);
+      return drawn.path;
     });
-    for (const [key, { feature }] of gone) {
-      this.source.removeFeature(feature);
-      this.shown.delete(key);
-    }
+    for (const key of gone) this.shown.delete(key);
+    if (gone.size > 0 || paths.some((path, index) => path !== this.svg.children[index]))
+      this.svg.replaceChildren(...paths);
+    this.layer.changed();
   }
 }
