@@ -10,6 +10,7 @@ import { expectedPhotoBytes } from "./photoShelf";
 import { sizeOf } from "./shelf";
 
 const AREA = { name: "area", schema: storedAreaSchema };
+const AFTER_LAUNCH_MS = 2000;
 /** A country comes in thousands of pieces, which are not each worth a render. */
 const PROGRESS_STEP = 0.002;
 
@@ -26,10 +27,10 @@ export interface AreasState {
 
 /** The driver's offline areas, and the queue that downloads them one at a time. */
 export class Areas extends Observable<AreasState> {
-  /** The manifests grow with what is stored, so the app starts without waiting for them. */
+  /** The manifests grow with what is stored, so they are read when first `needed`, or else soon after the start. */
   readonly opened: Promise<void>;
-  /** Downloads and deletions take turns, since they may be about the same files. */
-  private readonly inTurn = pLimit(1);
+  private readonly turns = pLimit(1);
+  private openNow?: () => void;
   private running?: { id: string; abort: AbortController };
 
   private constructor(
@@ -40,13 +41,20 @@ export class Areas extends Observable<AreasState> {
   ) {
     super({ areas: [], sheets: {}, freed: 0 });
     this.show(stored.map((area) => (area.status === "downloading" ? { ...area, status: "queued" } : area)));
-    this.opened = this.inTurn(() => this.loadManifests());
+    const due = new Promise<void>((resolve) => (this.openNow = resolve));
+    this.opened = this.turns(() => due.then(() => this.loadManifests()));
     link.store.subscribe(({ waitsFor }) => (waitsFor === "wifi" ? this.running?.abort.abort() : this.work()));
-    this.work();
+    if (stored.length > 0 && base.device.onScreen.current()) base.schedule.after(AFTER_LAUNCH_MS, () => this.work());
+    else this.work();
   }
 
   static async open(base: BaseServices, files: AreaFiles, link: DownloadLink): Promise<Areas> {
     return new Areas(base, files, link, await base.records.all(AREA));
+  }
+
+  needed(): Promise<void> {
+    this.openNow?.();
+    return this.opened;
   }
 
   /** The rectangles and corridors that count against a free user's limit, the newest first. */
@@ -90,21 +98,27 @@ export class Areas extends Observable<AreasState> {
 
   /** The bytes that an update would fetch. Undefined when the area is up to date. */
   updateBytes(area: StoredArea): Promise<number | undefined> {
-    return this.opened.then(() => this.files.updateBytes(area));
+    return this.needed().then(() => this.files.updateBytes(area));
   }
 
   usedBytes(): Promise<number> {
-    return this.opened.then(() => this.files.usedBytes(this.state.areas));
+    return this.needed().then(() => this.files.usedBytes(this.state.areas));
   }
 
   /** Fetches the files that have changed. The old ones stay in use until all the new ones are there. */
   async update(id: string): Promise<void> {
-    await this.opened;
+    await this.needed();
     const area = this.find(id);
     if (area?.status !== "ready") return;
     const aim = await this.aimedAt(await this.files.latest(area), area);
     if (this.find(id) !== area) return this.inTurn(() => this.files.release(aim.manifest));
     await this.keep(id, { ...aim, outdated: area.manifest }).finally(() => this.work());
+  }
+
+  /** Downloads and deletions take turns, since they may be about the same files. */
+  private inTurn(job: () => Promise<void>): Promise<void> {
+    void this.needed();
+    return this.turns(job);
   }
 
   private async aimedAt(
@@ -123,6 +137,7 @@ export class Areas extends Observable<AreasState> {
 
   private async loadManifests(): Promise<void> {
     for (const area of this.state.areas) {
+      await this.base.device.clock.breathe();
       await this.files.load(area).catch((error: unknown) => {
         this.set({ areas: this.changed(area.id, { status: "failed", problem: problemOf(error) }) });
       });

@@ -33,7 +33,7 @@ export class Finder extends Observable<{ finding: Finding | null; searched: bool
   async search(text: string, near: LatLon, signal?: AbortSignal): Promise<Spot[]> {
     const typed = parseCoordinates(text);
     if (typed) return [{ ...typed, kind: "coordinates", name: null }];
-    await this.areas.opened;
+    await this.areas.needed();
     const downloaded = Object.keys(this.areas.state.sheets)
       .map(tileFromKey)
       .filter(({ z }) => z === CELL_ZOOM);

@@ -21,7 +21,7 @@ export class PhoneMapSource implements MapSource {
   ) {}
 
   async sheet(tile: Tile): Promise<Sheet | null> {
-    await this.areas.opened;
+    await this.areas.needed();
     const downloaded: Sheet | undefined = this.areas.state.sheets[tileKey(tile)];
     if (downloaded || !this.server.state.reachable) return downloaded ?? null;
     try {

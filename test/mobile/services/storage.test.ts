@@ -45,7 +45,7 @@ test("a full phone takes a fifth of Android's 6 MB of records, and starts withou
   const { routes, tracks, areas } = await first.relaunch(({ disk }) => {
     [listed, read] = [vi.spyOn(disk.keyValues, "keys"), vi.spyOn(disk.keyValues, "getMany")];
   });
-  await areas.opened;
+  await areas.needed();
   expect(read.mock.calls.flat(2).filter((key) => /^(route|track)\//.test(key))).toEqual([]);
   const held = [await routes.list(), await tracks.list(), areas.state.areas.filter(({ problem }) => !problem)];
   expect(held.map(({ length }) => length)).toEqual([1000, 1000, 5]);
