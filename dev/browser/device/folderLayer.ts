@@ -25,8 +25,9 @@ export function folderLayer(disk: Disk, tiles: () => FlatMapProps["tiles"]): Lay
     const bytes = disk.bytesOf(`${tiles().folderUri}/${tileKey(tile)}`);
     if (bytes && !bitmaps.has(bytes)) {
       bitmaps.set(bytes, null);
-      void createImageBitmap(new Blob([new Uint8Array(bytes)])).then((bitmap) => {
-        bitmaps.set(bytes, bitmap);
+      // Making a blob takes milliseconds, and one frame may want dozens.
+      setTimeout(async () => {
+        bitmaps.set(bytes, await createImageBitmap(new Blob([new Uint8Array(bytes)])));
         layer.changed();
       });
     }

@@ -44,13 +44,13 @@ export class TileFolder extends Observable<{ folder: string; pixels: number; rev
     this.emptied = base.device.files.remove(ROOT).catch(base.faults.report);
   }
 
-  /** Tiles have two pixels to a point, or three on a screen that is finer than that. */
   /** Undefined until the tile is painted. */
   uriOf(tile: Tile): string | undefined {
     const path = `${this.state.folder}/${tileKey(tile)}`;
     return this.painted.has(path) ? this.base.device.files.uri(path) : undefined;
   }
 
+  /** Tiles have two pixels to a point, or three on a screen that is finer than that. */
   restyle(options: MapOptions, pixelRatio: number = 2): void {
     this.options = options;
     const pixels = TILE_POINTS * (pixelRatio > 2 ? 3 : 2);
@@ -115,6 +115,8 @@ export class TileFolder extends Observable<{ folder: string; pixels: number; rev
       const { photos, final } = photographic ? await this.satellite.photosUnder(tile) : { photos: [], final: true };
       kept = final ? version : makeshift;
       const surface = await painter.paint(tile, pixels, paceOn(clock), photos);
+      // Encoding can't pause, so it begins a task of its own.
+      await clock.breathe();
       const bytes = await surface?.encode("jpeg");
       // The signal may have gone while it was painted, and taken some of its data.
       if (!bytes || (await this.reader.dataVersion(tile)) !== version) return false;
