@@ -9,10 +9,12 @@ type Shape = MapLine | MapPolygon;
 /** A path counts steps from its own first point, since SVG keeps too few digits for the whole world. */
 interface Outline {
   origin: number[];
-  steps: string;
+  steps: string[];
 }
 
 const STEPS_PER_METRE = 20;
+/** The browser skips the pieces that are off the screen, but strokes all of one that is on it. */
+const PIECE_POINTS = 60;
 
 function element(name: string): SVGElement {
   return document.createElementNS("http://www.w3.org/2000/svg", name);
@@ -40,7 +42,15 @@ function outlineOf(points: readonly LatLon[]): Outline {
   const steps = places.map(
     ([x, y]) => `${Math.round(STEPS_PER_METRE * (x - left))} ${Math.round(STEPS_PER_METRE * (y - top))}`,
   );
-  return { origin: [left, top], steps: steps.join("L") };
+  return { origin: [left, top], steps };
+}
+
+function pathsOf({ steps }: Outline, closed: boolean): string {
+  if (closed) return steps.length > 0 ? `<path d="M${steps.join("L")}Z"/>` : "";
+  let paths = "";
+  for (let first = 0; first < steps.length - 1; first += PIECE_POINTS)
+    paths += `<path d="M${steps.slice(first, first + PIECE_POINTS + 1).join("L")}"/>`;
+  return paths;
 }
 
 /**
@@ -49,7 +59,7 @@ function outlineOf(points: readonly LatLon[]): Outline {
  */
 export class OlShapes {
   private readonly svg = element("svg");
-  private readonly shown = new Map<string, { path: SVGElement; outline?: Outline }>();
+  private readonly shown = new Map<string, { group: SVGElement; outline?: Outline }>();
   /** A line and its casing share one. */
   private readonly outlines = new WeakMap<readonly LatLon[], Outline>();
   readonly layer: Layer;
@@ -63,8 +73,8 @@ export class OlShapes {
       render: ({ coordinateToPixelTransform, viewState }) => {
         this.svg.style.setProperty("--steps", String(viewState.resolution * STEPS_PER_METRE));
         const toPixels = new DOMMatrix(coordinateToPixelTransform);
-        for (const { path, outline } of this.shown.values())
-          path.setAttribute(
+        for (const { group, outline } of this.shown.values())
+          group.setAttribute(
             "transform",
             String(toPixels.translate(...(outline?.origin ?? [])).scale(1 / STEPS_PER_METRE)),
           );
@@ -75,20 +85,19 @@ export class OlShapes {
 
   show({ polygons, lines }: FlatMapProps): void {
     const gone = new Set(this.shown.keys());
-    const paths = [...polygons, ...lines].map((shape) => {
+    const groups = [...polygons, ...lines].map((shape) => {
       const key = `${"fill" in shape} ${shape.id}`;
-      const drawn = getOrMake(this.shown, key, () => ({ path: element("path") }));
+      const drawn = getOrMake(this.shown, key, () => ({ group: element("g") }));
       const outline = getOrMake(this.outlines, shape.points, () => outlineOf(shape.points));
-      if (drawn.outline !== outline)
-        drawn.path.setAttribute("d", outline.steps && `M${outline.steps}${"fill" in shape ? "Z" : ""}`);
+      if (drawn.outline !== outline) drawn.group.innerHTML = pathsOf(outline, "fill" in shape);
       drawn.outline = outline;
-      Object.assign(drawn.path.style, styleOf(shape));
+      Object.assign(drawn.group.style, styleOf(shape));
       gone.delete(key);
-      return drawn.path;
+      return drawn.group;
     });
     for (const key of gone) this.shown.delete(key);
-    if (gone.size > 0 || paths.some((path, index) => path !== this.svg.children[index]))
-      this.svg.replaceChildren(...paths);
+    if (gone.size > 0 || groups.some((group, index) => group !== this.svg.children[index]))
+      this.svg.replaceChildren(...groups);
     this.layer.changed();
   }
 }
