@@ -27,7 +27,7 @@ const itemSchema = z.object({
   /** Why the server will never take it. */
   refused: problemSchema.nullable(),
 });
-const ITEM = { name: "outbox", schema: itemSchema };
+const ITEM = { name: "outbox", schema: z.lazy(() => z.compile(itemSchema)) };
 export type OutboxItem = z.infer<typeof itemSchema>;
 
 export interface Carrier<Payload> {
@@ -84,7 +84,8 @@ export class Outbox extends Observable<{ items: OutboxItem[] }> {
 
   register<Payload>(kind: string, carrier: Carrier<Payload>): void {
     this.carriers.set(kind, carrier);
-    this.show(this.all);
+    if (carrier.needsNoAccount && this.all.length > this.state.items.length) this.show(this.all);
+    else this.dispatch();
   }
 
   /** Resolves to the id once the item is stored. An id that is queued already has its item replaced. */
