@@ -2,11 +2,14 @@ import { toBase64 } from "@exodus/bytes/base64.js";
 import { type Camera, MAX_ZOOM, MIN_ZOOM } from "@twotrack/core/geo/camera";
 import { type LatLon, RADIANS } from "@twotrack/core/geo/point";
 import { getOrMake } from "@twotrack/core/work/collections";
+import type { Pace } from "@twotrack/core/work/pace";
 import type { FlatMapProps } from "@twotrack/mobile/device/types/flatMap";
+import { paceOn } from "@twotrack/mobile/services/base/pacing";
 import { defaults as usualInteractions } from "ol/interaction/defaults";
 import OpenLayersMap from "ol/Map";
 import Overlay from "ol/Overlay";
 import View from "ol/View";
+import pLimit from "p-limit";
 import type { Disk } from "../../standins/disk";
 import { folderLayer } from "./folderLayer";
 import { ImageLayers } from "./imageLayers";
@@ -15,6 +18,10 @@ import { project, unproject } from "./projection";
 
 const LONG_PRESS_MS = 550;
 const SLOP = 6;
+
+function breathe(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}
 
 function viewOptions({ center, zoom, heading }: Camera): { center: number[]; zoom: number; rotation: number } {
   return { center: project(center), zoom, rotation: -heading * RADIANS };
@@ -25,6 +32,8 @@ export class OlMap {
   private readonly map: OpenLayersMap;
   private readonly shapes = new OlShapes();
   private readonly images: ImageLayers;
+  private readonly inTurn = pLimit(1);
+  private shaped?: FlatMapProps;
   private readonly overlays = new Map<string, Overlay>();
   private readonly imageUrls = new Map<string, string>();
 
@@ -52,8 +61,7 @@ export class OlMap {
     this.map.on("moveend", () => this.reportView());
     this.listenForPresses(target);
     this.images.show(props.images);
-    this.shapes.show(props);
-    this.showMarkers();
+    this.catchUp();
   }
 
   update(props: FlatMapProps): void {
@@ -67,8 +75,7 @@ export class OlMap {
     }
     if (props.tiles.revision !== before.tiles.revision) this.map.render();
     if (props.images !== before.images) this.images.show(props.images);
-    if (props.lines !== before.lines || props.polygons !== before.polygons) this.shapes.show(props);
-    this.showMarkers();
+    this.catchUp();
   }
 
   dispose(): void {
@@ -109,16 +116,29 @@ export class OlMap {
     });
   }
 
-  private showMarkers(): void {
+  /** A phone's map takes a new scene in on a thread of its own. This one does so in slices, after the app's render. */
+  private catchUp(): void {
+    if (this.inTurn.pendingCount > 0) return;
+    void this.inTurn(async () => {
+      await breathe();
+      const pace = paceOn({ breathe });
+      const { props, shaped } = this;
+      if (props.lines !== shaped?.lines || props.polygons !== shaped.polygons) this.shapes.show(props);
+      this.shaped = props;
+      await this.showMarkers(pace);
+    });
+  }
+
+  private async showMarkers(pace: Pace): Promise<void> {
     const gone = new Map(this.overlays);
-    this.props.markers.forEach(({ id, position, label, imageUri, size, draggable, order }) => {
+    for (const { id, position, label, imageUri, size, draggable, order } of this.props.markers) {
       gone.delete(id);
       const overlay = getOrMake(this.overlays, id, () => this.addMarker(id));
       const image = overlay.getElement() as HTMLImageElement;
       const pointerEvents = draggable || (this.props.onMarkerTap && id !== "vehicle") ? "auto" : "none";
       const look = [position.lat, position.lon, label, imageUri, order, pointerEvents].join();
       // One that was dragged may have to go back to where it was.
-      if (overlay.get("look") === look && !draggable) return;
+      if (overlay.get("look") === look && !draggable) continue;
       overlay.set("look", look, true);
       const url = getOrMake(
         this.imageUrls,
@@ -129,7 +149,8 @@ export class OlMap {
       Object.assign(image, { alt: label, ...size });
       Object.assign(image.parentElement?.style ?? {}, { zIndex: order, pointerEvents });
       if (!image.dataset.dragged) overlay.setPosition(project(position));
-    });
+      await pace();
+    }
     for (const [id, overlay] of gone) {
       this.map.removeOverlay(overlay);
       this.overlays.delete(id);

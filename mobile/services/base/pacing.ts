@@ -5,7 +5,7 @@ import type { Clock } from "../../device/types/system";
 export const SLICE_MS = 20;
 const LONG_LINE_POINTS = 10_000;
 
-export function paceOn(clock: Clock, signal?: AbortSignal): Pace {
+export function paceOn(clock: Pick<Clock, "breathe">, signal?: AbortSignal): Pace {
   let sliceBegan = Date.now();
   function goOn(): void {
     if (signal?.aborted) throw new AppError("common.cancelled");
