@@ -59,7 +59,13 @@ function* linesOf({ waypoints = [], routes = [], tracks = [], ...about }: Partia
 }
 
 export async function writeGpx(document: Partial<GpxDocument>, pace: Pace): Promise<string> {
+  // Joining is much of the work, so that too is done a piece at a time.
+  const pieces: string[] = [];
   const lines: string[] = [];
-  for (const line of linesOf(document)) if (lines.push(line) % 256 === 0) await pace();
-  return lines.join("\n");
+  for (const line of linesOf(document)) {
+    if (lines.push(line) < 256) continue;
+    pieces.push(lines.splice(0).join("\n"));
+    await pace();
+  }
+  return pieces.concat(lines).join("\n");
 }
