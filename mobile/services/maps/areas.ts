@@ -1,6 +1,9 @@
-import type { Sheets } from "@twotrack/core/contract/catalogue";
+import type { Sheet, Sheets } from "@twotrack/core/contract/catalogue";
 import { hasCode, problemOf } from "@twotrack/core/contract/error";
 import { type StoredArea, storedAreaSchema } from "@twotrack/core/contract/offlineArea";
+import { bboxesMeet, widened } from "@twotrack/core/geo/bbox";
+import { type Tile, tileBbox, tileKey } from "@twotrack/core/geo/tiles";
+import { getOrMake } from "@twotrack/core/work/collections";
 import pLimit from "p-limit";
 import type { BaseServices } from "../base";
 import { Observable } from "../base/observable";
@@ -11,6 +14,8 @@ import { sizeOf } from "./shelf";
 
 const AREA = { name: "area", schema: storedAreaSchema };
 const AFTER_LAUNCH_MS = 2000;
+/** No cell of an area lies further outside its box. */
+const OVERHANG_M = 50_000;
 /** A country comes in thousands of pieces, which are not each worth a render. */
 const PROGRESS_STEP = 0.002;
 
@@ -19,7 +24,7 @@ export type NewArea = Pick<StoredArea, "name" | "bbox" | "kind" | "country" | "p
 export interface AreasState {
   /** The newest first. */
   areas: StoredArea[];
-  /** Every sheet that can be used with no signal. Empty until `opened`. */
+  /** Every sheet that can be used with no signal. Not whole until `opened`. */
   sheets: Sheets;
   /** Rises when files may have left the disk. */
   freed: number;
@@ -30,6 +35,8 @@ export class Areas extends Observable<AreasState> {
   /** The manifests grow with what is stored, so they are read when first `needed`, or else soon after the start. */
   readonly opened: Promise<void>;
   private readonly turns = pLimit(1);
+  /** By area, until all are `opened`. */
+  private loading? = new Map<string, Promise<void>>();
   private openNow?: () => void;
   private running?: { id: string; abort: AbortController };
 
@@ -55,6 +62,13 @@ export class Areas extends Observable<AreasState> {
   needed(): Promise<void> {
     this.openNow?.();
     return this.opened;
+  }
+
+  /** Only the areas at that place are waited for, so the map's first tile takes no longer with more countries. */
+  async sheet(tile: Tile): Promise<Sheet | undefined> {
+    const mayHold = ({ bbox }: StoredArea): boolean => bboxesMeet(widened(bbox, OVERHANG_M), tileBbox(tile));
+    if (this.loading) await this.load(this.state.areas.filter(mayHold));
+    return this.state.sheets[tileKey(tile)];
   }
 
   /** The rectangles and corridors that count against a free user's limit, the newest first. */
@@ -136,13 +150,19 @@ export class Areas extends Observable<AreasState> {
   }
 
   private async loadManifests(): Promise<void> {
-    for (const area of this.state.areas) {
+    await this.load(this.state.areas);
+    this.loading = undefined;
+  }
+
+  private async load(areas: StoredArea[]): Promise<void> {
+    const loadOne = async (area: StoredArea): Promise<void> => {
       await this.base.device.clock.breathe();
-      await this.files.load(area).catch((error: unknown) => {
-        this.set({ areas: this.changed(area.id, { status: "failed", problem: problemOf(error) }) });
-      });
-    }
-    this.show(this.state.areas);
+      await this.files.load(area).then(
+        () => this.show(this.state.areas),
+        (error: unknown) => this.show(this.changed(area.id, { status: "failed", problem: problemOf(error) })),
+      );
+    };
+    for (const area of areas) if (this.loading) await getOrMake(this.loading, area.id, () => loadOne(area));
   }
 
   private find(id: string): StoredArea | undefined {

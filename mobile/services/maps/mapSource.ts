@@ -21,8 +21,7 @@ export class PhoneMapSource implements MapSource {
   ) {}
 
   async sheet(tile: Tile): Promise<Sheet | null> {
-    await this.areas.needed();
-    const downloaded: Sheet | undefined = this.areas.state.sheets[tileKey(tile)];
+    const downloaded = await this.areas.sheet(tile);
     if (downloaded || !this.server.state.reachable) return downloaded ?? null;
     try {
       return (await this.server.catalogue(tile))?.sheets[tileKey(tile)] ?? null;

@@ -31,6 +31,16 @@ async function add(app, bbox) {
 const becomes = (app, id, fields) =>
   expect.poll(() => app.areas.state.areas.find((area) => area.id === id)).toMatchObject(fields);
 
+test("after a launch, a tile waits only for the areas at its place", async () => {
+  const app = await testPhone(url);
+  await becomes(app, await add(app, ONE_CELL), { status: "ready" });
+  app.phone.signal.set(false);
+  const { areas, mapSource } = await app.relaunch();
+  expect(await mapSource.sheet(tileAt({ lat: 48, lon: 11 }, CELL_ZOOM))).toBeNull();
+  expect(areas.state.sheets).toEqual({});
+  expect(await mapSource.sheet(tileAt(start, CELL_ZOOM))).toHaveProperty("graph");
+});
+
 test("a download goes on by itself when the signal returns", async () => {
   let pieces = 0;
   const app = await testPhone(url, { http: watching(() => ++pieces === 4 && app.phone.signal.set(false)) });
