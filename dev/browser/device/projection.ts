@@ -1,8 +1,11 @@
 import type { LatLon } from "@twotrack/core/geo/point";
-import { fromLonLat, toLonLat } from "ol/proj";
+import { getTransform, toLonLat } from "ol/proj";
+
+/** `fromLonLat` would look this up again for every point of a line. */
+const toMercator = getTransform("EPSG:4326", "EPSG:3857");
 
 export function project({ lat, lon }: LatLon): number[] {
-  return fromLonLat([lon, lat]);
+  return toMercator([lon, lat]);
 }
 
 export function unproject(coordinate: number[]): LatLon {
