@@ -64,6 +64,7 @@ describe("on an outing", () => {
     give("Event EventEditor EventEntries EventInvite Leaderboard ScoreLog SlipDesk TimeSlip", { id: event.id });
     give("EventEntry EventTrace", { id: event.id, entryId: entry.id, name: entry.driverName });
     give("Track Video", { id: track.id, trackId: track.id });
+    give("Area", { name: "Bay", bbox: [44.6, 44.5, -24.6, -24.7] });
     give("Corridor", { name: route.name, points: route.geometry });
     give("Survey", { id: await app.surveys.save("Meadow", app.surveyor.state.boundary) });
     give("Vehicle", { id: app.vehicles.active.id });
