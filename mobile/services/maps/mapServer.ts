@@ -8,6 +8,7 @@ import type { Stop } from "../../device/types/system";
 import type { BaseServices } from "../base";
 import { ApiError } from "../base/api";
 import { Observable } from "../base/observable";
+import { paceOn } from "../base/pacing";
 
 const CATALOGUE_FRESH_MS = 10 * 60_000;
 const PROBE_EVERY_MS = 10_000;
@@ -37,9 +38,11 @@ export class MapServer extends Observable<{ reachable: boolean }> {
 
   /** Those of the cells that the server has, with their overviews. */
   async sheetsFor(cells: Tile[]): Promise<Sheets> {
+    const pace = paceOn(this.base.device.clock);
     const found = async (tiles: Tile[]): Promise<Sheets> => {
       const sheets: Sheets = {};
       for (const tile of tiles) {
+        await pace();
         const sheet = (await this.catalogue(tile))?.sheets[tileKey(tile)];
         if (sheet) sheets[tileKey(tile)] = sheet;
       }

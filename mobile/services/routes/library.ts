@@ -49,10 +49,10 @@ export class RouteLibrary extends Observable<{ routes: StoredRoute[] | null }> {
     const { device, records } = this.base;
     const id = draft.id ?? device.crypto.uuid();
     const { ownerId = null, cloud = false } = (await records.get(ROUTE, id)) ?? {};
-    const figures = await apart(device.clock, draft.geometry, (points) => ({
-      distanceM: new MeasuredLine(points).lengthM,
-      ascentM: climbOf(points).ascentM,
-    }));
+    const figures = {
+      distanceM: (await MeasuredLine.paced(draft.geometry, paceOn(device.clock))).lengthM,
+      ascentM: (await apart(device.clock, draft.geometry, climbOf)).ascentM,
+    };
     const route = { ...draft, ...figures, id, ownerId, cloud, name: draft.name.trim(), updatedAt: device.clock.now() };
     await this.put(route);
     return route;
