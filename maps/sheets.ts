@@ -57,11 +57,11 @@ async function buildOverviews(overviews: Tile[], store: MapStore, workers: Worke
   const reader = new MapReader(store);
   const tilesOf = (overview: Tile, below: Tile[]): Promise<Uint8Array> =>
     workers.run("overviewTiles", { overview, below: store.sheetsOf(below), folder });
-  for (const overview of overviews) {
+  await workers.keepBusy(overviews, async (overview) => {
     const cells = store.below(overview, CELL_ZOOM);
     const [tiles, shade] = await Promise.all([tilesOf(overview, cells), overviewShade(reader, overview, cells)]);
     await store.add(overview, { tiles, shade });
-  }
+  });
   await store.add(WORLD, { tiles: await tilesOf(WORLD, store.below(WORLD, OVERVIEW_ZOOM)) });
 }
 

@@ -23,7 +23,7 @@ export function archiveOf(sheet: Tile, zooms: number[], type: TileType, tiles: T
     .map(({ tile: { z, x, y }, bytes }) => ({ id: zxyToTileId(z, x, y), bytes }))
     .sort((a, b) => a.id - b.id)
     .map(({ id, bytes }) => {
-      const content = type === TileType.Mvt ? gzipSync(bytes, { level: 9 }) : Buffer.from(bytes);
+      const content = type === TileType.Mvt ? gzipSync(bytes) : Buffer.from(bytes);
       const offset = getOrMake(offsets, content.toString("latin1"), () => {
         contents.push(content);
         contentBytes += content.length;
