@@ -57,9 +57,10 @@ function evaluatorsOf(layer: LayerSpecification): Record<string, Evaluator> {
         continue;
       }
       const specification = reference[`${group}_${layer.type}`][name];
-      const expression = normalizePropertyExpression(value, name, specification);
+      let expression: ReturnType<typeof normalizePropertyExpression> | undefined;
       const isText = ["color", "formatted", "resolvedImage"].includes(specification.type);
       evaluators[name] = (zoom, feature) => {
+        expression ??= normalizePropertyExpression(value, name, specification);
         const result: unknown = expression.evaluate({ zoom: styleZoom(zoom) }, feature);
         return isText ? String(result ?? "") : result;
       };
