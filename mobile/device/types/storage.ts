@@ -8,7 +8,7 @@ export interface KeyValueStore {
 
 /** Paths are relative, and folders are made as needed. The system may empty `cache/` when the disk is full. */
 export interface Files {
-  /** Null when there is no such file. */
+  /** Null when there is no such file, as for a folder. */
   size(path: string): Promise<number | null>;
   read(path: string, range?: { offset: number; length: number }): Promise<Uint8Array>;
   /** Not atomic: a kill can leave part of it. */

@@ -5,10 +5,10 @@ export type Usage = Record<"maps" | "routes" | "tracks" | "cache" | "free", numb
 
 async function bytesUnder(files: Files, path: string, pace: Pace): Promise<number> {
   await pace();
-  const names = await files.list(path);
-  if (names.length === 0) return (await files.size(path)) ?? 0;
+  const fileBytes = await files.size(path);
+  if (fileBytes !== null) return fileBytes;
   let bytes = 0;
-  for (const name of names) bytes += await bytesUnder(files, `${path}/${name}`, pace);
+  for (const name of await files.list(path)) bytes += await bytesUnder(files, `${path}/${name}`, pace);
   return bytes;
 }
 

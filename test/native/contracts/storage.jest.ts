@@ -40,6 +40,7 @@ contract("Files", { standIn: ({ disk }) => disk.files, adapter: () => files }, (
     expect(await disk.read("tracks/1/log", { offset: 3, length: 9 })).toEqual(bytes(4));
     await disk.write("tracks/1/log", bytes());
     expect(await disk.size("tracks/1/log")).toBe(0);
+    expect(await disk.size("tracks/1")).toBeNull();
     expect(await disk.freeBytes()).toBeGreaterThan(0);
   });
 
