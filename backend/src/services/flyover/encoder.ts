@@ -10,9 +10,9 @@ import { FPS, HEIGHT, WIDTH } from "./lens";
 const SETTINGS = [
   `-v error -f rawvideo -pix_fmt yuv420p -s ${WIDTH}x${HEIGHT} -r ${FPS} -i pipe:0`,
   "-colorspace bt709 -color_primaries bt709 -color_trc bt709",
-  "-c:v libx264 -preset superfast -threads 2 -crf 23 -maxrate 5M -bufsize 10M -movflags +faststart",
-  // One steady flight has no cuts or fades to search for.
-  "-x264-params scenecut=0:weightp=0:b-adapt=0",
+  "-c:v libx264 -preset ultrafast -threads 2 -crf 23 -maxrate 5M -bufsize 10M -movflags +faststart",
+  // One steady flight has no cuts or fades to search for, but its thin lines need these.
+  "-x264-params cabac=1:deblock=0,0:8x8dct=1:subme=1",
 ].flatMap((line) => line.split(" "));
 
 /** Makes an MP4 of YUV frames. Each frame has left for ffmpeg before the next is asked for. */

@@ -11,7 +11,7 @@ export const TILE_LENGTH = pictureLength(PIXELS_ACROSS, PIXELS_ACROSS);
 export const HEIGHT_STEPS = 128;
 export const HEIGHTS_ACROSS = HEIGHT_STEPS + 1;
 /** From this share of its reach on, a level fades into the next. */
-export const FADE_FROM = 0.82;
+export const FADE_FROM = 0.88;
 const [COARSEST_ZOOM, FINEST_ZOOM] = [5, 16];
 
 /** The tiles of one zoom, which the ground is drawn from up to the depth where their pixels are the picture's size. */

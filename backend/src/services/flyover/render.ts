@@ -57,7 +57,7 @@ export async function renderFlyover(trip: FilmedTrip, mapsDir: string, onProgres
     // A thread that waits for work without its event loop never frees what the canvas has let go of.
     atomics: "disabled",
     // Collecting often keeps spent frames from piling up.
-    resourceLimits: { maxYoungGenerationSizeMb: 4 },
+    resourceLimits: { maxYoungGenerationSizeMb: 12 },
     execArgv: [],
   });
   // A thread's failure also fails its task, which is where it is reported.

@@ -26,7 +26,7 @@ const STEP_SHIFT = TILE_SHIFT - Math.log2(HEIGHT_STEPS);
 const HAZE = yuvOf(0xdc, 0xe8, 0xf3);
 const ZENITH = yuvOf(0x3f, 0x86, 0xd8);
 /** Each slice is this many times as thick as the one before. */
-const SLICE_RATIO = 1.007;
+const SLICE_RATIO = 1.008;
 /** Something is hidden only by ground this many slices nearer, so that a slope never hides what stands on it. */
 const OWN_SLICES = 4;
 
@@ -233,8 +233,10 @@ export class TerrainRenderer {
       const clear = 1 - clamp((depthM / hazeM - 0.14) / 0.86, 0, 1);
       const haze = Math.round(256 * (1 - clear ** 1.6));
       for (const sheet of sheets) {
-        grounds[level].paint(sheet, 256, haze);
-        if (faded > 0) grounds[level + 1].paint(sheet, faded, haze);
+        // The eye sees a change of detail in brightness, so colour need not fade from one level to the next.
+        const fades = sheet.plane === 0 && faded > 0;
+        grounds[fades || faded < 128 ? level : level + 1].paint(sheet, 256, haze);
+        if (fades) grounds[level + 1].paint(sheet, faded, haze);
       }
       fullRuns.smoothRidges(picture);
       (skylines[slices++] ??= new Float32Array(COLUMNS)).set(tops);
