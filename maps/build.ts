@@ -35,7 +35,7 @@ async function sliceExtracts(options: BuildOptions, workers: Workers): Promise<S
 }
 
 async function buildWith(workers: Workers, options: BuildOptions): Promise<Tile[]> {
-  // The later steps' libraries load while a worker reads.
+  // The later steps' libraries load while the workers read.
   const [fresh, { publishSheets }] = await Promise.all([sliceExtracts(options, workers), import("./sheets")]);
   return publishSheets(fresh, workers, options);
 }

@@ -1,19 +1,18 @@
-import { readFile } from "node:fs/promises";
-import { deflateRawSync } from "node:zlib";
+import { readFileSync } from "node:fs";
+import { deflateRawSync, inflateRawSync } from "node:zlib";
 import { encodeHeights, HeightGrid } from "@twotrack/core/cells/heights";
 import { encodePlaces } from "@twotrack/core/cells/places";
 import { bboxHolds, cornersOf, widened } from "@twotrack/core/geo/bbox";
 import type { LatLon } from "@twotrack/core/geo/point";
 import { type Tile, tileBbox } from "@twotrack/core/geo/tiles";
-import { loadOnce } from "@twotrack/core/work/loadOnce";
 import { BuildError } from "./buildError";
-import { ElevationFolder } from "./elevation/hgt";
 import { bakeHillshade } from "./elevation/hillshade";
 import { squareName } from "./elevation/squareFiles";
+import { nearestSample, type Square, squareAt, windowOn } from "./elevation/window";
 import { buildGraph } from "./graph/build";
 import { surroundingsOf } from "./graph/surroundings";
 import type { Extract } from "./osm/extract";
-import { type Drawable, featuresOf, protectedFeaturesOf } from "./osm/features";
+import { type Drawable, featuresOf, type MapFeature, protectedFeaturesOf } from "./osm/features";
 import { type Trail, trailsOf } from "./osm/trails";
 import { placesOf } from "./places";
 import { unionOf } from "./sources/slice";
@@ -26,13 +25,13 @@ interface CellTask {
   /** Their paths, the oldest data first. */
   slices: string[];
   sea: Geometry[];
+  /** The heights under the cell and its neighbours, and the folder that they are from. */
+  squares: Square[];
   dem: string;
 }
 
 /** The shade is not yet encoded, so that the workers need not load sharp. */
 type Ground = Pick<SheetContent, "heights" | "graph"> & { shadePixels: Uint8ClampedArray };
-
-const elevationFolders = loadOnce<ElevationFolder>(1);
 
 function landAndSeaOf({ cell, sea }: CellTask): Drawable[] {
   const corners = cornersOf(widened(tileBbox(cell), 100));
@@ -42,41 +41,42 @@ function landAndSeaOf({ cell, sea }: CellTask): Drawable[] {
   ];
 }
 
-function requireElevation({ cell, dem }: CellTask, trails: Trail[], elevation: ElevationFolder): void {
+function requireElevation({ cell, squares, dem }: CellTask, trails: Trail[]): void {
   const bbox = tileBbox(cell);
-  const isBare = (place: LatLon): boolean => bboxHolds(bbox, place) && !elevation.covers(place);
+  const isBare = (place: LatLon): boolean => bboxHolds(bbox, place) && !squareAt(squares, place);
   if (!cornersOf(bbox).some(isBare)) return;
   const trail = trails.find(({ nodes }) => isBare(nodes[0]) && isBare(nodes[nodes.length - 1]));
   if (trail) throw new BuildError(`${dem} lacks the elevation of the trails in ${squareName(trail.nodes[0])}.hgt.`);
 }
 
-async function inputsOf({ slices, dem }: CellTask): Promise<[Extract, ElevationFolder]> {
-  const extract = unionOf(await Promise.all(slices.map((path) => readFile(path))));
-  return [extract, await elevationFolders(dem, () => ElevationFolder.open(dem))];
+function extractOf({ slices }: CellTask): Extract {
+  return unionOf(slices.map((path) => readFileSync(path)));
+}
+
+function addPeakHeights(features: MapFeature[], squares: Square[]): void {
+  for (const { properties, place } of features)
+    if (place && properties.class === "peak") properties.ele ??= nearestSample(squares, place);
 }
 
 /** One half of a cell. The two are built side by side, so that even a small country fills the cores. */
-export async function mapOf(task: CellTask): Promise<Pick<SheetContent, "tiles" | "places">> {
-  const [extract, elevation] = await inputsOf(task);
-  const features = featuresOf(extract);
-  for (const { properties, place } of features.filter((feature) => feature.properties.class === "peak")) {
-    if (place) properties.ele ??= await elevation.heightAt(place);
-  }
+export function mapOf(task: CellTask): Pick<SheetContent, "tiles" | "places"> {
+  const features = featuresOf(extractOf(task));
+  addPeakHeights(features, task.squares);
   return {
-    tiles: cutTiles(task.cell, [...landAndSeaOf(task), ...features]),
+    tiles: cutTiles(task.cell, landAndSeaOf(task).concat(features)),
     places: encodePlaces(placesOf(task.cell, features), deflateRawSync),
   };
 }
 
 /** The other half. */
-export async function groundOf(task: CellTask): Promise<Ground> {
-  const { cell } = task;
-  const [extract, elevation] = await inputsOf(task);
-  const { lattice, metres } = await elevation.window(tileBbox(cell));
+export function groundOf(task: CellTask): Ground {
+  const { cell, squares } = task;
+  const extract = extractOf(task);
+  const { lattice, metres } = windowOn(squares, tileBbox(cell));
   const heights = encodeHeights(lattice, metres, deflateRawSync);
-  const grid = new HeightGrid(heights);
+  const grid = new HeightGrid(heights, inflateRawSync);
   const trails = trailsOf(extract);
-  requireElevation(task, trails, elevation);
+  requireElevation(task, trails);
   const { protectedAreas } = placesOf(cell, protectedFeaturesOf(extract));
   return {
     heights,

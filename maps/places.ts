@@ -6,9 +6,9 @@ import {
   settlementSchema,
 } from "@twotrack/core/contract/places";
 import type { LatLon } from "@twotrack/core/geo/point";
-import { placeInTile, type Tile, tileAt, tileKey } from "@twotrack/core/geo/tiles";
+import { placeInTile, type Tile, tileAt, tileKey, type Xy } from "@twotrack/core/geo/tiles";
 import type { MapFeature } from "./osm/features";
-import { type Precision, pyramidOf } from "./tiles/pyramid";
+import { cutPyramid, type Precision } from "./tiles/pyramid";
 
 /** Outlines are kept to about 5 m. */
 const OUTLINE: Precision = { extent: 16_384, tolerance: 3, buffer: 16 };
@@ -18,9 +18,16 @@ function rounded({ lat, lon }: LatLon): LatLon {
 }
 
 function ringsInside(cell: Tile, { geometry }: MapFeature): LatLon[][] {
-  const tiles = [...pyramidOf([{ geometry, firstZoom: cell.z }], cell, [cell.z], OUTLINE)];
-  const rings = tiles.flatMap(([, paths]) => paths.map(({ points }) => points));
-  return rings.map((ring) => ring.map(([x, y]) => rounded(placeInTile(cell, x / OUTLINE.extent, y / OUTLINE.extent))));
+  let rings: Xy[][] = [];
+  cutPyramid([{ geometry, firstZoom: cell.z }], {
+    top: cell,
+    zooms: [cell.z],
+    precision: OUTLINE,
+    take: (_, paths) => (rings = paths.map(({ points }) => points)),
+  });
+  return rings.map((ring) =>
+    ring.map(({ x, y }) => rounded(placeInTile(cell, x / OUTLINE.extent, y / OUTLINE.extent))),
+  );
 }
 
 export function placesOf(cell: Tile, features: MapFeature[]): Places {

@@ -2,8 +2,10 @@ import { join } from "node:path";
 import { MapReader } from "@twotrack/core/cells/reader";
 import { CELL_ZOOM, cellFromNumber, OVERVIEW_ZOOM, WORLD } from "@twotrack/core/cells/sheets";
 import type { Sheet } from "@twotrack/core/contract/catalogue";
+import { bboxOf } from "@twotrack/core/geo/bbox";
 import { ancestorOf, distinctTiles, placeInTile, type Tile, tileKey } from "@twotrack/core/geo/tiles";
 import type { BuildOptions } from "./build";
+import { ElevationFolder } from "./elevation/hgt";
 import { squareName } from "./elevation/squareFiles";
 import { cellShade, overviewShade } from "./elevation/shadeArchive";
 import { readNote, slicePath, workFolder, writeWhole } from "./files";
@@ -13,7 +15,7 @@ import { keepSource, type Source, withKeptSources } from "./sources/source";
 import { MapStore } from "./store";
 import type { Workers } from "./workers";
 
-/** Cells of one elevation file follow each other, so that a worker unpacks it only once. */
+/** Cells of one elevation file follow each other, so that it need not be unpacked again and again. */
 function inBuildingOrder(numbers: number[]): number[] {
   return numbers
     .map((number) => ({ number, square: squareName(placeInTile(cellFromNumber(number), 0.5, 0.5)) }))
@@ -29,6 +31,7 @@ async function buildCells(
   { dem, sea, out, report }: BuildOptions,
 ): Promise<void> {
   const seaByCell = sea ? await seaOf(sea, new Set(numbers)) : undefined;
+  const elevation = await ElevationFolder.open(dem);
   let done = 0;
   await workers.keepBusy(inBuildingOrder(numbers), async (number) => {
     const cell = cellFromNumber(number);
@@ -41,7 +44,9 @@ async function buildCells(
       store.list(cell, earlier.sheet);
     } else {
       const slices = own.map(({ folder }) => slicePath(folder, number));
-      const task = { cell, slices, dem, sea: seaByCell?.get(number) ?? [] };
+      // The neighbours' peaks are labelled on this cell too.
+      const squares = await elevation.squaresIn(bboxOf([placeInTile(cell, -1, -1), placeInTile(cell, 2, 2)]));
+      const task = { cell, slices, squares, dem, sea: seaByCell?.get(number) ?? [] };
       const [map, { shadePixels, ...ground }] = await Promise.all([
         workers.run("mapOf", task),
         workers.run("groundOf", task),

@@ -1,13 +1,14 @@
 import { BuildError } from "./buildError";
 import { groundOf, mapOf } from "./cell";
-import { sliceBlock } from "./sources/sliceBlock";
+import { digestOf } from "./sources/digest";
+import { writeSlice } from "./sources/slice";
 import { overviewTiles } from "./tiles/overview";
 
 /**
- * Their passes over a whole cell use `forEach`. Given a long `for` loop, V8 optimises all of the function round it,
- * several times in each thread, and that costs more than the pass.
+ * Their hot loops are in small top-level functions. V8 optimises all of the function round a loop, and forgets a
+ * closure's optimised code between tasks. Compiling it again, in each thread, can cost more than the loop.
  */
-const TASKS = { sliceBlock, mapOf, groundOf, overviewTiles };
+const TASKS = { digestOf, writeSlice, mapOf, groundOf, overviewTiles };
 
 export type Tasks = typeof TASKS;
 

@@ -30,11 +30,13 @@ function teamOf(filename: string): Team {
 
 /** Each thread optimises for itself the code that it runs, at a cost of seconds. In two teams each runs only half. */
 export class Workers {
-  private readonly teams: Record<keyof Tasks, Team>;
+  private readonly teams: Record<keyof Tasks, Team[]>;
+  private turn = 0;
 
   private constructor(filename: string) {
     const [cutters, others] = [teamOf(filename), teamOf(filename)];
-    this.teams = { mapOf: cutters, overviewTiles: cutters, sliceBlock: others, groundOf: others };
+    const both = [cutters, others];
+    this.teams = { digestOf: both, writeSlice: both, mapOf: [cutters], overviewTiles: [cutters], groundOf: [others] };
   }
 
   /** Their code is compiled once, into `folder`. A TypeScript loader in each thread is far slower to start. */
@@ -56,7 +58,8 @@ export class Workers {
     name: Name,
     task: Parameters<Tasks[Name]>[0],
   ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
-    const outcome = await this.teams[name].run({ name, task });
+    const teams = this.teams[name];
+    const outcome = await teams[this.turn++ % teams.length].run({ name, task });
     if ("fault" in outcome) throw new BuildError(outcome.fault);
     return outcome.result as Awaited<ReturnType<Tasks[Name]>>;
   }
@@ -73,6 +76,6 @@ export class Workers {
   }
 
   async stop(): Promise<void> {
-    for (const team of new Set(Object.values(this.teams))) await team.destroy();
+    for (const team of new Set(Object.values(this.teams).flat())) await team.destroy();
   }
 }

@@ -47,13 +47,35 @@ function cubicWeights(share: number): [number, number, number, number] {
   return [bend * rest, rest + bend * (3 * share - 2), share + bend * (3 * rest - 2), bend * share];
 }
 
+/** A row of samples, at positions that each have a first column and four weights. */
+function stretch(row: Float32Array, columns: Int32Array, weights: Float32Array): Float32Array {
+  const size = columns.length;
+  const values = new Float32Array(size);
+  for (let i = 0, w = 0; i < size; i++, w += 4) {
+    const at = columns[i];
+    values[i] =
+      row[at] * weights[w] + row[at + 1] * weights[w + 1] + row[at + 2] * weights[w + 2] + row[at + 3] * weights[w + 3];
+  }
+  return values;
+}
+
+/** Writes the row that lies `share` past the second of four. */
+function blendInto(grid: Float32Array, start: number, [rowA, rowB, rowC, rowD]: Float32Array[], share: number): void {
+  const [a, b, c, d] = cubicWeights(share);
+  for (let i = 0, size = rowA.length; i < size; i++)
+    grid[start + i] = rowA[i] * a + rowB[i] * b + rowC[i] * c + rowD[i] * d;
+}
+
 /** A cell's heights in metres above sea level, and NaN where the source has none. */
 export class HeightGrid {
   readonly lattice: Lattice;
   private readonly bands: Uint8Array[];
   private readonly rows: (Float32Array | undefined)[];
 
-  constructor(file: Uint8Array) {
+  constructor(
+    file: Uint8Array,
+    private readonly inflate: (band: Uint8Array) => Uint8Array = inflateSync,
+  ) {
     const [header, ...bands] = unpackSections(FORMAT, file);
     const [perDegree, west, north, width, height] = viewAs(Int32Array, header);
     this.lattice = { perDegree, west, north, width, height };
@@ -98,28 +120,14 @@ export class HeightGrid {
     });
 
     const stretchedRows: Float32Array[] = [];
-    const stretched = (index: number): Float32Array => {
-      if (stretchedRows[index]) return stretchedRows[index];
-      const row = this.row(index);
-      const values = new Float32Array(size);
-      for (let i = 0, w = 0; i < size; i++, w += 4) {
-        const at = columns[i];
-        values[i] =
-          row[at] * weights[w] +
-          row[at + 1] * weights[w + 1] +
-          row[at + 2] * weights[w + 2] +
-          row[at + 3] * weights[w + 3];
-      }
-      return (stretchedRows[index] = values);
-    };
+    const stretched = (index: number): Float32Array =>
+      (stretchedRows[index] ??= stretch(this.row(index), columns, weights));
 
     const grid = new Float32Array(size * size);
     diagonal.forEach(({ lat }, gridRow) => {
       const y = clamp(north - lat * perDegree, 1, height - 3);
-      const [a, b, c, d] = cubicWeights(y % 1);
-      const [rowA, rowB, rowC, rowD] = [-1, 0, 1, 2].map((step) => stretched((y | 0) + step));
-      for (let i = 0, at = gridRow * size; i < size; i++)
-        grid[at++] = rowA[i] * a + rowB[i] * b + rowC[i] * c + rowD[i] * d;
+      const rows = [-1, 0, 1, 2].map((step) => stretched((y | 0) + step));
+      blendInto(grid, gridRow * size, rows, y % 1);
     });
     return grid;
   }
@@ -127,7 +135,7 @@ export class HeightGrid {
   private unpackBandOf(wanted: number): Float32Array {
     const { width, height } = this.lattice;
     const top = wanted - (wanted % BAND_ROWS);
-    const bytes = inflateSync(this.bands[top / BAND_ROWS]);
+    const bytes = this.inflate(this.bands[top / BAND_ROWS]);
     const reader = new PbfReader(bytes);
     const metres = new Int32Array(width);
     for (let index = top; index < Math.min(top + BAND_ROWS, height); index++) {

@@ -37,6 +37,11 @@ export function bboxesMeet(a: Bbox, b: Bbox): boolean {
   return a[0] >= b[1] && a[1] <= b[0] && a[2] >= b[3] && a[3] <= b[2];
 }
 
+/** Without touching its edges. */
+export function bboxEncloses(outer: Bbox, inner: Bbox): boolean {
+  return inner[0] < outer[0] && inner[1] > outer[1] && inner[2] < outer[2] && inner[3] > outer[3];
+}
+
 export function bboxHolds(bbox: Bbox, { lat, lon }: LatLon): boolean {
   return lat <= bbox[0] && lat >= bbox[1] && lon <= bbox[2] && lon >= bbox[3];
 }

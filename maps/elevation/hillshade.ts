@@ -20,20 +20,23 @@ function greyOf(riseEast: number, riseNorth: number): number {
   return (FLAT_GREY * light) / Math.sqrt(1 + riseEast * riseEast + riseNorth * riseNorth);
 }
 
+/** `grid` has one more sample than the picture on every side. */
+function shadeRow(pixels: Uint8ClampedArray, y: number, grid: Float32Array, stepM: number): void {
+  const size = SHADE_PIXELS + 2;
+  for (let x = 0; x < SHADE_PIXELS; x++) {
+    const at = (y + 1) * size + x + 1;
+    const riseEast = (grid[at + 1] - grid[at - 1]) / (2 * stepM) || 0;
+    const riseNorth = (grid[at - size] - grid[at + size]) / (2 * stepM) || 0;
+    pixels[y * SHADE_PIXELS + x] = greyOf(riseEast, riseNorth);
+  }
+}
+
 /** Grey pixels, row by row. */
 export function bakeHillshade(heights: HeightGrid, cell: Tile): Uint8ClampedArray {
   const steps = SHADE_PIXELS - 1;
-  const size = SHADE_PIXELS + 2;
   const grid = heights.resample(cell, steps, 1);
   const stepM = distanceM(placeInTile(cell, 0, 0.5), placeInTile(cell, 1, 0.5)) / steps;
   const pixels = new Uint8ClampedArray(SHADE_PIXELS ** 2);
-  for (let y = 0; y < SHADE_PIXELS; y++) {
-    for (let x = 0; x < SHADE_PIXELS; x++) {
-      const at = (y + 1) * size + x + 1;
-      const riseEast = (grid[at + 1] - grid[at - 1]) / (2 * stepM) || 0;
-      const riseNorth = (grid[at - size] - grid[at + size]) / (2 * stepM) || 0;
-      pixels[y * SHADE_PIXELS + x] = greyOf(riseEast, riseNorth);
-    }
-  }
+  for (let y = 0; y < SHADE_PIXELS; y++) shadeRow(pixels, y, grid, stepM);
   return pixels;
 }

@@ -9,7 +9,8 @@ import { FLAT_GREY } from "./hillshade";
 const SIZE = { width: SHADE_PIXELS, height: SHADE_PIXELS };
 
 async function encoded(tile: Tile, picture: Sharp): Promise<TileData> {
-  return { tile, bytes: await picture.webp({ quality: 72 }).toBuffer() };
+  // The default effort takes over twice as long, to save a twentieth of the bytes.
+  return { tile, bytes: await picture.webp({ quality: 76, effort: 2 }).toBuffer() };
 }
 
 export async function cellShade(cell: Tile, pixels: Uint8ClampedArray): Promise<Uint8Array> {

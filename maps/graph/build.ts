@@ -1,29 +1,35 @@
-import { encodeGraph, INDEX_STEP, KIND_BACKWARD, type Tags, UNITS_PER_DEGREE } from "@twotrack/core/cells/graphFormat";
+import { encodeGraph, INDEX_STEP, type Tags, UNITS_PER_DEGREE } from "@twotrack/core/cells/graphFormat";
 import { type Bbox, bboxOf } from "@twotrack/core/geo/bbox";
 import { MeasuredLine } from "@twotrack/core/geo/line";
+import type { LatLon } from "@twotrack/core/geo/point";
 import { type Tile, tileBbox, tileKey } from "@twotrack/core/geo/tiles";
 import { NODE_MASK } from "@twotrack/core/routing/searchSpace";
-import { getOrMake } from "@twotrack/core/work/collections";
 import Flatbush from "flatbush";
 import { PbfWriter } from "pbf";
 import { BuildError } from "../buildError";
 import type { Trail } from "../osm/trails";
 import { type Edge, edgesInside } from "./cut";
+import { kindsOf, textOf } from "./kinds";
 import { rolesOf } from "./roles";
-import { type Junction, topologyOf } from "./topology";
+import { topologyOf } from "./topology";
 
 /** `KIND_STEEP` and `KIND_PROTECTED`, for an edge. */
-export type Surroundings = (line: MeasuredLine, way: Tags) => number;
+export type Surroundings = (line: MeasuredLine, bbox: Bbox, way: Tags) => number;
 
 function units(degrees: number): number {
   return Math.round(degrees * UNITS_PER_DEGREE);
 }
 
 /** As the phone will read it, so that stored lengths are those of the stored shapes. */
-function storedLine({ vertices }: Edge): MeasuredLine {
-  return new MeasuredLine(
-    vertices.map(({ lat, lon }) => ({ lat: units(lat) / UNITS_PER_DEGREE, lon: units(lon) / UNITS_PER_DEGREE })),
-  );
+function stored({ lat, lon }: LatLon): LatLon {
+  return { lat: units(lat) / UNITS_PER_DEGREE, lon: units(lon) / UNITS_PER_DEGREE };
+}
+
+function writeSteps(writer: PbfWriter, points: LatLon[]): void {
+  for (let i = 1; i < points.length; i++) {
+    writer.writeSVarint(units(points[i].lon) - units(points[i - 1].lon));
+    writer.writeSVarint(units(points[i].lat) - units(points[i - 1].lat));
+  }
 }
 
 interface Courses {
@@ -38,30 +44,31 @@ interface Courses {
 function coursesOf(edges: Edge[], surroundings: Surroundings): Courses {
   const writer = new PbfWriter();
   const courses: Omit<Courses, "shapes"> = { edgeShape: [0], edgeLengthM: [], flags: [], boxes: [] };
-  edges.forEach((edge) => {
-    const line = storedLine(edge);
-    const { points } = line;
-    for (let i = 1; i < points.length; i++) {
-      writer.writeSVarint(units(points[i].lon) - units(points[i - 1].lon));
-      writer.writeSVarint(units(points[i].lat) - units(points[i - 1].lat));
-    }
+  for (const { vertices, trail } of edges) {
+    const points = vertices.map(stored);
+    const line = new MeasuredLine(points);
+    const bbox = bboxOf(points);
+    writeSteps(writer, points);
     courses.edgeShape.push(writer.pos);
     courses.edgeLengthM.push(line.lengthM);
-    courses.flags.push(surroundings(line, edge.trail.tags));
-    courses.boxes.push(bboxOf(points));
-  });
+    courses.flags.push(surroundings(line, bbox, trail.tags));
+    courses.boxes.push(bbox);
+  }
   return { ...courses, shapes: writer.finish() };
+}
+
+function stepsTo(degrees: number, origin: number): number {
+  return Math.floor((units(degrees) - origin) / INDEX_STEP);
 }
 
 function indexOf(boxes: Bbox[], cell: Tile): { origin: number[]; index: Uint8Array } {
   const [, cellSouth, , cellWest] = tileBbox(cell);
   const origin = [units(cellWest) - 1, units(cellSouth) - 1];
   if (boxes.length === 0) return { origin, index: new Uint8Array() };
-  const step = (degrees: number, axis: number): number => Math.floor((units(degrees) - origin[axis]) / INDEX_STEP);
+  const [left, bottom] = origin;
   const index = new Flatbush(boxes.length, 16, Uint16Array);
-  boxes.forEach(([north, south, east, west]) => {
-    index.add(step(west, 0), step(south, 1), step(east, 0) + 1, step(north, 1) + 1);
-  });
+  for (const [north, south, east, west] of boxes)
+    index.add(stepsTo(west, left), stepsTo(south, bottom), stepsTo(east, left) + 1, stepsTo(north, bottom) + 1);
   index.finish();
   return { origin, index: new Uint8Array(index.data) };
 }
@@ -69,51 +76,30 @@ function indexOf(boxes: Bbox[], cell: Tile): { origin: number[]; index: Uint8Arr
 /** The graph file of one cell. */
 export function buildGraph(cell: Tile, trails: Trail[], surroundings: Surroundings): Uint8Array {
   const edges = edgesInside(trails, cell);
-  const { junctions, ends } = topologyOf(edges);
+  const { junctions, arcs, ends } = topologyOf(edges);
   if (junctions.length > NODE_MASK) throw new BuildError(`Cell ${tileKey(cell)} has more than ${NODE_MASK} junctions.`);
   const { flags, boxes, ...courses } = coursesOf(edges, surroundings);
 
-  const numbers = new Map(junctions.map((junction, number) => [junction, number]));
-  const numberOf = (junction: Junction): number => numbers.get(junction) ?? 0;
   const texts = new Map([["", 0]]);
-  const textOf = (text: string): number => getOrMake(texts, text, () => texts.size);
-  const tagsOf = (tags: Tags | undefined): number => (tags ? textOf(JSON.stringify(tags)) : 0);
-  const wayTags = edges.map(({ trail }) => tagsOf(trail.tags));
-
-  const arcs = junctions.flatMap((junction) => junction.arcs);
-  const kinds: number[][] = [];
-  const kindNumbers = new Map<string, number>();
-  const arcKind = arcs.map(({ edge, backward, to, turn }) => {
-    const kind = [wayTags[edge], tagsOf(to.vertex.tags), tagsOf(turn), flags[edge] | (backward ? KIND_BACKWARD : 0)];
-    return getOrMake(kindNumbers, kind.join(), () => kinds.push(kind) - 1);
-  });
-  const [kindWayTags, kindNodeTags, kindTurnTags, kindFlags] = [0, 1, 2, 3].map((column) =>
-    kinds.map((kind) => kind[column]),
-  );
+  const kinds = kindsOf(arcs, edges, flags, texts);
   const nodeFirstArc = [0];
   junctions.forEach((junction, node) => nodeFirstArc.push(nodeFirstArc[node] + junction.arcs.length));
-  const portals = junctions.flatMap(({ vertex: { id, neighbour } }) =>
-    neighbour === undefined ? [] : [{ id, neighbour }],
-  );
+  const portals = junctions.filter(({ vertex }) => vertex.neighbour !== undefined);
 
   const values = {
     nodeX: junctions.map(({ vertex }) => units(vertex.lon)),
     nodeY: junctions.map(({ vertex }) => units(vertex.lat)),
     nodeFirstArc,
     nodeRole: rolesOf(junctions, edges),
-    arcTo: arcs.map(({ to }) => numberOf(to)),
+    arcTo: arcs.map(({ to }) => to.number),
     arcEdge: arcs.map(({ edge }) => edge),
-    arcKind,
-    edgeFrom: ends.map(([from]) => numberOf(from)),
-    edgeTo: ends.map(([, to]) => numberOf(to)),
-    edgeName: edges.map(({ trail }) => textOf(trail.name)),
-    kindWayTags,
-    kindNodeTags,
-    kindTurnTags,
-    kindFlags,
-    portalCell: portals.map(({ neighbour }) => neighbour),
-    portalKey: portals.map(({ id }) => id),
-    copyOf: junctions.flatMap(({ copyOf }) => (copyOf ? [numberOf(copyOf)] : [])),
+    edgeFrom: ends.map(({ from }) => from.number),
+    edgeTo: ends.map(({ to }) => to.number),
+    edgeName: edges.map(({ trail }) => textOf(texts, trail.name)),
+    portalCell: portals.flatMap(({ vertex }) => vertex.neighbour ?? []),
+    portalKey: portals.map(({ vertex }) => vertex.id),
+    copyOf: junctions.map(({ copyOf }) => copyOf?.number).filter((number) => number !== undefined),
+    ...kinds,
     ...courses,
     ...indexOf(boxes, cell),
   };

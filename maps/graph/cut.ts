@@ -1,8 +1,9 @@
 import { CELL_ZOOM, cellNumber } from "@twotrack/core/cells/sheets";
-import type { Bbox } from "@twotrack/core/geo/bbox";
+import { bboxEncloses, bboxesMeet, widened } from "@twotrack/core/geo/bbox";
 import { between } from "@twotrack/core/geo/point";
 import { type Tile, tileAt, tileBbox } from "@twotrack/core/geo/tiles";
 import { sumOf } from "@twotrack/core/work/collections";
+import { IdIndex } from "../osm/idIndex";
 import type { Trail, TrailNode } from "../osm/trails";
 
 export interface Vertex extends TrailNode {
@@ -40,51 +41,76 @@ function* crossingsOf(from: TrailNode, to: TrailNode, first: Tile, last: Tile): 
   }
 }
 
+function portalAt({ id, lat, lon }: TrailNode, neighbour: number): Vertex {
+  return { id, lat, lon, neighbour };
+}
+
 function runsInside({ nodes }: Trail, cell: number): Vertex[][] {
   const runs: Vertex[][] = [[]];
-  const tiles = nodes.map((node) => tileAt(node, CELL_ZOOM));
-  nodes.forEach((node, i) => {
-    if (i > 0 && cellNumber(tiles[i - 1]) !== cellNumber(tiles[i])) {
-      for (const { at, leaves, enters } of crossingsOf(nodes[i - 1], node, tiles[i - 1], tiles[i])) {
-        if (enters === cell) runs.push([{ ...at, neighbour: leaves }]);
-        if (leaves === cell) runs[runs.length - 1].push({ ...at, neighbour: enters });
+  let before = tileAt(nodes[0], CELL_ZOOM);
+  for (let i = 0; i < nodes.length; i++) {
+    const here = tileAt(nodes[i], CELL_ZOOM);
+    if (cellNumber(before) !== cellNumber(here)) {
+      for (const { at, leaves, enters } of crossingsOf(nodes[i - 1], nodes[i], before, here)) {
+        if (enters === cell) runs.push([portalAt(at, leaves)]);
+        if (leaves === cell) runs[runs.length - 1].push(portalAt(at, enters));
       }
     }
-    if (cellNumber(tiles[i]) === cell) runs[runs.length - 1].push(node);
-  });
+    if (cellNumber(here) === cell) runs[runs.length - 1].push(nodes[i]);
+    before = here;
+  }
   return runs.filter((run) => run.length > 1);
 }
 
-function liesWithin(inner: Bbox, outer: Bbox): boolean {
-  return inner[0] < outer[0] && inner[1] > outer[1] && inner[2] < outer[2] && inner[3] > outer[3];
+function runsOf(trails: Trail[], cell: Tile): Edge[] {
+  const bbox = tileBbox(cell);
+  // Within a hair of the border, only a node's own cell says on which side it lies.
+  const near = widened(bbox, 1);
+  const runs: Edge[] = [];
+  for (const trail of trails) {
+    if (bboxEncloses(bbox, trail.bbox)) runs.push({ trail, vertices: trail.nodes });
+    else if (bboxesMeet(near, trail.bbox))
+      for (const vertices of runsInside(trail, cellNumber(cell))) runs.push({ trail, vertices });
+  }
+  return runs;
 }
 
-/** The ids of the nodes that are passed more than once. Sorting finds them far sooner than counting in a Map. */
-function sharedNodes(runs: Edge[]): Set<number> {
+/** The id of each vertex of each run in turn. A portal's is NaN, which equals no other. */
+function idsOf(runs: Edge[]): Float64Array {
   const ids = new Float64Array(sumOf(runs, ({ vertices }) => vertices.length));
   let count = 0;
-  runs.forEach(({ vertices }) => {
-    for (const { id, neighbour } of vertices) if (neighbour === undefined) ids[count++] = id;
-  });
-  const sorted = ids.subarray(0, count).sort();
-  return new Set(sorted.filter((id, i) => i > 0 && id === sorted[i - 1]));
+  for (const { vertices } of runs)
+    for (const { id, neighbour } of vertices) ids[count++] = neighbour === undefined ? id : NaN;
+  return ids;
+}
+
+/** Marks each id that occurs more than once. */
+function repeatsIn(ids: Float64Array): Uint8Array {
+  const index = new IdIndex(ids);
+  const repeats = new Uint8Array(ids.length);
+  for (let row = 0; row < ids.length; row++) {
+    const last = Number.isNaN(ids[row]) ? row : index.rowOf(ids[row]);
+    if (last > row) repeats[row] = repeats[last] = 1;
+  }
+  return repeats;
+}
+
+function cutAtJunctions(runs: Edge[], isShared: Uint8Array): Edge[] {
+  const edges: Edge[] = [];
+  let passed = 0;
+  for (const { trail, vertices } of runs) {
+    for (let first = 0, last = 1; last < vertices.length; last++) {
+      if (last < vertices.length - 1 && !isShared[passed + last] && !vertices[last].tags) continue;
+      edges.push({ trail, vertices: vertices.slice(first, last + 1) });
+      first = last;
+    }
+    passed += vertices.length;
+  }
+  return edges;
 }
 
 /** Cuts trails at the cell's border, at junctions, and at gates and other obstacles. */
 export function edgesInside(trails: Trail[], cell: Tile): Edge[] {
-  const bbox = tileBbox(cell);
-  const runs = trails.flatMap((trail) => {
-    const inside = liesWithin(trail.bbox, bbox) ? [trail.nodes] : runsInside(trail, cellNumber(cell));
-    return inside.map((vertices) => ({ trail, vertices }));
-  });
-  const shared = sharedNodes(runs);
-  const edges: Edge[] = [];
-  runs.forEach(({ trail, vertices }) => {
-    for (let first = 0, last = 1; last < vertices.length; last++) {
-      if (last < vertices.length - 1 && !shared.has(vertices[last].id) && !vertices[last].tags) continue;
-      edges.push({ trail, vertices: vertices.slice(first, last + 1) });
-      first = last;
-    }
-  });
-  return edges;
+  const runs = runsOf(trails, cell);
+  return cutAtJunctions(runs, repeatsIn(idsOf(runs)));
 }

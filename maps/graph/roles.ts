@@ -3,30 +3,48 @@ import { isFootpath } from "@twotrack/core/routing/access";
 import type { Edge } from "./cut";
 import type { Junction } from "./topology";
 
-/** Each junction's role, from the shape of the network without its footpaths. */
-export function rolesOf(junctions: Junction[], edges: Edge[]): number[] {
-  const drivable = edges.map(({ trail }) => !isFootpath(trail.tags));
-  const neighboursOf = ({ arcs }: Junction): Junction[] =>
-    arcs.filter(({ edge }) => drivable[edge]).map(({ to }) => to.copyOf ?? to);
-  // A dead end beside a turn restriction is a place to turn round, so a route may have a use for it.
-  const pinned = new Set(
-    junctions.flatMap((junction) => {
-      if (junction.copyOf) return [junction, junction.copyOf, ...neighboursOf(junction)];
-      return junction.vertex.neighbour === undefined ? [] : [junction];
-    }),
-  );
+function isDrivable({ trail }: Edge): boolean {
+  return !isFootpath(trail.tags);
+}
 
-  const waysLeft = new Map(junctions.map((junction) => [junction, neighboursOf(junction).length]));
-  const isLeaf = (junction: Junction): boolean => waysLeft.get(junction) === 1 && !pinned.has(junction);
-  const deadEnds = new Set(junctions.filter(isLeaf));
-  for (const leaf of deadEnds) {
-    for (const neighbour of neighboursOf(leaf)) {
-      waysLeft.set(neighbour, (waysLeft.get(neighbour) ?? 0) - 1);
-      if (isLeaf(neighbour)) deadEnds.add(neighbour);
+function neighboursOf({ arcs }: Junction, drivable: boolean[]): number[] {
+  const numbers: number[] = [];
+  for (const { edge, to } of arcs) if (drivable[edge]) numbers.push((to.copyOf ?? to).number);
+  return numbers;
+}
+
+/** A dead end beside a turn restriction is a place to turn round, so a route may have a use for it. */
+function pinnedOf(junctions: Junction[], neighbours: number[][]): Uint8Array {
+  const pinned = new Uint8Array(junctions.length);
+  for (const { number, vertex, copyOf } of junctions) {
+    if (copyOf) for (const near of [number, copyOf.number, ...neighbours[number]]) pinned[near] = 1;
+    else if (vertex.neighbour !== undefined) pinned[number] = 1;
+  }
+  return pinned;
+}
+
+/** Prunes leaves until there are none. */
+function rolesAfterPruning(neighbours: number[][], pinned: Uint8Array): Uint8Array {
+  const roles = new Uint8Array(neighbours.length).fill(ROLE_CHOICE);
+  const waysLeft = neighbours.map(({ length }) => length);
+  const changed = neighbours.map((_, junction) => junction);
+  for (let i = 0; i < changed.length; i++) {
+    const junction = changed[i];
+    if (pinned[junction] || roles[junction] === ROLE_DEAD_END) continue;
+    const isLeaf = waysLeft[junction] <= 1 && neighbours[junction].length > 0;
+    roles[junction] = isLeaf ? ROLE_DEAD_END : waysLeft[junction] === 2 ? ROLE_PASSAGE : ROLE_CHOICE;
+    if (!isLeaf) continue;
+    for (const neighbour of neighbours[junction]) {
+      waysLeft[neighbour]--;
+      changed.push(neighbour);
     }
   }
-  return junctions.map((junction) => {
-    if (deadEnds.has(junction)) return ROLE_DEAD_END;
-    return waysLeft.get(junction) === 2 && !pinned.has(junction) ? ROLE_PASSAGE : ROLE_CHOICE;
-  });
+  return roles;
+}
+
+/** Each junction's role, from the shape of the network without its footpaths. */
+export function rolesOf(junctions: Junction[], edges: Edge[]): Uint8Array {
+  const drivable = edges.map(isDrivable);
+  const neighbours = junctions.map((junction) => neighboursOf(junction, drivable));
+  return rolesAfterPruning(neighbours, pinnedOf(junctions, neighbours));
 }

@@ -1,7 +1,7 @@
 import { KIND_PROTECTED, KIND_STEEP } from "@twotrack/core/cells/graphFormat";
 import type { HeightGrid } from "@twotrack/core/cells/heights";
 import type { ProtectedArea } from "@twotrack/core/contract/places";
-import { bboxHolds, bboxOf } from "@twotrack/core/geo/bbox";
+import { type Bbox, bboxesMeet, bboxHolds, bboxOf } from "@twotrack/core/geo/bbox";
 import type { MeasuredLine } from "@twotrack/core/geo/line";
 import type { LatLon } from "@twotrack/core/geo/point";
 import { ringsHold } from "@twotrack/core/geo/polygon";
@@ -21,16 +21,21 @@ function isSteep(line: MeasuredLine, heights: HeightGrid): boolean {
   return false;
 }
 
+function isProtected(line: MeasuredLine, extent: Bbox, areas: { rings: LatLon[][]; bbox: Bbox }[]): boolean {
+  const count = Math.ceil(line.lengthM / PROBE_STEP_M);
+  for (const { rings, bbox } of areas) {
+    if (!bboxesMeet(bbox, extent)) continue;
+    for (let i = 0; i < count; i++) {
+      const probe = line.pointAt(((i + 0.5) * line.lengthM) / count);
+      if (bboxHolds(bbox, probe) && ringsHold(rings, probe)) return true;
+    }
+  }
+  return false;
+}
+
 export function surroundingsOf(heights: HeightGrid, protectedAreas: ProtectedArea[]): Surroundings {
   const areas = protectedAreas.map(({ rings }) => ({ rings, bbox: bboxOf(rings.flat()) }));
-  const isProtected = (place: LatLon): boolean =>
-    areas.some(({ rings, bbox }) => bboxHolds(bbox, place) && ringsHold(rings, place));
-  return (line, way) => {
-    const count = Math.ceil(line.lengthM / PROBE_STEP_M);
-    const probes = Array.from({ length: count }, (_, i) => line.pointAt(((i + 0.5) * line.lengthM) / count));
-    return (
-      (!leavesTheGround(way) && isSteep(line, heights) ? KIND_STEEP : 0) |
-      (probes.some(isProtected) ? KIND_PROTECTED : 0)
-    );
-  };
+  return (line, bbox, way) =>
+    (isSteep(line, heights) && !leavesTheGround(way) ? KIND_STEEP : 0) |
+    (isProtected(line, bbox, areas) ? KIND_PROTECTED : 0);
 }

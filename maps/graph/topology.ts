@@ -11,6 +11,8 @@ export interface Arc {
 }
 
 export interface Junction {
+  /** Its place among the junctions. */
+  number: number;
   vertex: Vertex;
   arcs: Arc[];
   copyOf?: Junction;
@@ -19,7 +21,9 @@ export interface Junction {
 export interface Topology {
   /** Portals first, and copies last. */
   junctions: Junction[];
-  ends: [Junction, Junction][];
+  /** Junction by junction. */
+  arcs: Arc[];
+  ends: { from: Junction; to: Junction }[];
 }
 
 function forbids({ toWays, value }: TurnRestriction, arriving: Arc, leaving: Arc, edges: Edge[]): boolean {
@@ -30,10 +34,24 @@ function forbids({ toWays, value }: TurnRestriction, arriving: Arc, leaving: Arc
   return named === value.startsWith("no_");
 }
 
+function junctionOf(vertex: Vertex, copyOf?: Junction): Junction {
+  return { number: 0, vertex, arcs: [], copyOf };
+}
+
+function arcOf(edge: number, backward: boolean, to: Junction, turn?: Tags): Arc {
+  return { edge, backward, to, turn };
+}
+
+function arcsOf(junctions: Junction[]): Arc[] {
+  const all: Arc[] = [];
+  for (const { arcs } of junctions) for (const arc of arcs) all.push(arc);
+  return all;
+}
+
 /** Leads each arc that a restriction starts from to its own copy of the junction, whose arcs carry the restriction. */
-function copiesForRestrictions(junctions: Junction[], edges: Edge[]): Junction[] {
-  const restricted = junctions
-    .flatMap(({ arcs }) => arcs)
+function copiesForRestrictions(arcs: Arc[], edges: Edge[]): Junction[] {
+  const restricted = arcs
+    .filter(({ to }) => to.vertex.restrictions)
     .flatMap((arriving) => {
       const original = arriving.to;
       const rules = (original.vertex.restrictions ?? []).filter(
@@ -42,37 +60,46 @@ function copiesForRestrictions(junctions: Junction[], edges: Edge[]): Junction[]
           original.arcs.some(({ edge }) => toWays.includes(edges[edge].trail.wayId)),
       );
       if (rules.length === 0) return [];
-      arriving.to = { vertex: original.vertex, arcs: [], copyOf: original };
+      arriving.to = junctionOf(original.vertex, original);
       return [{ arriving, original, rules }];
     });
   // Arcs are copied only now, when each leads to its final junction.
   return restricted.map(({ arriving, original, rules }) => {
     arriving.to.arcs = original.arcs.map((leaving) => {
       const broken = rules.filter((rule) => forbids(rule, arriving, leaving, edges));
-      return broken.length > 0
-        ? { ...leaving, turn: Object.fromEntries(broken.map(({ scope, value }) => [scope, value])) }
-        : leaving;
+      const turn = Object.fromEntries(broken.map(({ scope, value }) => [scope, value]));
+      return broken.length > 0 ? arcOf(leaving.edge, leaving.backward, leaving.to, turn) : leaving;
     });
     return arriving.to;
   });
 }
 
+function junctionAt(vertex: Vertex, inner: Map<number, Junction>, portals: Map<string, Junction>): Junction {
+  return vertex.neighbour === undefined
+    ? getOrMake(inner, vertex.id, () => junctionOf(vertex))
+    : getOrMake(portals, `${vertex.neighbour}/${vertex.id}`, () => junctionOf(vertex));
+}
+
+function joined(edges: Edge[], inner: Map<number, Junction>, portals: Map<string, Junction>): Topology["ends"] {
+  const ends: Topology["ends"] = [];
+  for (const { vertices } of edges) {
+    const from = junctionAt(vertices[0], inner, portals);
+    const to = junctionAt(vertices[vertices.length - 1], inner, portals);
+    from.arcs.push(arcOf(ends.length, false, to));
+    to.arcs.push(arcOf(ends.length, true, from));
+    ends.push({ from, to });
+  }
+  return ends;
+}
+
 export function topologyOf(edges: Edge[]): Topology {
   const portals = new Map<string, Junction>();
   const inner = new Map<number, Junction>();
-  function junctionAt(vertex: Vertex): Junction {
-    const fresh = (): Junction => ({ vertex, arcs: [] });
-    return vertex.neighbour === undefined
-      ? getOrMake(inner, vertex.id, fresh)
-      : getOrMake(portals, `${vertex.neighbour}/${vertex.id}`, fresh);
-  }
-  const ends = edges.map(({ vertices }, edge): [Junction, Junction] => {
-    const from = junctionAt(vertices[0]);
-    const to = junctionAt(vertices[vertices.length - 1]);
-    from.arcs.push({ edge, backward: false, to });
-    to.arcs.push({ edge, backward: true, to: from });
-    return [from, to];
-  });
-  const junctions = [...portals.values(), ...inner.values()];
-  return { junctions: junctions.concat(copiesForRestrictions(junctions, edges)), ends };
+  const ends = joined(edges, inner, portals);
+  const originals = [...portals.values()].concat([...inner.values()]);
+  const arcs = arcsOf(originals);
+  const copies = copiesForRestrictions(arcs, edges);
+  const junctions = originals.concat(copies);
+  junctions.forEach((junction, number) => (junction.number = number));
+  return { junctions, arcs: arcs.concat(arcsOf(copies)), ends };
 }

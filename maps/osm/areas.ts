@@ -13,9 +13,8 @@ function isRing(run: ArrayLike<number>): boolean {
 }
 
 /** Joins lines end to end. Where the extract's edge has taken a piece out, the nearest loose ends are joined. */
-function ringsOf(lines: Run[], nodes: NodeStore): Run[] {
-  const rings = lines.filter(isRing);
-  const loose = lines.filter((line) => !isRing(line));
+function joinedRings(loose: Run[], nodes: NodeStore): Run[] {
+  const rings: Run[] = [];
   for (let ring = loose.shift(); ring; ring = loose.shift()) {
     while (!isRing(ring)) {
       const end = ring[ring.length - 1];
@@ -35,7 +34,14 @@ function ringsOf(lines: Run[], nodes: NodeStore): Run[] {
   return rings;
 }
 
+function ringsOf(lines: Run[], nodes: NodeStore): Run[] {
+  if (lines.every(isRing)) return lines;
+  const loose = lines.filter((line) => !isRing(line));
+  return lines.filter(isRing).concat(joinedRings(loose, nodes));
+}
+
 function addHoles(polygons: Polygon[], holes: Run[], nodes: NodeStore): void {
+  if (holes.length === 0) return;
   const tests = polygons.map(([outline]) => {
     const ring = outline.map((row) => nodes.placeAt(row));
     const bbox = bboxOf(ring);
@@ -55,14 +61,20 @@ export function enclosesArea(element: OsmWay | OsmRelation): boolean {
     : element.tags?.type === "multipolygon" || element.tags?.type === "boundary";
 }
 
-export function polygonsOf(element: OsmWay | OsmRelation, { ways, nodes }: Extract): Polygon[] {
-  if ("refs" in element) return ringsOf(nodes.runsOf(element.refs), nodes).map((outline) => [outline]);
-  const [outlines, holes] = [false, true].map((inner) => {
-    const members = element.members.filter(({ type, role }) => type === "way" && (role === "inner") === inner);
-    const lines = members.flatMap(({ ref }) => nodes.runsOf(ways.get(ref)?.refs ?? []));
-    return ringsOf(lines, nodes);
-  });
-  const polygons = outlines.map((outline) => [outline]);
-  if (holes.length > 0) addHoles(polygons, holes, nodes);
+function memberLines({ members }: OsmRelation, inner: boolean, { ways, nodes }: Extract): Run[] {
+  const lines: Run[] = [];
+  for (const { type, role, ref } of members) {
+    const way = type === "way" && (role === "inner") === inner && ways.get(ref);
+    if (way) lines.push(...nodes.runsOf(way.refs));
+  }
+  return lines;
+}
+
+export function polygonsOf(element: OsmWay | OsmRelation, extract: Extract): Polygon[] {
+  const { nodes } = extract;
+  const isWay = "refs" in element;
+  const outlines = isWay ? nodes.runsOf(element.refs) : memberLines(element, false, extract);
+  const polygons = ringsOf(outlines, nodes).map((outline) => [outline]);
+  if (!isWay) addHoles(polygons, ringsOf(memberLines(element, true, extract), nodes), nodes);
   return polygons;
 }

@@ -23,10 +23,9 @@ function classifier(pairsByClass: Record<string, string>): (tags: Tags) => strin
     for (const [key, value] of pairsByClass[name].split(" ").map((pair) => pair.split("=")))
       getOrMake(ranksByKey, key, () => new Map()).set(value, rank);
   }
-  const keys = [...ranksByKey].map(([key, ranks]) => ({ key, ranks }));
   return (tags) => {
     let first = names.length;
-    for (const { key, ranks } of keys) if (tags[key]) first = Math.min(first, ranks.get(tags[key]) ?? first);
+    for (const key in tags) first = Math.min(first, ranksByKey.get(key)?.get(tags[key]) ?? first);
     return names.at(first);
   };
 }

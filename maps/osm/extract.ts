@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import { inflateSync } from "node:zlib";
 import type { Tags } from "@twotrack/core/cells/graphFormat";
 import type { Bbox } from "@twotrack/core/geo/bbox";
@@ -32,26 +31,49 @@ export interface Extract {
 }
 
 const KNOWN_FEATURES = ["OsmSchema-V0.6", "DenseNodes"];
+/** The format's own limit. */
+const LARGEST_BLOCK_BYTES = 32 * 2 ** 20;
+/** Small, so that a part's objects are gone before the garbage collector would copy them. */
+const PART_BYTES = 250_000;
 
-function* blocksIn(file: Buffer): Generator<{ type: string; content: Uint8Array }> {
+/** Some whole blocks of a file. */
+export interface Part {
+  file: string;
+  bytes: Uint8Array;
+}
+
+function* blocksIn(bytes: Uint8Array): Generator<{ type: string; blob: Uint8Array; end: number }> {
   let offset = 0;
-  function next(length: number): Buffer {
-    if (offset + length > file.length) throw new RangeError("The file ends inside a block");
-    return file.subarray(offset, (offset += length));
+  function next(length: number): Uint8Array {
+    if (offset + length > bytes.length) throw new RangeError("The file ends inside a block");
+    return bytes.subarray(offset, (offset += length));
   }
-  while (offset < file.length) {
+  while (offset < bytes.length) {
     let [type, size] = ["", 0];
-    eachField(next(next(4).readUInt32BE()), (field, pbf) => {
+    eachField(next(Buffer.from(next(4)).readUInt32BE()), (field, pbf) => {
       if (field === 1) type = pbf.readString();
       else if (field === 3) size = pbf.readVarint();
     });
-    let content: Uint8Array | undefined;
-    eachField(next(size), (field, pbf) => {
-      if (field === 1) content = pbf.readBytes();
-      else if (field === 3) content = inflateSync(pbf.readBytes());
-    });
-    if (!content) throw new RangeError("A block is neither plain nor zlib");
-    yield { type, content };
+    yield { type, blob: next(size), end: offset };
+  }
+}
+
+function contentOf(blob: Uint8Array): Uint8Array {
+  let content: Uint8Array | undefined;
+  eachField(blob, (field, pbf) => {
+    if (field === 1) content = pbf.readBytes();
+    else if (field === 3) content = inflateSync(pbf.readBytes(), { maxOutputLength: LARGEST_BLOCK_BYTES });
+  });
+  if (!content) throw new RangeError("A block is neither plain nor zlib");
+  return content;
+}
+
+function reading(file: string, read: () => void): void {
+  try {
+    read();
+  } catch (cause) {
+    if (cause instanceof BuildError) throw cause;
+    throw new BuildError(`${file} is cut short, or is not an OpenStreetMap .osm.pbf file.`, { cause });
   }
 }
 
@@ -62,17 +84,27 @@ function headerOf(file: string, content: Uint8Array): Header {
   return header;
 }
 
-export async function readExtract(file: string): Promise<Extract & Header> {
-  const extract: Extract & Header = { bbox: null, dated: 0, nodes: new NodeStore(), ways: new Map(), relations: [] };
-  const bytes = await readFile(file);
-  try {
-    for (const { type, content } of blocksIn(bytes)) {
-      if (type === "OSMHeader") Object.assign(extract, headerOf(file, content));
+/** Each can be read by itself. */
+export function partsOf({ file, bytes }: Part): Part[] {
+  const parts: Part[] = [];
+  let start = 0;
+  reading(file, () => {
+    for (const { end } of blocksIn(bytes))
+      if (end - start >= PART_BYTES || end === bytes.length)
+        parts.push({ file, bytes: bytes.subarray(start, (start = end)) });
+  });
+  return parts;
+}
+
+export function readExtract({ file, bytes }: Part): Extract & { header?: Header } {
+  const extract: Extract = { nodes: new NodeStore(), ways: new Map(), relations: [] };
+  let header: Header | undefined;
+  reading(file, () => {
+    for (const { type, blob } of blocksIn(bytes)) {
+      const content = contentOf(blob);
+      if (type === "OSMHeader") header = headerOf(file, content);
       else if (type === "OSMData") readDataBlock(content, extract);
     }
-  } catch (cause) {
-    if (cause instanceof BuildError) throw cause;
-    throw new BuildError(`${file} is cut short, or is not an OpenStreetMap .osm.pbf file.`, { cause });
-  }
-  return extract;
+  });
+  return { ...extract, header };
 }

@@ -50,49 +50,72 @@ function middleOf(polygon: Polygon, nodes: NodeStore): LatLon {
   return { lat, lon };
 }
 
-function areaFeatures(element: OsmWay | OsmRelation, extract: Extract): MapFeature[] {
+function shapesOf(polygons: Polygon[], nodes: NodeStore): Path[][] {
+  const shapes: Path[][] = [];
+  for (const rings of polygons) shapes.push(rings.map((ring) => pathOf(ring, nodes)));
+  return shapes;
+}
+
+function addArea(features: MapFeature[], element: OsmWay | OsmRelation, extract: Extract): void {
   const { id: osmId, tags } = element;
-  if (!tags || !enclosesArea(element)) return [];
+  if (!tags || !enclosesArea(element)) return;
   const { nodes } = extract;
   const kinds = classifyArea(tags);
   const label = classifyMiddle(tags);
-  const polygons = kinds.length > 0 || label ? polygonsOf(element, extract) : [];
-  if (polygons.length === 0) return [];
-  const shapes = polygons.map((rings) => rings.map((ring) => pathOf(ring, nodes)));
-  const features = kinds.map((kind) => featureOf(osmId, kind, { type: AREA, shapes }));
-  return label ? [...features, pointFeature(osmId, label, middleOf(polygons[0], nodes))] : features;
+  if (kinds.length === 0 && !label) return;
+  const polygons = polygonsOf(element, extract);
+  if (polygons.length === 0) return;
+  const shapes = shapesOf(polygons, nodes);
+  for (const kind of kinds) features.push(featureOf(osmId, kind, { type: AREA, shapes }));
+  if (label) features.push(pointFeature(osmId, label, middleOf(polygons[0], nodes)));
+}
+
+function addLine(features: MapFeature[], { id, refs, tags }: OsmWay, nodes: NodeStore, isOnRoad: Uint8Array): void {
+  const kind = tags && classifyLine(tags);
+  if (!kind) return;
+  for (const run of nodes.runsOf(refs)) {
+    features.push(featureOf(id, kind, { type: LINE, shapes: [[pathOf(run, nodes)]] }));
+    if (kind.layer === "way" && kind.properties.class !== "path") for (const row of run) isOnRoad[row] = 1;
+  }
+}
+
+function addWays(features: MapFeature[], extract: Extract, isOnRoad: Uint8Array): void {
+  for (const way of extract.ways.values()) {
+    addLine(features, way, extract.nodes, isOnRoad);
+    addArea(features, way, extract);
+  }
+}
+
+function addNodes(features: MapFeature[], nodes: NodeStore, isOnRoad: Uint8Array): void {
+  for (const { id, lat, lon, tags = {} } of nodes.tagged.values()) {
+    const kind = classifyNode(tags) ?? (isOnRoad[nodes.rowOf(id)] ? classifyObstacle(tags) : undefined);
+    if (kind) features.push(pointFeature(id, kind, { lat, lon }));
+  }
 }
 
 /** All that the map shows of an extract. */
 export function featuresOf(extract: Extract): MapFeature[] {
-  const { nodes, ways, relations } = extract;
+  const { nodes, relations } = extract;
   const features: MapFeature[] = [];
   const isOnRoad = new Uint8Array(nodes.columns.ids.length);
-  function addLine(osmId: number, kind: Classified, run: Run): void {
-    features.push(featureOf(osmId, kind, { type: LINE, shapes: [[pathOf(run, nodes)]] }));
-    if (kind.layer === "way" && kind.properties.class !== "path") run.forEach((row) => (isOnRoad[row] = 1));
-  }
+  addWays(features, extract, isOnRoad);
+  addNodes(features, nodes, isOnRoad);
+  for (const relation of relations) addArea(features, relation, extract);
+  return features;
+}
 
-  ways.forEach((way) => {
-    const kind = way.tags && classifyLine(way.tags);
-    if (kind) nodes.runsOf(way.refs).forEach((run) => addLine(way.id, kind, run));
-    features.push(...areaFeatures(way, extract));
-  });
-  nodes.tagged.forEach(({ id, lat, lon, tags = {} }) => {
-    const kind = classifyNode(tags) ?? (isOnRoad[nodes.rowOf(id)] ? classifyObstacle(tags) : undefined);
-    if (kind) features.push(pointFeature(id, kind, { lat, lon }));
-  });
-  return features.concat(relations.flatMap((relation) => areaFeatures(relation, extract)));
+export function isProtectedArea(element: OsmWay | OsmRelation): boolean {
+  return element.tags !== undefined && enclosesArea(element) && protectionOf(element.tags) !== undefined;
 }
 
 function protectedElementsOf({ ways, relations }: Extract): (OsmWay | OsmRelation)[] {
-  return [...ways.values(), ...relations].filter(
-    (element) => element.tags && protectionOf(element.tags) && enclosesArea(element),
-  );
+  return [...[...ways.values()].filter(isProtectedArea), ...relations.filter(isProtectedArea)];
 }
 
 export function protectedFeaturesOf(extract: Extract): MapFeature[] {
-  return protectedElementsOf(extract).flatMap((element) => areaFeatures(element, extract));
+  const features: MapFeature[] = [];
+  for (const element of protectedElementsOf(extract)) addArea(features, element, extract);
+  return features;
 }
 
 /** Names the protected areas of which the extract has too little outline to enclose anything. */

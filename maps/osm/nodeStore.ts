@@ -1,5 +1,7 @@
 import type { Tags } from "@twotrack/core/cells/graphFormat";
 import type { LatLon } from "@twotrack/core/geo/point";
+import { joined } from "../sharedArrays";
+import { IdIndex } from "./idIndex";
 
 export interface OsmNode extends LatLon {
   id: number;
@@ -18,8 +20,19 @@ export type Run = number[];
 /** OpenStreetMap's own precision. */
 export const STEPS_PER_DEGREE = 1e7;
 
+const COLUMNS = ["ids", "lats", "lons"] as const;
+
 function columnsFor(count: number): NodeColumns {
   return { ids: new Float64Array(count), lats: new Int32Array(count), lons: new Int32Array(count) };
+}
+
+function firstRows({ ids, lats, lons }: NodeColumns, count: number): NodeColumns {
+  return { ids: ids.subarray(0, count), lats: lats.subarray(0, count), lons: lons.subarray(0, count) };
+}
+
+export function joinedColumns(parts: NodeColumns[]): NodeColumns {
+  const [ids, lats, lons] = COLUMNS.map((name) => parts.map((part) => part[name]));
+  return { ids: joined(Float64Array, ids), lats: joined(Int32Array, lats), lons: joined(Int32Array, lons) };
 }
 
 export function pickRows({ ids, lats, lons }: NodeColumns, rows: ArrayLike<number>): NodeColumns {
@@ -32,56 +45,40 @@ export function pickRows({ ids, lats, lons }: NodeColumns, rows: ArrayLike<numbe
   return picked;
 }
 
-/** A hash table by the low bits of the id. It holds each row plus one, so that 0 ends a chain. */
-interface Index {
-  firstInChain: Int32Array;
-  nextInChain: Int32Array;
-}
-
-function indexOf(ids: Float64Array): Index {
-  const firstInChain = new Int32Array(2 ** Math.ceil(Math.log2(ids.length + 1)));
-  const nextInChain = new Int32Array(ids.length);
-  for (let row = 0; row < ids.length; row++) {
-    const chain = ids[row] & (firstInChain.length - 1);
-    nextInChain[row] = firstInChain[chain];
-    firstInChain[chain] = row + 1;
-  }
-  return { firstInChain, nextInChain };
-}
-
-/** Nodes in columns: a Map would hold only 16 million, at several times the memory. */
+/** Nodes in columns, since there are millions. Of two with one id, the later counts. */
 export class NodeStore {
-  readonly tagged = new Map<number, OsmNode>();
-  private room = columnsFor(1024);
-  private count = 0;
+  private room: NodeColumns;
+  private count: number;
   private finished?: NodeColumns;
   private taggedRows?: Uint8Array;
-  private index?: Index;
+  private index?: IdIndex;
 
-  add({ id, lat, lon, tags }: OsmNode): void {
-    const row = this.claim(1);
-    this.room.ids[row] = id;
-    this.room.lats[row] = Math.round(lat * STEPS_PER_DEGREE);
-    this.room.lons[row] = Math.round(lon * STEPS_PER_DEGREE);
+  constructor(
+    columns: NodeColumns = columnsFor(0),
+    readonly tagged: Map<number, OsmNode> = new Map(),
+  ) {
+    this.room = columns;
+    this.count = columns.ids.length;
+  }
+
+  add(id: number, lat: number, lon: number, tags?: Tags): void {
+    if (this.count === this.room.ids.length) this.grow();
+    this.finished = this.index = this.taggedRows = undefined;
+    const row = this.count++;
+    const { ids, lats, lons } = this.room;
+    ids[row] = id;
+    lats[row] = Math.round(lat * STEPS_PER_DEGREE);
+    lons[row] = Math.round(lon * STEPS_PER_DEGREE);
     if (tags) this.tagged.set(id, { id, lat, lon, tags });
   }
 
-  /** Of two nodes with one id, the one added later counts. */
-  addColumns(columns: NodeColumns): void {
-    const row = this.claim(columns.ids.length);
-    for (const name of ["ids", "lats", "lons"] as const) this.room[name].set(columns[name], row);
-  }
-
   get columns(): NodeColumns {
-    return (this.finished ??= { ...this.room, ids: this.room.ids.subarray(0, this.count) });
+    return (this.finished ??= firstRows(this.room, this.count));
   }
 
   /** -1 when the node is not there. */
   rowOf(id: number): number {
-    const { firstInChain, nextInChain } = (this.index ??= indexOf(this.columns.ids));
-    let row = firstInChain[id & (firstInChain.length - 1)] - 1;
-    while (row >= 0 && this.room.ids[row] !== id) row = nextInChain[row] - 1;
-    return row;
+    return (this.index ??= new IdIndex(this.columns.ids)).rowOf(id);
   }
 
   /** A way's unbroken runs. An extract may lack the nodes outside it, and no line is drawn across such a gap. */
@@ -116,15 +113,9 @@ export class NodeStore {
     return marks;
   }
 
-  private claim(rows: number): number {
-    const first = this.count;
-    this.count += rows;
-    this.finished = this.index = this.taggedRows = undefined;
-    if (this.count > this.room.ids.length) {
-      const old = this.room;
-      this.room = columnsFor(Math.ceil(this.count * 1.5));
-      for (const name of ["ids", "lats", "lons"] as const) this.room[name].set(old[name]);
-    }
-    return first;
+  private grow(): void {
+    const old = this.room;
+    this.room = columnsFor(2 * this.count + 1024);
+    for (const name of COLUMNS) this.room[name].set(old[name]);
   }
 }

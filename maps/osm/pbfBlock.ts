@@ -1,6 +1,7 @@
 import type { Tags } from "@twotrack/core/cells/graphFormat";
 import { PbfReader } from "pbf";
-import type { Extract, Header, OsmRelation } from "./extract";
+import { readSigned } from "./deltas";
+import type { Extract, Header } from "./extract";
 
 /**
  * The blocks of an `.osm.pbf` file, by the field numbers of osmformat.proto. The published parsers make an object of
@@ -23,20 +24,24 @@ export function eachField(bytes: Uint8Array, take: (field: number, pbf: PbfReade
   new PbfReader(bytes).readFields((field, _, pbf) => take(field, pbf), null);
 }
 
-/** What `readSVarint` gives, without its remainder, which is slow for numbers as large as ids. */
-function readSigned(pbf: PbfReader): number {
-  const zigzag = pbf.readVarint();
-  return zigzag & 1 ? (zigzag + 1) / -2 : zigzag / 2;
-}
+const SLAB_LENGTH = 2 ** 17;
+const NONE = new Float64Array(0);
+/** Lists are cut from slabs, which the garbage collector need not copy. */
+let slab = NONE;
+let slabEnd = 0;
 
-const scratch: number[] = [];
-
-/** Adds up a list of differences. The result takes no more room than it needs, as there are millions. */
-function readSummed(pbf: PbfReader): number[] {
+/** Adds up a list of differences. */
+function readSummed(pbf: PbfReader): Float64Array {
   const end = pbf.readPackedEnd();
-  let count = 0;
-  for (let sum = 0; pbf.pos < end;) scratch[count++] = sum += readSigned(pbf);
-  return scratch.slice(0, count);
+  if (end > pbf.length) throw new RangeError("A list runs past its block");
+  if (slabEnd + end - pbf.pos > slab.length) {
+    slab = new Float64Array(Math.max(SLAB_LENGTH, end - pbf.pos));
+    slabEnd = 0;
+  }
+  const sums = slab;
+  let at = slabEnd;
+  for (let sum = 0; pbf.pos < end;) sums[at++] = sum += readSigned(pbf);
+  return sums.subarray(slabEnd, (slabEnd = at));
 }
 
 function addNode(
@@ -47,17 +52,22 @@ function addNode(
   lon: number,
   tags?: Tags,
 ): void {
-  nodes.add({ id, lat: (latOffset + granularity * lat) / 1e9, lon: (lonOffset + granularity * lon) / 1e9, tags });
+  nodes.add(id, (latOffset + granularity * lat) / 1e9, (lonOffset + granularity * lon) / 1e9, tags);
+}
+
+function readDenseTags(pairs: PbfReader, texts: string[]): Tags | undefined {
+  let tags: Record<string, string> | undefined;
+  for (let key = pairs.readVarint(); key > 0; key = pairs.readVarint())
+    (tags ??= {})[texts[key]] = texts[pairs.readVarint()];
+  return tags;
 }
 
 function readDenseNodes(bytes: Uint8Array, block: Block, extract: Extract): void {
   const columns: PbfReader[] = [];
   eachField(bytes, (field, pbf) => (columns[field] = new PbfReader(pbf.readBytes())));
   const { 1: ids, 8: lats, 9: lons, 10: pairs } = columns;
-  const nextText = (): number => pairs?.readVarint() ?? 0;
   for (let id = 0, lat = 0, lon = 0; ids && ids.pos < ids.length;) {
-    let tags: Record<string, string> | undefined;
-    for (let key = nextText(); key > 0; key = nextText()) (tags ??= {})[block.texts[key]] = block.texts[nextText()];
+    const tags = pairs && readDenseTags(pairs, block.texts);
     addNode(block, extract, (id += readSigned(ids)), (lat += readSigned(lats)), (lon += readSigned(lons)), tags);
   }
 }
@@ -68,10 +78,11 @@ interface Element {
   id: number;
   keys: number[];
   values: number[];
-  /** A node's latitude, a way's nodes, or a relation's roles. */
-  first: number[];
+  /** A node's latitude, or a way's nodes. */
+  first: Float64Array;
   /** A node's longitude, or a relation's members. */
-  second: number[];
+  second: Float64Array;
+  roles: number[];
   types: number[];
 }
 
@@ -79,24 +90,21 @@ function readElementField(field: number, element: Element, pbf: PbfReader): void
   if (field === 1) element.id = element.kind === NODE ? readSigned(pbf) : pbf.readVarint(true);
   else if (field === 2) pbf.readPackedVarint(element.keys);
   else if (field === 3) pbf.readPackedVarint(element.values);
-  else if (field === 8) element.first = element.kind === RELATION ? pbf.readPackedVarint() : readSummed(pbf);
+  else if (field === 8 && element.kind === RELATION) pbf.readPackedVarint(element.roles);
+  else if (field === 8) element.first = readSummed(pbf);
   else if (field === 9) element.second = readSummed(pbf);
   else if (field === 10) pbf.readPackedVarint(element.types);
 }
 
 function readElement(kind: number, pbf: PbfReader, block: Block, extract: Extract): void {
   const { texts } = block;
-  const blank: Element = { kind, id: 0, keys: [], values: [], first: [], second: [], types: [] };
-  const { id, keys, values, first, second, types } = pbf.readMessage(readElementField, blank);
+  const blank: Element = { kind, id: 0, keys: [], values: [], first: NONE, second: NONE, roles: [], types: [] };
+  const { id, keys, values, first, second, roles, types } = pbf.readMessage(readElementField, blank);
   let tags: Record<string, string> | undefined;
   for (let i = 0; i < keys.length; i++) (tags ??= {})[texts[keys[i]]] = texts[values[i]];
   if (kind === NODE) return addNode(block, extract, id, first[0], second[0], tags);
   if (kind === WAY) return void extract.ways.set(id, { id, refs: first, tags });
-  const members: OsmRelation["members"] = second.map((ref, i) => ({
-    type: MEMBER_TYPES[types[i]],
-    ref,
-    role: texts[first[i]],
-  }));
+  const members = types.map((type, i) => ({ type: MEMBER_TYPES[type], ref: second[i], role: texts[roles[i]] }));
   extract.relations.push({ id, members, tags });
 }
 

@@ -4,7 +4,7 @@ import { ACCESS_KEYS } from "@twotrack/core/routing/access";
 import { wayClassOf } from "@twotrack/core/routing/ways";
 import { getOrMake } from "@twotrack/core/work/collections";
 import type { Extract } from "./extract";
-import type { OsmNode } from "./nodeStore";
+import type { NodeStore, OsmNode, Run } from "./nodeStore";
 
 export interface TurnRestriction {
   fromWays: number[];
@@ -44,10 +44,12 @@ const WAY_KEYS = [
 /** Picks the given keys, always in one order, so that ways that are alike get the same text in the graph. */
 function picker(keys: string[]): (tags: Tags) => Tags {
   const wanted = new Set(keys);
+  const inOrder = (a: string, b: string): number => keys.indexOf(a) - keys.indexOf(b);
   return (tags) => {
-    const found = Object.keys(tags).filter((key) => wanted.has(key) && tags[key]);
+    const found: string[] = [];
+    for (const key in tags) if (wanted.has(key) && tags[key]) found.push(key);
     const picked: Record<string, string | undefined> = {};
-    for (const key of found.sort((a, b) => keys.indexOf(a) - keys.indexOf(b))) picked[key] = tags[key];
+    for (const key of found.sort(inOrder)) picked[key] = tags[key];
     return picked;
   };
 }
@@ -81,20 +83,25 @@ function restrictionsByRow({ relations, nodes }: Extract): Map<number, TurnRestr
   return byRow;
 }
 
-export function trailsOf(extract: Extract): Trail[] {
-  const { nodes, ways } = extract;
-  const restrictions = restrictionsByRow(extract);
-  function nodeAt(row: number): TrailNode {
+function nodesOf(run: Run, nodes: NodeStore, restrictions: Map<number, TurnRestriction[]>): TrailNode[] {
+  const found: TrailNode[] = [];
+  for (const row of run) {
     const { lat, lon } = nodes.placeAt(row);
     const tags = obstacleTags(nodes.taggedAt(row)?.tags);
-    return { id: nodes.columns.ids[row], lat, lon, tags, restrictions: restrictions.get(row) };
+    found.push({ id: nodes.columns.ids[row], lat, lon, tags, restrictions: restrictions.get(row) });
   }
+  return found;
+}
 
-  return [...ways.values()].flatMap(({ id, refs, tags }) => {
-    if (!tags || !wayClassOf(tags) || tags.area === "yes" || tags.footway) return [];
-    return nodes.runsOf(refs).map((rows) => {
-      const run = rows.map(nodeAt);
-      return { wayId: id, name: tags.name ?? tags.ref ?? "", tags: wayTagsOf(tags), nodes: run, bbox: bboxOf(run) };
-    });
-  });
+export function trailsOf(extract: Extract): Trail[] {
+  const restrictions = restrictionsByRow(extract);
+  const trails: Trail[] = [];
+  for (const { id, refs, tags } of extract.ways.values()) {
+    if (!tags || !wayClassOf(tags) || tags.area === "yes" || tags.footway) continue;
+    for (const run of extract.nodes.runsOf(refs)) {
+      const nodes = nodesOf(run, extract.nodes, restrictions);
+      trails.push({ wayId: id, name: tags.name ?? tags.ref ?? "", tags: wayTagsOf(tags), nodes, bbox: bboxOf(nodes) });
+    }
+  }
+  return trails;
 }

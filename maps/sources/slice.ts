@@ -1,56 +1,89 @@
 import { deserialize, serialize } from "node:v8";
-import { sumOf } from "@twotrack/core/work/collections";
+import { writeWhole } from "../files";
+import { packDeltas, unpackDeltas } from "../osm/deltas";
 import type { Extract, OsmRelation, OsmWay } from "../osm/extract";
-import { type NodeColumns, NodeStore, type OsmNode } from "../osm/nodeStore";
+import { joinedColumns, type NodeColumns, NodeStore, type OsmNode, pickRows } from "../osm/nodeStore";
+import { gather, type Network } from "./network";
 
 /** What one extract holds of one cell and its margins. Slices are kept, because finished cells can't be merged. */
-export interface Slice {
+interface Slice {
   nodes: NodeColumns;
   tagged: OsmNode[];
   ways: OsmWay[];
   relations: OsmRelation[];
 }
 
-/** Ways travel as columns and one text, which is quicker than as objects. */
-interface PackedSlice extends Omit<Slice, "ways"> {
-  refs: Float64Array;
-  ways: string;
+/** JSON, which is quicker than objects. The ways are `WayHead`s. */
+type Lists = Record<"ways" | "tagged" | "relations", string>;
+
+interface PackedSlice extends Lists, Record<keyof NodeColumns | "refs", Uint8Array> {
+  version: 2;
 }
 
-export function encodeSlice({ ways, ...rest }: Slice): Uint8Array {
-  const refs = new Float64Array(sumOf(ways, (way) => way.refs.length));
-  let end = 0;
-  const heads = ways.map((way) => {
-    refs.set(way.refs, end);
-    return [way.id, end, (end += way.refs.length), way.tags];
-  });
-  return serialize({ ...rest, refs, ways: JSON.stringify(heads) } satisfies PackedSlice);
+interface FirstPackedSlice extends Omit<Slice, "ways">, Pick<Lists, "ways"> {
+  version?: undefined;
+  refs: Float64Array;
+}
+
+type WayHead = [id: number, start: number, end: number, tags: OsmWay["tags"] | null];
+
+export interface SliceOrder {
+  network: Network;
+  /** The rows of the ways that `lists` has the heads of. */
+  ways: Int32Array;
+  lists: Lists;
+}
+
+/** `tags` are JSON. */
+export function wayHeadOf(id: number, start: number, end: number, tags: string): string {
+  return `[${id},${start},${end},${tags}]`;
+}
+
+export function writeSlice({ path, network, ways, lists }: SliceOrder & { path: string }): Promise<void> {
+  const { refs, rows } = gather(network, ways);
+  const { ids, lats, lons } = pickRows(network.nodes, rows);
+  const columns = { ids: packDeltas(ids), lats: packDeltas(lats), lons: packDeltas(lons), refs: packDeltas(refs) };
+  return writeWhole(path, serialize({ version: 2, ...columns, ...lists } satisfies PackedSlice));
+}
+
+function waysOf(heads: string, refs: Float64Array): OsmWay[] {
+  const ways: OsmWay[] = [];
+  for (const { 0: id, 1: start, 2: end, 3: tags } of JSON.parse(heads) as WayHead[])
+    ways.push({ id, refs: refs.subarray(start, end), tags: tags ?? undefined });
+  return ways;
 }
 
 function decodeSlice(file: Uint8Array): Slice {
-  const { refs, ways, ...rest } = deserialize(file) as PackedSlice;
-  const heads = JSON.parse(ways) as [id: number, start: number, end: number, tags: OsmWay["tags"] | null][];
+  const packed = deserialize(file) as PackedSlice | FirstPackedSlice;
+  if (!packed.version) return { ...packed, ways: waysOf(packed.ways, packed.refs) };
   return {
-    ...rest,
-    ways: heads.map(([id, start, end, tags]) => ({ id, refs: refs.subarray(start, end), tags: tags ?? undefined })),
+    nodes: {
+      ids: unpackDeltas(Float64Array, packed.ids),
+      lats: unpackDeltas(Int32Array, packed.lats),
+      lons: unpackDeltas(Int32Array, packed.lons),
+    },
+    tagged: JSON.parse(packed.tagged) as OsmNode[],
+    ways: waysOf(packed.ways, unpackDeltas(Float64Array, packed.refs)),
+    relations: JSON.parse(packed.relations) as OsmRelation[],
   };
+}
+
+function inOrderOfId(a: { id: number }, b: { id: number }): number {
+  return a.id - b.id;
 }
 
 function byId<Element extends { id: number }>(lists: Element[][]): Map<number, Element> {
   const elements = new Map<number, Element>();
-  const all = ([] as Element[]).concat(...lists);
-  all.sort((a, b) => a.id - b.id).forEach((element) => elements.set(element.id, element));
+  for (const element of ([] as Element[]).concat(...lists).sort(inOrderOfId)) elements.set(element.id, element);
   return elements;
 }
 
 /** Joins by OpenStreetMap id. Where slices differ about an element, the later one is right. */
 export function unionOf(files: Uint8Array[]): Extract {
   const slices = files.map(decodeSlice);
-  const nodes = new NodeStore();
-  for (const slice of slices) nodes.addColumns(slice.nodes);
-  for (const [id, node] of byId(slices.map(({ tagged }) => tagged))) nodes.tagged.set(id, node);
+  const columns = slices.length === 1 ? slices[0].nodes : joinedColumns(slices.map(({ nodes }) => nodes));
   return {
-    nodes,
+    nodes: new NodeStore(columns, byId(slices.map(({ tagged }) => tagged))),
     ways: byId(slices.map(({ ways }) => ways)),
     relations: [...byId(slices.map(({ relations }) => relations)).values()],
   };

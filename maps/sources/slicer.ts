@@ -1,156 +1,101 @@
-import type { Tags } from "@twotrack/core/cells/graphFormat";
-import { CELL_ZOOM, cellNumber } from "@twotrack/core/cells/sheets";
-import { type Bbox, bboxOf, widened } from "@twotrack/core/geo/bbox";
-import { metresPerPoint, TILE_POINTS } from "@twotrack/core/geo/camera";
-import { type Tile, tilesIn } from "@twotrack/core/geo/tiles";
-import { wayClassOf } from "@twotrack/core/routing/ways";
-import { getOrMake, sumOf } from "@twotrack/core/work/collections";
-import {
-  type Classified,
-  classifyArea,
-  classifyLine,
-  classifyMiddle,
-  classifyNode,
-  firstZoomOf,
-} from "../osm/classify";
+import { bboxOf } from "@twotrack/core/geo/bbox";
 import type { Extract, OsmRelation, OsmWay } from "../osm/extract";
-import { type NodeStore, type OsmNode, pickRows, STEPS_PER_DEGREE } from "../osm/nodeStore";
-import type { Slice } from "./slice";
+import { isProtectedArea } from "../osm/features";
+import { IdIndex } from "../osm/idIndex";
+import { NodeStore } from "../osm/nodeStore";
+import type { Digest } from "./digest";
+import { bboxOfWays, type Network, networkOf } from "./network";
+import { reachOfRelation } from "./reach";
+import { type Share, Shares } from "./shares";
+import { type SliceOrder, wayHeadOf } from "./slice";
 
-/** A way with the rows of those of its nodes that the extract has, which are looked up only once. */
-interface Located {
-  way: OsmWay;
-  rows: Int32Array;
+function jsonList(items: string[]): string {
+  return `[${items.join()}]`;
 }
 
-interface Share {
-  cell: Tile;
-  /** Something lies in the cell itself, and not only in its margin. */
-  inhabited: boolean;
-  points: OsmNode[];
-  ways: Set<Located>;
-  relations: OsmRelation[];
-}
+/** Decides which elements of an extract go into which cell's slice. */
+export class Slicer {
+  private readonly nodes: NodeStore;
+  private readonly network: Network;
+  private readonly wayIndex: IdIndex;
+  /** For each node, its row among the tagged ones plus one, or 0. */
+  private readonly taggedRows: Int32Array;
 
-const MARGIN_M = 500;
+  constructor(private readonly digest: Digest) {
+    this.nodes = new NodeStore(digest.nodes);
+    this.network = networkOf(digest, this.nodes);
+    this.wayIndex = new IdIndex(new Float64Array(digest.ways.ids));
+    this.taggedRows = new Int32Array(digest.nodes.ids.length);
+    digest.tagged.ids.forEach((id, row) => (this.taggedRows[this.nodes.rowOf(id)] = row + 1));
+  }
 
-/** A label matters as far off as the widest tile that carries it is wide. */
-function reachOf(label: Classified | undefined, [lat, , lon]: Bbox): number {
-  return label
-    ? TILE_POINTS * metresPerPoint({ center: { lat, lon }, zoom: Math.max(firstZoomOf(label), CELL_ZOOM) })
-    : MARGIN_M;
-}
+  shareOut(): Share[] {
+    const { nodes, network } = this;
+    const { tagged, ways, relations } = this.digest;
+    const shares = new Shares();
+    tagged.reaches.forEach((reach, row) => {
+      const bbox = reach ? bboxOf([nodes.placeAt(nodes.rowOf(tagged.ids[row]))]) : undefined;
+      for (const share of shares.reachedFrom(bbox, reach)) share.points.push(row);
+    });
+    ways.reaches.forEach((reach, row) => {
+      if (reach) for (const share of shares.reachedFrom(bboxOfWays(network, [row]), reach)) share.ways.push(row);
+    });
+    relations.forEach((relation, row) => {
+      const members = this.membersOf(relation);
+      for (const share of shares.reachedFrom(bboxOfWays(network, members), reachOfRelation(relation.tags))) {
+        share.relations.push(row);
+        for (const member of members) share.ways.push(member);
+      }
+    });
+    return shares.all;
+  }
 
-/** Each way may be located once. All rows lie in one array, which the garbage collector need not look into. */
-function locator({ nodes, ways }: Extract): (way: OsmWay) => Located {
-  const all = new Int32Array(sumOf(ways.values(), ({ refs }) => refs.length));
-  let end = 0;
-  return (way) => {
-    const start = end;
-    for (let i = 0; i < way.refs.length; i++) {
-      const row = nodes.rowOf(way.refs[i]);
-      if (row >= 0) all[end++] = row;
+  orderFor(share: Share): SliceOrder {
+    const { tagged, relations } = this.digest;
+    const ways = new Int32Array(share.ways).sort().filter((way, i, sorted) => i === 0 || way !== sorted[i - 1]);
+    const taggedRows = [...new Set(share.points.concat(this.taggedOnHighways(ways)))];
+    const lists = {
+      ways: jsonList(this.headsOf(ways)),
+      tagged: jsonList(taggedRows.map((row) => tagged.json[row])),
+      relations: JSON.stringify(share.relations.map((row) => relations[row])),
+    };
+    return { network: this.network, ways, lists };
+  }
+
+  /** The protected areas, and nothing else. */
+  protectedPart(): Extract {
+    const { refs, firstRefs } = this.network;
+    const relations = this.digest.relations.filter(isProtectedArea);
+    const members = relations
+      .flatMap((relation) => this.membersOf(relation))
+      .map((way): OsmWay => ({
+        id: this.digest.ways.ids[way],
+        refs: refs.subarray(firstRefs[way], firstRefs[way + 1]),
+      }));
+    const ways = new Map(members.concat(this.digest.protectedWays).map((way) => [way.id, way]));
+    return { nodes: this.nodes, ways, relations };
+  }
+
+  private membersOf({ members }: OsmRelation): number[] {
+    return members.map(({ type, ref }) => (type === "way" ? this.wayIndex.rowOf(ref) : -1)).filter((way) => way >= 0);
+  }
+
+  private headsOf(ways: Int32Array): string[] {
+    const { ids, refCounts, tagsJson } = this.digest.ways;
+    const heads: string[] = [];
+    let end = 0;
+    for (const way of ways) heads.push(wayHeadOf(ids[way], end, (end += refCounts[way]), tagsJson[way]));
+    return heads;
+  }
+
+  private taggedOnHighways(ways: Int32Array): number[] {
+    const { rows, firstRefs } = this.network;
+    const found: number[] = [];
+    for (const way of ways) {
+      if (!this.digest.ways.areHighways[way]) continue;
+      for (let at = firstRefs[way]; at < firstRefs[way + 1]; at++)
+        if (rows[at] >= 0 && this.taggedRows[rows[at]] > 0) found.push(this.taggedRows[rows[at]] - 1);
     }
-    return { way, rows: all.subarray(start, end) };
-  };
-}
-
-function bboxOfWays(ways: Located[], nodes: NodeStore): Bbox | undefined {
-  const { lats, lons } = nodes.columns;
-  let north = -Infinity;
-  let south = Infinity;
-  let east = -Infinity;
-  let west = Infinity;
-  for (const { rows } of ways) {
-    for (let i = 0; i < rows.length; i++) {
-      const lat = lats[rows[i]] / STEPS_PER_DEGREE;
-      const lon = lons[rows[i]] / STEPS_PER_DEGREE;
-      if (lat > north) north = lat;
-      if (lat < south) south = lat;
-      if (lon > east) east = lon;
-      if (lon < west) west = lon;
-    }
+    return found;
   }
-  return north < south ? undefined : [north, south, east, west];
-}
-
-function isArea(tags: Tags): boolean {
-  return classifyArea(tags).length > 0 || classifyMiddle(tags) !== undefined;
-}
-
-function wayIdsOf({ members }: OsmRelation): number[] {
-  return members.filter(({ type }) => type === "way").map(({ ref }) => ref);
-}
-
-function shareOut(extract: Extract): Share[] {
-  const { nodes, ways } = extract;
-  const shares = new Map<number, Share>();
-  const shareOf = (cell: Tile): Share =>
-    getOrMake(shares, cellNumber(cell), () => ({ cell, inhabited: false, points: [], ways: new Set(), relations: [] }));
-  const sharesIn = (bbox: Bbox): Share[] => Array.from(tilesIn(bbox, CELL_ZOOM), shareOf);
-  function reachedFrom(bbox: Bbox | undefined, label: Classified | undefined): Share[] {
-    if (!bbox) return [];
-    const reached = sharesIn(widened(bbox, reachOf(label, bbox)));
-    for (const share of reached.length === 1 ? reached : sharesIn(bbox)) share.inhabited = true;
-    return reached;
-  }
-
-  for (const node of nodes.tagged.values()) {
-    const label = classifyNode(node.tags ?? {});
-    if (label) for (const share of reachedFrom(bboxOf([node]), label)) share.points.push(node);
-  }
-  const relations = extract.relations.filter(({ tags = {} }) => tags.type?.startsWith("restriction") || isArea(tags));
-  const memberIds = new Set(relations.flatMap(wayIdsOf));
-  const locatedMembers = new Map<number, Located>();
-  const locate = locator(extract);
-  ways.forEach((way) => {
-    const { id, tags } = way;
-    const isShown = tags && (wayClassOf(tags) || isArea(tags) || classifyLine(tags));
-    if (!isShown && !memberIds.has(id)) return;
-    const located = locate(way);
-    if (memberIds.has(id)) locatedMembers.set(id, located);
-    if (!isShown) return;
-    for (const share of reachedFrom(bboxOfWays([located], nodes), classifyMiddle(tags))) share.ways.add(located);
-  });
-  for (const relation of relations) {
-    const members = wayIdsOf(relation).flatMap((id) => locatedMembers.get(id) ?? []);
-    for (const share of reachedFrom(bboxOfWays(members, nodes), classifyMiddle(relation.tags ?? {}))) {
-      share.relations.push(relation);
-      for (const member of members) share.ways.add(member);
-    }
-  }
-  return [...shares.values()];
-}
-
-function sliceOf({ points, ways, relations }: Share, nodes: NodeStore, taken: Uint8Array): Slice {
-  const distinct = new Int32Array(sumOf(ways, ({ rows }) => rows.length));
-  let count = 0;
-  const tagged = new Set(points);
-  for (const { way, rows } of ways) {
-    const isHighway = Boolean(way.tags?.highway);
-    for (let i = 0; i < rows.length; i++) {
-      const row = rows[i];
-      if (!taken[row]) distinct[count++] = row;
-      taken[row] = 1;
-      const node = isHighway && nodes.taggedAt(row);
-      if (node) tagged.add(node);
-    }
-  }
-  for (let i = 0; i < count; i++) taken[distinct[i]] = 0;
-  return {
-    nodes: pickRows(nodes.columns, distinct.subarray(0, count)),
-    tagged: [...tagged],
-    ways: [...ways].map(({ way }) => way),
-    relations,
-  };
-}
-
-/** Each slice is made only when asked for, so that they are never all in memory. */
-export function slicesOf(extract: Extract): { cell: Tile; inhabited: boolean; make: () => Slice }[] {
-  const taken = new Uint8Array(extract.nodes.columns.ids.length);
-  return shareOut(extract).map((share) => ({
-    cell: share.cell,
-    inhabited: share.inhabited,
-    make: () => sliceOf(share, extract.nodes, taken),
-  }));
 }

@@ -6,6 +6,7 @@ import { BuildError } from "../buildError";
 import { readNote, writeWhole } from "../files";
 import type { Workers } from "../workers";
 import { type Block, blocksOf } from "./blocks";
+import { sliceBlock } from "./sliceBlock";
 
 export interface ExtractFile {
   /** A later extract of the same name takes this one's place. A country's is its code. */
@@ -40,7 +41,7 @@ const NOTE = "source.json";
 const WHOLE = "whole";
 
 async function addBlock(source: Source, block: Block, { workers, report }: Slicing): Promise<void> {
-  const { dated, cells, sliced, leftOut } = await workers.run("sliceBlock", { ...block, folder: source.folder });
+  const { dated, cells, sliced, leftOut } = await sliceBlock(block, source.folder, workers);
   for (const area of leftOut) report?.(`Protected area ${area} has too little outline in this extract to be drawn`);
   source.dated = dated;
   source.cells = source.cells.concat(cells);

@@ -1,7 +1,9 @@
+import Point from "@mapbox/point-geometry";
 import type { Tile } from "@twotrack/core/geo/tiles";
-import { clipped, type Piece, pieceOf, X, Y } from "./clip";
+import { clipped, type Piece, pieceFrom } from "./clip";
 import { AREA, type Geometry, LINE, type Path } from "./geometry";
-import { RANK, ranked, type RankedPath, STRIDE } from "./simplify";
+import { pool, RANK, STRIDE, X, Y } from "./points";
+import { addRanked } from "./simplify";
 
 /**
  * Cuts features into tiles by geojson-vt's method. That library takes and gives an array for each point, and draws
@@ -15,12 +17,10 @@ export interface Precision {
   tolerance: number;
 }
 
-export type Pair = [x: number, y: number];
-
 /** A point, a line or a ring in a tile's own units. An outline runs clockwise, and its holes follow it. */
 export interface TilePath<Feature> {
   feature: Feature;
-  points: Pair[];
+  points: Point[];
 }
 
 export interface Cuttable {
@@ -33,6 +33,14 @@ interface Origin<Feature> {
   shape: Path[];
   /** Of the whole path, so that a sliver of something large is kept. */
   size: number;
+}
+
+export interface Pyramid<Feature> {
+  top: Tile;
+  zooms: number[];
+  precision: Precision;
+  /** Is given each tile of those zooms under `top` that has anything on it. */
+  take: (tile: Tile, paths: TilePath<Feature>[]) => void;
 }
 
 /** A line's length, or the side of a square as large as a ring. */
@@ -49,34 +57,36 @@ function sizeOf(type: Geometry["type"], path: Path): number {
 
 function piecesOf<Feature extends Cuttable>(features: Feature[], tolerance: number): Piece<Origin<Feature>>[] {
   const pieces: Piece<Origin<Feature>>[] = [];
-  features.forEach((feature) => {
+  for (const feature of features) {
     const { type, shapes } = feature.geometry;
-    shapes.forEach((shape) =>
-      shape.forEach((path) =>
-        pieces.push(pieceOf({ feature, shape, size: sizeOf(type, path) }, type === AREA, ranked(path, tolerance))),
-      ),
-    );
-  });
+    for (const shape of shapes) {
+      for (const path of shape) {
+        const start = pool.end;
+        addRanked(path, tolerance);
+        pieces.push(pieceFrom(start, { feature, shape, size: sizeOf(type, path) }, type === AREA));
+      }
+    }
+  }
   return pieces;
 }
 
-function neededPoints(points: RankedPath, { z, x, y }: Tile, extent: number, tolerance: number): Pair[] {
+function neededPoints({ start, end }: Piece<unknown>, { z, x, y }: Tile, extent: number, tolerance: number): Point[] {
+  const { values } = pool;
   const across = 1 << z;
-  const needed: Pair[] = [];
-  for (let at = 0; at < points.length; at += STRIDE) {
-    if (points[at + RANK] <= tolerance * tolerance) continue;
-    needed.push([
-      Math.round(extent * (points[at + X] * across - x)) | 0,
-      Math.round(extent * (points[at + Y] * across - y)) | 0,
-    ]);
+  const needed: Point[] = [];
+  for (let at = start; at < end; at += STRIDE) {
+    if (values[at + RANK] <= tolerance * tolerance) continue;
+    const right = Math.round(extent * (values[at + X] * across - x));
+    const down = Math.round(extent * (values[at + Y] * across - y));
+    needed.push(new Point(right | 0, down | 0));
   }
   return needed;
 }
 
 /** Positive for a ring that runs clockwise. */
-function windingOf(ring: Pair[]): number {
+function windingOf(ring: Point[]): number {
   let sum = 0;
-  for (let i = 1; i < ring.length; i++) sum += ring[i - 1][X] * ring[i][Y] - ring[i][X] * ring[i - 1][Y];
+  for (let i = 1; i < ring.length; i++) sum += ring[i - 1].x * ring[i].y - ring[i].x * ring[i - 1].y;
   return sum;
 }
 
@@ -88,15 +98,15 @@ function pathsOn<Feature extends Cuttable>(
   const tolerance = toleranceAt(tile.z, precision);
   const paths: TilePath<Feature>[] = [];
   let lastShape: Path[] | undefined;
-  pieces.forEach(({ origin, isRing, points: all }) => {
-    const { feature, shape, size } = origin;
-    if (feature.firstZoom > tile.z || size < tolerance) return;
-    const points = neededPoints(all, tile, precision.extent, tolerance);
+  for (const piece of pieces) {
+    const { feature, shape, size } = piece.origin;
+    if (feature.firstZoom > tile.z || size < tolerance) continue;
+    const points = neededPoints(piece, tile, precision.extent, tolerance);
     const isHole = shape === lastShape;
-    if (isRing && windingOf(points) * (isHole ? -1 : 1) < 0) points.reverse();
+    if (piece.isRing && windingOf(points) * (isHole ? -1 : 1) < 0) points.reverse();
     paths.push({ feature, points });
     lastShape = shape;
-  });
+  }
   return paths;
 }
 
@@ -104,33 +114,34 @@ function toleranceAt(zoom: number, { extent, tolerance }: Precision): number {
   return tolerance / (extent * 2 ** zoom);
 }
 
-/** Each tile of the given zooms under `top` that has anything on it. */
-export function* pyramidOf<Feature extends Cuttable>(
-  features: Feature[],
-  top: Tile,
-  zooms: number[],
-  precision: Precision,
-): Generator<[Tile, TilePath<Feature>[]]> {
-  const deepest = Math.max(...zooms);
+/** Cuts the square of tiles that starts at `first` and is so many `across`, and those below them. */
+function cutSquare<Feature extends Cuttable>(
+  pieces: Piece<Origin<Feature>>[],
+  first: Tile,
+  across: number,
+  pyramid: Pyramid<Feature>,
+): void {
+  const { zooms, precision } = pyramid;
+  const { z } = first;
   const margin = precision.buffer / precision.extent;
-
-  function* cut(
-    pieces: Piece<Origin<Feature>>[],
-    z: number,
-    columns: number[],
-    rows: number[],
-  ): Generator<[Tile, TilePath<Feature>[]]> {
-    for (const x of columns) {
-      const inColumn = clipped(pieces, X, (x - margin) / 2 ** z, (x + 1 + margin) / 2 ** z);
-      for (const y of rows) {
-        const inTile = clipped(inColumn, Y, (y - margin) / 2 ** z, (y + 1 + margin) / 2 ** z);
-        const paths = zooms.includes(z) ? pathsOn({ z, x, y }, inTile, precision) : [];
-        if (paths.length > 0) yield [{ z, x, y }, paths];
-        if (z < deepest && inTile.length > 0) yield* cut(inTile, z + 1, [2 * x, 2 * x + 1], [2 * y, 2 * y + 1]);
-      }
+  const used = pool.end;
+  for (let x = first.x; x < first.x + across; x++) {
+    const inColumn = clipped(pieces, X, (x - margin) / 2 ** z, (x + 1 + margin) / 2 ** z);
+    for (let y = first.y; y < first.y + across; y++) {
+      const inTile = clipped(inColumn, Y, (y - margin) / 2 ** z, (y + 1 + margin) / 2 ** z);
+      if (inTile.length === 0) continue;
+      const paths = zooms.includes(z) ? pathsOn({ z, x, y }, inTile, precision) : [];
+      if (paths.length > 0) pyramid.take({ z, x, y }, paths);
+      if (z < Math.max(...zooms)) cutSquare(inTile, { z: z + 1, x: 2 * x, y: 2 * y }, 2, pyramid);
     }
+    pool.end = used;
   }
+}
 
+export function cutPyramid<Feature extends Cuttable>(features: Feature[], pyramid: Pyramid<Feature>): void {
   // A point can outrank the one whose choice revealed it, so ranking goes a zoom further than is drawn.
-  yield* cut(piecesOf(features, toleranceAt(deepest + 1, precision)), top.z, [top.x], [top.y]);
+  const tolerance = toleranceAt(Math.max(...pyramid.zooms) + 1, pyramid.precision);
+  const used = pool.end;
+  cutSquare(piecesOf(features, tolerance), pyramid.top, 1, pyramid);
+  pool.end = used;
 }

@@ -1,15 +1,8 @@
 import type { Path } from "./geometry";
-
-/** Three numbers for each point: x, y, and the square of the coarsest tolerance at which it is still needed. */
-export type RankedPath = number[];
-
-export const STRIDE = 3;
-export const RANK = 2;
-/** The width of the world. */
-export const ALWAYS_NEEDED = 1;
+import { addPoint, ALWAYS_NEEDED, pool, RANK, roomFor, STRIDE } from "./points";
 
 /** Ranks the point between two others that lies furthest from their chord. -1 when none lies beyond the tolerance. */
-function rankFurthest(points: RankedPath, first: number, last: number, tolerance: number): number {
+function rankFurthest(points: Float64Array, first: number, last: number, tolerance: number): number {
   const fromX = points[first];
   const fromY = points[first + 1];
   const runX = points[last] - fromX;
@@ -37,16 +30,14 @@ function rankFurthest(points: RankedPath, first: number, last: number, tolerance
   return furthest;
 }
 
-/** Douglas-Peucker, run once for every tolerance down to the given one. */
-export function ranked(path: Path, tolerance: number): RankedPath {
-  const points = new Array<number>((path.length / 2) * STRIDE);
-  for (let from = 0, to = 0; from < path.length; from += 2, to += STRIDE) {
-    points[to] = path[from];
-    points[to + 1] = path[from + 1];
-    points[to + RANK] = from === 0 || from === path.length - 2 ? ALWAYS_NEEDED : 0;
-  }
-  const ends = [points.length - STRIDE];
-  for (let first = 0; ends.length > 0;) {
+/** Adds a path to the pool, ranked by Douglas-Peucker for every tolerance down to the given one. */
+export function addRanked(path: Path, tolerance: number): void {
+  const points = roomFor((path.length >> 1) * STRIDE);
+  let first = pool.end;
+  for (let at = 0; at < path.length; at += 2)
+    addPoint(path[at], path[at + 1], at === 0 || at === path.length - 2 ? ALWAYS_NEEDED : 0);
+  const ends = [pool.end - STRIDE];
+  while (ends.length > 0) {
     const last = ends[ends.length - 1];
     const furthest = last - first > STRIDE ? rankFurthest(points, first, last, tolerance) : -1;
     if (furthest >= 0) {
@@ -56,5 +47,4 @@ export function ranked(path: Path, tolerance: number): RankedPath {
       ends.pop();
     }
   }
-  return points;
 }

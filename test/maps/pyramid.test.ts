@@ -2,7 +2,7 @@ import { GeoJSONVT } from "@maplibre/geojson-vt";
 import { descendantsOf, tileKey } from "@twotrack/core/geo/tiles";
 import { sumOf } from "@twotrack/core/work/collections";
 import { AREA, LINE, POINT } from "@twotrack/maps/tiles/geometry";
-import { pyramidOf } from "@twotrack/maps/tiles/pyramid";
+import { cutPyramid } from "@twotrack/maps/tiles/pyramid";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
@@ -45,11 +45,18 @@ const precisions = fc.record({
   tolerance: fc.constantFrom(2, 7),
 });
 
+function pathsByTile(feature, precision) {
+  const byTile = new Map();
+  const pairsOf = ({ points }) => points.map(({ x, y }) => [x, y]);
+  const take = (tile, paths) => byTile.set(tileKey(tile), paths.map(pairsOf));
+  cutPyramid([feature], { top: TOP, zooms: ZOOMS, precision, take });
+  return byTile;
+}
+
 /** The paths on each tile, as we cut them and as geojson-vt does. */
 function cutBothWays(type, shapes, precision) {
   const geometry = { type, shapes: shapes.map((shape) => shape.map((path) => path.flat())) };
-  const pyramid = [...pyramidOf([{ geometry, firstZoom: 0 }], TOP, ZOOMS, precision)];
-  const own = new Map(pyramid.map(([tile, paths]) => [tileKey(tile), paths.map(({ points }) => points)]));
+  const own = pathsByTile({ geometry, firstZoom: 0 }, precision);
   const features = shapes.map((shape) => ({
     type: "Feature",
     geometry: {
@@ -119,6 +126,6 @@ test("a line that ends on a buffer's edge, or runs along it, is cut as geojson-v
 
 test("a feature is left out above its first zoom", () => {
   const geometry = { type: POINT, shapes: [[inWorld([0.1, 0.1])]] };
-  const pyramid = pyramidOf([{ geometry, firstZoom: 4 }], TOP, ZOOMS, { extent: EXTENT, buffer: 0, tolerance: 2 });
-  expect([...pyramid].map(([tile]) => tileKey(tile))).toEqual(["5/16/8"]);
+  const byTile = pathsByTile({ geometry, firstZoom: 4 }, { extent: EXTENT, buffer: 0, tolerance: 2 });
+  expect([...byTile.keys()]).toEqual(["5/16/8"]);
 });

@@ -1,11 +1,14 @@
+import { deepStrictEqual } from "node:assert";
 import { execFileSync } from "node:child_process";
-import { mkdtemp, rm } from "node:fs/promises";
+import { mkdtemp, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { NO_HEIGHT } from "@twotrack/core/cells/heights";
 import { sumOf } from "@twotrack/core/work/collections";
 import { fillVoids } from "@twotrack/maps/elevation/voids";
-import { readExtract } from "@twotrack/maps/osm/extract";
+import { packDeltas, unpackDeltas } from "@twotrack/maps/osm/deltas";
+import { partsOf, readExtract } from "@twotrack/maps/osm/extract";
+import { digestOf, joinedDigests } from "@twotrack/maps/sources/digest";
 import fc from "fast-check";
 import { afterAll, expect, test } from "vitest";
 import { lacks } from "../support/programs";
@@ -41,17 +44,38 @@ test.skipIf(lacks("osmium"))("what osmium writes is read back, in any order and 
     fc.constantFrom("pbf", "pbf,pbf_dense_nodes=false", "pbf,pbf_compression=none"),
     async (nodes, ways, format) => {
       execFileSync("osmium", ["cat", "-F", "opl", "-f", format, "-O", "-o", file], { input: oplOf(nodes, ways) });
-      const read = await readExtract(file);
+      const read = readExtract({ file, bytes: await readFile(file) });
       const nodeAt = (row) => ({
         ...read.nodes.placeAt(row),
         id: read.nodes.columns.ids[row],
         tags: read.nodes.taggedAt(row)?.tags,
       });
       expect(nodes.map((node) => nodeAt(read.nodes.rowOf(node.id)))).toEqual(nodes);
-      expect([...read.ways.values()]).toEqual(ways);
+      expect([...read.ways.values()].map((way) => ({ ...way, refs: [...way.refs] }))).toEqual(ways);
     },
   );
   await fc.assert(property, { seed: 6, numRuns: 30 });
+});
+
+test.skipIf(lacks("osmium"))("a file that is read in parts gives what it gives when read whole", () => {
+  const nodes = fc
+    .sample(fc.record({ tags, lat: degrees(90), lon: degrees(180) }), { seed: 6, numRuns: 60_000, unbiased: true })
+    .map((node, i) => ({ ...node, id: 2 ** 33 + i }));
+  const ways = nodes.slice(0, 20_000).map((node, i) => ({ id: i + 1, tags: node.tags, refs: [node.id, node.id + i] }));
+  const options = { input: oplOf(nodes, ways), maxBuffer: 2 ** 24 };
+  const whole = { file: "many.osm.pbf", bytes: execFileSync("osmium", ["cat", "-F", "opl", "-f", "pbf"], options) };
+  const parts = partsOf(whole);
+  const digest = joinedDigests(parts.map(digestOf));
+  expect([parts.length > 2, digest.nodes.ids.length, digest.refs.length]).toEqual([true, 60_000, 40_000]);
+  deepStrictEqual(digest, digestOf(whole));
+});
+
+test("a slice's columns come back as they were, from the largest ids to a leap round the earth", () => {
+  const ids = fc.array(fc.bigInt(-(2n ** 45n), 2n ** 45n).map(Number)).map((list) => Float64Array.from(list));
+  const property = fc.property(fc.oneof(ids, fc.int32Array({ min: -1.8e9, max: 1.8e9 })), (column) => {
+    expect(unpackDeltas(column.constructor, packDeltas(column))).toEqual(column);
+  });
+  fc.assert(property, { seed: 6 });
 });
 
 test("a void gets the nearest height in each of four directions, weighted by its nearness", () => {

@@ -30,7 +30,8 @@ export class Ground {
   node(point: number[], tags?) {
     if (!this.ids.has(String(point))) {
       this.ids.set(String(point), this.ids.size + 1);
-      this.extract.nodes.add({ id: this.ids.size, ...at(point[0], point[1]), tags });
+      const { lat, lon } = at(point[0], point[1]);
+      this.extract.nodes.add(this.ids.size, lat, lon, tags);
     }
     return this.ids.get(String(point));
   }

@@ -1,0 +1,26 @@
+import { sumOf } from "@twotrack/core/work/collections";
+
+interface ArrayKind<Typed> {
+  new (buffer: SharedArrayBuffer): Typed;
+  BYTES_PER_ELEMENT: number;
+}
+
+/** It goes to another thread without being copied. */
+export function sharedArray<Typed>(Kind: ArrayKind<Typed>, length: number): Typed {
+  return new Kind(new SharedArrayBuffer(length * Kind.BYTES_PER_ELEMENT));
+}
+
+/** One after another, in a shared array. */
+export function joined<Typed extends Pick<Int32Array, "set">>(
+  Kind: ArrayKind<Typed>,
+  parts: ArrayLike<number>[],
+): Typed {
+  const length = sumOf(parts, (part) => part.length);
+  const all = sharedArray(Kind, length);
+  let end = 0;
+  for (const part of parts) {
+    all.set(part, end);
+    end += part.length;
+  }
+  return all;
+}
