@@ -2,6 +2,7 @@ import { sumOf } from "@twotrack/core/work/collections";
 import type { Secrets } from "@twotrack/mobile/device/types/secrets";
 import type { Files, KeyValueStore } from "@twotrack/mobile/device/types/storage";
 import { strToU8 } from "fflate";
+import { Folders } from "./folders";
 
 /** A record's text, or a file as the pieces that were appended. */
 export type Entry = string | Uint8Array[];
@@ -38,12 +39,15 @@ function rowBytes(key: string, entry: Entry | undefined): number {
 export class Disk {
   freeBytes = 32e9;
   private recordBytes: number;
+  private readonly recordKeys = new Set<string>();
+  private readonly folders = new Folders();
 
   constructor(
     readonly entries: Map<string, Entry> = new Map(),
     private readonly persist?: (key: string, entry: Entry | undefined) => Promise<void>,
   ) {
     this.recordBytes = sumOf(entries, (row) => rowBytes(...row));
+    for (const row of entries) this.enter(...row);
   }
 
   bytesOf(path: string): Uint8Array | undefined {
@@ -55,7 +59,7 @@ export class Disk {
   }
 
   readonly keyValues: KeyValueStore = {
-    keys: async () => this.keysUnder(RECORDS).map((key) => key.slice(RECORDS.length)),
+    keys: async () => [...this.recordKeys],
     getMany: async (keys) => keys.map((key) => this.record(RECORDS + key)),
     set: (key, value) => this.put(RECORDS + key, value),
     remove: (key) => this.put(RECORDS + key, undefined),
@@ -77,7 +81,7 @@ export class Disk {
       pieces.push(new Uint8Array(bytes));
       if ((pieces.at(-JOINED_PIECES)?.length ?? Infinity) < SMALL_PIECE_BYTES)
         pieces.push(joined(pieces.splice(-JOINED_PIECES)));
-      this.entries.set(path, pieces);
+      this.enter(path, pieces);
       await this.persist?.(path, pieces);
     },
     move: async (from, to) => {
@@ -86,12 +90,10 @@ export class Disk {
     },
     remove: async (path) => {
       await Promise.all(
-        (this.entries.has(path) ? [path] : this.keysUnder(`${path}/`)).map((key) => this.put(key, undefined)),
+        (this.entries.has(path) ? [path] : this.folders.filesIn(path)).map((key) => this.put(key, undefined)),
       );
     },
-    list: async (folder) => [
-      ...new Set(this.keysUnder(`${folder}/`).map((key) => key.slice(folder.length + 1).split("/")[0])),
-    ],
+    list: async (folder) => this.folders.list(folder),
     freeBytes: async () => this.freeBytes,
     uri: (path) => path,
   };
@@ -108,8 +110,16 @@ export class Disk {
     return text ?? null;
   }
 
-  private keysUnder(prefix: string): string[] {
-    return [...this.entries.keys()].filter((key) => key.startsWith(prefix));
+  private enter(key: string, entry: Entry): void {
+    this.entries.set(key, entry);
+    if (typeof entry !== "string") this.folders.add(key);
+    else if (key.startsWith(RECORDS)) this.recordKeys.add(key.slice(RECORDS.length));
+  }
+
+  private erase(key: string): void {
+    if (!this.entries.delete(key)) return;
+    if (key.startsWith(RECORDS)) this.recordKeys.delete(key.slice(RECORDS.length));
+    else this.folders.remove(key);
   }
 
   private take(bytes: number): void {
@@ -123,8 +133,8 @@ export class Disk {
     if (growth > 0 && this.recordBytes + growth > ALL_RECORDS_BYTES) throw new Error("database or disk is full");
     this.take(lengthOf(entry) - lengthOf(replaced));
     this.recordBytes += growth;
-    if (entry === undefined) this.entries.delete(key);
-    else this.entries.set(key, entry);
+    if (entry === undefined) this.erase(key);
+    else this.enter(key, entry);
     await this.persist?.(key, entry);
   }
 }
