@@ -1,7 +1,5 @@
-import type { Pace } from "../work/pace";
+import { type Pace, POINTS_AT_ONCE } from "../work/pace";
 import { between, clamp, distanceM, type LatLon, type LinePoint, METRES_PER_DEGREE, RADIANS } from "./point";
-
-const POINTS_AT_ONCE = 10_000;
 
 /** Where a place falls on a line. */
 export interface LineMatch {

@@ -4,5 +4,8 @@
  */
 export type Pace = () => Promise<void> | void;
 
+/** One simple pass over this many points of a line takes a few milliseconds on a phone. */
+export const POINTS_AT_ONCE = 10_000;
+
 /** For work that shares its thread with no screen. */
 export const flatOut: Pace = () => undefined;

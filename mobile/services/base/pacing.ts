@@ -1,9 +1,8 @@
 import { AppError } from "@twotrack/core/contract/error";
-import type { Pace } from "@twotrack/core/work/pace";
+import { type Pace, POINTS_AT_ONCE } from "@twotrack/core/work/pace";
 import type { Clock } from "../../device/types/system";
 
 export const SLICE_MS = 20;
-const LONG_LINE_POINTS = 10_000;
 
 export function paceOn(clock: Pick<Clock, "breathe">, signal?: AbortSignal): Pace {
   let sliceBegan = Date.now();
@@ -25,7 +24,7 @@ export async function apart<Line extends readonly unknown[], Outcome>(
   line: Line,
   pass: (line: Line) => Outcome,
 ): Promise<Outcome> {
-  if (line.length < LONG_LINE_POINTS) return pass(line);
+  if (line.length < POINTS_AT_ONCE) return pass(line);
   await clock.breathe();
   const outcome = pass(line);
   await clock.breathe();
