@@ -1,5 +1,6 @@
 import type { RouteCourse, RoutePoint, Span, Waypoint } from "../contract/route";
 import { MeasuredLine } from "../geo/line";
+import { flattened } from "../work/collections";
 import type { GpxDocument, GpxPoint, GpxRoute } from "./document";
 
 /** A shorter gap between two segments is drawn as part of the line. */
@@ -14,17 +15,20 @@ export interface GpxLine {
 
 export function segmentsOf(geometry: readonly RoutePoint[]): RoutePoint[][] {
   const segments: RoutePoint[][] = [];
-  for (const point of geometry) {
-    if (segments.length > 0 && !point.gap) segments[segments.length - 1].push(point);
-    else segments.push([{ ...point, gap: undefined }]);
-  }
+  for (let first = 0, end = 1; end <= geometry.length; end++)
+    if (end === geometry.length || geometry[end].gap) segments.push(geometry.slice(first, (first = end)));
+  for (const segment of segments) segment[0] = { ...segment[0], gap: undefined };
   return segments;
 }
 
 export function geometryOf(segments: RoutePoint[][]): RoutePoint[] {
-  return segments.flatMap((points, index) =>
-    index === 0 ? points : [{ ...points[0], gap: true }, ...points.slice(1)],
-  );
+  const geometry = flattened(segments);
+  let next = 0;
+  for (const { length } of segments.slice(0, -1)) {
+    next += length;
+    geometry[next] = { ...geometry[next], gap: true };
+  }
+  return geometry;
 }
 
 export function shapedLine({ points }: GpxRoute): RoutePoint[] {

@@ -2,27 +2,31 @@ import type { Route, RouteCourse, RoutePoint, Span, Waypoint } from "../contract
 import { MeasuredLine } from "../geo/line";
 import { RouteLine } from "../guidance/routeLine";
 import { type PlacedWaypoint, placeWaypoints } from "../guidance/waypoints";
-import type { Pace } from "../work/pace";
-import { geometryOf, importedCourse, segmentsOf } from "./courses";
+import { mapPaced, type Pace } from "../work/pace";
+import { geometryOf, importedCourse } from "./courses";
 
 /** A waypoint this near a line belongs to it, even where another line is nearer. */
 const BESIDE_M = 300;
 
 /** Times are dropped, since they would run backwards. */
-export function reversedGeometry(geometry: RoutePoint[]): RoutePoint[] {
-  const timeless = (point: RoutePoint): RoutePoint => (point.t === undefined ? point : { ...point, t: undefined });
-  return geometryOf(
-    segmentsOf(geometry)
-      .map((points) => points.map(timeless).reverse())
-      .reverse(),
-  );
+export function reversedGeometry(geometry: RoutePoint[], pace: Pace): Promise<RoutePoint[]> {
+  const reversed = geometry.slice().reverse();
+  function turned(point: RoutePoint, index: number): RoutePoint {
+    const gap = index > 0 ? reversed[index - 1].gap : undefined;
+    if (gap !== point.gap) return { ...point, t: undefined, gap };
+    return point.t === undefined ? point : { ...point, t: undefined };
+  }
+  return mapPaced(reversed, turned, pace);
 }
 
 /** Its manoeuvres have to be worked out anew: a junction looks different from the other side. */
-export function reversedCourse({ geometry, waypoints, straightSpans }: RouteCourse): RouteCourse {
-  const lengthM = straightSpans.length > 0 ? new MeasuredLine(geometry).lengthM : 0;
+export async function reversedCourse(
+  { geometry, waypoints, straightSpans }: RouteCourse,
+  pace: Pace,
+): Promise<RouteCourse> {
+  const lengthM = straightSpans.length > 0 ? (await MeasuredLine.paced(geometry, pace)).lengthM : 0;
   return {
-    geometry: reversedGeometry(geometry),
+    geometry: await reversedGeometry(geometry, pace),
     waypoints: waypoints.map((waypoint, i) => ({ ...waypoint, straight: waypoints.at(i + 1)?.straight })).reverse(),
     straightSpans: straightSpans.map(({ fromM, toM }) => ({ fromM: lengthM - toM, toM: lengthM - fromM })).reverse(),
     manoeuvres: [],

@@ -1,6 +1,5 @@
 import XMLBuilder from "fast-xml-builder";
 import type { LatLon } from "../geo/point";
-import type { Pace } from "../work/pace";
 import type { GpxDocument, GpxPoint } from "./document";
 
 const HEAD = `<?xml version="1.0" encoding="UTF-8"?>
@@ -37,7 +36,13 @@ function pointElement(tag: string, point: GpxPoint): string {
   return `<${tag} ${position(point)}${parts ? `>${parts}</${tag}>` : "/>"}`;
 }
 
-function* linesOf({ waypoints = [], routes = [], tracks = [], ...about }: Partial<GpxDocument>): Generator<string> {
+/** The lines of the file, to be joined by line breaks. */
+export function* gpxLines({
+  waypoints = [],
+  routes = [],
+  tracks = [],
+  ...about
+}: Partial<GpxDocument>): Generator<string> {
   yield HEAD;
   yield `<metadata>${labels(about)}</metadata>`;
   for (const point of waypoints) yield pointElement("wpt", point);
@@ -56,16 +61,4 @@ function* linesOf({ waypoints = [], routes = [], tracks = [], ...about }: Partia
     yield "</trk>";
   }
   yield "</gpx>\n";
-}
-
-export async function writeGpx(document: Partial<GpxDocument>, pace: Pace): Promise<string> {
-  // Joining is much of the work, so that too is done a piece at a time.
-  const pieces: string[] = [];
-  const lines: string[] = [];
-  for (const line of linesOf(document)) {
-    if (lines.push(line) < 256) continue;
-    pieces.push(lines.splice(0).join("\n"));
-    await pace();
-  }
-  return pieces.concat(lines).join("\n");
 }

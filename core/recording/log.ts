@@ -44,7 +44,9 @@ export function readLog(text: string): TrackLog {
   for (const line of text.split("\n")) {
     const entry = parsed(line);
     if (!entry) continue;
-    const [kind, t, lat, lon, ele, speed, segment, distanceM, durationS, movingS, ascentM] = entry;
+    // By index, since without a JIT a list's iterator costs nearly as much as the parsing.
+    const { 0: kind, 1: t, 2: lat, 3: lon, 4: ele, 5: speed } = entry;
+    const { 6: segment, 7: distanceM, 8: durationS, 9: movingS, 10: ascentM } = entry;
     // Damage can leave a line that is JSON and still no entry. A sum is finite only when no term is text or missing.
     const isPlace =
       t !== null && lat !== null && lon !== null && t >= 0 && lat * lat <= 90 * 90 && lon * lon <= 180 * 180;

@@ -2,6 +2,7 @@ import type { Span } from "../contract/route";
 import type { RecordedPoint } from "../contract/track";
 import { lastAtMost, MeasuredLine } from "../geo/line";
 import type { LatLon } from "../geo/point";
+import { flattened } from "../work/collections";
 
 export function segmentsOf(points: readonly RecordedPoint[]): RecordedPoint[][] {
   const segments: RecordedPoint[][] = [];
@@ -19,7 +20,7 @@ export function drivenSegments(points: readonly RecordedPoint[]): RecordedPoint[
 
 /** Where one line through all the segments crosses from each to the next. */
 export function gapsBetween(segments: LatLon[][]): Span[] {
-  const { alongM } = new MeasuredLine(segments.flat());
+  const { alongM } = new MeasuredLine(flattened(segments));
   let next = 0;
   return segments.slice(0, -1).map(({ length }) => {
     next += length;

@@ -1,3 +1,5 @@
+const MOST_ARGUMENTS = 5000;
+
 export function getOrMake<Key, Value>(
   map: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown },
   key: Key,
@@ -12,6 +14,14 @@ export function sumOf<Item>(items: Iterable<Item>, amount: (item: Item) => numbe
   let sum = 0;
   for (const item of items) sum += amount(item);
   return sum;
+}
+
+/** As `flat`, which without a JIT is many times slower. A call takes only so many arguments. */
+export function flattened<Item>(lists: readonly Item[][]): Item[] {
+  let items: Item[] = [];
+  for (let first = 0; first < lists.length; first += MOST_ARGUMENTS)
+    items = items.concat(...lists.slice(first, first + MOST_ARGUMENTS));
+  return items;
 }
 
 export function leastBy<Item>(items: Iterable<Item>, measure: (item: Item) => number): Item | undefined {

@@ -7,5 +7,16 @@ export type Pace = () => Promise<void> | void;
 /** One simple pass over this many points of a line takes a few milliseconds on a phone. */
 export const POINTS_AT_ONCE = 10_000;
 
+export async function mapPaced<Item, Mapped>(
+  items: readonly Item[],
+  map: (item: Item, index: number) => Mapped,
+  pace: Pace,
+): Promise<Mapped[]> {
+  const mapped: Mapped[] = [];
+  for (let index = 0; index < items.length; index++)
+    if (mapped.push(map(items[index], index)) % POINTS_AT_ONCE === 0) await pace();
+  return mapped;
+}
+
 /** For work that shares its thread with no screen. */
 export const flatOut: Pace = () => undefined;

@@ -28,14 +28,9 @@ function* linesOf(value: object, lead: string): Generator<string> {
   yield isList ? "]" : "}";
 }
 
-export async function writeJson(value: object, pace: Pace): Promise<string> {
-  if (!isBulky(value)) return JSON.stringify(value);
-  const lines: string[] = [];
-  for (const line of linesOf(value, "")) {
-    lines.push(line);
-    await pace();
-  }
-  return lines.join("\n");
+/** The lines, to be joined by line breaks. */
+export function jsonLines(value: object): Iterable<string> {
+  return isBulky(value) ? linesOf(value, "") : [JSON.stringify(value)];
 }
 
 /** Returns the members that the text held. */
@@ -51,7 +46,7 @@ function addMembers(container: Container, text: string): unknown[] {
   return Object.values(fields);
 }
 
-/** Reads what `writeJson` or `JSON.stringify` wrote. */
+/** Reads what `jsonLines` or `JSON.stringify` wrote. */
 export async function readJson(bytes: Uint8Array, pace: Pace): Promise<unknown> {
   const whole: unknown[] = [];
   const open: Container[] = [whole];

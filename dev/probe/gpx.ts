@@ -3,9 +3,9 @@ import { MeasuredLine } from "@twotrack/core/geo/line";
 import type { LatLon } from "@twotrack/core/geo/point";
 import { shapedLine } from "@twotrack/core/gpx/courses";
 import { checkGpxSize, readGpx } from "@twotrack/core/gpx/read";
-import { writeGpx } from "@twotrack/core/gpx/write";
 import { sumOf } from "@twotrack/core/work/collections";
 import { flatOut } from "@twotrack/core/work/pace";
+import { exportedGpx } from "../standins/exchange";
 
 interface Question {
   file: string;
@@ -20,7 +20,7 @@ function lengthOf(lines: LatLon[][]): number {
 export async function gpx({ file, convert, exportTo }: Question): Promise<Record<string, number>> {
   checkGpxSize((await stat(file)).size);
   const document = await readGpx(await readFile(file), flatOut, { convert });
-  if (exportTo) await writeFile(exportTo, await writeGpx(document, flatOut));
+  if (exportTo) await writeFile(exportTo, exportedGpx(document));
   const segments = document.tracks.flatMap((track) => track.segments);
   return {
     trackPoints: sumOf(segments, ({ length }) => length),

@@ -1,4 +1,5 @@
 import { sumOf } from "@twotrack/core/work/collections";
+import { joined } from "@twotrack/core/work/pieces";
 import type { Secrets } from "@twotrack/mobile/device/types/secrets";
 import type { Files, KeyValueStore } from "@twotrack/mobile/device/types/storage";
 import { strToU8 } from "fflate";
@@ -16,14 +17,12 @@ const READABLE_RECORD_BYTES = 2 * 1024 * 1024;
 const JOINED_PIECES = 100;
 const SMALL_PIECE_BYTES = 1000;
 
-function lengthOf(entry: Entry = ""): number {
-  return typeof entry === "string" ? entry.length : sumOf(entry, ({ length }) => length);
+export function isFilePath(key: string): boolean {
+  return !key.startsWith(RECORDS) && !key.startsWith(SECRETS);
 }
 
-function joined(pieces: Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(lengthOf(pieces));
-  pieces.reduce((offset, piece) => (whole.set(piece, offset), offset + piece.length), 0);
-  return whole;
+function lengthOf(entry: Entry = ""): number {
+  return typeof entry === "string" ? entry.length : sumOf(entry, ({ length }) => length);
 }
 
 /** Zeros that are never touched take no memory, so each phone's reserve costs nothing. */
@@ -112,14 +111,14 @@ export class Disk {
 
   private enter(key: string, entry: Entry): void {
     this.entries.set(key, entry);
-    if (typeof entry !== "string") this.folders.add(key);
+    if (isFilePath(key)) this.folders.add(key);
     else if (key.startsWith(RECORDS)) this.recordKeys.add(key.slice(RECORDS.length));
   }
 
   private erase(key: string): void {
     if (!this.entries.delete(key)) return;
-    if (key.startsWith(RECORDS)) this.recordKeys.delete(key.slice(RECORDS.length));
-    else this.folders.remove(key);
+    if (isFilePath(key)) this.folders.remove(key);
+    else if (key.startsWith(RECORDS)) this.recordKeys.delete(key.slice(RECORDS.length));
   }
 
   private take(bytes: number): void {

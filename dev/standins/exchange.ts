@@ -1,3 +1,5 @@
+import type { GpxDocument } from "@twotrack/core/gpx/document";
+import { gpxLines } from "@twotrack/core/gpx/write";
 import type { Links, PickedFile, Picker, Sharing } from "@twotrack/mobile/device/types/exchange";
 import type { Disk } from "./disk";
 
@@ -17,6 +19,10 @@ export interface Desktop {
 export function fileOf(name: string, content: Uint8Array | string): PickedFile {
   const bytes = typeof content === "string" ? new TextEncoder().encode(content) : content;
   return { name, size: bytes.length, read: async () => bytes };
+}
+
+export function exportedGpx(document: Partial<GpxDocument>): string {
+  return [...gpxLines(document)].join("\n");
 }
 
 /** The phone's other apps: where picked files and links come from, and where shared things go. */

@@ -28,7 +28,7 @@ export function useRecordingActions(): Record<"start" | "mark" | "askStop" | "as
   }
 
   async function backtrack(): Promise<void> {
-    const course = trackUses.wayBack(await recorder.soFar());
+    const course = await trackUses.wayBack(await recorder.soFar());
     await startGuidance({ ...course, name: t("recording.backtrack") });
   }
 

@@ -2,10 +2,9 @@ import { readCapMessage } from "@twotrack/backend/services/weather/cap";
 import { mapParameters, readWmsLayer } from "@twotrack/backend/services/weather/wms";
 import { childrenOf, parseXml } from "@twotrack/backend/services/weather/xml";
 import { radarIndexSchema, weatherAlertSchema } from "@twotrack/core/contract/weather";
-import { writeGpx } from "@twotrack/core/gpx/write";
-import { flatOut } from "@twotrack/core/work/pace";
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { exportedGpx } from "../../dev/standins/exchange";
 import { capXml, polygonXml } from "../../dev/weather/capXml";
 import { gpxText, parseGpx } from "../support/gpx";
 import { cases, damagedXml, valueOrRefusal } from "./damage";
@@ -19,7 +18,7 @@ test("a damaged GPX file is refused in words, or is read as something that can b
   const property = fc.asyncProperty(damagedXml(sound), fc.nat(1000), async (text, shift) => {
     // The comment moves the border between two slices through the file.
     const read = await valueOrRefusal(() => parseGpx(text.replace("\n<wpt", `<!--${" ".repeat(7200 + shift)}--><wpt`)));
-    if (read) expect(await parseGpx(await writeGpx(read, flatOut))).toEqual(JSON.parse(JSON.stringify(read)));
+    if (read) expect(await parseGpx(exportedGpx(read))).toEqual(JSON.parse(JSON.stringify(read)));
   });
   return fc.assert(property, cases(400));
 });

@@ -1,6 +1,5 @@
 import { travel } from "@twotrack/core/geo/point";
-import { writeGpx } from "@twotrack/core/gpx/write";
-import { flatOut } from "@twotrack/core/work/pace";
+import { exportedGpx } from "../../dev/standins/exchange";
 import { newEmail, newGuest, newUser } from "../support/accounts";
 import {
   categoriesNamed,
@@ -23,7 +22,7 @@ tour("laying out an event", async ({ app, server, words: { events, common, gpx }
   const { start } = server.samples;
   const line = [0, 600, 1200].map((metres) => travel(start, 80, metres));
   const waypoints = line.map((place, index) => ({ ...place, name: ["Start", LONG_NAME, "Ziel"][index] }));
-  const file = await writeGpx({ name: "Kurs", waypoints, tracks: [{ name: "Kurs", segments: [line] }] }, flatOut);
+  const file = exportedGpx({ name: "Kurs", waypoints, tracks: [{ name: "Kurs", segments: [line] }] });
   async function pickFile(button: string | RegExp) {
     const chooser = page.waitForEvent("filechooser");
     await app.tap(button);

@@ -1,9 +1,8 @@
 import { MeasuredLine } from "@twotrack/core/geo/line";
-import { writeGpx } from "@twotrack/core/gpx/write";
 import { Router } from "@twotrack/core/routing/router";
 import { flatOut } from "@twotrack/core/work/pace";
 import type { ReactNode } from "react";
-import { fileOf } from "../../standins/exchange";
+import { fileOf, exportedGpx } from "../../standins/exchange";
 import { desktop } from "../device/desktop";
 import { Section } from "./controls";
 import type { Simulator } from "./simulator";
@@ -23,10 +22,11 @@ async function sampleGpx({ samples, services: { reader, trip } }: Simulator): Pr
     name: `Stage ${i + 1}`,
     segments,
   }));
-  return writeGpx(
-    { name: "Club weekend", tracks, waypoints: [{ ...line.pointAt(line.lengthM / 2), name: "Lunch" }] },
-    flatOut,
-  );
+  return exportedGpx({
+    name: "Club weekend",
+    tracks,
+    waypoints: [{ ...line.pointAt(line.lengthM / 2), name: "Lunch" }],
+  });
 }
 
 export function GpxSection(simulator: Simulator): ReactNode {

@@ -1,7 +1,7 @@
 import { AppError, type Problem, problemOf } from "@twotrack/core/contract/error";
 import type { GpxDocument } from "@twotrack/core/gpx/document";
 import { checkGpxSize, isConvertible, readGpx, type ReadOptions } from "@twotrack/core/gpx/read";
-import { writeGpx } from "@twotrack/core/gpx/write";
+import { gpxLines } from "@twotrack/core/gpx/write";
 import type { PickedFile } from "../../device/types/exchange";
 import type { BaseServices } from "../base";
 import { paceOn } from "../base/pacing";
@@ -44,9 +44,9 @@ export class GpxFiles {
   }
 
   async share(name: string, document: Partial<GpxDocument>): Promise<void> {
-    const { sharing, clock } = this.base.device;
+    const { device, records } = this.base;
     const path = `${EXPORTS}/${fileNameFor(name)}`;
-    await this.base.records.writeText(path, await writeGpx({ name, ...document }, paceOn(clock)));
-    await sharing.file(path, "application/gpx+xml");
+    await records.writeLines(path, gpxLines({ name, ...document }));
+    await device.sharing.file(path, "application/gpx+xml");
   }
 }

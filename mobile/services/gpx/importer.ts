@@ -94,9 +94,13 @@ export class GpxImporter extends Observable<ImportState> {
 
   async saveJoined(contents: GpxContents, parts: JoinedPart[], name: string): Promise<Route[]> {
     const waypoints = await this.waypointsOf(contents);
-    const geometryOf = ({ index, reversed }: JoinedPart): RoutePoint[] =>
-      reversed ? reversedGeometry(contents.lines[index].geometry) : contents.lines[index].geometry;
-    const course = joinedCourse(parts.map(geometryOf), [...new Set(parts.flatMap(({ index }) => waypoints[index]))]);
+    const pace = paceOn(this.given.device.clock);
+    const lines: RoutePoint[][] = [];
+    for (const { index, reversed } of parts) {
+      const { geometry } = contents.lines[index];
+      lines.push(reversed ? await reversedGeometry(geometry, pace) : geometry);
+    }
+    const course = joinedCourse(lines, [...new Set(parts.flatMap(({ index }) => waypoints[index]))]);
     return saveAll(this.given.routes, [{ ...course, name, source: "gpx" }]);
   }
 

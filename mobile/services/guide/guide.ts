@@ -97,7 +97,7 @@ export class Guide extends Observable<GuideStatus> {
     const { guidance, blocked, tripM, muted } = this.state;
     const course = guidance && routeOf(guidance).course;
     if (!course) return;
-    const reversed = await apart(this.given.device.clock, course.geometry, () => reversedCourse(course));
+    const reversed = await reversedCourse(course, paceOn(this.given.device.clock));
     await this.start({ name: course.name, ...reversed }, { blocked, tripM, muted });
   }
 

@@ -75,13 +75,13 @@ export class Logbook {
   }
 
   private async placeOn({ course, setOut, state: { progress, joinedAtM } }: Drive): Promise<Place> {
-    const file = this.files.get(course.waypoints) ?? (await this.base.records.putFile(COURSE, course));
+    const file = this.files.get(course.waypoints) ?? (await this.base.records.putCourse(COURSE, course));
     this.files.set(course.waypoints, file);
     return { file, alongM: progress.alongM, joinedAtM, setOut };
   }
 
   private async driveAt({ file, alongM, joinedAtM, setOut }: Place): Promise<Drive> {
-    const course = await this.base.records.getFile(COURSE, file);
+    const course = await this.base.records.getCourse(COURSE, file);
     this.files.set(course.waypoints, file);
     const drive = { ...(await apart(this.base.device.clock, course.geometry, () => startDrive(course))), setOut };
     return joinedAtM === null ? drive : placedAt(drive, alongM, joinedAtM);

@@ -5,8 +5,9 @@ import { geometryOf, importedCourse } from "@twotrack/core/gpx/courses";
 import type { GpxPoint } from "@twotrack/core/gpx/document";
 import type { TrackLog } from "@twotrack/core/recording/log";
 import { drivenSegments, segmentsOf } from "@twotrack/core/recording/shape";
+import { mapPaced } from "@twotrack/core/work/pace";
 import type { BaseServices } from "../base";
-import { apart } from "../base/pacing";
+import { apart, paceOn } from "../base/pacing";
 import type { GpxServices } from "../gpx";
 import type { RouteServices } from "../routes";
 
@@ -18,31 +19,43 @@ function routePoint({ lat, lon, ele }: TrackPoint): GpxPoint {
   return { lat, lon, ele: ele ?? undefined };
 }
 
-/** Like an imported track, it keeps its own line. */
-function courseAlong(points: RecordedPoint[], waypoints: GpxPoint[]): RouteCourse {
-  const segments = drivenSegments(points).map((segment) => segment.map(routePoint));
-  if (segments.length === 0) throw new AppError("recording.notMoved");
-  return importedCourse(geometryOf(segments), waypoints);
-}
-
 /** What a recorded line can be turned into. */
 export class TrackUses {
   constructor(private readonly given: BaseServices & RouteServices & GpxServices) {}
 
   async exportGpx({ name, points, waypoints }: Track): Promise<void> {
-    const segments = await apart(this.given.device.clock, points, () =>
-      segmentsOf(points).map((segment) => segment.map(gpxPoint)),
-    );
+    const segments = await this.converted(points, segmentsOf, gpxPoint);
     return this.given.gpx.share(name, { tracks: [{ name, segments }], waypoints: this.named(waypoints) });
   }
 
-  async saveAsRoute({ name, points, waypoints }: Track): Promise<Route> {
-    const course = await apart(this.given.device.clock, points, () => courseAlong(points, this.named(waypoints)));
-    return this.given.routes.save({ ...course, name, source: "gpx" });
+  async saveAsRoute(track: Track): Promise<Route> {
+    return this.given.routes.save({ ...(await this.courseAlong(track)), name: track.name, source: "gpx" });
   }
 
-  wayBack({ points, waypoints }: TrackLog): RouteCourse {
-    return courseAlong([...points].reverse(), this.named(waypoints));
+  wayBack({ points, waypoints }: TrackLog): Promise<RouteCourse> {
+    return this.courseAlong({ points: points.slice().reverse(), waypoints });
+  }
+
+  /** Like an imported track, it keeps its own line. */
+  private async courseAlong({ points, waypoints }: TrackLog): Promise<RouteCourse> {
+    const segments = await this.converted(points, drivenSegments, routePoint);
+    if (segments.length === 0) throw new AppError("recording.notMoved");
+    return apart(this.given.device.clock, geometryOf(segments), (line) => importedCourse(line, this.named(waypoints)));
+  }
+
+  private async converted(
+    points: RecordedPoint[],
+    split: (points: RecordedPoint[]) => RecordedPoint[][],
+    convert: (point: TrackPoint) => GpxPoint,
+  ): Promise<GpxPoint[][]> {
+    const { clock } = this.given.device;
+    const pace = paceOn(clock);
+    const segments: GpxPoint[][] = [];
+    for (const segment of await apart(clock, points, split)) {
+      segments.push(await mapPaced(segment, convert, pace));
+      await pace();
+    }
+    return segments;
   }
 
   private named(waypoints: TrackPoint[]): GpxPoint[] {

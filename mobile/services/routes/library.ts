@@ -9,7 +9,6 @@ import {
 import { climbOf } from "@twotrack/core/geo/climb";
 import { MeasuredLine } from "@twotrack/core/geo/line";
 import { loadOnce } from "@twotrack/core/work/loadOnce";
-import { checkPaced } from "@twotrack/core/work/pacedCheck";
 import pLimit from "p-limit";
 import { z } from "zod";
 import type { BaseServices } from "../base";
@@ -40,7 +39,7 @@ export class RouteLibrary extends Observable<{ routes: StoredRoute[] | null }> {
   get(id: string): Promise<Route> {
     return this.inOrder(async () => {
       const { file, ...summary } = await this.stored(id);
-      return { ...summary, ...(await this.courses(file, () => this.base.records.getFile(COURSE, file))) };
+      return { ...summary, ...(await this.courses(file, () => this.base.records.getCourse(COURSE, file))) };
     });
   }
 
@@ -65,7 +64,7 @@ export class RouteLibrary extends Observable<{ routes: StoredRoute[] | null }> {
       const replaced = await records.get(ROUTE, route.id);
       await this.keep({
         ...routeSummarySchema.parse(route),
-        file: await records.putFile(COURSE, await checkPaced(routeCourseSchema, route, paceOn(device.clock))),
+        file: await records.putCourse(COURSE, route),
       });
       if (replaced) await device.files.remove(replaced.file);
     });

@@ -1,7 +1,11 @@
+import { packSections, unpackSections, viewAs } from "@twotrack/core/cells/container";
 import { AppError } from "@twotrack/core/contract/error";
+import type { RouteCourse } from "@twotrack/core/contract/route";
+import { packLine, unpackLine } from "@twotrack/core/geo/packedLine";
+import type { Pace } from "@twotrack/core/work/pace";
 import { checkPaced } from "@twotrack/core/work/pacedCheck";
-import { readJson, writeJson } from "@twotrack/core/work/pacedJson";
-import { strToU8 } from "fflate";
+import { jsonLines, readJson } from "@twotrack/core/work/pacedJson";
+import { encodeLines, joined, piecesOf } from "@twotrack/core/work/pieces";
 import pLimit from "p-limit";
 import { z } from "zod";
 import type { Device } from "../../device/device";
@@ -20,8 +24,9 @@ const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown()
 const NEARLY_FULL_BYTES = 20e6;
 /** Android can't read a row of over 2 MB back, and a character takes up to three bytes. */
 const MOST_CHARACTERS = 650_000;
-const WRITE_CHARACTERS_AT_ONCE = 250_000;
 const READ_AT_ONCE = 200;
+/** Its sections are the figures of a packed line, and all else as JSON. */
+const COURSE_FILE = { magic: "TTCO", version: 1 };
 
 function sealed<Value>({ upgrades = [] }: RecordKind<Value>, data: Value): object {
   return { version: upgrades.length + 1, data };
@@ -32,6 +37,10 @@ function unsealed<Value>({ upgrades = [] }: RecordKind<Value>, envelope: unknown
   const { version, data } = envelopeSchema.parse(envelope);
   if (version > upgrades.length + 1) throw new AppError("common.unreadable");
   return upgrades.slice(version - 1).reduce((stored, upgrade) => upgrade(stored), data);
+}
+
+async function valueIn<Value>(kind: RecordKind<Value>, json: Uint8Array, pace: Pace): Promise<Value> {
+  return checkPaced(kind.schema, unsealed(kind, await readJson(json, pace)), pace);
 }
 
 /** Versioned records, one key each. One that can't be read is set aside under `unreadable/`, and the rest still open. */
@@ -81,41 +90,43 @@ export class Records {
     });
   }
 
-  /** For what is too large for a record. The name is new each time, so a kill never spoils the file that is in use. */
-  async putFile<Value>(kind: RecordKind<Value>, value: Value): Promise<string> {
-    const { files, crypto, clock } = this.device;
-    const path = `${kind.name}/${crypto.uuid()}.json`;
-    const text = await writeJson(sealed(kind, value), paceOn(clock));
-    try {
-      await this.writeText(path, text);
-    } catch (error) {
-      await files.remove(path);
-      throw error;
-    }
-    return path;
+  /** For what is too large for a record. Returns the file's path. */
+  putFile<Value>(kind: RecordKind<Value>, value: Value): Promise<string> {
+    return this.create(kind.name, "json", (path) => this.writeLines(path, jsonLines(sealed(kind, value))));
   }
 
-  /** Some lines at a time, because a phone writes on the thread that draws the screen. */
-  writeText(path: string, text: string): Promise<void> {
-    const { files, clock } = this.device;
-    const pace = paceOn(clock);
-    return this.writing(async () => {
-      for (let start = 0, end = 0; start < text.length; start = end) {
-        end = text.indexOf("\n", start + WRITE_CHARACTERS_AT_ONCE) + 1 || text.length;
-        await files[start === 0 ? "write" : "append"](path, strToU8(text.slice(start, end)));
-        if (end < text.length) await pace();
-      }
+  getFile<Value>(kind: RecordKind<Value>, path: string): Promise<Value> {
+    return this.decode(path, (bytes, pace) => valueIn(kind, bytes, pace));
+  }
+
+  /** As `putFile`, but with the line packed. Refuses a course that could not be read back. */
+  async putCourse<Course extends RouteCourse>(kind: RecordKind<Course>, course: Course): Promise<string> {
+    const pace = paceOn(this.device.clock);
+    const { figures, others } = await packLine(course.geometry, pace);
+    const rest = await checkPaced(kind.schema, { ...course, geometry: others }, pace);
+    const json: Uint8Array[] = [];
+    await encodeLines(jsonLines(sealed(kind, rest)), (piece) => json.push(piece), pace);
+    const bytes = packSections(COURSE_FILE, [figures, joined(json)]);
+    return this.create(kind.name, "course", async (path) => {
+      const add = this.writerTo(path, pace);
+      for (const piece of piecesOf(bytes)) await add(piece);
     });
   }
 
-  async getFile<Value>(kind: RecordKind<Value>, path: string): Promise<Value> {
-    try {
-      const bytes = await this.device.files.read(path);
-      const pace = paceOn(this.device.clock);
-      return await checkPaced(kind.schema, unsealed(kind, await readJson(bytes, pace)), pace);
-    } catch (cause) {
-      throw new AppError("common.unreadable", {}, { cause });
-    }
+  getCourse<Course extends RouteCourse>(kind: RecordKind<Course>, path: string): Promise<Course> {
+    // Up to version 1.1, a course was stored like any other file.
+    if (path.endsWith(".json")) return this.getFile(kind, path);
+    return this.decode(path, async (bytes, pace) => {
+      const [figures, json] = unpackSections(COURSE_FILE, bytes);
+      const rest = await valueIn(kind, json, pace);
+      const line = { figures: viewAs(Float64Array, figures), others: rest.geometry };
+      return { ...rest, geometry: await unpackLine(line, pace) };
+    });
+  }
+
+  writeLines(path: string, lines: Iterable<string>): Promise<void> {
+    const pace = paceOn(this.device.clock);
+    return encodeLines(lines, this.writerTo(path, pace), pace);
   }
 
   /** Gives any failed write the error that the driver should see. */
@@ -125,6 +136,40 @@ export class Records {
     } catch (cause) {
       const full = (await this.device.files.freeBytes()) < NEARLY_FULL_BYTES;
       throw new AppError(full ? "common.diskFull" : "common.notSaved", {}, { cause });
+    }
+  }
+
+  /** The name is new each time, so a kill never spoils the file that is in use. */
+  private async create(folder: string, ending: string, write: (path: string) => Promise<void>): Promise<string> {
+    const { files, crypto } = this.device;
+    const path = `${folder}/${crypto.uuid()}.${ending}`;
+    try {
+      await write(path);
+    } catch (error) {
+      await files.remove(path);
+      throw error;
+    }
+    return path;
+  }
+
+  /** A piece at a time, because a phone writes on the thread that draws the screen. */
+  private writerTo(path: string, pace: Pace): (piece: Uint8Array) => Promise<void> {
+    let how: "write" | "append" = "write";
+    return async (piece) => {
+      await this.writing(() => this.device.files[how](path, piece));
+      how = "append";
+      await pace();
+    };
+  }
+
+  private async decode<Value>(
+    path: string,
+    decoder: (bytes: Uint8Array, pace: Pace) => Promise<Value>,
+  ): Promise<Value> {
+    try {
+      return await decoder(await this.device.files.read(path), paceOn(this.device.clock));
+    } catch (cause) {
+      throw new AppError("common.unreadable", {}, { cause });
     }
   }
 

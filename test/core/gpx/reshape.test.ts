@@ -34,8 +34,8 @@ test("days share out the line, its gaps and its waypoints", async () => {
   ]);
 });
 
-test("a reversed track keeps its segments", () => {
-  const reversed = reversedCourse(withGap);
+test("a reversed track keeps its segments", async () => {
+  const reversed = await reversedCourse(withGap, flatOut);
   expect(documentOf({ name: "Back", ...reversed }).tracks[0].segments).toEqual([
     [at(3000, 0), at(1200, 0)],
     [at(1000, 0), at(0, 0)],

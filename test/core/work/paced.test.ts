@@ -2,7 +2,8 @@ import { sheetsSchema } from "@twotrack/core/contract/catalogue";
 import { routeCourseSchema } from "@twotrack/core/contract/route";
 import { flatOut } from "@twotrack/core/work/pace";
 import { checkPaced } from "@twotrack/core/work/pacedCheck";
-import { readJson, writeJson } from "@twotrack/core/work/pacedJson";
+import { jsonLines, readJson } from "@twotrack/core/work/pacedJson";
+import { encodeLines, joined } from "@twotrack/core/work/pieces";
 import fc from "fast-check";
 import { expect, test, vi } from "vitest";
 import { z } from "zod";
@@ -23,6 +24,12 @@ const bulky = fc.oneof(
 );
 const within = (inner) =>
   fc.oneof(small, inner, fc.array(inner, { maxLength: 2 }), fc.dictionary(key, inner, { maxKeys: 2 }));
+
+async function writeJson(value, pace) {
+  const pieces = [];
+  await encodeLines(jsonLines(value), (piece) => pieces.push(piece), pace);
+  return joined(pieces);
+}
 
 test("any value is written as JSON.stringify has it, but for line breaks, and is read back", async () => {
   await fc.assert(

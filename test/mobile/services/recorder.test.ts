@@ -147,7 +147,7 @@ test("a recording with no point, or a discarded one, leaves nothing behind", asy
 test("backtrack guides to where the recording began", async () => {
   const { recorder, trackUses, guide, phone } = await recordingPhone();
   await phone.vehicle.pass(60);
-  const course = trackUses.wayBack(await recorder.soFar());
+  const course = await trackUses.wayBack(await recorder.soFar());
   await guide.start({ ...course, name: "Back" });
   await phone.vehicle.drive(course.geometry, 10);
   await phone.vehicle.pass(60);
