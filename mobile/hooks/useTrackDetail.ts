@@ -1,6 +1,7 @@
-import type { RecordedPoint, Track } from "@twotrack/core/contract/track";
+import type { RecordedPoint, Track, TrackSummary } from "@twotrack/core/contract/track";
 import { bboxOf } from "@twotrack/core/geo/bbox";
 import { drivenSegments, graphSamples } from "@twotrack/core/recording/shape";
+import { flattened } from "@twotrack/core/work/collections";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import type { Scene } from "../components/map/scene";
 import { casedTrackLines, waypointMarkers } from "../components/recording/trackScene";
@@ -15,8 +16,13 @@ import { useWatch } from "./useWatch";
 import { useWords } from "./useWords";
 
 const GRAPH_SAMPLES = 120;
+const PROGRESS_STEPS = 8;
 
 interface TrackDetail extends Omit<Loaded<unknown>, "value"> {
+  /** Known well before a long track's points are. */
+  summary?: TrackSummary;
+  /** How much of the track has been read. */
+  share: number;
   track?: Track;
   scene?: Scene;
   viewpoint: Viewpoint;
@@ -25,7 +31,7 @@ interface TrackDetail extends Omit<Loaded<unknown>, "value"> {
 
 function drawn(track: Track): { track: Track; lines: MapLine[]; samples: RecordedPoint[] } {
   const segments = drivenSegments(track.points);
-  const points = segments.length > 0 ? segments.flat() : track.points.slice(-1);
+  const points = segments.length > 0 ? flattened(segments) : track.points.slice(-1);
   return {
     track,
     lines: casedTrackLines(segments),
@@ -38,12 +44,17 @@ export function useTrackDetail(id: string): TrackDetail {
   const { t } = useWords();
   const viewpoint = useViewpoint();
   const [cursor, onCursor] = useState(0);
-  const listed = useWatch(tracks, (state) => state.tracks?.find((track) => track.id === id));
+  const [share, setShare] = useState(0);
+  const summary = useWatch(tracks, (state) => state.tracks?.find((track) => track.id === id));
   const { value, ...loading } = useLoaded(
-    useCallback(async () => {
-      const track = await tracks.list().then(() => tracks.get(id));
-      return apart(device.clock, track.points, () => drawn(track));
-    }, [tracks, device, id]),
+    useCallback(
+      async (signal) => {
+        const onProgress = (read: number): void => setShare(Math.floor(read * PROGRESS_STEPS) / PROGRESS_STEPS);
+        const track = await tracks.list().then(() => tracks.get(id, { signal, onProgress }));
+        return apart(device.clock, track.points, () => drawn(track));
+      },
+      [tracks, device, id],
+    ),
   );
   useEffect(() => {
     if (value?.samples.length) viewpoint.fit(bboxOf(value.samples));
@@ -65,7 +76,9 @@ export function useTrackDetail(id: string): TrackDetail {
     ...loading,
     viewpoint,
     scene,
-    track: value && { ...value.track, ...listed },
+    summary,
+    share,
+    track: value && { ...value.track, ...summary },
     graph: value?.lines.length ? { samples: value.samples, cursor, onCursor } : undefined,
   };
 }

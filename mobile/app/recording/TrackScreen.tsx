@@ -5,7 +5,7 @@ import { MapTitle } from "../../components/map/MapTitle";
 import { TrackActions } from "../../components/recording/TrackActions";
 import { MovingFigures, TrackFigures } from "../../components/recording/TrackFigures";
 import { TrackGraph } from "../../components/recording/TrackGraph";
-import { Failure, Loading, RoundButton } from "../../components/ui";
+import { Failure, Loading, ProgressBar, RoundButton } from "../../components/ui";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useTrackDetail } from "../../hooks/useTrackDetail";
@@ -17,9 +17,9 @@ export function TrackScreen({ route }: StaticScreenProps<{ id: string }>): React
   const { t } = useWords();
   const navigation = useNavigation();
   const ask = useAsk();
-  const { track, scene, viewpoint, graph, problem, retry } = useTrackDetail(id);
+  const { summary, share, track, scene, viewpoint, graph, problem, retry } = useTrackDetail(id);
 
-  const name = track?.name ?? t("tracks.title");
+  const name = summary?.name ?? t("tracks.title");
   const askName = (): void =>
     ask.name({ title: t("tracks.renameQuestion"), initial: name, act: (to) => tracks.rename(id, to) });
   function askDelete(): void {
@@ -32,11 +32,12 @@ export function TrackScreen({ route }: StaticScreenProps<{ id: string }>): React
     ask.choice({ title: t("tracks.deleteQuestion", { name }), body: t("tracks.deleteHint"), choices });
   }
 
-  const summary = track && (
+  const known = summary && (
     <>
-      <TrackFigures totals={track} />
+      <TrackFigures totals={summary} />
       {graph && <TrackGraph {...graph} />}
-      <TrackActions track={track} onDelete={askDelete} />
+      {!track && share > 0 && <ProgressBar label={t("common.loading")} share={share} />}
+      <TrackActions id={id} track={track} onDelete={askDelete} />
     </>
   );
   return (
@@ -45,13 +46,13 @@ export function TrackScreen({ route }: StaticScreenProps<{ id: string }>): React
       viewpoint={viewpoint}
       top={
         <MapTitle title={name}>
-          {track && <RoundButton icon="create-outline" label={t("tracks.rename")} onPress={askName} />}
+          {summary && <RoundButton icon="create-outline" label={t("tracks.rename")} onPress={askName} />}
           {problem && <RoundButton icon="trash-outline" tone="danger" label={t("common.delete")} onPress={askDelete} />}
         </MapTitle>
       }
       sheet={{
-        summary: summary ?? (problem ? <Failure problem={problem} retry={retry} /> : <Loading />),
-        details: track && <MovingFigures totals={track} />,
+        summary: problem ? <Failure problem={problem} retry={retry} /> : (known ?? <Loading />),
+        details: summary && <MovingFigures totals={summary} />,
       }}
     />
   );

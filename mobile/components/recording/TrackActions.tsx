@@ -8,24 +8,37 @@ import { useAttempt } from "../../hooks/useAttempt";
 import { useWords } from "../../hooks/useWords";
 import { Failure, IconBadge, type IconName, Label, Touchable } from "../ui";
 
-export function TrackActions({ track, onDelete }: { track: Track; onDelete: () => void }): ReactNode {
-  const { trackUses } = useServices();
+interface TrackActionsProps {
+  id: string;
+  /** Missing while it is being read. */
+  track?: Track;
+  onDelete: () => void;
+}
+
+export function TrackActions({ id, track, onDelete }: TrackActionsProps): ReactNode {
+  const { tracks, trackUses } = useServices();
   const { t } = useWords();
   const navigation = useNavigation();
   const { run, busy, problem } = useAttempt();
+  const whole = async (): Promise<Track> => track ?? tracks.get(id);
   const actions: { label: string; icon: IconName; tone: Tone; act: () => unknown }[] = [
     {
       label: t("tracks.video"),
       icon: "film",
       tone: "secondary",
-      act: () => navigation.navigate("Video", { trackId: track.id }),
+      act: () => navigation.navigate("Video", { trackId: id }),
     },
-    { label: t("tracks.export"), icon: "share-outline", tone: "primary", act: () => trackUses.exportGpx(track) },
+    {
+      label: t("tracks.export"),
+      icon: "share-outline",
+      tone: "primary",
+      act: async () => trackUses.exportGpx(await whole()),
+    },
     {
       label: t("tracks.asRoute"),
       icon: "trail-sign",
       tone: "success",
-      act: async () => navigation.navigate("Route", { id: (await trackUses.saveAsRoute(track)).id }),
+      act: async () => navigation.navigate("Route", { id: (await trackUses.saveAsRoute(await whole())).id }),
     },
     { label: t("common.delete"), icon: "trash-outline", tone: "danger", act: onDelete },
   ];

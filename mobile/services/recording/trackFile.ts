@@ -1,12 +1,18 @@
+import { latin1toString } from "@exodus/bytes/single-byte.js";
 import type { RecordedPoint } from "@twotrack/core/contract/track";
 import { readLog, type TrackLog } from "@twotrack/core/recording/log";
-import { strFromU8, strToU8 } from "fflate";
+import { strToU8 } from "fflate";
 import type { BaseServices } from "../base";
 import { paceOn } from "../base/pacing";
 
 const PIECE_BYTES = 64_000;
 /** More than the longest entry. */
 const ENTRY_BYTES = 200;
+
+export interface Reading {
+  signal?: AbortSignal;
+  onProgress?: (share: number) => void;
+}
 
 /** The file of one track's points. What can't be written waits in memory, and goes out with the next entry. */
 export class TrackFile {
@@ -34,8 +40,8 @@ export class TrackFile {
     }
   }
 
-  async read(): Promise<TrackLog> {
-    const pace = paceOn(this.base.device.clock);
+  async read({ signal, onProgress }: Reading = {}): Promise<TrackLog> {
+    const pace = paceOn(this.base.device.clock, signal);
     const size = await this.size();
     const log: TrackLog = { points: [], waypoints: [] };
     function add(text: string): void {
@@ -49,6 +55,7 @@ export class TrackFile {
       const cut = Math.max(text.lastIndexOf("\n"), 0);
       add(text.slice(0, cut));
       rest = text.slice(cut);
+      onProgress?.(offset / size);
       await pace();
     }
     [rest, ...this.unwritten].forEach(add);
@@ -73,6 +80,6 @@ export class TrackFile {
   }
 
   private async text(offset: number, end: number): Promise<string> {
-    return strFromU8(await this.base.device.files.read(this.path, { offset, length: end - offset }), true);
+    return latin1toString(await this.base.device.files.read(this.path, { offset, length: end - offset }));
   }
 }

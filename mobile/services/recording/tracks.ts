@@ -3,7 +3,7 @@ import { type Track, type TrackSummary, trackSummarySchema } from "@twotrack/cor
 import pLimit from "p-limit";
 import type { BaseServices } from "../base";
 import { Observable } from "../base/observable";
-import { TrackFile } from "./trackFile";
+import { type Reading, TrackFile } from "./trackFile";
 
 const TRACK = { name: "track", schema: trackSummarySchema };
 
@@ -23,8 +23,8 @@ export class TrackLibrary extends Observable<{ tracks: TrackSummary[] | null }> 
     return this.base.records.get(TRACK, id);
   }
 
-  async get(id: string): Promise<Track> {
-    return { ...(await this.existing(id)), ...(await new TrackFile(this.base, id).read()) };
+  async get(id: string, reading?: Reading): Promise<Track> {
+    return { ...(await this.existing(id)), ...(await new TrackFile(this.base, id).read(reading)) };
   }
 
   /** Lists a track whose points are in their file already. */
