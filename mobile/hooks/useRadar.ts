@@ -30,7 +30,7 @@ export function useRadar(viewpoint: Viewpoint): RadarPlayer {
   useEffect(() => {
     if (!tiles) return;
     const abort = new AbortController();
-    const cancel = schedule.after(SETTLE_MS, () => radar.show(tiles.split(","), abort.signal));
+    const cancel = schedule.after(radar.state.film ? SETTLE_MS : 0, () => radar.show(tiles.split(","), abort.signal));
     return () => {
       cancel();
       abort.abort();

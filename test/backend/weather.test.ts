@@ -165,11 +165,14 @@ describe("the radar", () => {
     await supertest(url).get("/api/weather/alerts?bbox=1,2&language=en").expect(400);
   });
 
-  test("keeps its last frames on the phone when the source or the signal goes", async () => {
+  test("shows the newest frame first, and keeps its last frames on the phone when the source or the signal goes", async () => {
     const { sky, url } = await weather();
     const app = await testPhone(url);
+    const films = new Set();
+    app.radar.store.subscribe((state) => state.film && films.add(state.film.frames));
     await app.radar.show(["7/68/44"]);
     const { film } = app.radar.state;
+    expect([...films]).toEqual([film.frames.slice(-1), film.frames]);
     expect(film.frames.length).toBeGreaterThanOrEqual(9);
     sky.health = "down";
     await app.radar.show(["7/69/44"]);

@@ -27,7 +27,10 @@ export function radarTilesFor(view: Camera, size: Size): string[] {
   return tilesInView(view, size, zoom).slice(0, MOST_TILES).map(tileKey).sort();
 }
 
-/** The rain radar. The last film stays, on disk too, until a newer one has arrived. */
+/**
+ * The rain radar. The last film stays, on disk too, until a newer one has arrived. With none, the newest frame shows
+ * ahead of the rest.
+ */
 export class Radar extends Observable<{ film: Film | null; problem: Problem | null }> {
   private readonly inOrder = pLimit(1);
   private readonly downloads = pLimit(4);
@@ -55,12 +58,15 @@ export class Radar extends Observable<{ film: Film | null; problem: Problem | nu
 
   private async download(index: RadarIndex, tiles: string[], signal?: AbortSignal): Promise<Film> {
     const newestFirst = [...index.frames].reverse();
-    const outcomes = await Promise.all(
-      newestFirst.map((frame) =>
-        Promise.allSettled(tiles.map((tile) => this.downloads(() => this.fetchTile(frame, tile, signal)))),
-      ),
+    const arrived = await Promise.all(
+      newestFirst.map(async (frame, age) => {
+        const fetches = tiles.map((tile) => this.downloads(() => this.fetchTile(frame, tile, signal)));
+        const isWhole = (await Promise.allSettled(fetches)).every(({ status }) => status === "fulfilled");
+        if (isWhole && age === 0 && !this.state.film) this.set({ film: { ...index, frames: [frame], tiles } });
+        return isWhole;
+      }),
     );
-    const frames = newestFirst.filter((_, at) => outcomes[at].every(({ status }) => status === "fulfilled")).reverse();
+    const frames = newestFirst.filter((_, age) => arrived[age]).reverse();
     if (frames.length === 0 || signal?.aborted) throw new AppError("weather.sourceDown");
     return { ...index, frames, tiles, failing: index.failing || frames.length < index.frames.length };
   }
