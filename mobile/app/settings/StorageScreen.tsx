@@ -1,12 +1,11 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { type ReactNode, useCallback } from "react";
 import { OutboxCard } from "../../components/settings/OutboxCard";
-import { Button, Card, Failure, Label, Loading, Page, Row } from "../../components/ui";
+import { Button, Card, Failure, Label, Page, Row } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useLoaded } from "../../hooks/useLoaded";
 import { useWords } from "../../hooks/useWords";
-import { paceOn } from "../../services/base/pacing";
-import { measureUsage } from "../../services/storage/usage";
+import { bytesOf } from "../../services/storage/usage";
 
 const PARTS = [
   { part: "maps", icon: "map", tone: "primary" },
@@ -16,23 +15,31 @@ const PARTS = [
   { part: "free", icon: "phone-portrait", tone: "success" },
 ] as const;
 
-export function StorageScreen(): ReactNode {
-  const { files, clock } = useServices().device;
+/** Each is measured by itself, so a thousand routes hold up no other figure. */
+function PartRow({ part, ...look }: (typeof PARTS)[number]): ReactNode {
+  const services = useServices();
   const { t, format } = useWords();
+  const measure = useCallback((signal: AbortSignal) => bytesOf(part, services, signal), [part, services]);
+  const { value: bytes, problem, retry } = useLoaded(measure, useIsFocused());
+  return (
+    <>
+      <Row {...look} title={t(`settings.storage.${part}`)}>
+        <Label tone="muted">{bytes === undefined ? "—" : format.bytes(bytes)}</Label>
+      </Row>
+      {problem && <Failure problem={problem} retry={retry} />}
+    </>
+  );
+}
+
+export function StorageScreen(): ReactNode {
+  const { t } = useWords();
   const navigation = useNavigation();
-  const measure = useCallback((signal: AbortSignal) => measureUsage(files, paceOn(clock, signal)), [files, clock]);
-  const { value: usage, problem, retry } = useLoaded(measure, useIsFocused());
-  const unmeasured = problem ? <Failure problem={problem} retry={retry} /> : <Loading />;
   return (
     <Page title={t("settings.storage.title")} subtitle={t("settings.storage.subtitle")}>
       <Card>
-        {usage
-          ? PARTS.map(({ part, ...look }) => (
-              <Row key={part} {...look} title={t(`settings.storage.${part}`)}>
-                <Label tone="muted">{format.bytes(usage[part])}</Label>
-              </Row>
-            ))
-          : unmeasured}
+        {PARTS.map((row) => (
+          <PartRow key={row.part} {...row} />
+        ))}
         <Label kind="small" tone="muted">
           {t("settings.storage.cacheHint")}
         </Label>

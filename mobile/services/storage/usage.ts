@@ -1,7 +1,12 @@
 import type { Pace } from "@twotrack/core/work/pace";
 import type { Files } from "../../device/types/storage";
+import type { BaseServices } from "../base";
+import { paceOn } from "../base/pacing";
+import type { MapServices } from "../maps";
 
-export type Usage = Record<"maps" | "routes" | "tracks" | "cache" | "free", number>;
+export type StoragePart = "maps" | "routes" | "tracks" | "cache" | "free";
+
+type Given = Pick<BaseServices & MapServices, "device" | "areas">;
 
 async function bytesUnder(files: Files, path: string, pace: Pace): Promise<number> {
   await pace();
@@ -12,12 +17,8 @@ async function bytesUnder(files: Files, path: string, pace: Pace): Promise<numbe
   return bytes;
 }
 
-export async function measureUsage(files: Files, pace: Pace): Promise<Usage> {
-  return {
-    maps: await bytesUnder(files, "maps", pace),
-    routes: await bytesUnder(files, "routes", pace),
-    tracks: await bytesUnder(files, "tracks", pace),
-    cache: await bytesUnder(files, "cache", pace),
-    free: await files.freeBytes(),
-  };
+/** The maps' thousands of files are known from their areas, so none of them is looked at. */
+export function bytesOf(part: StoragePart, { device, areas }: Given, signal?: AbortSignal): Promise<number> {
+  if (part === "free") return device.files.freeBytes();
+  return part === "maps" ? areas.usedBytes() : bytesUnder(device.files, part, paceOn(device.clock, signal));
 }
