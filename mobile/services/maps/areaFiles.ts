@@ -11,9 +11,12 @@ import type { Satellite } from "./satellite";
 import { Shelf, sizeOf } from "./shelf";
 
 const MANIFEST = { name: "manifests", schema: sheetsSchema };
+export const NO_SHEETS: Sheets = {};
 
 function hashesOf(manifests: Sheets[]): Map<string, number> {
-  return new Map(manifests.flatMap(filesOf).map(({ hash, bytes }) => [hash, bytes]));
+  const sizes = new Map<string, number>();
+  for (const sheets of manifests) for (const { hash, bytes } of filesOf(sheets)) sizes.set(hash, bytes);
+  return sizes;
 }
 
 /** What the areas hold on the disk. A map file is kept for as long as any manifest names it. */
@@ -37,7 +40,7 @@ export class AreaFiles {
   }
 
   sheets(manifest: string | undefined): Sheets {
-    return this.manifests.get(manifest ?? "") ?? {};
+    return this.manifests.get(manifest ?? "") ?? NO_SHEETS;
   }
 
   async writeManifest(sheets: Sheets): Promise<string> {

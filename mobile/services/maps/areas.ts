@@ -5,9 +5,10 @@ import { bboxesMeet, widened } from "@twotrack/core/geo/bbox";
 import { type Tile, tileBbox, tileKey } from "@twotrack/core/geo/tiles";
 import { getOrMake } from "@twotrack/core/work/collections";
 import pLimit from "p-limit";
+import { shallow } from "zustand/vanilla/shallow";
 import type { BaseServices } from "../base";
 import { Observable } from "../base/observable";
-import type { AreaFiles } from "./areaFiles";
+import { type AreaFiles, NO_SHEETS } from "./areaFiles";
 import type { DownloadLink } from "./downloadLink";
 import { expectedPhotoBytes } from "./photoShelf";
 import { sizeOf } from "./shelf";
@@ -37,6 +38,7 @@ export class Areas extends Observable<AreasState> {
   private readonly turns = pLimit(1);
   /** By area, until all are `opened`. */
   private loading? = new Map<string, Promise<void>>();
+  private usable: Sheets[] = [];
   private openNow?: () => void;
   private running?: { id: string; abort: AbortController };
 
@@ -175,8 +177,12 @@ export class Areas extends Observable<AreasState> {
     const usable = [...areas]
       .reverse()
       .sort((a, b) => (a.fetchedAt ?? 0) - (b.fetchedAt ?? 0))
-      .map(({ status, manifest, outdated }) => this.files.sheets(status === "ready" ? manifest : outdated));
-    this.set({ areas, sheets: Object.assign({}, ...usable) as Sheets });
+      .map(({ status, manifest, outdated }) => this.files.sheets(status === "ready" ? manifest : outdated))
+      .filter((sheets) => sheets !== NO_SHEETS);
+    // New sheets have the tiles reviewed and the routes checked again.
+    const sheets = shallow(usable, this.usable) ? this.state.sheets : (Object.assign({}, ...usable) as Sheets);
+    this.usable = usable;
+    this.set({ areas, sheets });
   }
 
   private changed(id: string, change: Partial<StoredArea>): StoredArea[] {
