@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useCallback, useEffect } from "react";
 import { LinePicker, WaypointPicker } from "../../components/gpx/ContentPickers";
-import { Button, Card, Failure, Loading, Page, ProgressBar } from "../../components/ui";
+import { Button, Card, Failure, Loading, Page } from "../../components/ui";
+import { Progress } from "../../components/ui/Progress";
 import { useServices } from "../../contexts/ServicesContext";
 import { useLoaded } from "../../hooks/useLoaded";
 import { useShowSavedRoutes } from "../../hooks/useShowSavedRoutes";
@@ -9,12 +10,12 @@ import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import type { GpxContents } from "../../services/gpx/importer";
 
-function Reading({ share }: { share: number }): ReactNode {
+function Reading(): ReactNode {
+  const share = useWatch(useServices().importer, (state) => state.share);
   const { t } = useWords();
   return (
     <Card>
-      <Loading label={t("gpx.reading")} />
-      <ProgressBar label={t("gpx.reading")} share={share} />
+      <Progress label={t("gpx.reading")} share={share} />
       <Button kind="quiet" label={t("common.cancel")} onPress={useNavigation().goBack} />
     </Card>
   );
@@ -36,7 +37,9 @@ export function GpxImportScreen(): ReactNode {
   const { importer } = useServices();
   const { t } = useWords();
   const navigation = useNavigation();
-  const { file, share, refusal, contents } = useWatch(importer);
+  const file = useWatch(importer, (state) => state.file);
+  const refusal = useWatch(importer, (state) => state.refusal);
+  const contents = useWatch(importer, (state) => state.contents);
   useEffect(() => navigation.addListener("beforeRemove", () => importer.close()), [navigation, importer]);
   const lineCount = contents?.lines.length ?? 1;
   return (
@@ -44,7 +47,7 @@ export function GpxImportScreen(): ReactNode {
       {contents && lineCount === 0 && <WaypointPicker contents={contents} />}
       {contents && lineCount === 1 && <SavingOnlyLine contents={contents} />}
       {contents && lineCount > 1 && <LinePicker contents={contents} />}
-      {file && !contents && !refusal && <Reading share={share} />}
+      {file && !contents && !refusal && <Reading />}
       {file && refusal && (
         <Card>
           <Failure problem={refusal.problem} />

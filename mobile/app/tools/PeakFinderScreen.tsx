@@ -6,7 +6,8 @@ import { CameraPrompt } from "../../components/camera/CameraPrompt";
 import { LocationPrompt } from "../../components/map/LocationPrompt";
 import { OverCamera } from "../../components/peaks/OverCamera";
 import { PeakView } from "../../components/peaks/PeakView";
-import { Failure, Loading, Page, ProgressBar } from "../../components/ui";
+import { Failure, Loading, Page } from "../../components/ui";
+import { Progress } from "../../components/ui/Progress";
 import { SOLID } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { useLookout } from "../../hooks/useLookout";
@@ -15,9 +16,14 @@ import { useWatch } from "../../hooks/useWatch";
 import { useWhileFocused } from "../../hooks/useWhileFocused";
 import { useWords } from "../../hooks/useWords";
 
+function Working(): ReactNode {
+  const { t } = useWords();
+  return <Progress label={t("peaks.working")} share={useWatch(useServices().peakFinder, ({ progress }) => progress)} />;
+}
+
 function CameraStage(): ReactNode {
   const { peakFinder, device } = useServices();
-  const { lookout, progress } = useWatch(peakFinder);
+  const lookout = useWatch(peakFinder, (state) => state.lookout);
   const { placed, problem, retry } = useLookout();
   const { t } = useWords();
   const [size, setSize] = useState<Size>();
@@ -38,10 +44,7 @@ function CameraStage(): ReactNode {
       ) : lookout && size?.width ? (
         <PeakView lookout={lookout} size={size} />
       ) : (
-        <OverCamera>
-          <Loading label={t(placed ? "peaks.working" : "map.waitingForGps")} />
-          {placed && <ProgressBar label={t("peaks.working")} share={progress} />}
-        </OverCamera>
+        <OverCamera>{placed ? <Working /> : <Loading label={t("map.waitingForGps")} />}</OverCamera>
       )}
     </View>
   );
