@@ -41,8 +41,9 @@ export function mapFilePath({ hash }: MapFile): string {
 
 /** Each file once, though cells of open sea share theirs. */
 export function filesOf(sheets: Sheets): MapFile[] {
-  const files = Object.values(sheets).flatMap((sheet) => Object.values(sheet));
-  return [...new Map(files.map((file) => [file.hash, file])).values()];
+  const files = new Map<string, MapFile>();
+  for (const sheet of Object.values(sheets)) for (const file of Object.values(sheet)) files.set(file.hash, file);
+  return [...files.values()];
 }
 
 export function cellNumber({ x, y }: Tile): number {

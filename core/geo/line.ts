@@ -38,6 +38,23 @@ function measure(points: readonly LatLon[], alongM: Float64Array, first: number)
   }
 }
 
+/** A long route is measured once, however many of its screen's parts and services ask. */
+const kept = new WeakMap<readonly LatLon[], { alongM: Float64Array; last: LatLon }>();
+
+/** None for a list that has since been added to or reversed. */
+function measuresKeptFor(points: readonly LatLon[]): Float64Array | undefined {
+  const known = points.length > POINTS_AT_ONCE ? kept.get(points) : undefined;
+  return known?.alongM.length === points.length && known.last === points.at(-1) ? known.alongM : undefined;
+}
+
+function measuresOf(points: readonly LatLon[], ofFirstPoints?: Float64Array): Float64Array {
+  const alongM = new Float64Array(points.length);
+  if (ofFirstPoints) alongM.set(ofFirstPoints);
+  measure(points, alongM, ofFirstPoints?.length ?? 1);
+  if (points.length > POINTS_AT_ONCE) kept.set(points, { alongM, last: points[points.length - 1] });
+  return alongM;
+}
+
 /** A line of at least one point that knows how far along each of its points lies. */
 export class MeasuredLine {
   readonly alongM: Float64Array;
@@ -48,22 +65,22 @@ export class MeasuredLine {
     readonly points: readonly LinePoint[],
     earlier?: MeasuredLine,
   ) {
-    const alongM = new Float64Array(points.length);
-    const known = earlier?.grewInto(points) ? earlier.alongM : undefined;
-    if (known) alongM.set(known);
-    measure(points, alongM, known?.length ?? 1);
-    this.alongM = alongM;
-    this.lengthM = alongM[points.length - 1] ?? 0;
+    this.alongM = measuresKeptFor(points) ?? measuresOf(points, earlier?.grewInto(points) ? earlier.alongM : undefined);
+    this.lengthM = this.alongM[points.length - 1] ?? 0;
   }
 
   /** For a line that may be too long to measure between two frames. */
-  static async paced(points: readonly LinePoint[], pace: Pace): Promise<MeasuredLine> {
-    let part: MeasuredLine | undefined;
-    for (let end = POINTS_AT_ONCE; end < points.length; end += POINTS_AT_ONCE) {
-      part = new MeasuredLine(points.slice(0, end), part);
+  static async paced<Line extends MeasuredLine>(
+    this: new (points: readonly LinePoint[], earlier?: Line) => Line,
+    points: readonly LinePoint[],
+    pace: Pace,
+  ): Promise<Line> {
+    let part: Line | undefined;
+    for (let end = POINTS_AT_ONCE; end < points.length && !measuresKeptFor(points); end += POINTS_AT_ONCE) {
+      part = new this(points.slice(0, end), part);
       await pace();
     }
-    return new MeasuredLine(points, part);
+    return new this(points, part);
   }
 
   /** Whether these are this line's very points, with any number added at the end. */

@@ -47,11 +47,9 @@ export async function packLine(points: readonly RoutePoint[], pace: Pace): Promi
   return { figures, others };
 }
 
-function pointAt(figures: Float64Array, at: number): RoutePoint | undefined {
-  const lat = figures[at];
-  const lon = figures[at + 1];
-  const ele = Number.isNaN(figures[at + 2]) ? undefined : figures[at + 2];
-  const t = Number.isNaN(figures[at + 3]) ? undefined : figures[at + 3];
+function pointOf(lat: number, lon: number, height: number, time: number): RoutePoint | undefined {
+  const ele = Number.isNaN(height) ? undefined : height;
+  const t = Number.isNaN(time) ? undefined : time;
   if (!areValid(lat, lon, ele, t)) return undefined;
   if (t === undefined) return ele === undefined ? { lat, lon } : { lat, lon, ele };
   return ele === undefined ? { lat, lon, t } : { lat, lon, ele, t };
@@ -60,7 +58,8 @@ function pointAt(figures: Float64Array, at: number): RoutePoint | undefined {
 export async function unpackLine({ figures, others }: PackedLine, pace: Pace): Promise<RoutePoint[]> {
   const points: RoutePoint[] = [];
   for (let at = 0, other = 0, end = figures.length; at < end; at += FIGURES) {
-    const point = Number.isNaN(figures[at]) ? others[other++] : pointAt(figures, at);
+    const lat = figures[at];
+    const point = Number.isNaN(lat) ? others[other++] : pointOf(lat, figures[at + 1], figures[at + 2], figures[at + 3]);
     if (!point) throw new RangeError(`Point ${points.length} of the line is damaged`);
     if (points.push(point) % POINTS_AT_ONCE === 0) await pace();
   }

@@ -93,7 +93,7 @@ export async function partsOf(
   spans: Span[],
   pace: Pace,
 ): Promise<RouteCourse[]> {
-  const line = new RouteLine(route.geometry);
+  const line = await RouteLine.paced(route.geometry, pace);
   await pace();
   const placed = await placeWaypoints(line, route.waypoints, pace);
   return spans.map((span) => ({

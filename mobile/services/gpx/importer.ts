@@ -118,7 +118,7 @@ export class GpxImporter extends Observable<ImportState> {
     for (const { name, ...line } of found) {
       await pace();
       const fallback = found.length > 1 ? `${document.name} ${lines.length + 1}` : document.name;
-      lines.push({ ...line, name: name ?? fallback, line: new RouteLine(line.geometry) });
+      lines.push({ ...line, name: name ?? fallback, line: await RouteLine.paced(line.geometry, pace) });
     }
     return { name: document.name, lines, waypoints: document.waypoints };
   }
