@@ -22,11 +22,11 @@ export function lastAtMost(ascending: ArrayLike<number>, value: number): number 
 /** Over a step of fewer degrees than this, the earth's curve adds less than a micrometre. */
 const FLAT_DEGREES = 0.002;
 
-function measure(points: readonly LatLon[], alongM: Float64Array, first: number): void {
-  if (first >= points.length) return;
+function measure(points: readonly LatLon[], alongM: Float64Array, first: number, end: number): void {
+  if (first >= end) return;
   let from = points[first - 1];
   let fromScale = Math.cos(from.lat * RADIANS);
-  for (let index = first, metres = alongM[first - 1]; index < points.length; index++) {
+  for (let index = first, metres = alongM[first - 1]; index < end; index++) {
     const to = points[index];
     const toScale = Math.cos(to.lat * RADIANS);
     const north = to.lat - from.lat;
@@ -47,12 +47,16 @@ function measuresKeptFor(points: readonly LatLon[]): Float64Array | undefined {
   return known?.alongM.length === points.length && known.last === points.at(-1) ? known.alongM : undefined;
 }
 
+function keep(points: readonly LatLon[], alongM: Float64Array): Float64Array {
+  if (points.length > POINTS_AT_ONCE) kept.set(points, { alongM, last: points[points.length - 1] });
+  return alongM;
+}
+
 function measuresOf(points: readonly LatLon[], ofFirstPoints?: Float64Array): Float64Array {
   const alongM = new Float64Array(points.length);
   if (ofFirstPoints) alongM.set(ofFirstPoints);
-  measure(points, alongM, ofFirstPoints?.length ?? 1);
-  if (points.length > POINTS_AT_ONCE) kept.set(points, { alongM, last: points[points.length - 1] });
-  return alongM;
+  measure(points, alongM, ofFirstPoints?.length ?? 1, points.length);
+  return keep(points, alongM);
 }
 
 /** A line of at least one point that knows how far along each of its points lies. */
@@ -71,16 +75,21 @@ export class MeasuredLine {
 
   /** For a line that may be too long to measure between two frames. */
   static async paced<Line extends MeasuredLine>(
-    this: new (points: readonly LinePoint[], earlier?: Line) => Line,
+    this: new (points: readonly LinePoint[]) => Line,
     points: readonly LinePoint[],
     pace: Pace,
   ): Promise<Line> {
-    let part: Line | undefined;
-    for (let end = POINTS_AT_ONCE; end < points.length && !measuresKeptFor(points); end += POINTS_AT_ONCE) {
-      part = new this(points.slice(0, end), part);
-      await pace();
+    if (points.length > POINTS_AT_ONCE && !measuresKeptFor(points)) {
+      const alongM = new Float64Array(points.length);
+      for (let first = 1; first < alongM.length; first += POINTS_AT_ONCE) {
+        measure(points, alongM, first, Math.min(first + POINTS_AT_ONCE, alongM.length));
+        await pace();
+      }
+      keep(points, alongM);
     }
-    return new this(points, part);
+    const line = new this(points);
+    await pace();
+    return line;
   }
 
   /** Whether these are this line's very points, with any number added at the end. */

@@ -91,7 +91,7 @@ export async function lookAt(
 ): Promise<Outlook> {
   const { fromM, toM } = span;
   const check = await checkRoute(reader, line.slice(fromM, toM), trip, pace);
-  const farLine = toM < line.lengthM && new MeasuredLine(line.slice(fromM, fromM + FUEL_SIGHT_M));
+  const farLine = toM < line.lengthM && (await MeasuredLine.paced(line.slice(fromM, fromM + FUEL_SIGHT_M), pace));
   const { supplies } = farLine ? await waysideOf(reader, await probesOf(farLine, pace), pace) : check;
   const shifted = <Placed extends { atM: number }>(placed: Placed): Placed => ({ ...placed, atM: placed.atM + fromM });
   return {

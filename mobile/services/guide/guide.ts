@@ -16,6 +16,7 @@ import {
   withoutDetour,
 } from "@twotrack/core/guidance/journey";
 import { lookAt, spanToLookAt } from "@twotrack/core/guidance/outlook";
+import { RouteLine } from "@twotrack/core/guidance/routeLine";
 import { countTrip, type TripCount } from "@twotrack/core/guidance/tripCount";
 import { type RouteStop, stopsAlong } from "@twotrack/core/guidance/waypoints";
 import type { Pace } from "@twotrack/core/work/pace";
@@ -23,7 +24,7 @@ import type { Stop } from "../../device/types/system";
 import type { BaseServices } from "../base";
 import { announce } from "../base/announce";
 import { Observable } from "../base/observable";
-import { apart, paceOn } from "../base/pacing";
+import { paceOn } from "../base/pacing";
 import type { MapServices } from "../maps";
 import type { VehicleServices } from "../vehicles";
 import { type Announcement, announcementsOf } from "./announcements";
@@ -79,7 +80,7 @@ export class Guide extends Observable<GuideStatus> {
   /** Guidance starts even when it can't be stored: it then only would not survive a kill. */
   async start(course: GuidedCourse, kept?: Omit<LogbookEntry, "guidance">): Promise<void> {
     const { clock, speaker } = this.given.device;
-    const guidance = await apart(clock, course.geometry, () => startDrive(course));
+    const guidance = startDrive(course, await RouteLine.paced(course.geometry, paceOn(clock)));
     speaker.hush();
     this.logbook.erase().catch(this.given.faults.report);
     this.takeUp({ ...kept, guidance });

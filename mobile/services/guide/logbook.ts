@@ -2,10 +2,11 @@ import { linePointSchema } from "@twotrack/core/contract/basics";
 import type { LinePoint } from "@twotrack/core/geo/point";
 import { type Drive, type GuidedCourse, guidedCourseSchema, placedAt, startDrive } from "@twotrack/core/guidance/drive";
 import { detourKindSchema, type Guidance, routeOf } from "@twotrack/core/guidance/journey";
+import { RouteLine } from "@twotrack/core/guidance/routeLine";
 import pLimit from "p-limit";
 import { z } from "zod";
 import type { BaseServices } from "../base";
-import { apart } from "../base/pacing";
+import { paceOn } from "../base/pacing";
 
 const placeSchema = z.object({
   file: z.string(),
@@ -83,7 +84,8 @@ export class Logbook {
   private async driveAt({ file, alongM, joinedAtM, setOut }: Place): Promise<Drive> {
     const course = await this.base.records.getCourse(COURSE, file);
     this.files.set(course.waypoints, file);
-    const drive = { ...(await apart(this.base.device.clock, course.geometry, () => startDrive(course))), setOut };
+    const line = await RouteLine.paced(course.geometry, paceOn(this.base.device.clock));
+    const drive = { ...startDrive(course, line), setOut };
     return joinedAtM === null ? drive : placedAt(drive, alongM, joinedAtM);
   }
 }

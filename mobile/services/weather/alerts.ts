@@ -85,8 +85,8 @@ export class WeatherAlerts extends Observable<AlertsState> {
   private async update(mayAgeMs: number): Promise<void> {
     const { api, connection, device, faults } = this.given;
     this.report ??= await this.stored();
-    this.review();
     const places = this.places();
+    this.review(places);
     const isDue =
       Math.abs(device.clock.now() - this.fetchedAt) >= mayAgeMs || this.state.outlook?.coverage === "unasked";
     if (!isDue || places.length === 0 || !connection.state.online) return;
@@ -95,7 +95,7 @@ export class WeatherAlerts extends Observable<AlertsState> {
       const params = { bbox: regionAround(places).join(), language: this.given.words.state.language };
       this.report = await api.call(alertReportSchema, { url: "/api/weather/alerts", params });
       this.fetchedAt = device.clock.now();
-      this.review();
+      this.review(this.places());
       this.set({ fetching: false, problem: null });
       await this.keep(this.report).catch(faults.report);
     } catch (error) {
@@ -103,9 +103,8 @@ export class WeatherAlerts extends Observable<AlertsState> {
     }
   }
 
-  private review(): void {
+  private review([here, ...route]: LatLon[]): void {
     const { device, guide, words, faults } = this.given;
-    const [here, ...route] = this.places();
     const reviewedAt = device.clock.now();
     const outlook = here && this.report ? outlookFor(this.report, here, route, reviewedAt) : null;
     this.set({ outlook, reviewedAt });
