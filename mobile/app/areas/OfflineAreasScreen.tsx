@@ -8,16 +8,22 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 
+/** A download's progress renders only its own card. */
+function ListedArea({ id }: { id: string }): ReactNode {
+  const area = useWatch(useServices().areas, ({ areas }) => areas.find((listed) => listed.id === id));
+  return area && <AreaCard area={area} />;
+}
+
 export function OfflineAreasScreen(): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
-  const { areas } = useWatch(useServices().areas);
+  const ids = useWatch(useServices().areas, ({ areas }) => areas.map(({ id }) => id).join());
   return (
     <Page list title={t("areas.title")} subtitle={t("areas.subtitle")}>
       <List
-        items={areas}
-        keyOf={({ id }) => id}
-        show={(area) => <AreaCard area={area} />}
+        items={ids ? ids.split(",") : []}
+        keyOf={(id) => id}
+        show={(id) => <ListedArea id={id} />}
         above={
           <>
             <View style={layout.wrap}>

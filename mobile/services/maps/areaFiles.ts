@@ -89,8 +89,9 @@ export class AreaFiles {
     const sizes = hashesOf([...this.manifests.values()]);
     const blocks = new Map<string, number>();
     for (const { photos, manifest, sizeBytes, progress } of areas) {
+      if (!photos) continue;
       const photoBytes = Math.max(progress * sizeBytes - sizeOf(this.sheets(manifest)), 0);
-      photos?.blocks.forEach((key) =>
+      photos.blocks.forEach((key) =>
         blocks.set(key, Math.max(blocks.get(key) ?? 0, photoBytes / photos.blocks.length)),
       );
     }
@@ -101,6 +102,7 @@ export class AreaFiles {
     if (!manifest) return;
     const files = filesOf(this.sheets(manifest));
     this.manifests.delete(manifest);
+    await this.base.device.clock.breathe();
     const used = hashesOf([...this.manifests.values()]);
     await this.shelf.remove(files.filter(({ hash }) => !used.has(hash)));
     await this.base.device.files.remove(manifest);
