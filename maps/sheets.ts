@@ -13,7 +13,20 @@ import { fetchElevation } from "./sources/remote";
 import { seaOf } from "./sources/sea";
 import { keepSource, type Source, withKeptSources } from "./sources/source";
 import { MapStore } from "./store";
+import type { Geometry } from "./tiles/geometry";
 import type { Workers } from "./workers";
+
+interface Site extends BuildOptions {
+  sources: Source[];
+  seaByCell?: Map<number, Geometry[]>;
+  elevation: ElevationFolder;
+  store: MapStore;
+  workers: Workers;
+}
+
+function overviewOf(number: number): Tile {
+  return ancestorOf(cellFromNumber(number), OVERVIEW_ZOOM);
+}
 
 /** Cells of one elevation file follow each other, so that it need not be unpacked again and again. */
 function inBuildingOrder(numbers: number[]): number[] {
@@ -23,68 +36,73 @@ function inBuildingOrder(numbers: number[]): number[] {
     .map(({ number }) => number);
 }
 
-async function buildCells(
-  numbers: number[],
-  sources: Source[],
-  store: MapStore,
-  workers: Workers,
-  { dem, sea, out, report }: BuildOptions,
-): Promise<void> {
-  const seaByCell = sea ? await seaOf(sea, new Set(numbers)) : undefined;
-  const elevation = await ElevationFolder.open(dem);
-  let done = 0;
-  await workers.keepBusy(inBuildingOrder(numbers), async (number) => {
-    const cell = cellFromNumber(number);
-    const own = sources.filter(({ sliced }) => sliced.includes(number));
-    const inputs = [dem, sea, ...own.map(({ stamp }) => stamp)].join();
-    const note = join(workFolder(out), "cells", `${number}.json`);
-    const earlier = await readNote<{ inputs: string; sheet: Sheet }>(note);
-    const isKept = earlier?.inputs === inputs;
-    if (isKept) {
-      store.list(cell, earlier.sheet);
-    } else {
-      const slices = own.map(({ folder }) => slicePath(folder, number));
-      // The neighbours' peaks are labelled on this cell too.
-      const squares = await elevation.squaresIn(bboxOf([placeInTile(cell, -1, -1), placeInTile(cell, 2, 2)]));
-      const task = { cell, slices, squares, dem, sea: seaByCell?.get(number) ?? [] };
-      const [map, { shadePixels, ...ground }] = await Promise.all([
-        workers.run("mapOf", task),
-        workers.run("groundOf", task),
-      ]);
-      const sheet = await store.add(cell, { ...map, ...ground, shade: await cellShade(cell, shadePixels) });
-      await writeWhole(note, JSON.stringify({ inputs, sheet }));
-    }
-    report?.(`${isKept ? "Kept" : "Built"} cell ${++done} of ${numbers.length} (${tileKey(cell)})`);
-  });
+/** False when an unfinished build has left it ready. */
+async function buildCell(number: number, site: Site): Promise<boolean> {
+  const { dem, sea, out, store, workers } = site;
+  const cell = cellFromNumber(number);
+  const own = site.sources.filter(({ sliced }) => sliced.includes(number));
+  const inputs = [dem, sea, ...own.map(({ stamp }) => stamp)].join();
+  const note = join(workFolder(out), "cells", `${number}.json`);
+  const earlier = await readNote<{ inputs: string; sheet: Sheet }>(note);
+  if (earlier?.inputs === inputs) {
+    store.list(cell, earlier.sheet);
+    return false;
+  }
+  const slices = own.map(({ folder }) => slicePath(folder, number));
+  // The neighbours' peaks are labelled on this cell too.
+  const squares = await site.elevation.squaresIn(bboxOf([placeInTile(cell, -1, -1), placeInTile(cell, 2, 2)]));
+  const task = { cell, slices, squares, dem, sea: site.seaByCell?.get(number) ?? [] };
+  const [map, { shadePixels, ...ground }] = await Promise.all([
+    workers.run("mapOf", task),
+    workers.run("groundOf", task),
+  ]);
+  const sheet = await store.add(cell, { ...map, ...ground, shade: await cellShade(cell, shadePixels) });
+  await writeWhole(note, JSON.stringify({ inputs, sheet }));
+  return true;
 }
 
-async function buildOverviews(overviews: Tile[], store: MapStore, workers: Workers, folder: string): Promise<void> {
-  const reader = new MapReader(store);
-  const tilesOf = (overview: Tile, below: Tile[]): Promise<Uint8Array> =>
-    workers.run("overviewTiles", { overview, below: store.sheetsOf(below), folder });
-  await workers.keepBusy(overviews, async (overview) => {
-    const cells = store.below(overview, CELL_ZOOM);
-    const [tiles, shade] = await Promise.all([tilesOf(overview, cells), overviewShade(reader, overview, cells)]);
-    await store.add(overview, { tiles, shade });
+function tilesOver(overview: Tile, below: Tile[], { out, store, workers }: Site): Promise<Uint8Array> {
+  return workers.run("overviewTiles", { overview, below: store.sheetsOf(below), folder: out });
+}
+
+async function buildOverview(overview: Tile, site: Site): Promise<void> {
+  const { store } = site;
+  const cells = store.below(overview, CELL_ZOOM);
+  const [tiles, shade] = await Promise.all([
+    tilesOver(overview, cells, site),
+    overviewShade(new MapReader(store), overview, cells),
+  ]);
+  await store.add(overview, { tiles, shade });
+  site.report?.(`Built overview ${tileKey(overview)}`);
+}
+
+/** An overview follows its last cell, while the other threads go on. */
+async function buildSheets(numbers: number[], site: Site): Promise<void> {
+  const cellsLeft: Record<string, number> = {};
+  for (const key of numbers.map(overviewOf).map(tileKey)) cellsLeft[key] = (cellsLeft[key] ?? 0) + 1;
+  let done = 0;
+  await site.workers.keepBusy(inBuildingOrder(numbers), async (number) => {
+    const verb = (await buildCell(number, site)) ? "Built" : "Kept";
+    site.report?.(`${verb} cell ${++done} of ${numbers.length} (${tileKey(cellFromNumber(number))})`);
+    const overview = overviewOf(number);
+    if (--cellsLeft[tileKey(overview)] === 0) await buildOverview(overview, site);
   });
-  await store.add(WORLD, { tiles: await tilesOf(WORLD, store.below(WORLD, OVERVIEW_ZOOM)) });
+  await site.store.add(WORLD, { tiles: await tilesOver(WORLD, site.store.below(WORLD, OVERVIEW_ZOOM), site) });
 }
 
 /** Builds and publishes every cell that the fresh sources reach, with its overviews. */
 export async function publishSheets(fresh: Source[], workers: Workers, options: BuildOptions): Promise<Tile[]> {
-  const { dem, out, demUrl, report } = options;
+  const { dem, sea, out, demUrl, report } = options;
   const store = await MapStore.open(out);
   const sources = await withKeptSources(fresh, out);
   const inhabited = new Set(sources.flatMap(({ cells }) => cells));
   const numbers = [...new Set(fresh.flatMap(({ sliced }) => sliced))].filter((number) => inhabited.has(number));
   const cells = numbers.map(cellFromNumber);
   if (demUrl) await fetchElevation(cells, demUrl, dem, report);
-  await buildCells(numbers, sources, store, workers, options);
-
-  report?.("Building overviews");
-  const overviews = distinctTiles(cells.map((cell) => ancestorOf(cell, OVERVIEW_ZOOM)));
-  await buildOverviews(overviews, store, workers, out);
+  const seaByCell = sea ? await seaOf(sea, new Set(numbers)) : undefined;
+  const elevation = await ElevationFolder.open(dem);
+  await buildSheets(numbers, { ...options, sources, seaByCell, elevation, store, workers });
   for (const source of fresh) await keepSource(source, out);
-  await store.publish(overviews, sources);
+  await store.publish(distinctTiles(numbers.map(overviewOf)), sources);
   return cells;
 }
