@@ -1,8 +1,8 @@
-import { createHash } from "node:crypto";
-import { existsSync } from "node:fs";
-import { mkdir, mkdtemp, readdir, readFile, rm, stat, writeFile } from "node:fs/promises";
+import { createHash, randomUUID } from "node:crypto";
+import { existsSync, renameSync, rmSync } from "node:fs";
+import { mkdtemp, readdir, readFile, rm, stat, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
-import { join, resolve } from "node:path";
+import { basename, join, resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 import { MapReader } from "@twotrack/core/cells/reader";
 import { placeInTile, type Tile } from "@twotrack/core/geo/tiles";
@@ -69,12 +69,20 @@ export async function prepareMaps(sources?: MapSources, report?: Report): Promis
   const folder = join(CACHE, sources ? "maps" : "island");
   const samplesFile = join(folder, `samples-${await fingerprint(sources)}.json`);
   if (!existsSync(samplesFile)) {
-    await rm(folder, { recursive: true, force: true });
-    await mkdir(folder, { recursive: true });
-    const samples = sources
-      ? await realSamples(folder, await buildMaps({ ...sources, out: folder, report }))
-      : await buildIsland(folder, report);
-    await writeFile(samplesFile, JSON.stringify(samples));
+    // Another run may be building them too, so each has a folder of its own, and the first to finish counts.
+    const out = `${folder}-${randomUUID()}`;
+    try {
+      const samples = sources
+        ? await realSamples(out, await buildMaps({ ...sources, out, report }))
+        : await buildIsland(out, report);
+      await writeFile(join(out, basename(samplesFile)), JSON.stringify(samples));
+      if (!existsSync(samplesFile)) {
+        rmSync(folder, { recursive: true, force: true });
+        renameSync(out, folder);
+      }
+    } finally {
+      await rm(out, { recursive: true, force: true });
+    }
   }
   return { folder, samples: JSON.parse(await readFile(samplesFile, "utf8")) as Samples };
 }

@@ -1,6 +1,8 @@
+import { CELL_ZOOM } from "@twotrack/core/cells/sheets";
 import { CLOUD_LIMITS } from "@twotrack/core/contract/cloudRoute";
 import { EVENT_LIMITS } from "@twotrack/core/contract/event";
 import { VEHICLE_PRESETS } from "@twotrack/core/contract/vehicle";
+import { tilesIn } from "@twotrack/core/geo/tiles";
 import { MAX_GPX_BYTES } from "@twotrack/core/gpx/read";
 import { checkRoute } from "@twotrack/core/routing/check";
 import { centreToCentre } from "@twotrack/core/scoring/stageLine";
@@ -15,6 +17,7 @@ import { signIn } from "../support/accounts";
 import { someRoute } from "../support/cloudRoutes";
 import { categoriesNamed, checkpointAt, planWith, spot } from "../support/events";
 import { gpxText, parseGpx } from "../support/gpx";
+import { Ground } from "../support/ground";
 import { phoneWithoutSignal } from "../support/offlinePhone";
 import { testPhone } from "../support/phone";
 import { testServer } from "../support/server";
@@ -78,6 +81,20 @@ test("one vehicle, shown route, waypoint or category too many says so, and the o
   const id = await app.events.drafts.create(planWith());
   const categories = categoriesNamed(...Array(EVENT_LIMITS.categories).fill("Open"));
   await expectRefusal(() => app.events.drafts.put(id, "categories", categories), "events.tooMany");
+});
+
+test("an offline area that is too large, or has no maps, says so", async () => {
+  const { mapServer } = await testPhone(url);
+  await expectRefusal(() => mapServer.sheetsOfArea(tilesIn([70, 35, 40, -10], CELL_ZOOM)), "areas.tooLarge");
+  await expectRefusal(() => mapServer.sheetsOfArea(tilesIn([10, 0, 10, 0], CELL_ZOOM)), "areas.nothingThere");
+});
+
+test("two waypoints that are too far apart say so", async () => {
+  const ground = new Ground();
+  const [start, near, far] = [0, 290_000, 310_000].map((eastM) => [eastM, -5000]);
+  ground.way([start, near, far]);
+  await expect(ground.route([start, near])).resolves.toBeDefined();
+  await expectRefusal(() => ground.route([start, far]), "route.tooFar");
 });
 
 test("a full survey says so", async () => {

@@ -19,7 +19,7 @@ import { sqlOn } from "../support/sql";
 import { islandTrip, orderVideo } from "../support/videos";
 import { expectWorded } from "../support/worded";
 
-const { url, databaseUrl } = await testServer();
+const { url, databaseUrl, addNode } = await testServer();
 const sql = sqlOn(databaseUrl);
 const owner = await newPremiumUser(url);
 const { http } = owner;
@@ -207,6 +207,19 @@ test.each(Object.entries(RATES))("the rate %s is in force", async (name, { limit
   const refused = await COUNTED[name]();
   expectRefusal(refused, 429, "account.tooManyRequests");
   expect(Number(refused.headers["retry-after"])).toBeGreaterThan(0);
+});
+
+test.each([
+  ["radarTiles", "/api/weather/radar/0/2/1/1"],
+  ["satelliteTiles", "/maps/satellite/22/0/0"],
+])("a node with a rate of two %s refuses the third", async (name, path) => {
+  const stated = RATES[name];
+  RATES[name] = { ...stated, limit: 2 };
+  const node = await addNode().finally(() => (RATES[name] = stated));
+  for (let count = 0; count < 2; count++) expect((await fetch(node.url + path)).status).not.toBe(429);
+  const refused = await fetch(node.url + path);
+  expectRefusal({ status: refused.status, body: await refused.json() }, 429, "account.tooManyRequests");
+  await node.stop();
 });
 
 test("the manual states each rate as it is", () => {

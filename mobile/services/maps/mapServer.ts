@@ -10,6 +10,8 @@ import { ApiError } from "../base/api";
 import { Observable } from "../base/observable";
 import { paceOn } from "../base/pacing";
 
+/** About 1,200 km square. */
+const MAX_AREA_CELLS = 2000;
 const CATALOGUE_FRESH_MS = 10 * 60_000;
 const PROBE_EVERY_MS = 10_000;
 const ONE_TRY: AxiosRequestConfig = { "axios-retry": { retries: 0 }, timeout: 8000 };
@@ -50,6 +52,15 @@ export class MapServer extends Observable<{ reachable: boolean }> {
     };
     const built = await found(cells);
     return Object.keys(built).length > 0 ? found(withOverviews(cells.filter((cell) => tileKey(cell) in built))) : {};
+  }
+
+  /** For a rectangle or a corridor. */
+  async sheetsOfArea(outline: Iterable<Tile>): Promise<Sheets> {
+    const cells: Tile[] = [];
+    for (const cell of outline) if (cells.push(cell) > MAX_AREA_CELLS) throw new AppError("areas.tooLarge");
+    const sheets = await this.sheetsFor(cells);
+    if (Object.keys(sheets).length === 0) throw new AppError("areas.nothingThere");
+    return sheets;
   }
 
   async sheetsOfCountry(code: string): Promise<Sheets> {
