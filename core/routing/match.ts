@@ -1,7 +1,7 @@
 import type { MapReader } from "../cells/reader";
 import type { Span } from "../contract/route";
 import type { MeasuredLine } from "../geo/line";
-import { between, distanceM, type LatLon } from "../geo/point";
+import { between, clamp, distanceM, type LatLon } from "../geo/point";
 import { sumOf } from "../work/collections";
 import type { Pace } from "../work/pace";
 import { type Hop, Hops } from "./hops";
@@ -29,6 +29,10 @@ const GUESSES_PER_SAMPLE = 6;
 const BREAK_COST = 320;
 /** A guess that costs this much more than the best is given up. */
 const HOPELESS_COST = 150;
+/** On a line that strays less than this, each metre from a trail costs more, up to the highest cost. */
+const RECEIVER_NOISE_M = 4;
+const HIGHEST_OFF_COST = 20;
+const NOISE_SAMPLES = 8;
 /** A turn into a side trail and straight back that is shorter than this is noise. */
 const SPUR_M = 20;
 /** A line that follows trails for less than this only crosses them. */
@@ -71,13 +75,28 @@ async function samplesOf({ points, alongM }: MeasuredLine, pace: Pace): Promise<
   return samples;
 }
 
+/** How far the line has lately strayed from its nearest trail. */
+function noiseAfter(noiseM: number, places: TrailPlace[]): number {
+  let nearestM = REACH_M;
+  for (const { offM } of places) if (offM < nearestM) nearestM = offM;
+  return noiseM + (nearestM - noiseM) / NOISE_SAMPLES;
+}
+
 /** The likeliest first. */
-function guessesAt({ atM, stepM }: Sample, places: TrailPlace[], earlier: Guess[], hops: Hops): Guess[] {
+function guessesAt(
+  { atM, stepM }: Sample,
+  places: TrailPlace[],
+  earlier: Guess[],
+  hops: Hops,
+  noiseM: number,
+): Guess[] {
+  // A line that was planned on the map lies right on its way, so a lane a few metres off is no candidate.
+  const offCost = clamp(RECEIVER_NOISE_M / noiseM, 1, HIGHEST_OFF_COST);
   const afterBreak = (earlier[0]?.cost ?? 0) + BREAK_COST;
   const guesses = places.map((place): Guess => ({
     place,
     atM,
-    cost: afterBreak + place.offM,
+    cost: afterBreak + offCost * place.offM,
     before: earlier[0],
     hop: undefined,
   }));
@@ -89,7 +108,7 @@ function guessesAt({ atM, stepM }: Sample, places: TrailPlace[], earlier: Guess[
       const hop = hops.to(guess.place);
       if (!hop) continue;
       const misfitM = Math.max(hop.totalM - lineM, stepM - hop.totalM, 0);
-      const cost = before.cost + guess.place.offM + misfitM + hop.weight - hop.totalM;
+      const cost = before.cost + offCost * guess.place.offM + misfitM + hop.weight - hop.totalM;
       if (cost >= guess.cost) continue;
       guess.cost = cost;
       guess.before = before;
@@ -185,11 +204,14 @@ export async function matchLine(
   const hops = new Hops(nearby);
   const ends: Guess[] = [];
   let guesses: Guess[] = [];
+  let noiseM = RECEIVER_NOISE_M;
   for (let first = 0; first < samples.length; first += SAMPLES_PER_WINDOW) {
     const end = first + SAMPLES_PER_WINDOW;
     await nearby.moveTo(samples.slice(Math.max(first - 1, 0), end).map(({ place }) => place));
     for (const sample of samples.slice(first, end)) {
-      const next = guessesAt(sample, nearby.around(sample.place), guesses, hops);
+      const places = nearby.around(sample.place);
+      noiseM = noiseAfter(noiseM, places);
+      const next = guessesAt(sample, places, guesses, hops, noiseM);
       if (next.length === 0 && guesses.length > 0) ends.push(guesses[0]);
       guesses = next;
       await pace();

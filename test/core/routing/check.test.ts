@@ -95,6 +95,17 @@ test("a recording between two carriageways is put on the one that runs its way",
   expect(listed(await check(reader, recorded("0,0 1000,0")))).toEqual([]);
 });
 
+test("a planned line that runs right on the oncoming carriageway is a wrong way", async () => {
+  const lane = { highway: "primary", oneway: "yes" };
+  const reader = groundOf({
+    "0,0 1000,0": { highway: "primary" },
+    "1000,0 1020,-4 1280,-4 1300,0": lane,
+    "1300,0 1280,4 1020,4 1000,0": lane,
+    "1300,0 1600,0": { highway: "primary" },
+  }).reader();
+  expect(listed(await check(reader, lineOf("0,0 1000,0 1020,4 1280,4 1300,0 1600,0")))).toEqual(["wrongWay! 10-13"]);
+});
+
 test("what follows no trail or has no map is unchecked, and never clear", async () => {
   const reader = groundOf({ "0,0 2000,0": { access: "yes" } }).reader();
   const detour = await check(reader, lineOf("0,0 500,0 500,-400 1000,-400 1000,0 2000,0"));
