@@ -1,6 +1,7 @@
 import type { RouteCourse, RoutePoint, Span, Waypoint } from "../contract/route";
 import { MeasuredLine } from "../geo/line";
 import { flattened } from "../work/collections";
+import type { Pace } from "../work/pace";
 import type { GpxDocument, GpxPoint, GpxRoute } from "./document";
 
 /** A shorter gap between two segments is drawn as part of the line. */
@@ -47,12 +48,17 @@ export function importedCourse(geometry: RoutePoint[], waypoints: Waypoint[]): R
   const straightSpans: Span[] = [];
   if (geometry.some(({ gap }) => gap)) {
     const { alongM } = new MeasuredLine(geometry);
-    geometry.forEach(({ gap }, i) => {
-      if (gap && alongM[i] - alongM[i - 1] > NOTABLE_GAP_M)
+    for (let i = 1; i < geometry.length; i++)
+      if (geometry[i].gap && alongM[i] - alongM[i - 1] > NOTABLE_GAP_M)
         straightSpans.push({ fromM: alongM[i - 1], toM: alongM[i] });
-    });
   }
   return { geometry, waypoints, straightSpans, manoeuvres: [] };
+}
+
+/** As `importedCourse`, for a long line that has not been measured yet. */
+export async function pacedCourse(geometry: RoutePoint[], waypoints: Waypoint[], pace: Pace): Promise<RouteCourse> {
+  await MeasuredLine.paced(geometry, pace);
+  return importedCourse(geometry, waypoints);
 }
 
 function routePointsOf(geometry: RoutePoint[]): GpxPoint[] {

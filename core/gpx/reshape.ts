@@ -3,7 +3,7 @@ import { MeasuredLine } from "../geo/line";
 import { RouteLine } from "../guidance/routeLine";
 import { type PlacedWaypoint, placeWaypoints } from "../guidance/waypoints";
 import { mapPaced, type Pace } from "../work/pace";
-import { geometryOf, importedCourse } from "./courses";
+import { geometryOf, pacedCourse } from "./courses";
 
 /** A waypoint this near a line belongs to it, even where another line is nearer. */
 const BESIDE_M = 300;
@@ -34,9 +34,9 @@ export async function reversedCourse(
 }
 
 /** Each part stays a segment of its own, so the gaps between them are known. */
-export function joinedCourse(parts: RoutePoint[][], waypoints: Waypoint[]): RouteCourse {
-  const geometry = geometryOf(parts).map((point) => (point.via ? { ...point, via: undefined } : point));
-  return importedCourse(geometry, waypoints);
+export async function joinedCourse(parts: RoutePoint[][], waypoints: Waypoint[], pace: Pace): Promise<RouteCourse> {
+  const plain = (point: RoutePoint): RoutePoint => (point.via ? { ...point, via: undefined } : point);
+  return pacedCourse(await mapPaced(geometryOf(parts), plain, pace), waypoints, pace);
 }
 
 /** For each line, the waypoints that lie beside it or nearer to it than to any other. */

@@ -2,6 +2,7 @@ import { AppError } from "../contract/error";
 import type { RecordedPoint } from "../contract/track";
 import { VIDEO_LIMITS } from "../contract/video";
 import { distanceM, type LatLon } from "../geo/point";
+import { flattened } from "../work/collections";
 import { drivenSegments, segmentsOf } from "./shape";
 
 export const HIDDEN_ENDS_M = 200;
@@ -16,7 +17,7 @@ function withoutEnds(points: RecordedPoint[]): RecordedPoint[] {
 
 /** The part of a track that leaves the phone for a video: bare places, and no more of them than the server takes. */
 export function filmedSegments(recorded: readonly RecordedPoint[], hideEnds: boolean): LatLon[][] {
-  const driven = drivenSegments(recorded).flat();
+  const driven = flattened(drivenSegments(recorded));
   const shown = hideEnds ? withoutEnds(driven) : driven;
   const count = Math.min(shown.length, VIDEO_LIMITS.points);
   const thinned = Array.from(

@@ -8,13 +8,12 @@ import type { z } from "zod";
 import type { AccountServices } from "../account";
 import type { BaseServices } from "../base";
 import { NO_CONTENT, TRANSFER_TIMEOUT_MS } from "../base/api";
+import { pacedBody } from "../base/pacedBody";
 import { paceOn } from "../base/pacing";
 import type { RouteServices } from "../routes";
 import { type LinkKey, type Links, nameOf, seenVersions } from "./links";
 
 export type CloudNeeds = BaseServices & AccountServices & Pick<RouteServices, "routes" | "planner">;
-
-/** A long route on a weak signal. */
 
 export function isInCloudOf(ownerId: string | null, route: RouteSummary | undefined): boolean {
   return route?.cloud === true && route.ownerId === ownerId;
@@ -72,9 +71,10 @@ export class Exchange {
     if (link.synced === route.updatedAt) return;
     const earlier = link.tried.filter((version) => version !== route.updatedAt).slice(2 - CLOUD_LIMITS.versions);
     await this.links.put({ ...link, tried: [...earlier, route.updatedAt] });
-    const data = { route, replaces: seenVersions({ ...link, tried: earlier }) };
+    const replaces = seenVersions({ ...link, tried: earlier });
+    const body = await pacedBody({ route, replaces }, paceOn(this.given.device.clock));
     try {
-      await this.callOn(key, cloudEntrySchema, { method: "put", data });
+      await this.callOn(key, cloudEntrySchema, { method: "put", ...body });
     } catch (error) {
       if (hasCode(error, "cloud.changedElsewhere")) return this.download(key, [link.synced]);
       throw error;

@@ -100,7 +100,7 @@ export class GpxImporter extends Observable<ImportState> {
       const { geometry } = contents.lines[index];
       lines.push(reversed ? await reversedGeometry(geometry, pace) : geometry);
     }
-    const course = joinedCourse(lines, [...new Set(parts.flatMap(({ index }) => waypoints[index]))]);
+    const course = await joinedCourse(lines, [...new Set(parts.flatMap(({ index }) => waypoints[index]))], pace);
     return saveAll(this.given.routes, [{ ...course, name, source: "gpx" }]);
   }
 

@@ -87,6 +87,7 @@ export class AreaFiles {
   /** What areas share counts once. */
   async usedBytes(areas: StoredArea[]): Promise<number> {
     const sizes = hashesOf([...this.manifests.values()]);
+    await this.base.device.clock.breathe();
     const blocks = new Map<string, number>();
     for (const { photos, manifest, sizeBytes, progress } of areas) {
       if (!photos) continue;

@@ -1,7 +1,7 @@
 import { AppError } from "@twotrack/core/contract/error";
 import type { Route, RouteCourse } from "@twotrack/core/contract/route";
 import type { RecordedPoint, Track, TrackPoint } from "@twotrack/core/contract/track";
-import { geometryOf, importedCourse } from "@twotrack/core/gpx/courses";
+import { geometryOf, pacedCourse } from "@twotrack/core/gpx/courses";
 import type { GpxPoint } from "@twotrack/core/gpx/document";
 import type { TrackLog } from "@twotrack/core/recording/log";
 import { drivenSegments, segmentsOf } from "@twotrack/core/recording/shape";
@@ -40,7 +40,7 @@ export class TrackUses {
   private async courseAlong({ points, waypoints }: TrackLog): Promise<RouteCourse> {
     const segments = await this.converted(points, drivenSegments, routePoint);
     if (segments.length === 0) throw new AppError("recording.notMoved");
-    return apart(this.given.device.clock, geometryOf(segments), (line) => importedCourse(line, this.named(waypoints)));
+    return pacedCourse(geometryOf(segments), this.named(waypoints), paceOn(this.given.device.clock));
   }
 
   private async converted(
