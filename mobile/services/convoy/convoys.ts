@@ -154,6 +154,7 @@ export class Convoys extends Observable<Membership & { ride: Ride | null }> {
     const { queued } = this.state;
     if (!queued) return;
     try {
+      this.refuseDuringOwnSos();
       await this.take(await this.askToJoin(queued));
     } catch (error) {
       if (isPassing(error)) throw error;

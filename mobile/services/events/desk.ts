@@ -75,13 +75,11 @@ export class EventDesk {
 
   constructor(private readonly given: EventBase) {
     given.outbox.register(DEED, { priority: PRIORITY.scores, schema: deedSchema, send: (deed) => this.send(deed) });
+    given.outbox.loaded.then(() => this.enterWaiting()).catch(given.faults.report);
   }
 
   waiting(eventId: string): Deed[] {
-    return this.given.outbox.state.items
-      .filter(({ kind, refused }) => kind === DEED && !refused)
-      .flatMap(({ payload }) => deedSchema.safeParse(payload).data ?? [])
-      .filter((deed) => deed.eventId === eventId);
+    return this.allWaiting().filter((deed) => deed.eventId === eventId);
   }
 
   async refresh(eventId: string): Promise<void> {
@@ -148,6 +146,12 @@ export class EventDesk {
     await this.given.shelf.forget(eventId);
   }
 
+  private allWaiting(): Deed[] {
+    return this.given.outbox.state.items
+      .filter(({ kind, refused }) => kind === DEED && !refused)
+      .flatMap(({ payload }) => deedSchema.safeParse(payload).data ?? []);
+  }
+
   private now(): number {
     return Math.round(this.given.device.clock.now());
   }
@@ -160,6 +164,17 @@ export class EventDesk {
     await shelf.ledgers
       .change(deed.eventId, (ledger) => ({ ...ledger, cards: withDeed(ledger.cards, deed) }))
       .catch(faults.report);
+  }
+
+  /** A kill may have come between queueing a deed and storing the ledger, and a penalty that seems lost is given again. */
+  private async enterWaiting(): Promise<void> {
+    for (const eventId of new Set(this.allWaiting().map((deed) => deed.eventId))) {
+      const deeds = this.waiting(eventId);
+      await this.given.shelf.ledgers.change(eventId, (ledger) => ({
+        ...ledger,
+        cards: deeds.reduce(withDeed, ledger.cards),
+      }));
+    }
   }
 
   private send(deed: Deed): Promise<unknown> {

@@ -174,6 +174,19 @@ test("with no signal the organiser takes slips and penalties, finishes and expor
   });
 });
 
+test("a penalty that was queued just before a kill shows after it, with no signal", async () => {
+  const { organiser: killed, event, id } = await organise();
+  await compete(event);
+  const { desk, shelf, sync } = killed.events;
+  await sync.refresh();
+  killed.phone.signal.set(false);
+  const [{ entry }] = (await shelf.ledgers.get(id)).cards;
+  vi.spyOn(shelf.ledgers, "change").mockResolvedValue();
+  await desk.rule(id, entry.id, { kind: "manual", points: -15, reason: "Late start" });
+  const { ledgers } = (await killed.relaunch()).events.shelf;
+  await soon(async () => (await ledgers.get(id)).cards[0].rulings).toMatchObject([{ points: -15 }]);
+});
+
 test("each minute a competitor makes one request, stores nothing unless there is news, and learns that the event has gone", async () => {
   const { organiser, event, id } = await organise();
   const { phone, events, api, records } = await testPhone(url);

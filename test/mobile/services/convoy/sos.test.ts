@@ -99,6 +99,19 @@ test("one that waits for a signal is still sent after signing out", async () => 
   await eventually(() => expect(activeAlerts(member)).toHaveLength(1));
 });
 
+test("a join that waited for a signal does not take its driver away from their own SOS", async () => {
+  const [leader, other] = [await leaderOn(url), await leaderOn(url)];
+  const sender = await memberOf(leader);
+  const { seat } = rideOf(sender);
+  sender.phone.signal.set(false);
+  await sender.convoys.join({ code: rideOf(other).seat.convoy.inviteCode, nickname: "Sweep", vehicleLabel: "" });
+  await sender.sos.raise(rideOf(sender));
+  sender.phone.signal.set(true);
+  await eventually(() => expect(sender.convoys.state.queued).toBeNull());
+  expect(sender.convoys.state).toMatchObject({ seat: { key: seat.key }, notice: { code: "convoy.sosActive" } });
+  await eventually(() => expect(activeAlerts(sender)).toMatchObject([{ delivered: true }]));
+});
+
 test("beyond the trails, guidance gives a bearing and a distance", async () => {
   const { reader, trip, guide, phone, words } = await testPhone(url);
   const { course } = await planRescue(reader, trip.profileNow(), CAMP, travel(CAMP, 45, 400), flatOut);
