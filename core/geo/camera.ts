@@ -42,6 +42,15 @@ export function placeAtOffset(camera: Camera, offset: Xy): LatLon {
   return fromWorld(worldAtOffset(camera, offset));
 }
 
+/** The reverse of `placeAtOffset`. */
+export function offsetOf({ center, zoom, heading }: Camera, place: LatLon): Xy {
+  const [from, to] = [toWorld(center), toWorld(place)];
+  const worldPoints = TILE_POINTS * 2 ** zoom;
+  const [east, south] = [(to.x - from.x) * worldPoints, (to.y - from.y) * worldPoints];
+  const [cos, sin] = [Math.cos(heading * RADIANS), Math.sin(heading * RADIANS)];
+  return { x: east * cos + south * sin, y: south * cos - east * sin };
+}
+
 /** Moves the camera so that its centre shows in the middle of what the insets leave free. */
 export function clearOf(camera: Camera, { top, right, bottom, left }: Insets): Camera {
   return { ...camera, center: placeAtOffset(camera, { x: (right - left) / 2, y: (bottom - top) / 2 }) };

@@ -12,10 +12,12 @@ const SURROUNDINGS_M = 800;
 /** Marks what the driver tapped, and moves the view to what they searched for. */
 export function useFindingScene(viewpoint: Viewpoint): Scene {
   const { t } = useWords();
-  const { finding, searched } = useWatch(useServices().finder);
+  const found = useWatch(useServices().finder);
+  const { finding } = found;
   useEffect(() => {
-    if (searched && finding?.spot) viewpoint.fit(bboxAround(finding.spot, SURROUNDINGS_M));
-  }, [finding, searched, viewpoint]);
+    if (!found.finding) viewpoint.keepInView(null);
+    else if (found.searched && found.finding.spot) viewpoint.fit(bboxAround(found.finding.spot, SURROUNDINGS_M));
+  }, [found, viewpoint]);
   return useMemo((): Scene => {
     if (finding?.way)
       return { lines: [{ id: "finding", points: finding.way.points, color: `${SOLID.violet}70`, width: 12 }] };

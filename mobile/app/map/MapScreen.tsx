@@ -30,8 +30,9 @@ export function MapScreen(): ReactNode {
   const scene = useMemo(() => joinedScenes(routes, found), [routes, found]);
 
   function tap(place: LatLon): void {
-    if (choosingLayers) setChoosingLayers(false);
-    else finder.tap(place, viewpoint.state.view.zoom, mapChoices.state).catch(faults.report);
+    if (choosingLayers) return setChoosingLayers(false);
+    viewpoint.keepInView(place);
+    finder.tap(place, viewpoint.state.view.zoom, mapChoices.state).catch(faults.report);
   }
 
   const panel = choosingLayers ? (

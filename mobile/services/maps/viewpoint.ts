@@ -7,10 +7,12 @@ import {
   type Insets,
   MAX_ZOOM,
   MIN_ZOOM,
+  offsetOf,
   placeAtOffset,
   type Size,
 } from "@twotrack/core/geo/camera";
 import { clamp, type LatLon } from "@twotrack/core/geo/point";
+import type { Xy } from "@twotrack/core/geo/tiles";
 import { Observable } from "../base/observable";
 
 export const EUROPE: Camera = { center: { lat: 48, lon: 10 }, zoom: 4, heading: 0 };
@@ -27,6 +29,10 @@ export interface ViewpointState {
   headingUp: boolean;
 }
 
+function isUnderPanel({ x, y }: Xy, { width, height }: Size, { left, bottom }: Insets): boolean {
+  return height / 2 - y < bottom + FIT_MARGIN || width / 2 + x < left + FIT_MARGIN;
+}
+
 /** One screen's camera. */
 export class Viewpoint extends Observable<ViewpointState> {
   /** Whether the driver has dragged the map. */
@@ -34,6 +40,7 @@ export class Viewpoint extends Observable<ViewpointState> {
   private fix: Fix | null = null;
   /** Kept in view as cards come and go, until the driver moves the map. */
   private fitted: Bbox | null = null;
+  private tapped: LatLon | null = null;
 
   constructor(camera: Camera, following: boolean) {
     super({ camera, view: camera, frame: null, following, headingUp: following });
@@ -47,14 +54,27 @@ export class Viewpoint extends Observable<ViewpointState> {
   };
 
   readonly letGo = (): void => {
-    this.fitted = null;
+    this.fitted = this.tapped = null;
     if (this.state.following) this.set({ following: false });
   };
 
+  /** The map holds still under the finger, and slides only if a panel then grows over the place. */
+  keepInView(place: LatLon | null): void {
+    if (place) this.fitted = null;
+    this.tapped = place;
+  }
+
   laidOut(size: Size, covered: Insets): void {
+    const before = this.state.frame?.covered ?? covered;
+    const grown = covered.bottom > before.bottom || covered.left > before.left;
+    const underWay = this.state.following && this.fix?.moving;
+    const { tapped } = this;
     this.set({ frame: { size, covered } });
     if (this.fitted) this.fit(this.fitted);
-    else if (this.state.following) this.aim({ zoom: this.state.camera.zoom });
+    else if (tapped && grown && !underWay && isUnderPanel(offsetOf(this.state.view, tapped), size, covered)) {
+      this.set({ following: false });
+      this.aim({ center: tapped });
+    } else if (this.state.following) this.aim({ zoom: this.state.camera.zoom });
   }
 
   track(fix: Fix | null): void {
@@ -63,7 +83,7 @@ export class Viewpoint extends Observable<ViewpointState> {
   }
 
   follow(zoom: number = Math.max(this.state.view.zoom, 14)): void {
-    this.fitted = null;
+    this.fitted = this.tapped = null;
     this.set({ following: true });
     if (this.fix) this.aim({ zoom });
   }
