@@ -4,11 +4,14 @@ import type { MapLine, MapPolygon } from "../../device/types/flatMap";
 
 export const SHAPES = "shapes";
 
+/** A line lies on the ground, so the tilt takes about half the width of one that runs across the view. */
+const WIDENING = 1.8;
+
 const LINE = {
   type: "line",
   source: SHAPES,
   layout: { "line-cap": "round", "line-join": "round" },
-  paint: { "line-color": ["get", "color"], "line-width": ["get", "width"] },
+  paint: { "line-color": ["get", "color"], "line-width": ["*", WIDENING, ["get", "width"]] },
 } satisfies Omit<LayerSpecification & { type: "line" }, "id">;
 
 export const SHAPE_LAYERS: LayerSpecification[] = [
