@@ -59,7 +59,8 @@ export const GLASS = "rgba(255, 255, 255, 0.18)";
 export const SCRIM = "rgba(15, 23, 42, 0.6)";
 
 export const RADIUS = { field: 14, card: 22, header: 30, pill: 999 };
-export const TOUCH = { thumb: 48, glove: 64 };
+/** `slide` is how far a finger may stray from a button that it holds, as it does on a rough track. */
+export const TOUCH = { thumb: 48, glove: 64, slide: 120 };
 /** Of what floats on a map: from the screen's edge, and from each other. */
 export const MAP_GAP = { edge: 12, between: 8 };
 export const SHADOW = {
@@ -75,5 +76,9 @@ export const TYPE = {
   strong: { fontSize: 16, lineHeight: 22, fontWeight: "600" },
   body: { fontSize: 15, lineHeight: 21 },
   small: { fontSize: 13, lineHeight: 18 },
-  tiny: { fontSize: 10, lineHeight: 13 },
+  /** Only for credits and the ends of scales. */
+  tiny: { fontSize: 11, lineHeight: 14 },
 } satisfies Record<string, TextStyle>;
+
+/** How far each kind follows the phone's text size. As in the system's own apps, what is large already grows less. */
+export const TEXT_GROWTH = { figure: 1.2, title: 1.4, heading: 1.6, strong: 1.8, body: 2, small: 2, tiny: 1.2 };

@@ -64,6 +64,11 @@ tour("map, offline areas and search", async ({ app, words: { areas, common, map,
     await app.painted();
     await app.tapMap(place);
     await look(`map-tapped-${name}`);
+    const onTop = await page.evaluate(
+      ([x, y]) => document.elementFromPoint(x, y).closest("[data-testid=map]") !== null,
+      await app.pixelOf(place),
+    );
+    expect(onTop, "the panel leaves the tapped place in view").toBe(true);
     await app.tap(common.close);
   }
   await app.tap(map.search.open);
@@ -74,8 +79,10 @@ tour("map, offline areas and search", async ({ app, words: { areas, common, map,
   await look("map-found");
   await app.tap(common.close);
   await app.panTo({ lat: 46, lon: -24 }, 12);
+  const lock = await app.button(map.lock).boundingBox();
   await app.tap(map.lock);
   await look("map-locked-offline");
+  expect(await app.button(map.unlock).boundingBox()).toEqual(lock);
   await hold(app, map.unlock, () => expect(app.button(map.unlock)).toBeHidden());
 });
 

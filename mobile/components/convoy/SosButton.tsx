@@ -1,48 +1,31 @@
 import { MotiView } from "moti";
-import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SHADOW, SOLID, WHITE } from "../../constants/theme";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
+import { useHold } from "../../hooks/useHold";
 import { useWords } from "../../hooks/useWords";
 import { disc, Gradient, Label, toast, Touchable } from "../ui";
 import type { RideProps } from "./WithRide";
 
 export const BAR_BUTTON_SIZE = 76;
 const HOLD_MS = 3000;
-/** On a rough track a finger slides. */
-export const SLIDE_ALLOWED = 120;
 
 export function SosButton({ ride }: RideProps): ReactNode {
   const { sos, device } = useServices();
   const { t } = useWords();
   const ask = useAsk();
-  const [holding, setHolding] = useState(false);
 
   function confirm(): void {
-    setHolding(false);
     device.system.haptic("alarm");
     const choices = [{ label: t("convoy.sos.send"), danger: true, act: () => sos.raise(ride) }];
     ask.choice({ title: t("convoy.sos.confirm"), body: t("convoy.sos.confirmHint"), choices });
   }
-  function letGo(): void {
-    if (holding) toast(t("convoy.sos.holdHint"), "error");
-    setHolding(false);
-  }
-  // `onLongPress` would give up as soon as the finger moved.
-  const onHeld = useEffectEvent(confirm);
-  useEffect(() => (holding ? device.clock.after(HOLD_MS, () => onHeld()) : undefined), [holding, device]);
+  const [holding, hold] = useHold(HOLD_MS, confirm, () => toast(t("convoy.sos.holdHint"), "error"));
 
   return (
-    <Touchable
-      aria-label={t("convoy.sos.button")}
-      accessibilityActions={[{ name: "activate" }]}
-      onAccessibilityAction={confirm}
-      pressRetentionOffset={SLIDE_ALLOWED}
-      onPressIn={() => setHolding(true)}
-      onPressOut={letGo}
-      style={styles.button}
-    >
+    <Touchable aria-label={t("convoy.sos.button")} {...hold} style={styles.button}>
       {holding && (
         <MotiView
           from={{ scale: 2.6 }}

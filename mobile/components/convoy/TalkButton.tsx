@@ -1,13 +1,13 @@
 import { MAX_VOICE_S } from "@twotrack/core/convoy/limits";
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
-import { RADIUS, SHADOW } from "../../constants/theme";
+import { RADIUS, SHADOW, TOUCH } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { usePermission } from "../../hooks/usePermission";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { Gradient, Icon, Label, layout, Touchable } from "../ui";
-import { BAR_BUTTON_SIZE, SLIDE_ALLOWED } from "./SosButton";
+import { BAR_BUTTON_SIZE } from "./SosButton";
 import type { RideProps } from "./WithRide";
 
 function SecondsLeft(): ReactNode {
@@ -29,7 +29,7 @@ export function TalkButton({ ride, round }: RideProps & { round: boolean }): Rea
     <Touchable
       aria-label={t("convoy.voice.talk")}
       disabled={disabled}
-      pressRetentionOffset={SLIDE_ALLOWED}
+      pressRetentionOffset={TOUCH.slide}
       onPressIn={() => talk.press(ride.seat.key).catch(faults.report)}
       onPressOut={() => talk.release().catch(faults.report)}
       style={[styles.button, round ? styles.round : layout.fill]}

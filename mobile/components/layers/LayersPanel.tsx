@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
     borderRadius: 16,
   },
-  label: { fontSize: 12, fontWeight: "600" },
+  label: { fontWeight: "600" },
 });

@@ -34,8 +34,9 @@ function EditorTabs({ editor: { tab, setTab, plan } }: { editor: EventEditor }):
                 {plan[kind].length}
               </Label>
             </View>
-            <Label kind="tiny" tone={tone} centred>
-              {title}
+            <Label kind="small" tone={tone} centred>
+              {/* Five fit across a phone only with a word to a line. */}
+              {title.replace(" ", "\n")}
             </Label>
           </Touchable>
         );
