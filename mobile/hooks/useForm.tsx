@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import type { TextInputProps } from "react-native";
+import type { TextInput, TextInputProps } from "react-native";
 import { Field } from "../components/ui";
 
 export interface Input<Value> extends Pick<
@@ -15,7 +15,9 @@ export interface Input<Value> extends Pick<
 
 export interface Form<Values> {
   fields: Record<keyof Values, ReactNode>;
-  /** Null when a field is wrong. From then on each wrong field shows its error. */
+  /** Whether anything has been typed that closing the form would lose. */
+  changed: boolean;
+  /** Null when a field is wrong: the first such takes the focus, and from then on each shows its error. */
   values: () => Values | null;
   /** Forgets what was typed. */
   reset: () => void;
@@ -24,27 +26,39 @@ export interface Form<Values> {
 export function useForm<Values extends object>(inputs: { [Key in keyof Values]: Input<Values[Key]> }): Form<Values> {
   const [typed, setTyped] = useState<Record<string, string>>({});
   const [submitted, setSubmitted] = useState(false);
+  const [boxes] = useState(() => new Map<string, TextInput | null>());
   const type = (key: string, text: string): void => setTyped((all) => ({ ...all, [key]: text }));
-  const entries = Object.entries<Input<unknown>>(inputs).map(([key, { initial, read, error, ...input }]) => {
-    const text = typed[key] ?? initial;
-    const value = read(text);
-    const field = (
-      <Field
-        {...input}
-        value={text}
-        error={submitted && value === undefined ? error : undefined}
-        onChangeText={(next) => type(key, next)}
-      />
-    );
-    return { key, value, field };
-  });
+  const entries = Object.entries<Input<unknown>>(inputs).map(
+    ([key, { initial, read, error, ...input }], index, all) => {
+      const following = all.at(index + 1)?.[0];
+      const text = typed[key] ?? initial;
+      const value = read(text);
+      const field = (
+        <Field
+          {...input}
+          {...(following && {
+            returnKeyType: "next",
+            submitBehavior: "submit",
+            onSubmitEditing: () => boxes.get(following)?.focus(),
+          })}
+          ref={(box) => void boxes.set(key, box)}
+          value={text}
+          error={submitted && value === undefined ? error : undefined}
+          onChangeText={(next) => type(key, next)}
+        />
+      );
+      return { key, value, field, changed: text !== initial };
+    },
+  );
   return {
     fields: Object.fromEntries(entries.map(({ key, field }) => [key, field])) as Form<Values>["fields"],
+    changed: entries.some(({ changed }) => changed),
     reset: () => setTyped({}),
     values() {
       setSubmitted(true);
-      if (entries.some(({ value }) => value === undefined)) return null;
-      return Object.fromEntries(entries.map(({ key, value }) => [key, value])) as Values;
+      const wrong = entries.find(({ value }) => value === undefined);
+      if (wrong) boxes.get(wrong.key)?.focus();
+      return wrong ? null : (Object.fromEntries(entries.map(({ key, value }) => [key, value])) as Values);
     },
   };
 }

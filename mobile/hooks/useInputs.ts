@@ -3,6 +3,7 @@ import { reasonSchema, SCORE_LIMITS } from "@twotrack/core/contract/score";
 import { METRES_PER_FOOT, METRES_PER_MILE } from "@twotrack/core/geo/units";
 import type { z } from "zod";
 import { readDecimal, typedDecimal } from "../services/base/typedDecimal";
+import { readTime } from "../services/base/typedText";
 import { mileageUnit, readMileage, typedMileage } from "../services/upkeep/mileage";
 import type { Input } from "./useForm";
 import { useWords } from "./useWords";
@@ -18,6 +19,8 @@ const UNITS: Record<"metric" | "imperial", Record<Measure, [string, number]>> = 
 interface Inputs {
   name(initial: string, label?: string): Input<string>;
   reason(initial?: string): Input<string>;
+  /** Of day, as `HH:mm`. */
+  time(label: string, at: number): Input<string>;
   /** In kilometres, whichever unit it is typed in. */
   mileage(label: string, km: number | null): Input<number>;
   number(label: string, value: number | null, schema: z.ZodNumber, measure?: Measure): Input<number>;
@@ -41,6 +44,14 @@ export function useInputs(): Inputs {
       error: t("events.rulings.reasonNeeded"),
       read: (text) => reasonSchema.safeParse(text).data,
     }),
+    time: (label, at) => ({
+      label,
+      initial: format.time(at),
+      inputMode: "decimal",
+      selectTextOnFocus: true,
+      error: t("events.form.time"),
+      read: readTime,
+    }),
     mileage: (label, km) => ({
       label: `${label} (${mileageUnit(format).name})`,
       initial: typedMileage(km, format),
@@ -58,6 +69,7 @@ export function useInputs(): Inputs {
       return {
         label: unit ? `${label} (${unit})` : label,
         initial,
+        selectTextOnFocus: true,
         inputMode: schema.isInt ? "numeric" : "decimal",
         error: t(schema.isInt ? "events.form.whole" : "events.form.number", { least, most }),
         read(text) {

@@ -6,6 +6,7 @@ import { DriverCard } from "../../components/convoy/DriverCard";
 import { Button, Failure, Notice, Page, toast } from "../../components/ui";
 import { Columns } from "../../components/ui/Columns";
 import { useServices } from "../../contexts/ServicesContext";
+import { useAskBeforeLeaving } from "../../hooks/useAskBeforeLeaving";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useDriverInputs } from "../../hooks/useDriverInputs";
 import { useForm } from "../../hooks/useForm";
@@ -29,6 +30,7 @@ function JoinForm({ invited }: { invited: string }): ReactNode {
   });
   const { run, busy, problem } = useAttempt();
   const [leaving] = useState(convoys.state.ride?.roster.state.convoy.name);
+  useAskBeforeLeaving(form.changed);
 
   async function join(): Promise<void> {
     const typed = form.values();

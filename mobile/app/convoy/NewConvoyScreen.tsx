@@ -3,6 +3,7 @@ import { type ReactNode } from "react";
 import { DriverCard } from "../../components/convoy/DriverCard";
 import { Button, Failure, Page } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
+import { useAskBeforeLeaving } from "../../hooks/useAskBeforeLeaving";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useDriverInputs } from "../../hooks/useDriverInputs";
 import { useForm } from "../../hooks/useForm";
@@ -17,6 +18,7 @@ export function NewConvoyScreen(): ReactNode {
   const withinLimits = usePremiumGate();
   const form = useForm({ name: useInputs().name("", t("convoy.name")), ...useDriverInputs() });
   const { run, busy, problem } = useAttempt();
+  useAskBeforeLeaving(form.changed);
 
   async function create(): Promise<void> {
     const typed = form.values();

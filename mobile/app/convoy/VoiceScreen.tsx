@@ -5,6 +5,7 @@ import { ConvoyBar, ConvoyNews } from "../../components/convoy/ConvoyBar";
 import { type RideProps, WithRide } from "../../components/convoy/WithRide";
 import { Card, EmptyState, List, Page, RoundButton, Row } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
+import { ModestText } from "../../contexts/TextGrowthContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { ageText } from "../../services/base/age";
@@ -64,8 +65,10 @@ function Messages({ ride: { radio, roster } }: RideProps): ReactNode {
         }
       />
       <View style={styles.foot}>
-        <ConvoyNews />
-        <ConvoyBar />
+        <ModestText>
+          <ConvoyNews />
+          <ConvoyBar />
+        </ModestText>
       </View>
     </Page>
   );

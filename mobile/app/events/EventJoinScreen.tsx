@@ -9,6 +9,7 @@ import { CategoryChips } from "../../components/events/CategoryChips";
 import { Button, Card, Failure, Label, Loading, Notice, Page, Row, toast } from "../../components/ui";
 import { Columns } from "../../components/ui/Columns";
 import { useServices } from "../../contexts/ServicesContext";
+import { useAskBeforeLeaving } from "../../hooks/useAskBeforeLeaving";
 import { useInputs } from "../../hooks/useInputs";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useForm } from "../../hooks/useForm";
@@ -63,6 +64,7 @@ function RegistrationCard({ code, invitation }: { code: string; invitation: Even
     driverName: inputs.name(account.state.user?.displayName ?? "", t("events.join.driver")),
     vehicleLabel: inputs.name(vehicle.name, t("events.columns.vehicle")),
   });
+  useAskBeforeLeaving(form.changed);
 
   async function register(): Promise<void> {
     const typed = form.values();

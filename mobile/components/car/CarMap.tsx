@@ -40,12 +40,18 @@ export function CarMap({ size, background, heading, vehicle, tiles, lines, dots,
       </Svg>
       {dots.map(({ x, y, name, color }, index) => (
         <View key={index} style={[styles.nameSlot, { left: x - NAME_WIDTH / 2, top: y + 14 }]}>
-          <Text numberOfLines={1} style={[TYPE.strong, styles.plate, { backgroundColor: color }]}>
+          <Text
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[TYPE.strong, styles.plate, { backgroundColor: color }]}
+          >
             {name}
           </Text>
         </View>
       ))}
-      <Text style={[TYPE.tiny, styles.plate, styles.credit]}>{credit}</Text>
+      <Text allowFontScaling={false} style={[TYPE.tiny, styles.plate, styles.credit]}>
+        {credit}
+      </Text>
     </View>
   );
 }

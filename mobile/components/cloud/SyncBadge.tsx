@@ -1,6 +1,7 @@
 import type { RouteSummary } from "@twotrack/core/contract/route";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLargeText } from "../../contexts/TextGrowthContext";
 import { useSyncState } from "../../hooks/useSyncState";
 import { Icon, Label, layout } from "../ui";
 
@@ -8,7 +9,7 @@ import { Icon, Label, layout } from "../ui";
 export function SyncBadge({ route }: { route: RouteSummary }): ReactNode {
   const { text, icon, tone } = useSyncState(route);
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, !useLargeText() && styles.indented]}>
       <Icon name={icon} tone={tone} size={15} />
       <Label kind="small" tone={tone} style={layout.fill}>
         {text}
@@ -18,5 +19,6 @@ export function SyncBadge({ route }: { route: RouteSummary }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: "row", alignItems: "center", gap: 6, marginLeft: 60, marginTop: -12 },
+  badge: { flexDirection: "row", alignItems: "center", gap: 6, marginTop: -12 },
+  indented: { marginLeft: 60 },
 });

@@ -2,9 +2,11 @@ import { emergencyNumberSchema } from "@twotrack/core/contract/convoy";
 import { AppError } from "@twotrack/core/contract/error";
 import { type ReactNode, useState } from "react";
 import { useServices } from "../../contexts/ServicesContext";
+import { useAskBeforeLeaving } from "../../hooks/useAskBeforeLeaving";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import { readPhoneNumber } from "../../services/base/typedText";
 import { Button, Card, Field, Label, Row, toast } from "../ui";
 import type { RideProps } from "./WithRide";
 
@@ -31,7 +33,9 @@ export function EmergencyNumberForm({ ride: { roster, lead } }: RideProps): Reac
   const { run, busy, problem } = useAttempt();
   const saved = useWatch(roster, ({ convoy }) => convoy.emergencyNumber);
   const [typed, setTyped] = useState(saved ?? "");
-  const emergencyNumber = typed.replace(/\(0\)|[\s()./-]/g, "") || null;
+  const emergencyNumber = readPhoneNumber(typed);
+  useAskBeforeLeaving(emergencyNumber !== saved);
+
   async function save(): Promise<void> {
     if (!emergencyNumberSchema.safeParse({ emergencyNumber }).success) throw new AppError("convoy.notANumber");
     await lead.setEmergencyNumber(emergencyNumber);

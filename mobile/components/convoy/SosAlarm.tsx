@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
 import { PAGE_WIDTH, RADIUS, TOUCH, WHITE } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
+import { ModestText } from "../../contexts/TextGrowthContext";
 import { useSideways } from "../../hooks/useSideways";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
@@ -38,39 +39,41 @@ export function SosAlarm(): ReactNode {
   const putAside = (): void => void sos.putAside().catch(faults.report);
   return (
     <OverEverything onClose={putAside}>
-      <Gradient
-        kind="danger"
-        style={[
-          layout.fill,
-          sideways && styles.abreast,
-          { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
-        ]}
-      >
-        <ScrollView contentContainerStyle={styles.cards}>
-          {alerts
-            .filter(isActive)
-            .reverse()
-            .map((alert) => (
-              <SosCard key={alert.id} alert={alert} />
-            ))}
-        </ScrollView>
-        {sideways ? (
-          <RoundButton
-            large
-            kind="glass"
-            icon="close"
-            label={t("convoy.sos.putAside")}
-            style={styles.close}
-            onPress={putAside}
-          />
-        ) : (
-          <Touchable onPress={putAside} style={styles.back}>
-            <Label kind="heading" tone="white" centred>
-              {t("convoy.sos.putAside")}
-            </Label>
-          </Touchable>
-        )}
-      </Gradient>
+      <ModestText>
+        <Gradient
+          kind="danger"
+          style={[
+            layout.fill,
+            sideways && styles.abreast,
+            { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+          ]}
+        >
+          <ScrollView contentContainerStyle={styles.cards}>
+            {alerts
+              .filter(isActive)
+              .reverse()
+              .map((alert) => (
+                <SosCard key={alert.id} alert={alert} />
+              ))}
+          </ScrollView>
+          {sideways ? (
+            <RoundButton
+              large
+              kind="glass"
+              icon="close"
+              label={t("convoy.sos.putAside")}
+              style={styles.close}
+              onPress={putAside}
+            />
+          ) : (
+            <Touchable onPress={putAside} style={styles.back}>
+              <Label kind="heading" tone="white" centred>
+                {t("convoy.sos.putAside")}
+              </Label>
+            </Touchable>
+          )}
+        </Gradient>
+      </ModestText>
     </OverEverything>
   );
 }

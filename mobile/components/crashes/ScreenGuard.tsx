@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWords } from "../../hooks/useWords";
 import { Button, EmptyState } from "../ui";
@@ -10,14 +10,14 @@ function WayBack({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
   return (
-    <View style={styles.middle}>
+    <ScrollView contentContainerStyle={styles.middle}>
       <EmptyState icon="construct" title={t("crashes.title")} hint={t("crashes.hint")}>
         {navigation.canGoBack() && (
           <Button large icon="arrow-back" label={t("common.back")} onPress={navigation.goBack} />
         )}
         <Button large kind="quiet" icon="refresh" label={t("common.retry")} onPress={resetErrorBoundary} />
       </EmptyState>
-    </View>
+    </ScrollView>
   );
 }
 
@@ -34,4 +34,4 @@ export function guarded({ children }: { children: ReactNode }): ReactElement {
   return <ScreenGuard>{children}</ScreenGuard>;
 }
 
-const styles = StyleSheet.create({ middle: { flex: 1, justifyContent: "center" } });
+const styles = StyleSheet.create({ middle: { flexGrow: 1, justifyContent: "center" } });

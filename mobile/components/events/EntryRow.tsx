@@ -5,14 +5,14 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useWords } from "../../hooks/useWords";
 import { entryLine, lastSync } from "../../services/events/phrases";
-import { Card, Icon, Label, Row } from "../ui";
+import { Card, Icon, Label, layout, Row } from "../ui";
 
 function Mark({ good, text }: { good: boolean; text: string }): ReactNode {
   const tone = good ? "success" : "warning";
   return (
     <View style={styles.mark}>
       <Icon name={good ? "checkmark-circle" : "alert-circle"} size={16} tone={tone} />
-      <Label kind="small" tone={tone}>
+      <Label kind="small" tone={tone} style={layout.shrink}>
         {text}
       </Label>
     </View>
@@ -51,5 +51,5 @@ export function EntryRow({
 
 const styles = StyleSheet.create({
   marks: { flexDirection: "row", flexWrap: "wrap", columnGap: 14, rowGap: 4 },
-  mark: { flexDirection: "row", alignItems: "center", gap: 4 },
+  mark: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 4 },
 });

@@ -28,7 +28,7 @@ export function StandingRow({
       style={[layout.row, isOwn && { borderWidth: 2, borderColor: primary }]}
     >
       <View style={disc(44, podium ?? inset)}>
-        <Label kind="heading" tone={podium ? "white" : "text"}>
+        <Label kind="heading" tone={podium ? "white" : "text"} allowFontScaling={false}>
           {rank}
         </Label>
       </View>

@@ -29,7 +29,7 @@ export function FormDialog<Values>({
     if (values && (await run(() => act(values)))) dialog.onClose();
   }
   return (
-    <Dialog {...dialog}>
+    <Dialog {...dialog} unsaved={form.changed}>
       {children}
       {problem && <Failure problem={problem} />}
       <Button label={action ?? t("common.save")} busy={busy} onPress={submit} />

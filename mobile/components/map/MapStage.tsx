@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAP_GAP, type Tone, TOUCH } from "../../constants/theme";
+import { ModestText } from "../../contexts/TextGrowthContext";
 import { useIsDark } from "../../contexts/ThemeContext";
 import { useWhileFocused } from "../../hooks/useWhileFocused";
 import { Button, type IconName, layout, onMeasured, RoundButton } from "../ui";
@@ -54,8 +55,7 @@ function SpareActions({ actions }: { actions: MapAction[] }): ReactNode {
   );
 }
 
-/** A full-bleed map with floating cards and controls, which every map screen is. */
-export function MapStage({
+function Stage({
   top,
   notices,
   bottom,
@@ -164,6 +164,15 @@ export function MapStage({
         )}
       </View>
     </View>
+  );
+}
+
+/** A full-bleed map with floating cards and controls, which every map screen is. */
+export function MapStage(props: MapStageProps): ReactNode {
+  return (
+    <ModestText>
+      <Stage {...props} />
+    </ModestText>
   );
 }
 

@@ -3,11 +3,12 @@ import { COMMANDS, type Measure } from "@twotrack/core/obd/replies";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
+import { ModestText } from "../../contexts/TextGrowthContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWhileFocused } from "../../hooks/useWhileFocused";
 import { useWords } from "../../hooks/useWords";
 import { readingText } from "../../services/obd/units";
-import { Button, Card, EmptyState, Loading, Notice, Row, Segmented, ToggleRow } from "../ui";
+import { Button, Card, EmptyState, Loading, Notice, Row, Segmented, SettingsButton, ToggleRow } from "../ui";
 import { FaultCodes } from "./FaultCodes";
 import { Gauge } from "./Gauge";
 import { Pairing } from "./Pairing";
@@ -63,9 +64,7 @@ export function GaugesTab({ vehicle }: { vehicle: Vehicle }): ReactNode {
   if (radio !== "on") {
     return (
       <EmptyState icon="bluetooth" title={t(`obd.radios.${radio}`)} hint={t(`obd.radios.${radio}Hint`)}>
-        {radio === "refused" && (
-          <Button label={t("common.openSettings")} onPress={() => device.system.openSettings()} />
-        )}
+        {radio === "refused" && <SettingsButton />}
       </EmptyState>
     );
   }
@@ -74,9 +73,11 @@ export function GaugesTab({ vehicle }: { vehicle: Vehicle }): ReactNode {
     <>
       {!allIsWell && <LinkNotice />}
       <Card style={styles.gauges}>
-        {(Object.keys(COMMANDS) as Measure[]).map((measure) => (
-          <Gauge key={measure} measure={measure} />
-        ))}
+        <ModestText>
+          {(Object.keys(COMMANDS) as Measure[]).map((measure) => (
+            <Gauge key={measure} measure={measure} />
+          ))}
+        </ModestText>
       </Card>
       {allIsWell && <LinkNotice />}
       <FaultCodes />

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ModestText } from "../../contexts/TextGrowthContext";
 import { useSideways } from "../../hooks/useSideways";
 import { useWords } from "../../hooks/useWords";
 import { MapTitle } from "../map/MapTitle";
@@ -12,12 +13,14 @@ export function OverCamera({ subtitle, children }: { subtitle?: string; children
   const sideways = useSideways();
   return (
     <View style={[styles.frame, sideways && styles.sideways, layout.seeThrough, useSafeAreaInsets()]}>
-      <View style={[layout.seeThrough, sideways && styles.title]}>
-        <MapTitle title={t("peaks.title")} subtitle={subtitle} />
-      </View>
-      <Card floating style={[styles.card, sideways && layout.fill]}>
-        {children}
-      </Card>
+      <ModestText>
+        <View style={[layout.seeThrough, sideways && styles.title]}>
+          <MapTitle title={t("peaks.title")} subtitle={subtitle} />
+        </View>
+        <Card floating style={[styles.card, sideways && layout.fill]}>
+          {children}
+        </Card>
+      </ModestText>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { RADIUS, tinted, TOUCH, WHITE } from "../../constants/theme";
+import { useLargeText } from "../../contexts/TextGrowthContext";
 import { useColors } from "../../contexts/ThemeContext";
 import { Gradient } from "./Gradient";
 import { Icon, type IconName } from "./Icon";
@@ -21,12 +22,13 @@ export function Button({ label, icon, kind = "brand", large, busy, style, ...tou
   const { primary, card } = useColors();
   const tone = kind === "quiet" ? "primary" : "white";
   const pill = [styles.pill, { minHeight: large ? TOUCH.glove : TOUCH.thumb }];
+  const withIcon = !useLargeText();
   const content = (
     <>
       {busy ? (
         <ActivityIndicator color={tone === "white" ? WHITE : primary} aria-hidden />
       ) : (
-        icon && <Icon name={icon} tone={tone} size={large ? 24 : 20} />
+        icon && withIcon && <Icon name={icon} tone={tone} size={large ? 24 : 20} />
       )}
       <Label kind={large ? "heading" : "strong"} tone={tone} centred style={layout.shrink}>
         {label}
@@ -52,7 +54,7 @@ export function Button({ label, icon, kind = "brand", large, busy, style, ...tou
 }
 
 const styles = StyleSheet.create({
-  round: { borderRadius: RADIUS.pill },
+  round: { maxWidth: "100%", borderRadius: RADIUS.pill },
   pill: {
     flexDirection: "row",
     alignItems: "center",

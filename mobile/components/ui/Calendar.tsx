@@ -10,6 +10,7 @@ import { startOfMonth } from "date-fns/startOfMonth";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SOLID } from "../../constants/theme";
+import { ModestText } from "../../contexts/TextGrowthContext";
 import { useWords } from "../../hooks/useWords";
 import { Label } from "./Label";
 import { layout } from "./layout";
@@ -65,29 +66,31 @@ export function Calendar({ value, earliest = "", onChange }: CalendarProps): Rea
   }
 
   return (
-    <View>
-      <View style={layout.row}>
-        {pageButton(-1)}
-        <Label kind="strong" centred style={layout.fill}>
-          {text(month, "LLLL y")}
-        </Label>
-        {pageButton(1)}
-      </View>
-      <View style={styles.week} aria-hidden>
-        {WEEKDAYS.map((weekday) => (
-          <View key={weekday} style={styles.day}>
-            <Label kind="small" tone="muted">
-              {text(addDays(weeks[0], weekday), "EEEEEE")}
-            </Label>
+    <ModestText>
+      <View>
+        <View style={layout.row}>
+          {pageButton(-1)}
+          <Label kind="strong" centred style={layout.fill}>
+            {text(month, "LLLL y")}
+          </Label>
+          {pageButton(1)}
+        </View>
+        <View style={styles.week} aria-hidden>
+          {WEEKDAYS.map((weekday) => (
+            <View key={weekday} style={styles.day}>
+              <Label kind="small" tone="muted">
+                {text(addDays(weeks[0], weekday), "EEEEEE")}
+              </Label>
+            </View>
+          ))}
+        </View>
+        {weeks.map((week) => (
+          <View key={week.getTime()} style={styles.week}>
+            {WEEKDAYS.map((weekday) => dayButton(addDays(week, weekday)))}
           </View>
         ))}
       </View>
-      {weeks.map((week) => (
-        <View key={week.getTime()} style={styles.week}>
-          {WEEKDAYS.map((weekday) => dayButton(addDays(week, weekday)))}
-        </View>
-      ))}
-    </View>
+    </ModestText>
   );
 }
 

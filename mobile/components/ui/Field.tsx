@@ -1,15 +1,22 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
-import { RADIUS } from "../../constants/theme";
+import { RADIUS, TEXT_GROWTH } from "../../constants/theme";
 import { useColors } from "../../contexts/ThemeContext";
 import { Label } from "./Label";
 
-export function Field({
-  label,
-  error,
-  style,
-  ...input
-}: TextInputProps & { label: string; error?: string }): ReactNode {
+/** What every text input has. On its side, Android would otherwise hide the form behind an editor of its own. */
+export const TYPING = {
+  disableFullscreenUI: true,
+  maxFontSizeMultiplier: TEXT_GROWTH.heading,
+} satisfies TextInputProps;
+
+interface FieldProps extends TextInputProps {
+  label: string;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({ label, error, style, ...input }: FieldProps): ReactNode {
   const { text, muted, inset, border, danger } = useColors();
   return (
     <View style={styles.field}>
@@ -17,7 +24,10 @@ export function Field({
         {label}
       </Label>
       <TextInput
+        {...TYPING}
         aria-label={label}
+        // An iPhone's number pad has no key that closes it unless one is named.
+        returnKeyType="done"
         placeholderTextColor={muted}
         {...input}
         style={[styles.input, { color: text, backgroundColor: inset, borderColor: error ? danger : border }, style]}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
-import { type Tone, TYPE, WHITE } from "../../constants/theme";
+import { TEXT_GROWTH, type Tone, TYPE, WHITE } from "../../constants/theme";
+import { useMostGrowth } from "../../contexts/TextGrowthContext";
 import { useColors } from "../../contexts/ThemeContext";
 
 interface LabelProps extends TextProps {
@@ -14,7 +15,7 @@ export function Label({ kind = "body", tone = "text", centred, style, ...text }:
   const color = tone === "white" ? WHITE : colors[tone];
   return (
     <Text
-      maxFontSizeMultiplier={kind === "figure" ? 1.2 : 2}
+      maxFontSizeMultiplier={Math.min(TEXT_GROWTH[kind], useMostGrowth())}
       {...text}
       style={[TYPE[kind], { color }, centred && { textAlign: "center" }, style]}
     />

@@ -32,7 +32,7 @@ export function NameDialog({
   }
   const error = refused ? t("common.nameNeeded") : problem && explain(problem);
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} unsaved={typed !== initial} onClose={onClose}>
       <Field
         label={t("common.name")}
         value={typed}

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PAGE_WIDTH, RADIUS } from "../../constants/theme";
+import { ModestText } from "../../contexts/TextGrowthContext";
 import { useLowWindow } from "../../hooks/useLowWindow";
 import { useWhileFocused } from "../../hooks/useWhileFocused";
 import { useWords } from "../../hooks/useWords";
@@ -46,24 +47,31 @@ export function Page({ title, subtitle, actions, list, children }: PageProps): R
           },
         ]}
       >
-        <View style={layout.row}>
-          {isTab ? null : (
-            <RoundButton kind="glass" icon="arrow-back" label={t("common.back")} onPress={navigation.goBack} />
-          )}
-          <View style={layout.fill}>
-            <Label kind={title.length > LONG_TITLE ? "heading" : "title"} tone="white" role="heading" numberOfLines={2}>
-              {title}
-            </Label>
-            {subtitle ? (
-              <Label kind="small" tone="white">
-                {subtitle}
+        <ModestText>
+          <View style={layout.row}>
+            {isTab ? null : (
+              <RoundButton kind="glass" icon="arrow-back" label={t("common.back")} onPress={navigation.goBack} />
+            )}
+            <View style={layout.fill}>
+              <Label
+                kind={title.length > LONG_TITLE ? "heading" : "title"}
+                tone="white"
+                role="heading"
+                numberOfLines={2}
+              >
+                {title}
               </Label>
-            ) : null}
+              {subtitle ? (
+                <Label kind="small" tone="white">
+                  {subtitle}
+                </Label>
+              ) : null}
+            </View>
+            {low && <SignalBanner />}
+            {actions}
           </View>
-          {low && <SignalBanner />}
-          {actions}
-        </View>
-        {!low && <SignalBanner />}
+          {!low && <SignalBanner />}
+        </ModestText>
       </Gradient>
       <View style={[layout.fill, { paddingLeft: left, paddingRight: right, paddingBottom: bottom }]}>
         {list ? (

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Tone } from "../../constants/theme";
+import { useLargeText } from "../../contexts/TextGrowthContext";
 import { Icon, IconBadge, type IconName } from "./Icon";
 import { Label } from "./Label";
 import { layout } from "./layout";
@@ -19,11 +20,13 @@ export interface RowProps {
 }
 
 export function Row({ icon, tone, title, description, onPress, children, button }: RowProps): ReactNode {
+  const large = useLargeText();
   const content = (
     <>
-      <IconBadge name={icon} tone={tone} />
+      {!large && <IconBadge name={icon} tone={tone} />}
       <View style={layout.fill}>
-        <Label kind="strong" numberOfLines={2}>
+        {large && <Icon name={icon} tone={tone ?? "primary"} size={28} />}
+        <Label kind="strong" numberOfLines={large ? 4 : 2}>
           {title}
         </Label>
         {description ? (

@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { RADIUS, TOUCH } from "../../constants/theme";
 import { useColors } from "../../contexts/ThemeContext";
 import { useWords } from "../../hooks/useWords";
+import { TYPING } from "./Field";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -19,6 +20,7 @@ export function SearchField({ label, ...input }: SearchFieldProps): ReactNode {
   return (
     <View>
       <TextInput
+        {...TYPING}
         aria-label={label}
         placeholder={label}
         placeholderTextColor={muted}

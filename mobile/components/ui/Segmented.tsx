@@ -35,7 +35,14 @@ export function Segmented<Value extends string>({ label, options, value, onChang
 
 const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", borderRadius: 28, padding: 4 },
-  option: { flexGrow: 1, minHeight: TOUCH.thumb, justifyContent: "center", paddingHorizontal: 7, borderRadius: 24 },
+  option: {
+    flexGrow: 1,
+    maxWidth: "100%",
+    minHeight: TOUCH.thumb,
+    justifyContent: "center",
+    paddingHorizontal: 7,
+    borderRadius: 24,
+  },
   chosen: { backgroundColor: SOLID.blue },
   text: { fontSize: 15 },
 });

@@ -1,6 +1,7 @@
 import type { Problem } from "@twotrack/core/contract/error";
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useServices } from "../../contexts/ServicesContext";
 import { useColors } from "../../contexts/ThemeContext";
 import { useLowWindow } from "../../hooks/useLowWindow";
 import { useWords } from "../../hooks/useWords";
@@ -54,6 +55,17 @@ export function Failure({ problem, retry }: { problem: Problem; retry?: () => un
       {retry && <Button kind="quiet" icon="refresh" label={t("common.retry")} onPress={retry} />}
     </Notice>
   );
+}
+
+/** Stands for something that is loading, or has failed to. */
+export function Pending({ problem, retry }: { problem?: Problem; retry: () => unknown }): ReactNode {
+  return problem ? <Failure problem={problem} retry={retry} /> : <Loading />;
+}
+
+/** The way out of a refused permission. */
+export function SettingsButton({ large }: { large?: boolean }): ReactNode {
+  const { system } = useServices().device;
+  return <Button large={large} label={useWords().t("common.openSettings")} onPress={() => system.openSettings()} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import type { Tone } from "../../constants/theme";
 import { useColors } from "../../contexts/ThemeContext";
 import { Icon, type IconName } from "./Icon";
 import { Label } from "./Label";
+import { layout } from "./layout";
 
 export interface Stat {
   icon: IconName;
@@ -27,7 +28,7 @@ export function Stats({ stats }: { stats: Stat[] }): ReactNode {
           <Label kind="heading">{value}</Label>
           <View style={styles.caption}>
             <Icon name={icon} size={14} tone={tone} />
-            <Label kind="small" tone="muted">
+            <Label kind="small" tone="muted" style={layout.shrink}>
               {label}
             </Label>
           </View>
@@ -42,6 +43,7 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     minWidth: "28%",
+    maxWidth: "100%",
     alignItems: "center",
     paddingVertical: 8,
     paddingHorizontal: 6,

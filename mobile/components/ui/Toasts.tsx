@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import { useServices } from "../../contexts/ServicesContext";
+import { ModestText } from "../../contexts/TextGrowthContext";
 import { useWatch } from "../../hooks/useWatch";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
@@ -25,7 +26,9 @@ function toastCard({ type, text1, hide }: ToastConfigParams<unknown>): ReactNode
     <Pressable accessible={false} focusable={false} style={styles.card} onPress={() => hide()}>
       <Card floating role="alert" style={layout.row}>
         <Icon {...ICONS[type as keyof typeof ICONS]} />
-        <Label style={layout.fill}>{text1}</Label>
+        <ModestText>
+          <Label style={layout.fill}>{text1}</Label>
+        </ModestText>
       </Card>
     </Pressable>
   );

@@ -2,6 +2,8 @@ import AxeBuilder from "@axe-core/playwright";
 import * as de from "../../../mobile/locales/de/index";
 import * as en from "../../../mobile/locales/en/index";
 import type { App } from "./app";
+import { underKeyboard } from "./keyboard";
+import { setTextScale } from "./largeText";
 import { layoutFaults } from "./layoutFaults";
 import type { launchServer } from "./server";
 import { expect, test } from "./test";
@@ -11,7 +13,11 @@ const LOOKS = {
   small: { words: de, colorScheme: "dark", locale: "de-DE", viewport: { width: 360, height: 640 } },
   wide: { words: de, colorScheme: "light", locale: "de-DE", viewport: { width: 740, height: 360 } },
   night: { words: en, colorScheme: "dark", locale: "en-GB", viewport: { width: 740, height: 360 } },
+  large: { words: de, colorScheme: "light", locale: "de-DE", viewport: { width: 360, height: 740 } },
 } as const;
+
+/** The largest that Android offers. */
+const LARGE_TEXT = 2;
 
 /** What the status bar and the system's own buttons take. */
 const SYSTEM_BARS = { light: { top: 47, bottom: 34 }, night: { top: 24, right: 48 } };
@@ -21,7 +27,7 @@ const RAW = new RegExp(
   "g",
 );
 
-/** Saves the screenshot, and fails softly on what axe finds serious, on raw keys and on layout faults. */
+/** Saves the screenshot, and fails softly on what axe finds serious, on raw keys and on layout faults, also under a keyboard. */
 export async function inspect(app: App, name: string) {
   const { page } = app;
   // Cards fade and slide in, so a fault counts only if it stays.
@@ -42,6 +48,7 @@ export async function inspect(app: App, name: string) {
       .map(({ id, nodes }) => `${id} ${nodes[0].html.replace(/ class="[^"]*"/g, "").slice(0, 200)}`);
   }
   if ((await serious()).length) expect.soft(await serious(), `${name}: axe`).toEqual([]);
+  await underKeyboard(page, name, () => app.shot(`${name}-keyboard`));
 }
 
 /** Matches a name that starts with these words, up to their first placeholder. */
@@ -64,6 +71,7 @@ export function tour(title: string, walk: (tour: Tour) => Promise<void>, usual: 
     test.describe(() => {
       test.use(use);
       test.beforeEach(async ({ page }) => {
+        if (name === "large") await setTextScale(page, LARGE_TEXT);
         const session = await page.context().newCDPSession(page);
         if (name in SYSTEM_BARS)
           await session.send("Emulation.setSafeAreaInsetsOverride", { insets: SYSTEM_BARS[name] });

@@ -4,7 +4,7 @@ import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { type ReactNode, useState } from "react";
 import { useInputs } from "../../../hooks/useInputs";
-import { type Input, useForm } from "../../../hooks/useForm";
+import { useForm } from "../../../hooks/useForm";
 import { useWords } from "../../../hooks/useWords";
 import { Label, Segmented } from "../../ui";
 import { Calendar } from "../../ui/Calendar";
@@ -13,11 +13,6 @@ import { SideBySide } from "../../forms/SideBySide";
 import { Unfolding } from "../Unfolding";
 
 const DAY = "yyyy-MM-dd";
-
-function typedTime(text: string): string | undefined {
-  const [, hours, minutes = "00"] = /^([01]?\d|2[0-3])(?:[:.,]?([0-5]\d))?$/.exec(text.trim()) ?? [];
-  return hours && `${hours.padStart(2, "0")}:${minutes}`;
-}
 
 function DayRow({ title, day, onChange }: { title: string; day: string; onChange: (day: string) => void }): ReactNode {
   return (
@@ -45,22 +40,16 @@ interface DetailsDialogProps {
 }
 
 export function DetailsDialog({ details, act, ...dialog }: DetailsDialogProps): ReactNode {
-  const { t, format } = useWords();
+  const { t } = useWords();
   const inputs = useInputs();
   const [mode, setMode] = useState(details.mode);
   const [firstDay, setFirstDay] = useState(lightFormat(details.startsAt, DAY));
   const [lastDay, setLastDay] = useState(lightFormat(details.endsAt, DAY));
-  const time = (label: string, at: number): Input<string> => ({
-    label,
-    initial: format.time(at),
-    inputMode: "decimal",
-    read: typedTime,
-    error: t("events.form.time"),
-  });
+
   const form = useForm({
     name: inputs.name(details.name),
-    from: time(t("events.details.startTime"), details.startsAt),
-    until: time(t("events.details.endTime"), details.endsAt),
+    from: inputs.time(t("events.details.startTime"), details.startsAt),
+    until: inputs.time(t("events.details.endTime"), details.endsAt),
     startIntervalS: inputs.number(
       t("events.details.interval"),
       details.startIntervalS,

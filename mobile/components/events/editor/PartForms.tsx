@@ -12,6 +12,7 @@ import { useForm } from "../../../hooks/useForm";
 import { useWords } from "../../../hooks/useWords";
 import { FormDialog } from "../../forms/FormDialog";
 import { SideBySide } from "../../forms/SideBySide";
+import { Button } from "../../ui";
 
 export interface PartFormProps<Part> {
   title: string;
@@ -31,6 +32,9 @@ export function CheckpointForm({ part, save, ...dialog }: PartFormProps<Checkpoi
     place: {
       label: t("events.form.coordinates"),
       initial: format.coordinates(part),
+      autoCapitalize: "characters",
+      autoCorrect: false,
+      selectTextOnFocus: true,
       error: t("events.form.coordinatesNeeded"),
       read: (text) => parseCoordinates(text) ?? undefined,
     },
@@ -51,18 +55,28 @@ export function CheckpointForm({ part, save, ...dialog }: PartFormProps<Checkpoi
   );
 }
 
-/** For a named penalty, and for a no-go zone. */
-export function PenaltyForm<Part extends Penalty>({ part, save, ...dialog }: PartFormProps<Part>): ReactNode {
+/** For a named penalty, and for a no-go zone, which can go back to the map with what was typed. */
+export function PenaltyForm<Part extends Penalty>({
+  part,
+  save,
+  reshape,
+  ...dialog
+}: PartFormProps<Part> & { reshape?: (part: Part) => void }): ReactNode {
   const { t } = useWords();
   const inputs = useInputs();
   const form = useForm({
     name: inputs.name(part.name),
     penaltyPoints: inputs.number(t("events.form.penaltyPoints"), part.penaltyPoints, penaltySchema.shape.penaltyPoints),
   });
+  function toMap(): void {
+    const typed = form.values();
+    if (typed) reshape?.({ ...part, ...typed });
+  }
   return (
     <FormDialog {...dialog} form={form} act={(typed) => save({ ...part, ...typed })}>
       {form.fields.name}
       {form.fields.penaltyPoints}
+      {reshape && <Button kind="quiet" label={t("events.editor.zones.reshape")} onPress={toMap} />}
     </FormDialog>
   );
 }
