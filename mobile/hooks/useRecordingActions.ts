@@ -20,10 +20,10 @@ export function useRecordingActions(): Record<"start" | "mark" | "askStop" | "as
   }
 
   function askDiscard(): void {
-    ask.choice({
+    ask.deletion({
       title: t("recording.discardQuestion"),
       body: t("recording.discardHint", { distance: format.distance(recorder.state.totals.distanceM) }),
-      choices: [{ label: t("common.delete"), danger: true, act: () => recorder.discard() }],
+      act: () => recorder.discard(),
     });
   }
 
@@ -34,8 +34,7 @@ export function useRecordingActions(): Record<"start" | "mark" | "askStop" | "as
 
   return {
     async start() {
-      if (locator.state.foreground !== "granted" || locator.state.background === "unasked")
-        await locator.ask("background");
+      await locator.askBeforeDriving();
       if (locator.state.foreground === "granted") await recorder.start();
     },
     async mark() {

@@ -6,8 +6,7 @@ export function useStartGuidance(): (course: GuidedCourse) => Promise<void> {
   const { guide, locator } = useServices();
   const navigation = useNavigation();
   return async (course) => {
-    if (locator.state.foreground !== "granted" || locator.state.background === "unasked")
-      await locator.ask("background");
+    await locator.askBeforeDriving();
     await guide.start(course);
     navigation.navigate("Navigation", undefined, { pop: true });
   };

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { ConvoyRoute } from "../../components/convoy/ConvoyRoute";
 import { EmergencyNumber, EmergencyNumberForm } from "../../components/convoy/EmergencyNumber";
 import { type RideProps, WithRide } from "../../components/convoy/WithRide";
-import { Button, Card, Notice, Page, Row } from "../../components/ui";
+import { Button, Card, Notice, Page, Row, SettingsButton } from "../../components/ui";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useLockedScreenRisk } from "../../hooks/useLockedScreenRisk";
@@ -12,13 +12,12 @@ import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 
 function LockedScreenWarning(): ReactNode {
-  const { device } = useServices();
   const { t } = useWords();
   const risk = useLockedScreenRisk();
   if (!risk) return null;
   return (
     <Notice icon="warning" tone="warning" text={t(`convoy.${risk}`)}>
-      <Button label={t("common.openSettings")} onPress={() => device.system.openSettings()} />
+      <SettingsButton />
     </Notice>
   );
 }

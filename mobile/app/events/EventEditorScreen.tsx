@@ -58,10 +58,11 @@ function Editor({ id, plan, unpublished }: { id: string; plan: EventPlan; unpubl
 
   function askDiscard(): void {
     setDescribing(false);
-    const choices = [
-      { label: t("common.delete"), danger: true, act: () => drafts.discard(id).then(navigation.goBack) },
-    ];
-    ask.choice({ title: t("events.editor.discardQuestion"), body: t("events.editor.discardHint"), choices });
+    ask.deletion({
+      title: t("events.editor.discardQuestion"),
+      body: t("events.editor.discardHint"),
+      act: () => drafts.discard(id).then(navigation.goBack),
+    });
   }
 
   return (

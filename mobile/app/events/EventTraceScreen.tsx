@@ -8,7 +8,7 @@ import { SCORE_ICONS } from "../../components/events/icons";
 import { WithEvent } from "../../components/events/WithEvent";
 import { MapStage } from "../../components/map/MapStage";
 import { MapTitle } from "../../components/map/MapTitle";
-import { Failure, Label, Loading, Row } from "../../components/ui";
+import { Label, Pending, Row } from "../../components/ui";
 import { FirstFew } from "../../components/ui/FirstFew";
 import { SOLID } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
@@ -65,13 +65,14 @@ function Trace({ event, id, entryId, name }: TraceParams & { event: Event }): Re
       review?.lines.map((points, index) => ({ id: `trace-${index}`, points, color: SOLID.green, width: 4 })) ?? [];
     return { ...course, lines: [...course.lines, ...driven] };
   }, [event, review]);
-  const waiting = problem ? <Failure problem={problem} retry={retry} /> : <Loading />;
   return (
     <MapStage
       {...scene}
       viewpoint={useCourseViewpoint(event)}
       top={<MapTitle title={name} subtitle={t("events.trace.title")} />}
-      sheet={{ summary: review ? <Verdict event={event} review={review} /> : waiting }}
+      sheet={{
+        summary: review ? <Verdict event={event} review={review} /> : <Pending problem={problem} retry={retry} />,
+      }}
     />
   );
 }

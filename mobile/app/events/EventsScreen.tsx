@@ -6,7 +6,7 @@ import { type ReactNode, useCallback, useState } from "react";
 import { DetailsDialog } from "../../components/events/editor/DetailsDialog";
 import { ResumeEvent } from "../../components/events/EventDoors";
 import { MODE_ICONS } from "../../components/events/icons";
-import { Card, EmptyState, Failure, List, Loading, Page, Row } from "../../components/ui";
+import { Card, EmptyState, List, Page, Pending, Row } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useFreshEvent } from "../../hooks/events/useFreshEvent";
 import { useLoaded } from "../../hooks/useLoaded";
@@ -70,7 +70,6 @@ export function EventsScreen(): ReactNode {
       </Card>
     </>
   );
-  const waiting = problem ? <Failure problem={problem} retry={retry} /> : <Loading />;
   return (
     <Page list title={t("events.title")} subtitle={t("events.subtitle")}>
       <List
@@ -78,7 +77,13 @@ export function EventsScreen(): ReactNode {
         keyOf={({ id }) => id}
         show={(event) => <EventRow event={event} now={now} />}
         above={actions}
-        empty={events ? <EmptyState icon="trophy" title={t("events.empty")} hint={t("events.emptyHint")} /> : waiting}
+        empty={
+          events ? (
+            <EmptyState icon="trophy" title={t("events.empty")} hint={t("events.emptyHint")} />
+          ) : (
+            <Pending problem={problem} retry={retry} />
+          )
+        }
       />
       {creating && (
         <DetailsDialog

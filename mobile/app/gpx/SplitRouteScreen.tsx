@@ -3,8 +3,9 @@ import type { Route } from "@twotrack/core/contract/route";
 import { climbOf } from "@twotrack/core/geo/climb";
 import { type ReactNode, useMemo } from "react";
 import { partColor } from "../../components/gpx/chain";
-import { CutStage, WithRoute } from "../../components/gpx/CutStage";
+import { CutStage } from "../../components/gpx/CutStage";
 import { Nudge } from "../../components/gpx/Nudge";
+import { WithRoute } from "../../components/gpx/WithRoute";
 import { useCuts } from "../../hooks/useCuts";
 import { useWords } from "../../hooks/useWords";
 

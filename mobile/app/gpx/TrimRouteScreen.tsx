@@ -1,8 +1,9 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { Route } from "@twotrack/core/contract/route";
 import { type ReactNode, useMemo } from "react";
-import { CutStage, WithRoute } from "../../components/gpx/CutStage";
+import { CutStage } from "../../components/gpx/CutStage";
 import { Nudge } from "../../components/gpx/Nudge";
+import { WithRoute } from "../../components/gpx/WithRoute";
 import { SOLID } from "../../constants/theme";
 import { useCuts } from "../../hooks/useCuts";
 import { useWords } from "../../hooks/useWords";

@@ -5,19 +5,7 @@ import type { Spot } from "@twotrack/core/places/spot";
 import { type ReactNode, useCallback, useState } from "react";
 import { View } from "react-native";
 import { SPOT_ICONS, spotRow } from "../../components/finder/spotWords";
-import {
-  Button,
-  Card,
-  EmptyState,
-  Failure,
-  layout,
-  List,
-  Loading,
-  Notice,
-  Page,
-  Row,
-  SearchField,
-} from "../../components/ui";
+import { Button, Card, EmptyState, layout, List, Notice, Page, Pending, Row, SearchField } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useLoaded } from "../../hooks/useLoaded";
 import { useWords } from "../../hooks/useWords";
@@ -66,7 +54,7 @@ export function SearchScreen(): ReactNode {
 
   function status(): ReactNode {
     if (!text.trim()) return <Suggestions onChoose={setText} />;
-    if (!spots) return problem ? <Failure problem={problem} retry={retry} /> : <Loading />;
+    if (!spots) return <Pending problem={problem} retry={retry} />;
     return (
       spots.length === 0 && (
         <EmptyState icon="search" title={t("map.search.none")} hint={t("map.search.noneHint")}>

@@ -28,8 +28,7 @@ export function TrackScreen({ route }: StaticScreenProps<{ id: string }>): React
         .remove(id)
         .then(() => videos.remove(id))
         .then(navigation.goBack);
-    const choices = [{ label: t("common.delete"), danger: true, act }];
-    ask.choice({ title: t("tracks.deleteQuestion", { name }), body: t("tracks.deleteHint"), choices });
+    ask.deletion({ title: t("tracks.deleteQuestion", { name }), body: t("tracks.deleteHint"), act });
   }
 
   const known = summary && (

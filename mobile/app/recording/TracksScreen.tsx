@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { stopwatch } from "@twotrack/core/recording/figures";
 import { type ReactNode, useCallback } from "react";
-import { Button, Card, EmptyState, Failure, List, Loading, Page, Row } from "../../components/ui";
+import { Button, Card, EmptyState, List, Page, Pending, Row } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useLoaded } from "../../hooks/useLoaded";
 import { useWatch } from "../../hooks/useWatch";
@@ -14,7 +14,6 @@ export function TracksScreen(): ReactNode {
   const { problem, retry } = useLoaded(useCallback(() => library.list(), [library]));
   const { tracks } = useWatch(library);
   const idle = useWatch(recorder, ({ status }) => status === "idle");
-  const unread = problem ? <Failure problem={problem} retry={retry} /> : <Loading />;
   return (
     <Page list title={t("tracks.title")} subtitle={t("tracks.subtitle")}>
       <List
@@ -38,7 +37,13 @@ export function TracksScreen(): ReactNode {
             onPress={() => navigation.navigate("Recording", undefined, { pop: true })}
           />
         }
-        empty={tracks ? <EmptyState icon="analytics" title={t("tracks.empty")} hint={t("tracks.emptyHint")} /> : unread}
+        empty={
+          tracks ? (
+            <EmptyState icon="analytics" title={t("tracks.empty")} hint={t("tracks.emptyHint")} />
+          ) : (
+            <Pending problem={problem} retry={retry} />
+          )
+        }
       />
     </Page>
   );

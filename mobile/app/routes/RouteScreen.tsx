@@ -10,7 +10,7 @@ import { PanelButton } from "../../components/map/Panel";
 import { CourseFigures, SpareChart } from "../../components/routes/CourseFigures";
 import { RouteActions } from "../../components/routes/RouteActions";
 import { routeScene } from "../../components/routes/routeScene";
-import { Button, Failure, layout, Loading, RoundButton } from "../../components/ui";
+import { Button, layout, Pending, RoundButton } from "../../components/ui";
 import { useOpenPlanner } from "../../hooks/useOpenPlanner";
 import { useRouteCheck } from "../../hooks/useRouteCheck";
 import { useSavedRoute } from "../../hooks/useSavedRoute";
@@ -47,7 +47,6 @@ export function RouteScreen({ route: { params } }: StaticScreenProps<{ id: strin
   const viewpoint = useViewpoint();
   const { value: route, problem, retry } = useSavedRoute(params.id);
   useEffect(() => route && viewpoint.fit(bboxOf(route.geometry)), [route, viewpoint]);
-  const unread = problem ? <Failure problem={problem} retry={retry} /> : <Loading />;
 
   return (
     <MapStage
@@ -65,7 +64,7 @@ export function RouteScreen({ route: { params } }: StaticScreenProps<{ id: strin
         </MapTitle>
       }
       sheet={{
-        summary: route ? <RouteSummary route={route} /> : unread,
+        summary: route ? <RouteSummary route={route} /> : <Pending problem={problem} retry={retry} />,
         details: route && (
           <>
             <SpareChart geometry={route.geometry} />

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from "react";
 import { NewRouteButtons } from "../../components/routes/NewRouteButtons";
 import { RouteCard } from "../../components/routes/RouteCard";
-import { Card, EmptyState, Failure, List, Loading, Page, Row, SearchField } from "../../components/ui";
+import { Card, EmptyState, List, Page, Pending, Row, SearchField } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useLoaded } from "../../hooks/useLoaded";
 import { useWatch } from "../../hooks/useWatch";
@@ -39,7 +39,7 @@ export function RoutesScreen(): ReactNode {
   const [unfoldedId, setUnfoldedId] = useState<string>();
 
   function nothing(): ReactElement {
-    if (!routes) return problem ? <Failure problem={problem} retry={retry} /> : <Loading />;
+    if (!routes) return <Pending problem={problem} retry={retry} />;
     if (routes.length > 0) return <EmptyState icon="search" title={t("route.noMatch")} hint={t("route.noMatchHint")} />;
     return <EmptyState icon="trail-sign" title={t("route.empty")} hint={t("route.emptyHint")} />;
   }

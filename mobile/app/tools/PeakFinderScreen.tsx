@@ -6,7 +6,7 @@ import { CameraPrompt } from "../../components/camera/CameraPrompt";
 import { LocationPrompt } from "../../components/map/LocationPrompt";
 import { OverCamera } from "../../components/peaks/OverCamera";
 import { PeakView } from "../../components/peaks/PeakView";
-import { Failure, Loading, Page } from "../../components/ui";
+import { Failure, Loading, onMeasured, Page } from "../../components/ui";
 import { Progress } from "../../components/ui/Progress";
 import { SOLID } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
@@ -32,16 +32,13 @@ function CameraStage(): ReactNode {
     return device.system.keepAwake();
   });
   return (
-    <View
-      style={styles.stage}
-      onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
-    >
+    <View style={styles.stage} onLayout={onMeasured(setSize)}>
       <device.camera.Viewfinder />
       {problem ? (
         <OverCamera>
           <Failure problem={problem} retry={retry} />
         </OverCamera>
-      ) : lookout && size?.width ? (
+      ) : lookout && size ? (
         <PeakView lookout={lookout} size={size} />
       ) : (
         <OverCamera>{placed ? <Working /> : <Loading label={t("map.waitingForGps")} />}</OverCamera>

@@ -6,7 +6,7 @@ import { MapStage } from "../../components/map/MapStage";
 import { MapTitle } from "../../components/map/MapTitle";
 import { SurveyFigures } from "../../components/survey/SurveyFigures";
 import { surveyScene } from "../../components/survey/surveyScene";
-import { Button, Failure, layout, Loading, RoundButton } from "../../components/ui";
+import { Button, layout, Pending, RoundButton } from "../../components/ui";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useLoaded } from "../../hooks/useLoaded";
@@ -24,10 +24,10 @@ function SurveyPanel({ survey }: { survey: ListedSurvey }): ReactNode {
   const askName = (): void =>
     ask.name({ title: t("survey.rename"), initial: name, act: (next) => surveys.rename(id, next) });
   function askDelete(): void {
-    const choices = [
-      { label: t("common.delete"), danger: true, act: () => surveys.remove(id).then(navigation.goBack) },
-    ];
-    ask.choice({ title: t("survey.deleteQuestion", { name }), choices });
+    ask.deletion({
+      title: t("survey.deleteQuestion", { name }),
+      act: () => surveys.remove(id).then(navigation.goBack),
+    });
   }
   return (
     <>
@@ -61,13 +61,12 @@ export function SurveyScreen({ route: { params } }: StaticScreenProps<{ id: stri
   const load = useCallback(() => surveys.get(params.id), [surveys, params.id]);
   const { value: survey, problem, retry } = useLoaded(load, useWatch(surveys).revision);
   useEffect(() => survey && viewpoint.fit(bboxOf(survey.polygon)), [survey, viewpoint]);
-  const waiting = problem ? <Failure problem={problem} retry={retry} /> : <Loading />;
   return (
     <MapStage
       {...useMemo(() => survey && surveyScene(survey.polygon), [survey])}
       viewpoint={viewpoint}
       top={<MapTitle title={survey?.name ?? t("survey.title")} subtitle={survey && format.date(survey.savedAt)} />}
-      sheet={{ summary: survey ? <SurveyPanel survey={survey} /> : waiting }}
+      sheet={{ summary: survey ? <SurveyPanel survey={survey} /> : <Pending problem={problem} retry={retry} /> }}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useCallback } from "react";
 import { SurveyFigures } from "../../components/survey/SurveyFigures";
-import { Button, Card, EmptyState, Failure, List, Loading, Page, Row } from "../../components/ui";
+import { Button, Card, EmptyState, List, Page, Pending, Row } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useLoaded } from "../../hooks/useLoaded";
 import { useWatch } from "../../hooks/useWatch";
@@ -14,7 +14,6 @@ export function SurveysScreen(): ReactNode {
   const begun = useWatch(surveyor, ({ points, walking }) => walking || points.length > 0);
   const load = useCallback(() => surveys.list(), [surveys]);
   const { value: listed, problem, retry } = useLoaded(load, useWatch(surveys).revision);
-  const waiting = problem ? <Failure problem={problem} retry={retry} /> : <Loading />;
   return (
     <Page list title={t("survey.title")} subtitle={t("survey.subtitle")}>
       <List
@@ -39,7 +38,13 @@ export function SurveysScreen(): ReactNode {
             onPress={() => navigation.navigate("NewSurvey")}
           />
         }
-        empty={listed ? <EmptyState icon="shapes" title={t("survey.empty")} hint={t("survey.emptyHint")} /> : waiting}
+        empty={
+          listed ? (
+            <EmptyState icon="shapes" title={t("survey.empty")} hint={t("survey.emptyHint")} />
+          ) : (
+            <Pending problem={problem} retry={retry} />
+          )
+        }
       />
     </Page>
   );

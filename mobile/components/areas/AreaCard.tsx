@@ -46,8 +46,11 @@ export function AreaCard({ area }: { area: StoredArea }): ReactNode {
     status === "ready" ? format.bytes(sizeBytes) : t("areas.progress", { done: progress * sizeBytes, size: sizeBytes });
 
   function askDelete(): void {
-    const choices = [{ label: t("common.delete"), danger: true, act: () => areas.remove(id) }];
-    ask.choice({ title: t("areas.deleteQuestion", { name }), body: t("areas.deleteHint"), choices });
+    ask.deletion({
+      title: t("areas.deleteQuestion", { name }),
+      body: t("areas.deleteHint"),
+      act: () => areas.remove(id),
+    });
   }
 
   return (

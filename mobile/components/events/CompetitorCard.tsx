@@ -41,8 +41,7 @@ export function CompetitorCard({ event, own }: Competing): ReactNode {
   const driving = useWatch(events.run, ({ run }) => run?.event.id === id);
 
   async function start(): Promise<void> {
-    if (locator.state.foreground !== "granted" || locator.state.background === "unasked")
-      await locator.ask("background");
+    await locator.askBeforeDriving();
     await events.run.start(id);
     navigation.navigate("EventDrive");
   }

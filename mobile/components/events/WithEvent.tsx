@@ -6,7 +6,7 @@ import { useFreshEvent } from "../../hooks/events/useFreshEvent";
 import { useWords } from "../../hooks/useWords";
 import type { Documents } from "../../services/events/documents";
 import type { HeldLedger, OwnEntry } from "../../services/events/shelf";
-import { Failure, Loading, Page } from "../ui";
+import { Page, Pending } from "../ui";
 
 interface HeldProps<Value> {
   id: string;
@@ -22,7 +22,11 @@ export function WithDocument<Value>({
   const { t } = useWords();
   const { value, problem, retry } = useDocument(documents, id);
   if (value) return children(value);
-  return <Page title={t("events.title")}>{problem ? <Failure problem={problem} retry={retry} /> : <Loading />}</Page>;
+  return (
+    <Page title={t("events.title")}>
+      <Pending problem={problem} retry={retry} />
+    </Page>
+  );
 }
 
 export function WithEvent(props: HeldProps<Event>): ReactNode {

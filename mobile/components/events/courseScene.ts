@@ -26,9 +26,7 @@ export function courseScene(
     outline: colorOf(checkpoint.id),
   }));
   return {
-    lines: pieceLines(
-      stages.filter(({ line }) => line.length > 1).map(({ line }) => ({ points: line, straight: false })),
-    ),
+    lines: pieceLines(stages.filter(({ line }) => line.length > 1).map(({ line }) => ({ points: line }))),
     polygons: [...zones.map(zoneShape), ...circles],
     markers: inCourseOrder(checkpoints).map(({ id, lat, lon, name }, index) => ({
       id,

@@ -6,7 +6,6 @@ import { SOLID } from "../../constants/theme";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import type { Cuts } from "../../hooks/useCuts";
-import { useSavedRoute } from "../../hooks/useSavedRoute";
 import { useShowSavedRoutes } from "../../hooks/useShowSavedRoutes";
 import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWords } from "../../hooks/useWords";
@@ -16,7 +15,7 @@ import type { SheetContent } from "../map/MapSheet";
 import { MapStage } from "../map/MapStage";
 import { MapTitle } from "../map/MapTitle";
 import { OFF_TRAIL } from "../routes/courseLines";
-import { Button, Failure, Loading, Page } from "../ui";
+import { Button } from "../ui";
 import { partLines } from "./chain";
 
 interface CutStageProps extends SheetContent {
@@ -82,18 +81,4 @@ export function CutStage({ title, route, cuts, badges, parts, save, summary, det
       }}
     />
   );
-}
-
-export function WithRoute({
-  id,
-  title,
-  show,
-}: {
-  id: string;
-  title: string;
-  show: (route: Route) => ReactNode;
-}): ReactNode {
-  const { value, problem, retry } = useSavedRoute(id);
-  if (value) return show(value);
-  return <Page title={title}>{problem ? <Failure problem={problem} retry={retry} /> : <Loading />}</Page>;
 }

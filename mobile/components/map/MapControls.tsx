@@ -36,14 +36,13 @@ function CompassButton({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
 }
 
 function LocateButton({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
-  const { locator, device } = useServices();
+  const { locator } = useServices();
   const { t } = useWords();
   const ask = useAsk();
   const following = useWatch(viewpoint, (state) => state.following);
   async function locate(): Promise<void> {
     if ((await locator.ask("foreground")) !== "granted") {
-      const choices = [{ label: t("common.openSettings"), act: () => device.system.openSettings() }];
-      return ask.choice({ title: t("map.locationRefused"), body: t("map.locationRefusedHint"), choices });
+      return ask.forSettings({ title: t("map.locationRefused"), body: t("map.locationRefusedHint") });
     }
     if (!locator.state.fix) toast(t("map.waitingForGps"), "info");
     viewpoint.follow();

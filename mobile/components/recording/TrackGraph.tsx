@@ -9,7 +9,7 @@ import type { Tone } from "../../constants/theme";
 import { useColors } from "../../contexts/ThemeContext";
 import { useLowWindow } from "../../hooks/useLowWindow";
 import { useWords } from "../../hooks/useWords";
-import { Icon, type IconName, Label } from "../ui";
+import { Icon, type IconName, Label, onMeasured } from "../ui";
 
 /** So that a flat trip does not look like mountains. */
 const LEAST_RANGE_M = 60;
@@ -99,7 +99,7 @@ export function TrackGraph({ samples, cursor, onCursor }: TrackGraphProps): Reac
         <View
           collapsable={false}
           style={[styles.graph, { height }]}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          onLayout={onMeasured((size) => setWidth(size.width))}
         >
           {width > 0 && <Curves samples={samples} width={width} height={height} />}
           <View style={[styles.cursor, { left: ((width - 2) * cursor) / last, backgroundColor: text }]} />

@@ -22,8 +22,11 @@ export function VideoPreview({ video }: { video: Video }): ReactNode {
   const height = clamp(useWindowDimensions().height - AROUND[low ? "beside" : "below"], 180, 580);
 
   function askRemove(): void {
-    const choices = [{ label: t("common.delete"), danger: true, act: () => videos.remove(video.trackId) }];
-    ask.choice({ title: t("video.removeQuestion"), body: t("video.removeHint"), choices });
+    ask.deletion({
+      title: t("video.removeQuestion"),
+      body: t("video.removeHint"),
+      act: () => videos.remove(video.trackId),
+    });
   }
 
   return (

@@ -7,7 +7,7 @@ import { LineChart } from "react-native-gifted-charts";
 import { LinearGradient, Stop } from "react-native-svg";
 import { useColors } from "../../contexts/ThemeContext";
 import { useWords } from "../../hooks/useWords";
-import { Label, layout } from "../ui";
+import { Label, layout, onMeasured } from "../ui";
 
 const SAMPLES = 90;
 /** So that a flat route does not look like mountains. */
@@ -61,7 +61,7 @@ export function HeightChart({ geometry, height = 64, bands }: HeightChartProps):
           {format.height(lowest)}
         </Label>
       </View>
-      <View style={layout.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View style={layout.fill} onLayout={onMeasured((size) => setWidth(size.width))}>
         {width > 0 && (
           <LineChart
             data={heights.map((metres) => ({ value: 4 + (96 * (metres - lowest)) / range }))}

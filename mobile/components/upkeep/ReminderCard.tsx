@@ -39,8 +39,7 @@ export function ReminderCard({ reminder, onEdit }: { reminder: Reminder; onEdit:
   }
 
   function askDelete(): void {
-    const choices = [{ label: t("common.delete"), danger: true, act: () => reminders.remove(reminder.id) }];
-    ask.choice({ title: t("reminders.deleteQuestion", { name }), choices });
+    ask.deletion({ title: t("reminders.deleteQuestion", { name }), act: () => reminders.remove(reminder.id) });
   }
 
   return (

@@ -7,18 +7,18 @@ import { usePermission } from "../../hooks/usePermission";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import type { ReminderDraft } from "../../services/upkeep/reminders";
-import { Button, EmptyState, FadeIn, Loading, Notice } from "../ui";
+import { Button, EmptyState, FadeIn, Loading, Notice, SettingsButton } from "../ui";
 import { OdometerCard } from "./OdometerCard";
 import { ReminderCard } from "./ReminderCard";
 import { ReminderDialog } from "./ReminderDialog";
 
 function NotificationsPrompt(): ReactNode {
-  const { notifications, system } = useServices().device;
+  const { notifications } = useServices().device;
   const { t } = useWords();
   if (usePermission(notifications, { ask: false }) !== "refused") return null;
   return (
     <Notice icon="notifications-off" tone="warning" text={t("reminders.refused")}>
-      <Button label={t("common.openSettings")} onPress={() => system.openSettings()} />
+      <SettingsButton />
     </Notice>
   );
 }

@@ -18,10 +18,10 @@ export function VehicleDetails({ vehicle }: { vehicle: Vehicle }): ReactNode {
 
   function askDelete(): void {
     const act = (): Promise<void> => garage.remove(id).then(navigation.goBack);
-    ask.choice({
+    ask.deletion({
       title: t("vehicles.deleteQuestion", { name }),
       body: t("vehicles.deleteHint"),
-      choices: [{ label: t("common.delete"), danger: true, act }],
+      act,
     });
   }
 

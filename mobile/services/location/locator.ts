@@ -70,6 +70,11 @@ export class Locator extends Observable<LocatorState> {
     return answer;
   }
 
+  /** Whoever has refused the background is not asked again at each start. */
+  async askBeforeDriving(): Promise<void> {
+    if (this.state.foreground !== "granted" || this.state.background === "unasked") await this.ask("background");
+  }
+
   private async take(fixes: RawFix[]): Promise<void> {
     for (const raw of fixes) {
       const { state, passed } = filterFix(this.filter, raw);

@@ -1,3 +1,4 @@
+import type { NoGoZone } from "@twotrack/core/contract/event";
 import type { ReactNode } from "react";
 import { useAsk } from "../../../contexts/AskContext";
 import { useServices } from "../../../contexts/ServicesContext";
@@ -17,30 +18,25 @@ export function PartDialog({ editor: { id, plan, opened, open, draw } }: { edito
   const onClose = (): void => open(null);
   function askDelete(): void {
     onClose();
-    const choices = [{ label: t("common.delete"), danger: true, act: () => drafts.remove(id, kind, part.id) }];
-    ask.choice({ title: t("events.editor.deleteQuestion", { name: part.name }), choices });
+    ask.deletion({
+      title: t("events.editor.deleteQuestion", { name: part.name }),
+      act: () => drafts.remove(id, kind, part.id),
+    });
+  }
+  function reshape(zone: NoGoZone): void {
+    draw(zone);
+    onClose();
   }
   const dialog = {
     title: t(`events.editor.${kind}.one`),
     onClose,
     save: (changed: OpenPart["part"]) => drafts.put(id, kind, [changed]).then(() => draw(null)),
     below: plan[kind].some((other) => other === part) && (
-      <>
-        {kind === "zones" && (
-          <Button
-            kind="quiet"
-            label={t("events.editor.zones.reshape")}
-            onPress={() => {
-              draw(part);
-              onClose();
-            }}
-          />
-        )}
-        <Button kind="quiet" icon="trash-outline" label={t("common.delete")} onPress={askDelete} />
-      </>
+      <Button kind="quiet" icon="trash-outline" label={t("common.delete")} onPress={askDelete} />
     ),
   };
   if (kind === "checkpoints") return <CheckpointForm {...dialog} part={part} />;
   if (kind === "stages") return <StageForm {...dialog} part={part} plan={plan} />;
+  if (kind === "zones") return <PenaltyForm {...dialog} part={part} reshape={reshape} />;
   return kind === "categories" ? <CategoryForm {...dialog} part={part} /> : <PenaltyForm {...dialog} part={part} />;
 }
