@@ -96,4 +96,3 @@ export const emergencyNumberSchema = z.object({
 export const handOverSchema = z.object({ memberId: z.uuid() });
 
 export const convoyRouteSchema = routeCourseSchema.extend({ name: titleSchema });
-export type ConvoyRoute = z.infer<typeof convoyRouteSchema>;

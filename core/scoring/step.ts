@@ -19,7 +19,6 @@ const stageClockSchema = z.object({
   begun: z.boolean(),
   broken: z.boolean(),
 });
-export type StageClock = z.infer<typeof stageClockSchema>;
 
 export const scoringStateSchema = z.object({
   last: tracePointSchema.nullable(),

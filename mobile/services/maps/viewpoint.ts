@@ -99,11 +99,6 @@ export class Viewpoint extends Observable<ViewpointState> {
     else this.aim({ heading: 0 });
   }
 
-  goTo(center: LatLon, zoom: number = Math.max(this.state.view.zoom, 14)): void {
-    this.letGo();
-    this.aim({ center, zoom });
-  }
-
   fit(bbox: Bbox): void {
     this.letGo();
     this.fitted = bbox;
