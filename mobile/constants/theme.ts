@@ -81,4 +81,7 @@ export const TYPE = {
 } satisfies Record<string, TextStyle>;
 
 /** How far each kind follows the phone's text size. As in the system's own apps, what is large already grows less. */
-export const TEXT_GROWTH = { figure: 1.2, title: 1.4, heading: 1.6, strong: 1.8, body: 2, small: 2, tiny: 1.2 };
+export const TEXT_GROWTH = {
+  full: { figure: 1, title: 1.4, heading: 1.6, strong: 1.8, body: 2, small: 2, tiny: 1.2 },
+  modest: { figure: 1, title: 1.1, heading: 1.15, strong: 1.2, body: 1.3, small: 1.3, tiny: 1.2 },
+};

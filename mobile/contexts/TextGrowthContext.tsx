@@ -1,19 +1,19 @@
 import { createContext, type ReactNode, use } from "react";
 import { useWindowDimensions } from "react-native";
+import { TEXT_GROWTH } from "../constants/theme";
 
-const MODEST_GROWTH = 1.3;
-const MostGrowth = createContext(Infinity);
+const Growth = createContext(TEXT_GROWTH.full);
 
-/** For what can't scroll out of the way, as on a map or in a header: its text grows by a third at most. */
+/** For what can't scroll out of the way, as on a map or in a header. */
 export function ModestText({ children }: { children: ReactNode }): ReactNode {
-  return <MostGrowth value={MODEST_GROWTH}>{children}</MostGrowth>;
+  return <Growth value={TEXT_GROWTH.modest}>{children}</Growth>;
 }
 
-export function useMostGrowth(): number {
-  return use(MostGrowth);
+export function useTextGrowth(): typeof TEXT_GROWTH.full {
+  return use(Growth);
 }
 
 /** Whether text is so large here that it needs the whole width. */
 export function useLargeText(): boolean {
-  return Math.min(useWindowDimensions().fontScale, useMostGrowth()) > MODEST_GROWTH;
+  return Math.min(useWindowDimensions().fontScale, useTextGrowth().body) > TEXT_GROWTH.modest.body;
 }

@@ -1,4 +1,6 @@
+import { clamp } from "@twotrack/core/geo/point";
 import { useWindowDimensions } from "react-native";
+import { TEXT_GROWTH } from "../constants/theme";
 
 const LOW_WINDOW = 600;
 const SHORT_WINDOW = 720;
@@ -8,7 +10,8 @@ export function useLowWindow(): boolean {
   return useWindowDimensions().height < LOW_WINDOW;
 }
 
-/** Whether a tall panel would leave too little of the map, as it also would on a small phone held upright. */
+/** Whether a tall panel would leave too little of the map, as it also would on a small phone or with large text. */
 export function useShortWindow(): boolean {
-  return useWindowDimensions().height < SHORT_WINDOW;
+  const { height, fontScale } = useWindowDimensions();
+  return height < SHORT_WINDOW * clamp(fontScale, 1, TEXT_GROWTH.modest.body);
 }

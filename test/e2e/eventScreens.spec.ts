@@ -73,7 +73,7 @@ tour("laying out an event", async ({ app, server, words: { events, common, gpx }
   }
   await app.tab(editor.categories.tab);
   await look("editor-categories");
-  if ((await app.button(editor.list).getAttribute("aria-expanded")) !== "true") await app.tap(editor.list);
+  if (await page.getByRole("button", { name: editor.list, expanded: false }).count()) await app.tap(editor.list);
   await app.tap(editor.firstCategory);
   await app.tap(common.delete);
   await expect(app.text(editor.deleteQuestion.replace("{{name}}", editor.firstCategory))).toBeVisible();

@@ -1,4 +1,5 @@
 import { CommonActions, StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { Problem } from "@twotrack/core/contract/error";
 import { eventCodeSchema, type EventInvitation } from "@twotrack/core/contract/event";
 import { eventCodeIn } from "@twotrack/core/scoring/links";
 import { type ReactNode, useCallback, useState } from "react";
@@ -17,7 +18,15 @@ import { useLoaded } from "../../hooks/useLoaded";
 import { useWords } from "../../hooks/useWords";
 import { eventTimes } from "../../services/events/phrases";
 
-function CodeCard({ initial, onCode }: { initial: string; onCode: (code: string) => void }): ReactNode {
+function CodeCard({
+  initial,
+  problem,
+  onCode,
+}: {
+  initial: string;
+  problem?: Problem;
+  onCode: (code: string) => void;
+}): ReactNode {
   const { t } = useWords();
   const [scanning, setScanning] = useState(false);
   const form = useForm({
@@ -38,6 +47,7 @@ function CodeCard({ initial, onCode }: { initial: string; onCode: (code: string)
   const typing = (
     <>
       {form.fields.code}
+      {problem && <Failure problem={problem} />}
       <Button label={t("events.join.find")} onPress={() => take(form.values()?.code)} />
     </>
   );
@@ -118,9 +128,8 @@ export function EventJoinScreen({ route: { params } }: StaticScreenProps<{ code?
       {code && invitation ? (
         <RegistrationCard code={code} invitation={invitation} />
       ) : (
-        <CodeCard initial={code ?? ""} onCode={look} />
+        <CodeCard initial={code ?? ""} problem={problem} onCode={look} />
       )}
-      {problem && <Failure problem={problem} />}
       {code && !invitation && !problem ? <Loading /> : null}
     </Page>
   );

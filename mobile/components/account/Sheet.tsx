@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PAGE_WIDTH, RADIUS, SCRIM } from "../../constants/theme";
+import { ModestText } from "../../contexts/TextGrowthContext";
 import { useColors } from "../../contexts/ThemeContext";
 import { useLowWindow } from "../../hooks/useLowWindow";
 import { useWords } from "../../hooks/useWords";
@@ -38,10 +39,12 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
         >
           <Gradient style={[layout.row, padded]}>
             <View style={layout.fill}>
-              <Label kind="title" tone="white" role="heading">
-                {title}
-              </Label>
-              <Label tone="white">{subtitle}</Label>
+              <ModestText>
+                <Label kind="title" tone="white" role="heading">
+                  {title}
+                </Label>
+                <Label tone="white">{subtitle}</Label>
+              </ModestText>
             </View>
             <RoundButton kind="glass" icon="close" label={t("common.close")} onPress={onClose} />
           </Gradient>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { RADIUS, SOLID, TOUCH } from "../../constants/theme";
+import { SOLID, TOUCH } from "../../constants/theme";
 import { useColors } from "../../contexts/ThemeContext";
 import { useWords } from "../../hooks/useWords";
 import { Label, layout, Touchable } from "../ui";
@@ -53,7 +53,8 @@ const styles = StyleSheet.create({
     maxWidth: 280,
     justifyContent: "center",
     paddingHorizontal: 18,
-    borderRadius: RADIUS.pill,
+    paddingVertical: 4,
+    borderRadius: TOUCH.thumb / 2,
   },
   bleed: { marginHorizontal: -16 },
   row: { paddingHorizontal: 16 },

@@ -29,8 +29,8 @@ export function TickList({ hint, rows, actions }: TickListProps): ReactNode {
             <Label tone="muted">{hint}</Label>
             {actions([...ticked])}
           </Card>
-          <View style={layout.row}>
-            <Label kind="strong" style={layout.fill}>
+          <View style={[layout.row, layout.wrap]}>
+            <Label kind="strong" style={layout.grow}>
               {t("gpx.ticked", { ticked: ticked.size, all: rows.length })}
             </Label>
             <Button

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { POI_KINDS } from "@twotrack/core/contract/mapLayers";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SOLID, TOUCH } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { useColors } from "../../contexts/ThemeContext";
@@ -31,13 +31,14 @@ function Toggle({
   onPress: () => unknown;
 }): ReactNode {
   const { inset } = useColors();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={on}
       onPress={onPress}
-      style={[styles.toggle, { backgroundColor: on ? SOLID.blue : inset }]}
+      style={[styles.toggle, { minWidth: fontScale > 1 ? "40%" : "20%", backgroundColor: on ? SOLID.blue : inset }]}
     >
       <Icon name={icon} tone={on ? "white" : "muted"} />
       <Label kind="small" tone={on ? "white" : "muted"} centred style={styles.label}>
@@ -96,7 +97,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   toggle: {
     flexGrow: 1,
-    minWidth: "22%",
     minHeight: TOUCH.glove,
     alignItems: "center",
     justifyContent: "center",

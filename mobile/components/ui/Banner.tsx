@@ -1,7 +1,7 @@
 import { MotiView } from "moti";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { RADIUS, SHADOW, SOLID, TOUCH } from "../../constants/theme";
+import { RADIUS, SHADOW, SOLID, TEXT_GROWTH, TOUCH } from "../../constants/theme";
 import { Icon, type IconName } from "./Icon";
 import { Label } from "./Label";
 import { layout } from "./layout";
@@ -21,7 +21,7 @@ export function Banner({ icon, text, color = SOLID.slate, onPress }: BannerProps
   const content = (
     <>
       <Icon name={icon} size={18} tone="white" />
-      <Label kind="strong" tone="white" style={layout.shrink}>
+      <Label kind="strong" tone="white" maxFontSizeMultiplier={TEXT_GROWTH.modest.strong} style={layout.shrink}>
         {text}
       </Label>
     </>

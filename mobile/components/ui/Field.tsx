@@ -7,7 +7,7 @@ import { Label } from "./Label";
 /** What every text input has. On its side, Android would otherwise hide the form behind an editor of its own. */
 export const TYPING = {
   disableFullscreenUI: true,
-  maxFontSizeMultiplier: TEXT_GROWTH.heading,
+  maxFontSizeMultiplier: TEXT_GROWTH.full.heading,
 } satisfies TextInputProps;
 
 interface FieldProps extends TextInputProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
-import { TEXT_GROWTH, type Tone, TYPE, WHITE } from "../../constants/theme";
-import { useMostGrowth } from "../../contexts/TextGrowthContext";
+import { type Tone, TYPE, WHITE } from "../../constants/theme";
+import { useTextGrowth } from "../../contexts/TextGrowthContext";
 import { useColors } from "../../contexts/ThemeContext";
 
 interface LabelProps extends TextProps {
@@ -15,7 +15,7 @@ export function Label({ kind = "body", tone = "text", centred, style, ...text }:
   const color = tone === "white" ? WHITE : colors[tone];
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(TEXT_GROWTH[kind], useMostGrowth())}
+      maxFontSizeMultiplier={useTextGrowth()[kind]}
       {...text}
       style={[TYPE[kind], { color }, centred && { textAlign: "center" }, style]}
     />

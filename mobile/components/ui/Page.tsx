@@ -62,7 +62,7 @@ export function Page({ title, subtitle, actions, list, children }: PageProps): R
                 {title}
               </Label>
               {subtitle ? (
-                <Label kind="small" tone="white">
+                <Label kind="small" tone="white" numberOfLines={2}>
                   {subtitle}
                 </Label>
               ) : null}
@@ -77,7 +77,11 @@ export function Page({ title, subtitle, actions, list, children }: PageProps): R
         {list ? (
           <View style={[layout.fill, styles.column]}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.content]}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.content]}
+          >
             {children}
           </ScrollView>
         )}

@@ -24,7 +24,7 @@ export function Row({ icon, tone, title, description, onPress, children, button 
   const content = (
     <>
       {!large && <IconBadge name={icon} tone={tone} />}
-      <View style={layout.fill}>
+      <View style={[layout.fill, large && { paddingVertical: 6 }]}>
         {large && <Icon name={icon} tone={tone ?? "primary"} size={28} />}
         <Label kind="strong" numberOfLines={large ? 4 : 2}>
           {title}

@@ -69,6 +69,6 @@ export function SettingsButton({ large }: { large?: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  empty: { alignItems: "center", gap: 12, paddingHorizontal: 28 },
+  empty: { alignItems: "center", gap: 12, paddingHorizontal: 20 },
   loading: { justifyContent: "center", minHeight: 59 },
 });

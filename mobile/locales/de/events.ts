@@ -116,7 +116,7 @@ export const events: typeof en.events = {
     },
     stages: {
       tab: "Etappen",
-      one: "Gleichmäßigkeitsetappe",
+      one: "Gleichmäßigkeits\u00ADetappe",
       hint: "Zwischen zwei Checkpoints gilt ein vorgegebener Schnitt.",
       numbered: "Etappe {{number}}",
       noLine: "Noch keine Linie",

@@ -28,13 +28,13 @@ const RAW = new RegExp(
 );
 
 /** Saves the screenshot, and fails softly on what axe finds serious, on raw keys and on layout faults, also under a keyboard. */
-export async function inspect(app: App, name: string) {
+export async function inspect(app: App, name: string, largeText = false) {
   const { page } = app;
   // Cards fade and slide in, so a fault counts only if it stays.
   await page.waitForTimeout(500);
   await expect
     .configure({ soft: true })
-    .poll(() => page.evaluate(layoutFaults), { message: `${name}: layout`, timeout: 3000 })
+    .poll(() => page.evaluate(layoutFaults, largeText ? 16 : 30), { message: `${name}: layout`, timeout: 3000 })
     .toEqual([]);
   await app.shot(name);
   expect.soft((await page.locator("body").ariaSnapshot()).match(RAW), `${name}: raw words`).toBeNull();
@@ -61,6 +61,7 @@ interface Tour {
   server: Awaited<ReturnType<typeof launchServer>>;
   anotherPhone: () => Promise<App>;
   words: typeof en;
+  largeText: boolean;
   look: (screen: string) => Promise<void>;
 }
 
@@ -68,16 +69,24 @@ interface Tour {
 export function tour(title: string, walk: (tour: Tour) => Promise<void>, usual: (keyof typeof LOOKS)[] = ["small"]) {
   for (const name of process.env.SHOTS_DIR ? Object.keys(LOOKS) : usual) {
     const { words, ...use } = LOOKS[name];
+    const largeText = name === "large";
     test.describe(() => {
       test.use(use);
       test.beforeEach(async ({ page }) => {
-        if (name === "large") await setTextScale(page, LARGE_TEXT);
+        if (largeText) await setTextScale(page, LARGE_TEXT);
         const session = await page.context().newCDPSession(page);
         if (name in SYSTEM_BARS)
           await session.send("Emulation.setSafeAreaInsetsOverride", { insets: SYSTEM_BARS[name] });
       });
       test(`${title} @${name}`, ({ app, server, anotherPhone }) =>
-        walk({ app, server, anotherPhone, words, look: (screen) => inspect(app, `${name}-${screen}`) }));
+        walk({
+          app,
+          server,
+          anotherPhone,
+          words,
+          largeText,
+          look: (screen) => inspect(app, `${name}-${screen}`, largeText),
+        }));
     });
   }
 }

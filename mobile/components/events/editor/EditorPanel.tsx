@@ -1,6 +1,6 @@
 import type { NoGoZone } from "@twotrack/core/contract/event";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RADIUS, SOLID, TOUCH } from "../../../constants/theme";
 import { useColors } from "../../../contexts/ThemeContext";
 import type { EventEditor } from "../../../hooks/events/useEventEditor";
@@ -14,6 +14,7 @@ import { PublishButton } from "./PublishButton";
 
 function EditorTabs({ editor: { tab, setTab, plan } }: { editor: EventEditor }): ReactNode {
   const { t } = useWords();
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="tablist" style={[styles.tabs, { backgroundColor: useColors().inset }]}>
       {(Object.keys(PART_ICONS) as PartKind[]).map((kind) => {
@@ -26,7 +27,7 @@ function EditorTabs({ editor: { tab, setTab, plan } }: { editor: EventEditor }):
             aria-label={title}
             aria-selected={kind === tab}
             onPress={() => setTab(kind)}
-            style={[styles.tab, kind === tab && styles.chosen]}
+            style={[styles.tab, fontScale > 1.1 && styles.third, kind === tab && styles.chosen]}
           >
             <View style={styles.count}>
               <Icon name={PART_ICONS[kind]} size={18} tone={tone} />
@@ -100,6 +101,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: RADIUS.field,
   },
+  third: { minWidth: "30%" },
   buttons: { gap: 6 },
   chosen: { backgroundColor: SOLID.blue },
   count: { flexDirection: "row", alignItems: "center", gap: 4 },
