@@ -75,11 +75,11 @@ async function samplesOf({ points, alongM }: MeasuredLine, pace: Pace): Promise<
   return samples;
 }
 
-/** How far the line has lately strayed from its nearest trail. */
-function noiseAfter(noiseM: number, places: TrailPlace[]): number {
+/** How far the line has lately strayed from its nearest trail. The first assumption counts as one sample. */
+function noiseAfter(noiseM: number, places: TrailPlace[], samplesBefore: number): number {
   let nearestM = REACH_M;
   for (const { offM } of places) if (offM < nearestM) nearestM = offM;
-  return noiseM + (nearestM - noiseM) / NOISE_SAMPLES;
+  return noiseM + (nearestM - noiseM) / Math.min(samplesBefore + 2, NOISE_SAMPLES);
 }
 
 /** The likeliest first. */
@@ -208,9 +208,9 @@ export async function matchLine(
   for (let first = 0; first < samples.length; first += SAMPLES_PER_WINDOW) {
     const end = first + SAMPLES_PER_WINDOW;
     await nearby.moveTo(samples.slice(Math.max(first - 1, 0), end).map(({ place }) => place));
-    for (const sample of samples.slice(first, end)) {
+    for (const [i, sample] of samples.slice(first, end).entries()) {
       const places = nearby.around(sample.place);
-      noiseM = noiseAfter(noiseM, places);
+      noiseM = noiseAfter(noiseM, places, first + i);
       const next = guessesAt(sample, places, guesses, hops, noiseM);
       if (next.length === 0 && guesses.length > 0) ends.push(guesses[0]);
       guesses = next;
