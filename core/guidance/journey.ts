@@ -101,10 +101,12 @@ export function remainingSeconds(guidance: Guidance): number {
 
 /** What is left to drive, with heights: the line's own, or else the map's as far as they have been looked up. */
 export function reliefAhead(guidance: Guidance): LinePoint[] {
-  return drivesLeft(guidance).flatMap(({ line, outlook, state: { progress } }) => {
+  const reliefs = drivesLeft(guidance).map(({ line, outlook, state: { progress } }) => {
     const own = line.slice(progress.alongM, line.lengthM);
     if (!outlook || own.some(({ ele }) => ele !== own[0].ele)) return own;
     const share = (progress.alongM - outlook.fromM) / (outlook.toM - outlook.fromM);
     return outlook.relief.slice(Math.max(Math.floor(share * (outlook.relief.length - 1)), 0));
   });
+  // `flatMap` would copy a long line point by point.
+  return reliefs.reduce((whole, relief) => whole.concat(relief));
 }

@@ -18,7 +18,7 @@ const UNKNOWN = "—";
 
 const ClimbChart = memo(HeightChart);
 
-/** It takes a pass over the whole line, so it is not worked out for every fix. */
+/** It takes a pass over the whole line, so it is not worked out for every fix, nor while the panel is closed. */
 function useClimbAhead(guidance: Guidance): { relief: LinePoint[]; ascentM: number | null } {
   const key = `${Math.round(remainingM(guidance) / CLIMB_EVERY_M)} ${guidance.outlook?.toM}`;
   function measured(): { key: string; relief: LinePoint[]; ascentM: number | null } {
@@ -26,7 +26,7 @@ function useClimbAhead(guidance: Guidance): { relief: LinePoint[]; ascentM: numb
     return { key, relief, ascentM: relief.some(({ ele }) => ele !== undefined) ? climbOf(relief).ascentM : null };
   }
   const [climb, setClimb] = useState(measured);
-  if (climb.key !== key) setClimb(measured());
+  if (usePanel().isOpen && climb.key !== key) setClimb(measured());
   return climb;
 }
 
