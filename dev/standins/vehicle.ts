@@ -25,13 +25,13 @@ export class SimulatedVehicle {
     private readonly receiver: SimulatedReceiver,
   ) {}
 
-  /** Takes the three seconds in which the app's filter comes to believe a jump. */
-  place(place: LinePoint): Promise<void> {
+  /** It takes the app's filter three seconds to believe a jump. */
+  place(place: LinePoint, seconds: number = 3): Promise<void> {
     this.line = new MeasuredLine([place]);
     this.driving.set(false);
     this.strayM.set((this.aside.metres = 0));
     this.position.set(place);
-    return this.pass(3);
+    return this.pass(seconds);
   }
 
   /** Goes on from the given distance along the line. */

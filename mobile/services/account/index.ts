@@ -20,6 +20,6 @@ export async function createAccountServices(given: BaseServices): Promise<Accoun
   const purchases: Purchases = new Purchases(account, given.device.billing, upkeep.run);
   account.store.subscribe(({ token }, before) => token !== before.token && upkeep.run());
   given.words.store.subscribe(upkeep.run);
-  upkeep.run();
+  given.schedule.afterLaunch(upkeep.run);
   return { account, purchases, outbox: new Outbox(given, account) };
 }

@@ -1,6 +1,8 @@
 import type { Clock, Stop } from "../../device/types/system";
 import type { Faults } from "./faults";
 
+const AFTER_LAUNCH_MS = 2000;
+
 interface Appointment {
   setAt: number;
   dueAt: number;
@@ -30,6 +32,11 @@ export class Schedule {
     const stopTimer = this.clock.after(ms, () => void run());
     this.appointments.add(appointment);
     return cancel;
+  }
+
+  /** For a service's first round of work, which is not to compete with the first screen. */
+  afterLaunch(task: () => unknown): void {
+    this.after(AFTER_LAUNCH_MS, task);
   }
 
   /** A clock that was set back makes everything due, rather than late by that much. */

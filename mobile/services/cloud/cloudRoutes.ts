@@ -11,8 +11,6 @@ import { type CloudNeeds, Exchange, isInCloudOf } from "./exchange";
 import { type LinkKey, Links, nameOf, seenVersions } from "./links";
 
 const KIND = "cloudRoute";
-/** It reads every route, so it leaves the start of the app to the first screen. */
-const FIRST_LOOK_MS = 2000;
 const WATCH_EVERY_MS = 15_000;
 
 /** A deleted route has no `updatedAt`. */
@@ -43,7 +41,7 @@ export class CloudRoutes extends Observable<{ revision: number }> {
       if (deletedId && deletedId !== before.deletedId) this.release(deletedId).catch(faults.report);
       if (token !== before.token || user?.premiumUntil !== before.user?.premiumUntil) this.catchUp();
     });
-    given.schedule.after(FIRST_LOOK_MS, () => this.catchUp());
+    given.schedule.afterLaunch(() => this.catchUp());
   }
 
   stateOf({ id, ownerId, cloud, updatedAt }: RouteSummary): SyncState {

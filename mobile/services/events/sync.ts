@@ -18,8 +18,6 @@ import type { EventDesk } from "./desk";
 import type { OwnEntries } from "./entries";
 import { eventPath, type ListedEvent } from "./shelf";
 
-/** A refresh reads the list of all events, which is not to compete with the first screen. */
-const AFTER_LAUNCH_MS = 2000;
 const SYNC_EVERY_MS = 60_000;
 /** The ledger of a large field is megabytes. With the screen off it is only kept for when the signal goes. */
 const UNSEEN_LEDGER_EVERY_MS = 10 * 60_000;
@@ -46,7 +44,7 @@ export class EventSync {
         ({ sheets }, before) => Object.keys(sheets).length !== Object.keys(before.sheets).length && run(),
       ),
     );
-    given.schedule.after(AFTER_LAUNCH_MS, run);
+    given.schedule.afterLaunch(run);
   }
 
   /** Events that are long over are left alone, but for the one named. */

@@ -14,7 +14,6 @@ import { expectedPhotoBytes } from "./photoShelf";
 import { sizeOf } from "./shelf";
 
 const AREA = { name: "area", schema: storedAreaSchema };
-const AFTER_LAUNCH_MS = 2000;
 /** No cell of an area lies further outside its box. */
 const OVERHANG_M = 50_000;
 /** A country comes in thousands of pieces, which are not each worth a render. */
@@ -53,7 +52,7 @@ export class Areas extends Observable<AreasState> {
     const due = new Promise<void>((resolve) => (this.openNow = resolve));
     this.opened = this.turns(() => due.then(() => this.loadManifests()));
     link.store.subscribe(({ waitsFor }) => (waitsFor === "wifi" ? this.running?.abort.abort() : this.work()));
-    if (stored.length > 0 && base.device.onScreen.current()) base.schedule.after(AFTER_LAUNCH_MS, () => this.work());
+    if (stored.length > 0 && base.device.onScreen.current()) base.schedule.afterLaunch(() => this.work());
     else this.work();
   }
 

@@ -6,6 +6,7 @@ import { type Tile, tileKey } from "@twotrack/core/geo/tiles";
 import type { BaseServices } from "../base";
 import { Observable } from "../base/observable";
 import { paceOn } from "../base/pacing";
+import { launchFolder } from "./launchFolder";
 import type { Satellite } from "./satellite";
 
 export const DEEPEST_TILE_ZOOM = 17;
@@ -31,17 +32,17 @@ export class TileFolder extends Observable<{ folder: string; pixels: number; rev
   /** Paths that have been seen to since the wishes or the maps last changed. */
   private seenTo = new Set<string>();
   private readonly folders = new Map<string, string>();
-  private readonly emptied: Promise<void>;
+  private readonly root: string;
   private styled?: Styled;
   private working?: Promise<void>;
 
   constructor(
-    private readonly base: Pick<BaseServices, "device" | "faults" | "records">,
+    private readonly base: Pick<BaseServices, "device" | "faults" | "records" | "schedule">,
     private readonly reader: MapReader,
     private readonly satellite: Satellite,
   ) {
     super({ folder: `${ROOT}/none`, pixels: 2 * TILE_POINTS, revision: 0 });
-    this.emptied = base.device.files.remove(ROOT).catch(base.faults.report);
+    this.root = launchFolder(base, ROOT);
   }
 
   /** Undefined until the tile is painted. */
@@ -56,7 +57,7 @@ export class TileFolder extends Observable<{ folder: string; pixels: number; rev
     const pixels = TILE_POINTS * (pixelRatio > 2 ? 3 : 2);
     const key = JSON.stringify([options, pixels]);
     if (key === this.styled?.key) return;
-    const folder = this.folders.get(key) ?? `${ROOT}/${this.base.device.crypto.uuid()}`;
+    const folder = this.folders.get(key) ?? `${this.root}/${this.base.device.crypto.uuid()}`;
     this.folders.set(key, folder);
     const painter = new Painter(this.reader, this.base.device.canvas, options);
     this.styled = { key, folder, painter, pixels, photographic: options.layers?.base === "satellite" };
@@ -74,7 +75,7 @@ export class TileFolder extends Observable<{ folder: string; pixels: number; rev
   /** Paints every wanted tile that is missing or whose data has changed. */
   review(): Promise<void> {
     this.seenTo = new Set();
-    return (this.working ??= this.work());
+    return (this.working ??= Promise.resolve().then(() => this.work()));
   }
 
   private next({ folder }: Styled): Tile | undefined {
@@ -83,7 +84,6 @@ export class TileFolder extends Observable<{ folder: string; pixels: number; rev
   }
 
   private async work(): Promise<void> {
-    await this.emptied;
     let shownAt = 0;
     let unshown = false;
     for (;;) {
