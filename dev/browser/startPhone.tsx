@@ -11,7 +11,7 @@ import { Switch } from "../standins/switch";
 import { createBrowserCanvas } from "./device/canvas";
 import { desktop } from "./device/desktop";
 import { openDisk } from "./device/disk";
-import { flatMapOn } from "./device/FlatMap";
+import { flatMapOn } from "./device/map/FlatMap";
 import { browserSpeaker } from "./device/speaker";
 import { videoPlayerOn } from "./device/VideoPlayer";
 import { browserRecorder, browserVoicePlayer } from "./device/voice";
@@ -87,7 +87,8 @@ export async function startPhone(): Promise<void> {
 
   // As on a phone, where the screens that are not in front are detached.
   enableScreens();
-  // Up to here the browser has played the phone. From here on it is the app that starts.
+  // Up to here the browser has played the phone. The app starts in a task of its own.
+  await clock.breathe();
   performance.mark("launch");
   const { App, services, navigation } = launch(phone.device);
   registerRootComponent(App);
@@ -112,7 +113,8 @@ export async function startPhone(): Promise<void> {
     pace: new Switch(1),
   };
   const position = vehicle.position.current() ?? samples?.start;
-  if (position) await vehicle.place(position);
+  // With no time passing, or the work that the app puts off until after its launch would fall due at once.
+  if (position) await vehicle.place(position, 0);
   keepTime(simulator);
   if (!query.has("bare")) await startDemo(simulator, isNew).catch(simulator.services.faults.report);
   window.simulator = window.parent.simulator = simulator;

@@ -4,13 +4,14 @@ import { MAP_FONT_ASSETS } from "@twotrack/mobile/constants/mapFonts";
 import { fromBase64 } from "@exodus/bytes/base64.js";
 import { Asset } from "expo-asset";
 
-function contextOf(width: number, height: number): CanvasRenderingContext2D {
-  const canvas = Object.assign(document.createElement("canvas"), { width, height });
-  return canvas.getContext("2d", { willReadFrequently: true }) as CanvasRenderingContext2D;
+function newContext(): CanvasRenderingContext2D {
+  return document.createElement("canvas").getContext("2d", { willReadFrequently: true }) as CanvasRenderingContext2D;
 }
 
 export function createBrowserCanvas(): Canvas {
-  const ruler = contextOf(1, 1);
+  const ruler = newContext();
+  // The browser frees dropped canvases in one pause, and a convoy's markers would leave it hundreds.
+  const spare: CanvasRenderingContext2D[] = [];
   const fontsLoaded = Promise.all(
     Object.entries(MAP_FONT_ASSETS).map(async ([face, asset]) => {
       document.fonts.add(
@@ -21,10 +22,14 @@ export function createBrowserCanvas(): Canvas {
   return {
     async surface(width, height) {
       await fontsLoaded;
-      const context = contextOf(width, height);
-      // `toBlob` waits for the page to be idle, which a moving map never is.
-      const encode = async (format: string): Promise<Uint8Array> =>
-        fromBase64(context.canvas.toDataURL(`image/${format}`, JPEG_QUALITY).split(",")[1]);
+      const context = spare.pop() ?? newContext();
+      Object.assign(context.canvas, { width, height });
+      async function encode(format: string): Promise<Uint8Array> {
+        // `toBlob` waits for the page to be idle, which a moving map never is.
+        const url = context.canvas.toDataURL(`image/${format}`, JPEG_QUALITY);
+        spare.push(context);
+        return fromBase64(url.split(",")[1]);
+      }
       return surfaceOn(context, (data) => new Path2D(data), encode);
     },
     picture: (encoded) => createImageBitmap(new Blob([new Uint8Array(encoded)])),

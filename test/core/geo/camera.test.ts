@@ -1,4 +1,4 @@
-import { placeAtOffset, tilesInView } from "@twotrack/core/geo/camera";
+import { offsetOf, placeAtOffset, tilesInView } from "@twotrack/core/geo/camera";
 import { tileAt } from "@twotrack/core/geo/tiles";
 import fc from "fast-check";
 import { expect, test } from "vitest";
@@ -19,4 +19,12 @@ test("every point of a turned view lies on a tile that is asked for", () => {
     },
   );
   fc.assert(property, { seed: 5 });
+});
+
+test("a place shows at the offset that gave it", () => {
+  const camera = { center: { lat: 42.5, lon: 1.5 }, zoom: 14.3, heading: 130 };
+  expect(offsetOf(camera, placeAtOffset(camera, { x: 80, y: -300 }))).toEqual({
+    x: expect.closeTo(80),
+    y: expect.closeTo(-300),
+  });
 });

@@ -1,12 +1,13 @@
 import type { FlatMapProps } from "@twotrack/mobile/device/types/flatMap";
 import { type ComponentType, type ReactNode, useEffect, useEffectEvent, useRef } from "react";
-import type { Disk } from "../../standins/disk";
+import type { Disk } from "../../../standins/disk";
 import { OlMap } from "./olMap";
 
 export function flatMapOn(disk: Disk): ComponentType<FlatMapProps> {
+  const worker = new Worker(new URL("./worker", location.href));
   return function FlatMap(props: FlatMapProps): ReactNode {
     const host = useRef<HTMLDivElement & { map?: OlMap }>(null);
-    const create = useEffectEvent((element: HTMLElement) => new OlMap(element, disk, props));
+    const create = useEffectEvent((element: HTMLElement) => new OlMap(element, disk, worker, props));
     useEffect(() => {
       if (!host.current) return;
       const map = (host.current.map = create(host.current));
