@@ -1,3 +1,4 @@
+import { type Pace, POINTS_AT_ONCE } from "../work/pace";
 import { type Camera, type Size, TILE_POINTS } from "./camera";
 import { type LatLon, RADIANS } from "./point";
 import { placeInTile, type Tile, tileAt, toWorld, type Xy } from "./tiles";
@@ -44,11 +45,12 @@ export function isInSight(sight: Sight, place: LatLon): boolean {
 }
 
 /** Without the points that make no difference to the eye. No step that skips a point is longer than the grain there. */
-export function thinned(points: readonly LatLon[], sight: Sight): LatLon[] {
+export async function thinned(points: readonly LatLon[], sight: Sight, pace: Pace): Promise<LatLon[]> {
   const { lonScale } = sight;
   const kept: LatLon[] = [];
   let [lat, lon, grainSquared] = [0, 0, -1];
   for (let next = 1; next < points.length; next++) {
+    if (next % POINTS_AT_ONCE === 0) await pace();
     const north = points[next].lat - lat;
     const east = (points[next].lon - lon) * lonScale;
     if (north * north + east * east <= grainSquared) continue;

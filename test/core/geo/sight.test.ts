@@ -1,6 +1,7 @@
 import { metresPerPoint, placeAtOffset } from "@twotrack/core/geo/camera";
 import { isInSight, middleTile, sightFrom, thinned } from "@twotrack/core/geo/sight";
 import { RouteLine } from "@twotrack/core/guidance/routeLine";
+import { flatOut } from "@twotrack/core/work/pace";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { at } from "../../support/ground";
@@ -20,22 +21,25 @@ test("every corner of the screen is in sight", () => {
   );
 });
 
-test.each([6, 9, 12, 16, 18])("at zoom %i a line of 100,000 points is a few thousand, and looks the same", (zoom) => {
-  const camera = { center: winding[40_000], zoom, heading: 0 };
-  const sight = sightOf(camera);
-  const line = new RouteLine(thinned(winding, sight));
-  expect(line.points.length).toBeLessThan(3000);
-  expect([line.points[0], line.points.at(-1)]).toEqual([winding[0], winding.at(-1)]);
-  const offM = winding
-    .filter((point, i) => i % 23 === 0 && isInSight(sight, point))
-    .map((point) => line.match(point).offM);
-  expect(offM.length).toBeGreaterThan(5);
-  expect(Math.max(...offM)).toBeLessThan(1.5 * metresPerPoint(camera));
-});
+test.each([6, 9, 12, 16, 18])(
+  "at zoom %i a line of 100,000 points is a few thousand, and looks the same",
+  async (zoom) => {
+    const camera = { center: winding[40_000], zoom, heading: 0 };
+    const sight = sightOf(camera);
+    const line = new RouteLine(await thinned(winding, sight, flatOut));
+    expect(line.points.length).toBeLessThan(3000);
+    expect([line.points[0], line.points.at(-1)]).toEqual([winding[0], winding.at(-1)]);
+    const offM = winding
+      .filter((point, i) => i % 23 === 0 && isInSight(sight, point))
+      .map((point) => line.match(point).offM);
+    expect(offM.length).toBeGreaterThan(5);
+    expect(Math.max(...offM)).toBeLessThan(1.5 * metresPerPoint(camera));
+  },
+);
 
-test("a long straight that crosses the screen keeps its ends, though they are far off", () => {
+test("a long straight that crosses the screen keeps its ends, though they are far off", async () => {
   const crowd = (east) => Array.from({ length: 50 }, (_, i) => at(east, 5 * i));
   const [before, after] = [crowd(-50_000), crowd(50_000)];
-  const line = thinned([...before, ...after], sightOf({ center: at(0, 0), zoom: 16, heading: 0 }));
+  const line = await thinned([...before, ...after], sightOf({ center: at(0, 0), zoom: 16, heading: 0 }), flatOut);
   expect(line).toEqual([before[0], before[49], after[0], after[49]]);
 });
