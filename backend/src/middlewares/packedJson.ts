@@ -6,19 +6,23 @@ import type { Response } from "express";
 
 const BATCH_CHARACTERS = 256_000;
 
-/** The JSON of `head` with a long list as its last field, piece by piece. */
+/**
+ * The JSON of `head` with a long list as its last field, piece by piece. Each item gets a line, so that a phone can read
+ * it in slices with `readJson`.
+ */
 export function* withList<Item>(
   head: object,
   field: string,
   items: Item[],
   piecesOf: (item: Item) => Iterable<string>,
 ): Generator<string> {
-  yield JSON.stringify({ ...head, [field]: [] }).slice(0, -"]}".length);
+  const fields = JSON.stringify(head).slice(1, -1);
+  yield `{\n${fields && `${fields}\n,`}${JSON.stringify(field)}:[`;
   for (const [index, item] of items.entries()) {
-    if (index > 0) yield ",";
+    yield index > 0 ? "\n," : "\n";
     yield* piecesOf(item);
   }
-  yield "]}";
+  yield "\n]\n}";
 }
 
 /** Each trip to zlib's threads has a cost of its own, so short pieces go together. */

@@ -1,15 +1,18 @@
 import { AppError, problemSchema } from "@twotrack/core/contract/error";
 import { checkPaced } from "@twotrack/core/work/pacedCheck";
-import {
+import { readJson } from "@twotrack/core/work/pacedJson";
+import axios, {
   type AxiosInstance,
   type AxiosRequestConfig,
   type AxiosResponse,
+  type AxiosResponseTransformer,
   create,
   isAxiosError,
   isCancel,
   mergeConfig,
 } from "axios";
 import axiosRetry, { exponentialDelay } from "axios-retry";
+import { strToU8 } from "fflate";
 import { z } from "zod";
 import type { Device } from "../../device/device";
 import { paceOn } from "./pacing";
@@ -55,6 +58,16 @@ export function bearing(token: string | null): AxiosRequestConfig {
   return { headers: { Authorization: token && `Bearer ${token}` } };
 }
 
+/** The server lays a reply of megabytes out in lines. */
+function isLongJson(data: unknown): data is string {
+  return typeof data === "string" && data.startsWith('{\n"');
+}
+
+const [readAtOnce] = axios.defaults.transformResponse as AxiosResponseTransformer[];
+const readUnlessLong: AxiosResponseTransformer = function (data: unknown, ...rest) {
+  return isLongJson(data) ? data : readAtOnce.call(this, data, ...rest);
+};
+
 export interface Bearer {
   token(): string | null;
   /** Resolves to another token to try, if there is one. */
@@ -99,10 +112,15 @@ export class Api {
 
   /** A reply that does not fit the schema is not the server's: a campsite's sign-in page, say. */
   async call<Reply>(schema: z.ZodType<Reply>, request: AxiosRequestConfig): Promise<Reply> {
-    const { data } = await this.send(request);
-    return checkPaced(schema, data, paceOn(this.clock)).catch((misfit: unknown) => {
+    const { data } = await this.send({ ...request, transformResponse: [readUnlessLong] });
+    const pace = paceOn(this.clock);
+    try {
+      if (!isLongJson(data)) return await checkPaced(schema, data, pace);
+      await this.clock.breathe();
+      return await checkPaced(schema, await readJson(strToU8(data), pace), pace);
+    } catch (misfit) {
       throw new ApiError(misfit);
-    });
+    }
   }
 
   private async sendWith<Data>(token: string | null, request: AxiosRequestConfig): Promise<AxiosResponse<Data>> {

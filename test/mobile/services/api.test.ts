@@ -1,5 +1,7 @@
+import { withList } from "@twotrack/backend/middlewares/packedJson";
 import { getAdapter } from "axios";
 import { expect, test } from "vitest";
+import { z } from "zod";
 import type { Host } from "../../../dev/standins/phone";
 import { cannedServer } from "../../support/cannedServer";
 import { someRoute } from "../../support/cloudRoutes";
@@ -77,4 +79,21 @@ test("a campsite's sign-in page is not taken for the server's yes", async () => 
   server.trouble = "portal";
   await expect(account.remove()).rejects.toThrow("common.unreachable");
   expect(account.isSignedIn).toBe(true);
+});
+
+test("a reply that is laid out in lines is read whole, and refused when it is cut short", async () => {
+  const reply = {
+    secret: "a\nb",
+    cards: Array.from({ length: 50 }, (_, count) => ({ scores: Array(count).fill({ note: "{" }) })),
+  };
+  const pieces = withList({ secret: reply.secret }, "cards", reply.cards, ({ scores }) =>
+    withList({}, "scores", scores, (score) => [JSON.stringify(score)]),
+  );
+  let data = [...pieces].join("");
+  expect(JSON.parse(data)).toEqual(reply);
+  const http = async (config) => ({ data, config, status: 200, statusText: "OK", headers: {} });
+  const { api } = await testPhone((await cannedServer()).url, { http });
+  expect(await api.call(z.unknown(), { url: "/api/long" })).toEqual(reply);
+  data = data.slice(0, -4);
+  await expect(api.call(z.unknown(), { url: "/api/long" })).rejects.toThrow("common.unreachable");
 });

@@ -24,5 +24,7 @@ export function packedEvent(pool: Pool, event: Event): Promise<Buffer> {
 
 export async function packedLedger(pool: Pool, eventId: string): Promise<Buffer> {
   const slipSecret = await slipSecretOf(pool, eventId);
-  return packJson(withList({ slipSecret }, "cards", await cardJsonsOf(pool, eventId), (json) => [json]));
+  const cards = await cardJsonsOf(pool, eventId);
+  // `json_agg` breaks the line after each row.
+  return packJson(withList({ slipSecret }, "cards", cards, (json) => [json.replaceAll("\n", "")]));
 }
