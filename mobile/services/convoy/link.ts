@@ -54,7 +54,7 @@ export class Link {
       ),
       device.onScreen.watch(() => {
         beacon.noteOpened();
-        lookout.place();
+        this.inBackground(lookout.place());
         this.holdLocator();
         this.keep();
       }),
@@ -136,7 +136,7 @@ export class Link {
 
   private takeFrame(frame: string): void {
     this.ride.roster.takeFrame(frame);
-    this.ride.lookout.look();
+    this.inBackground(this.ride.lookout.look());
   }
 
   private async takeFix(fix: Fix): Promise<void> {
@@ -160,7 +160,7 @@ export class Link {
       return [route.catchUp(), radio.playOn(), trail.upload()].forEach((work) => this.inBackground(work));
     roster.letTimePass();
     // Not on the first tick, which is part of the launch.
-    if (this.ticks > 1 && lookout.state.alongM.size === 0) lookout.place();
+    if (this.ticks > 1 && lookout.state.alongM.size === 0) this.inBackground(lookout.place());
     if (this.ticksAlone++ === LOST_AFTER_TICKS)
       tellDriver(this.given, "convoy-lost", words.state.t("convoy.outOfTouch"));
   }

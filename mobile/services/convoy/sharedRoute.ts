@@ -1,8 +1,10 @@
 import { convoyRouteSchema } from "@twotrack/core/contract/convoy";
+import { checkPaced } from "@twotrack/core/work/pacedCheck";
 import type { AxiosRequestConfig } from "axios";
 import { z } from "zod";
 import { isPassing, TRANSFER_TIMEOUT_MS } from "../base/api";
 import { Observable } from "../base/observable";
+import { paceOn } from "../base/pacing";
 import type { Given } from "./given";
 import type { Roster } from "./roster";
 
@@ -38,8 +40,8 @@ export class SharedRoute extends Observable<Copy> {
   }
 
   async attach(routeId: string): Promise<void> {
-    const { api, routes } = this.given;
-    const data = convoyRouteSchema.parse(await routes.get(routeId));
+    const { api, routes, device } = this.given;
+    const data = await checkPaced(convoyRouteSchema, await routes.get(routeId), paceOn(device.clock));
     this.attachedId = routeId;
     await api.send({ ...this.request, method: "put", data }).catch((error: unknown) => {
       this.attachedId = null;
