@@ -1,30 +1,33 @@
 import { routeOf } from "@twotrack/core/guidance/journey";
 import { useMemo } from "react";
-import type { MapMarker } from "../components/map/scene";
-import { courseLines } from "../components/routes/courseLines";
+import type { LiveScene, MapMarker } from "../components/map/scene";
 import { SOLID, WHITE } from "../constants/theme";
 import { useServices } from "../contexts/ServicesContext";
-import type { MapLine } from "../device/types/flatMap";
-import { useWatch } from "./useWatch";
+import { useRouteLines } from "./useRouteLines";
+import { useWatchIfAny } from "./useWatch";
 
 /** A file can name thousands of places, and each marker is a view of its own. */
 const MOST_MARKERS = 12;
 
 /** The route, any detour and blocked stretches, and the named waypoints that come next. */
-export function useGuideScene(): { lines: MapLine[]; markers: MapMarker[] } {
-  const { guide } = useServices();
-  const route = useWatch(guide, ({ guidance }) => guidance && routeOf(guidance).course);
-  const detour = useWatch(guide, ({ guidance }) => guidance?.detour && guidance.course.geometry);
-  const blocked = useWatch(guide, (state) => state.blocked);
-  const stops = useWatch(guide, (state) => state.stops);
-  const nextStop = useWatch(guide, ({ guidance }) =>
-    guidance ? stops.findIndex(({ alongM }) => alongM + 100 > routeOf(guidance).state.progress.alongM) : -1,
-  );
+export function useGuideScene(wanted: boolean): LiveScene {
+  const services = useServices();
+  const guide = wanted ? services.guide : undefined;
+  const route = useRouteLines(guide);
+  const detour = useWatchIfAny(guide, ({ guidance }) => guidance?.detour && guidance.course.geometry);
+  const blocked = useWatchIfAny(guide, (state) => state.blocked);
+  const stops = useWatchIfAny(guide, (state) => state.stops);
+  const nextStop =
+    useWatchIfAny(
+      guide,
+      ({ guidance, stops: all }) =>
+        guidance && all.findIndex(({ alongM }) => alongM + 100 > routeOf(guidance).state.progress.alongM),
+    ) ?? -1;
   return {
     lines: useMemo(
       () => [
-        ...(route ? courseLines(route) : []),
-        ...blocked.map((points, i) => ({ id: `blocked-${i}`, points, color: SOLID.red, width: 8 })),
+        ...route,
+        ...(blocked ?? []).map((points, i) => ({ id: `blocked-${i}`, points, color: SOLID.red, width: 8 })),
         ...(detour
           ? [
               { id: "detour-casing", points: detour, color: WHITE, width: 11 },
@@ -36,7 +39,7 @@ export function useGuideScene(): { lines: MapLine[]; markers: MapMarker[] } {
     ),
     markers: useMemo(
       () =>
-        (nextStop < 0 ? [] : stops.slice(nextStop, nextStop + MOST_MARKERS)).flatMap(
+        (!stops || nextStop < 0 ? [] : stops.slice(nextStop, nextStop + MOST_MARKERS)).flatMap(
           ({ name, number, position }): MapMarker[] =>
             name
               ? [{ id: `stop-${number}`, position, label: name, look: { kind: "named", color: SOLID.violet, name } }]

@@ -7,6 +7,7 @@ import { SOLID } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import type { MapGestures } from "../../device/types/flatMap";
 import { useConvoyScene } from "../../hooks/useConvoyScene";
+import { useGuideScene } from "../../hooks/useGuideScene";
 import { useMapOptions } from "../../hooks/useMapOptions";
 import { useRecordingScene } from "../../hooks/useRecordingScene";
 import { useSight, useThinned } from "../../hooks/useSight";
@@ -28,14 +29,17 @@ export interface SceneViewProps extends Scene, MapGestures {
   /** These change every second, so the map adds them by itself, and the screen round it does not render. */
   withConvoy?: boolean;
   withRecording?: boolean;
+  withRoute?: boolean;
 }
 
 const HEADING_STEP = 10;
 const NONE: never[] = [];
 
-function onScreen(look: MarkerLook, mapHeading: number): MarkerLook {
-  if (!("heading" in look) || typeof look.heading !== "number") return look;
-  return { ...look, heading: (Math.round((look.heading - mapHeading + 720) / HEADING_STEP) * HEADING_STEP) % 360 };
+function onScreen(marker: MapMarker, mapHeading: number): MapMarker {
+  const { look } = marker;
+  if (!("heading" in look) || typeof look.heading !== "number") return marker;
+  const heading = (Math.round((look.heading - mapHeading + 720) / HEADING_STEP) * HEADING_STEP) % 360;
+  return { ...marker, look: { ...look, heading } };
 }
 
 function shownFix({ foreground, fix }: LocatorState): LocatorState["fix"] {
@@ -70,6 +74,7 @@ export function SceneView({
   flat,
   withConvoy = false,
   withRecording = false,
+  withRoute = false,
   images,
   lines = NONE,
   polygons = NONE,
@@ -84,13 +89,17 @@ export function SceneView({
   useEffect(() => tiles.restyle(options, PixelRatio.get()), [options, tiles]);
   const convoy = useConvoyScene(withConvoy);
   const recording = useRecordingScene(withRecording);
+  const route = useGuideScene(withRoute);
   const drawn = useThinned(
-    useMemo(() => [...convoy.lines, ...lines, ...recording.lines], [convoy.lines, lines, recording.lines]),
+    useMemo(
+      () => [...convoy.lines, ...route.lines, ...lines, ...recording.lines],
+      [convoy.lines, route.lines, lines, recording.lines],
+    ),
     useSight(viewpoint, size),
   );
-  const others = [...recording.markers, ...markers, ...convoy.markers];
+  const others = [...recording.markers, ...route.markers, ...markers, ...convoy.markers];
   const stacked = driving || withConvoy ? [...others, ...vehicle] : [...vehicle, ...others];
-  const turned = stacked.map((marker) => ({ ...marker, look: onScreen(marker.look, heading) }));
+  const turned = stacked.map((marker) => onScreen(marker, heading));
   const view = {
     ...gestures,
     viewpoint,

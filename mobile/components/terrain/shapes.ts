@@ -1,4 +1,5 @@
 import type { LatLon } from "@twotrack/core/geo/point";
+import { getOrMake } from "@twotrack/core/work/collections";
 import type { LayerSpecification } from "maplibre-gl";
 import type { MapLine, MapPolygon } from "../../device/types/flatMap";
 
@@ -26,24 +27,31 @@ export const SHAPE_LAYERS: LayerSpecification[] = [
   },
 ];
 
-function positions(points: readonly LatLon[]): number[][] {
-  return points.map(({ lat, lon }) => [lon, lat]);
+/** A fix changes one short line, so the others are not written out again. */
+const written = new WeakMap<readonly LatLon[], string>();
+
+function positionsText(points: readonly LatLon[]): string {
+  return getOrMake(written, points, () => JSON.stringify(points.map(({ lat, lon }) => [lon, lat])));
+}
+
+function featureText(type: "Polygon" | "LineString", coordinates: string, properties: object): string {
+  const geometry = `{"type":"${type}","coordinates":${coordinates}}`;
+  return `{"type":"Feature","geometry":${geometry},"properties":${JSON.stringify(properties)}}`;
 }
 
 /** As text, which the page can tell from the last without a walk over every point. */
 export function shapesText(lines: MapLine[], polygons: MapPolygon[]): string {
   const features = [
-    ...polygons.map(({ points, fill, outline }) => ({
-      geometry: { type: "Polygon", coordinates: [positions([...points, ...points.slice(0, 1)])] },
-      properties: { fill, color: outline, width: 2 },
-    })),
-    ...lines.map(({ points, color, width, dash }) => ({
-      geometry: { type: "LineString", coordinates: positions(points) },
-      properties: { color, width, dash },
-    })),
+    ...polygons.map(({ points, fill, outline }) =>
+      featureText("Polygon", `[${positionsText([...points, ...points.slice(0, 1)])}]`, {
+        fill,
+        color: outline,
+        width: 2,
+      }),
+    ),
+    ...lines.map(({ points, color, width, dash }) =>
+      featureText("LineString", positionsText(points), { color, width, dash }),
+    ),
   ];
-  return JSON.stringify({
-    type: "FeatureCollection",
-    features: features.map((shape) => ({ type: "Feature", ...shape })),
-  });
+  return `{"type":"FeatureCollection","features":[${features.join()}]}`;
 }

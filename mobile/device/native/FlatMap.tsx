@@ -1,6 +1,6 @@
 import { type Camera, MAX_ZOOM, MIN_ZOOM, metresPerPoint, type Size } from "@twotrack/core/geo/camera";
 import { type LatLon, RADIANS } from "@twotrack/core/geo/point";
-import { memo, type ReactNode, type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
+import { memo, type ReactNode, type RefObject, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { PixelRatio, Platform } from "react-native";
 import MapView, {
   type LatLng,
@@ -46,9 +46,11 @@ function ownCamera({ center, heading, zoom = MIN_ZOOM, altitude = 1 }: NativeCam
 }
 
 const Line = memo(function Line({ points, color, width, dash, order }: MapLine & { order: number }): ReactNode {
+  // A line that only changes its place in the stack is not copied to the map again.
+  const coordinates = useMemo(() => points.map(toNative), [points]);
   return (
     <Polyline
-      coordinates={points.map(toNative)}
+      coordinates={coordinates}
       strokeColor={color}
       strokeWidth={width}
       lineDashPattern={dash?.map((widths) => widths * width * DASH_UNIT)}
