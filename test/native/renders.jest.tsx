@@ -17,7 +17,7 @@ const SCREENS = [
   { name: "Map", tab: true, convoy: true, line: true, mostPerFix: 20 },
   { name: "Convoy", tab: true, convoy: true, mostPerFix: 20 },
   { name: "Recording", line: true, mostPerFix: 80 },
-  { name: "Navigation", convoy: true, mostPerFix: 120 },
+  { name: "Navigation", convoy: true, line: true, mostPerFix: 70 },
 ];
 const MOST_PER_FRAME = 50;
 

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useEffect } from "react";
+import type { Fix } from "@twotrack/core/fixes/fix";
+import { type ReactNode, useDeferredValue, useEffect, useMemo } from "react";
 import { ConvoyButtons, ConvoyNews } from "../../components/convoy/ConvoyBar";
 import { GuideAdvice } from "../../components/guide/GuideAdvice";
 import { NextStepCard } from "../../components/guide/NextStepCard";
@@ -11,15 +12,16 @@ import { TouchLock } from "../../components/map/TouchLock";
 import { EngineStrip } from "../../components/obd/EngineStrip";
 import { useServices } from "../../contexts/ServicesContext";
 import { useGuideActions } from "../../hooks/useGuideActions";
-import { useGuideScene } from "../../hooks/useGuideScene";
 import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWatch } from "../../hooks/useWatch";
 import { type Guidance, GUIDE_ZOOM } from "../../services/guide/guide";
 
-/** Keeps what changes with every fix from rendering the whole screen. */
-function Live({ show }: { show: (guidance: Guidance) => ReactNode }): ReactNode {
-  const { guidance } = useWatch(useServices().guide);
-  return guidance && show(guidance);
+/** Keeps what changes with every fix from rendering the whole screen, and out of the task that moves the map. */
+function Live({ show }: { show: (guidance: Guidance, fix: Fix | null) => ReactNode }): ReactNode {
+  const { guide, locator } = useServices();
+  const guidance = useDeferredValue(useWatch(guide, (state) => state.guidance));
+  const fix = useDeferredValue(useWatch(locator, (state) => state.fix));
+  return useMemo(() => guidance && show(guidance, fix), [show, guidance, fix]);
 }
 
 export function NavigationScreen(): ReactNode {
@@ -35,11 +37,11 @@ export function NavigationScreen(): ReactNode {
     <MapStage
       driving
       viewpoint={viewpoint}
-      {...useGuideScene()}
+      withRoute
       withConvoy
       top={
         <LocationPrompt>
-          <Live show={(guidance) => <NextStepCard guidance={guidance} viewpoint={viewpoint} />} />
+          <Live show={(guidance, fix) => <NextStepCard {...{ guidance, fix, viewpoint }} />} />
           <Live show={(guidance) => <GuideAdvice guidance={guidance} />} />
         </LocationPrompt>
       }
@@ -50,7 +52,7 @@ export function NavigationScreen(): ReactNode {
         </>
       }
       sheet={{
-        summary: <Live show={(guidance) => <TripSummary guidance={guidance} />} />,
+        summary: <Live show={(guidance, fix) => <TripSummary guidance={guidance} fix={fix} />} />,
         details: <TripDetails />,
       }}
       leftButtons={

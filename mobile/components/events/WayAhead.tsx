@@ -52,9 +52,10 @@ function NextCheckpoint({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
 /** On a stage the next turn, and otherwise the next checkpoint. */
 export function WayAhead({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   const pace = useWatch(useServices().events.coDriver, (state) => state.pace);
+  const fix = useWatch(useServices().locator, (state) => state.fix);
   const guided = pace && pace.lateS !== null && !pace.guidance.state.arrived;
   return guided ? (
-    <NextStepCard guidance={pace.guidance} viewpoint={viewpoint} />
+    <NextStepCard guidance={pace.guidance} fix={fix} viewpoint={viewpoint} />
   ) : (
     <NextCheckpoint viewpoint={viewpoint} />
   );

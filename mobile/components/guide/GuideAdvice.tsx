@@ -1,7 +1,7 @@
 import { unmappedM } from "@twotrack/core/guidance/coverage";
 import { nextHazard, routeOf } from "@twotrack/core/guidance/journey";
 import { isOffTrack } from "@twotrack/core/guidance/step";
-import { type ReactNode, useMemo, useState } from "react";
+import { memo, type ReactNode, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { SOLID } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
@@ -28,11 +28,12 @@ function Advice({ icon, text, children }: { icon: IconName; text: string; childr
   );
 }
 
-function MapWarning({ guidance, crowdedOut }: { guidance: Guidance; crowdedOut: boolean }): ReactNode {
+type MapWarningProps = Pick<Guidance, "course" | "line"> & { crowdedOut: boolean };
+
+const MapWarning = memo(function MapWarning({ course, line, crowdedOut }: MapWarningProps): ReactNode {
   const { areas, guide } = useServices();
   const { t } = useWords();
   const download = useDownloadCorridor();
-  const { course, line } = routeOf(guidance);
   const [dismissed, setDismissed] = useState(false);
   const due = useWatch(guide, ({ tripM }) => tripM < MAP_WARNING_M) && !dismissed;
   const sheets = useWatch(areas, (state) => state.sheets);
@@ -51,7 +52,7 @@ function MapWarning({ guidance, crowdedOut }: { guidance: Guidance; crowdedOut: 
       <RoundButton kind="inset" icon="close" label={t("guide.dismiss")} onPress={() => setDismissed(true)} />
     </Advice>
   );
-}
+});
 
 function HazardBanner({ guidance }: { guidance: Guidance }): ReactNode {
   const { t, format } = useWords();
@@ -75,6 +76,7 @@ export function GuideAdvice({ guidance }: { guidance: Guidance }): ReactNode {
   const routing = useWatch(guide, (status) => status.routing);
   const low = useLowWindow();
   const { state, detour } = guidance;
+  const { course, line } = routeOf(guidance);
   if (state.arrived) return null;
   const away = state.joinedAtM === null ? state.offSince !== null : isOffTrack(state);
   const offer = state.joinedAtM === null || detour?.kind === "start" ? "start" : "back";
@@ -93,7 +95,7 @@ export function GuideAdvice({ guidance }: { guidance: Guidance }): ReactNode {
           <RoundButton kind="inset" icon="close" label={t("guide.dropDetour")} onPress={() => guide.dropDetour()} />
         </Advice>
       )}
-      <MapWarning guidance={guidance} crowdedOut={low && Boolean(away || routing || detour)} />
+      <MapWarning course={course} line={line} crowdedOut={low && Boolean(away || routing || detour)} />
       {!away && state.joinedAtM !== null && <HazardBanner guidance={guidance} />}
     </>
   );

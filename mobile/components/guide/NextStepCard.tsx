@@ -1,7 +1,7 @@
+import type { Fix } from "@twotrack/core/fixes/fix";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SHADOW } from "../../constants/theme";
-import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import type { Guidance } from "../../services/guide/guide";
@@ -10,8 +10,13 @@ import type { Viewpoint } from "../../services/maps/viewpoint";
 import { Gradient, Icon, Label, layout } from "../ui";
 import { ManoeuvreArrow } from "./ManoeuvreArrow";
 
-export function NextStepCard({ guidance, viewpoint }: { guidance: Guidance; viewpoint: Viewpoint }): ReactNode {
-  const { fix } = useWatch(useServices().locator);
+interface NextStepCardProps {
+  guidance: Guidance;
+  fix: Fix | null;
+  viewpoint: Viewpoint;
+}
+
+export function NextStepCard({ guidance, fix, viewpoint }: NextStepCardProps): ReactNode {
   return <StepCard step={nextStepOf(useWords(), guidance, fix)} viewpoint={viewpoint} />;
 }
 
@@ -24,8 +29,8 @@ interface StepCardProps {
 }
 
 export function StepCard({ step, viewpoint, figure, children }: StepCardProps): ReactNode {
-  const mapHeading = useWatch(viewpoint, ({ view }) => Math.round(view.heading));
   const { tone, headline, text, note, manoeuvre, bearing, icon } = step;
+  const mapHeading = useWatch(viewpoint, ({ view }) => (bearing === undefined ? 0 : Math.round(view.heading)));
   return (
     <Gradient kind={tone} role={tone ? "alert" : undefined} testID="next-step" style={[layout.row, styles.card]}>
       {manoeuvre && <ManoeuvreArrow {...manoeuvre} />}

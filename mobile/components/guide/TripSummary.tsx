@@ -1,9 +1,9 @@
+import type { Fix } from "@twotrack/core/fixes/fix";
 import { remainingM, remainingSeconds, routeOf } from "@twotrack/core/guidance/journey";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
-import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import type { Guidance } from "../../services/guide/guide";
 import { PanelButton } from "../map/Panel";
@@ -12,16 +12,25 @@ import { Button, Label, layout, ProgressBar, RoundButton } from "../ui";
 /** Beyond this, a time of day would not say which day. */
 const LONGEST_DRIVE_S = 16 * 3600;
 
-export function TripSummary({ guidance }: { guidance: Guidance }): ReactNode {
-  const { guide, locator, device } = useServices();
-  const { t, format } = useWords();
+const TripButtons = memo(function TripButtons(): ReactNode {
+  const { guide } = useServices();
+  const { t } = useWords();
   const ask = useAsk();
-  const { fix } = useWatch(locator);
+  const choices = [{ label: t("guide.end"), danger: true, act: () => guide.stop() }];
+  const askEnd = (): void => ask.choice({ title: t("guide.endQuestion"), choices });
+  return (
+    <>
+      <PanelButton icon="options" label={t("guide.more")} />
+      <RoundButton kind="inset" large icon="close" tone="danger" label={t("guide.end")} onPress={askEnd} />
+    </>
+  );
+});
 
-  const end = (): Promise<void> => guide.stop();
-  const askEnd = (): void =>
-    ask.choice({ title: t("guide.endQuestion"), choices: [{ label: t("guide.end"), danger: true, act: end }] });
-  if (guidance.state.arrived) return <Button large icon="checkmark" label={t("common.done")} onPress={end} />;
+export function TripSummary({ guidance, fix }: { guidance: Guidance; fix: Fix | null }): ReactNode {
+  const { guide, device } = useServices();
+  const { t, format } = useWords();
+  if (guidance.state.arrived)
+    return <Button large icon="checkmark" label={t("common.done")} onPress={() => guide.stop()} />;
 
   const { course, line } = routeOf(guidance);
   const metres = remainingM(guidance);
@@ -43,8 +52,7 @@ export function TripSummary({ guidance }: { guidance: Guidance }): ReactNode {
           </Label>
           <Label tone="muted">{`${arrival} · ${format.speed(fix?.speed ?? 0)}`}</Label>
         </View>
-        <PanelButton icon="options" label={t("guide.more")} />
-        <RoundButton kind="inset" large icon="close" tone="danger" label={t("guide.end")} onPress={askEnd} />
+        <TripButtons />
       </View>
       <ProgressBar label={course.name} share={Math.max(1 - metres / (line.lengthM || 1), 0)} />
     </>

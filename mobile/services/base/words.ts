@@ -1,6 +1,7 @@
 import "intl-pluralrules";
 import type { Problem } from "@twotrack/core/contract/error";
 import { type Language, languageSchema, type Settings } from "@twotrack/core/contract/settings";
+import { getOrMake } from "@twotrack/core/work/collections";
 import { createInstance, type TFunction } from "i18next";
 import type { System } from "../../device/types/system";
 import * as de from "../../locales/de";
@@ -34,7 +35,11 @@ export function wordingFor(language: Language, units: Settings["units"]): Wordin
     interpolation: { escapeValue: false },
     initAsync: false,
   });
-  const t = translator.getFixedT(language);
+  const translate = translator.getFixedT(language) as (key: string, options?: object) => string;
+  // A look-up costs i18next more than React takes to render the label, and most texts have nothing to fill in.
+  const plain = new Map<string, string>();
+  const t = ((key: string, options?: object) =>
+    options ? translate(key, options) : getOrMake(plain, key, () => translate(key))) as TFunction;
   const format = new Format(language, units);
   translator.services.formatter?.add("bytes", (count: number) => format.bytes(count));
   translator.services.formatter?.add("distance", (metres: number) => format.distance(metres));

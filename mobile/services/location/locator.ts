@@ -80,11 +80,13 @@ export class Locator extends Observable<LocatorState> {
       const { state, passed } = filterFix(this.filter, raw);
       this.filter = state;
       for (const fix of passed) {
+        // The listeners run after the state is set but before the screen renders, so that it renders once for them all.
+        const heard = [...this.listeners].map((listener) =>
+          Promise.resolve(fix).then(listener).catch(this.base.faults.report),
+        );
         this.set({ fix, gpsLost: this.state.gpsLost && !fix.good });
         if (fix.good) this.expectGoodFix();
-        await Promise.all(
-          [...this.listeners].map((listener) => Promise.resolve(fix).then(listener).catch(this.base.faults.report)),
-        );
+        await Promise.all(heard);
       }
     }
     this.base.schedule.runDue();
