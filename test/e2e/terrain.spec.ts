@@ -40,7 +40,7 @@ test("3D shows the terrain, a track, a convoy and a route with no signal, and gi
   expect(await count(app, 0xb5d39b, 25)).toBeGreaterThan(3000);
   expect(await count(app, 0x7a3410, 25)).toBeGreaterThan(50);
   await expect(terrain.getByAltText("Ibex")).toBeInViewport();
-  expect(await count(app, 0xdc2626, 20)).toBeGreaterThan(60);
+  expect(await count(app, 0xdc2626, 20)).toBeGreaterThan(320);
   await app.shot("terrain-convoy");
 
   await app.page.mouse.move(150, 300);
