@@ -14,6 +14,7 @@ export async function underKeyboard(page: Page, name: string, whileOpen: () => P
   const keyboard = await page.addStyleTag({
     content: `#root, [aria-modal] { flex: none; height: ${left}px !important; overflow: hidden }`,
   });
+  await page.waitForTimeout(100);
   for (const control of [form.getByRole("button").last(), ...fields]) {
     await control.evaluate((element) => element.scrollIntoView({ block: "nearest" }));
     const box = await control.boundingBox();
