@@ -3,7 +3,7 @@ import { basename } from "node:path";
 import type { Tile } from "@twotrack/core/geo/tiles";
 import { squareFilesIn } from "./elevation/squareFiles";
 import { workFolder } from "./files";
-import { DEFAULT_SPLIT_ABOVE_BYTES, type ExtractFile, sliceExtract, type Source } from "./sources/source";
+import type { ExtractFile, Source } from "./sources/source";
 import { Workers } from "./workers";
 
 export interface BuildOptions {
@@ -25,6 +25,7 @@ function extractAt(file: string): ExtractFile {
 }
 
 async function sliceExtracts(options: BuildOptions, workers: Workers): Promise<Source[]> {
+  const { DEFAULT_SPLIT_ABOVE_BYTES, sliceExtract } = await import("./sources/source");
   const { osm, out, splitAboveBytes = DEFAULT_SPLIT_ABOVE_BYTES, report } = options;
   const sources: Source[] = [];
   for (const extract of typeof osm === "string" ? [extractAt(osm)] : osm) {
@@ -35,7 +36,7 @@ async function sliceExtracts(options: BuildOptions, workers: Workers): Promise<S
 }
 
 async function buildWith(workers: Workers, options: BuildOptions): Promise<Tile[]> {
-  // The later steps' libraries load while the workers read.
+  // The steps' libraries load while the workers start.
   const [fresh, { publishSheets }] = await Promise.all([sliceExtracts(options, workers), import("./sheets")]);
   return publishSheets(fresh, workers, options);
 }

@@ -1,6 +1,6 @@
 import { BuildError } from "./buildError";
 import { groundOf, mapOf } from "./cell";
-import { digestOf } from "./sources/digest";
+import { digestOf, joinedDegrees, joinedIds } from "./sources/digest";
 import { writeSlice } from "./sources/slice";
 import { overviewTiles } from "./tiles/overview";
 
@@ -8,7 +8,7 @@ import { overviewTiles } from "./tiles/overview";
  * Their hot loops are in small top-level functions. V8 optimises all of the function round a loop, and forgets a
  * closure's optimised code between tasks. Compiling it again, in each thread, can cost more than the loop.
  */
-const TASKS = { digestOf, writeSlice, mapOf, groundOf, overviewTiles };
+const TASKS = { digestOf, joinedIds, joinedDegrees, writeSlice, mapOf, groundOf, overviewTiles };
 
 export type Tasks = typeof TASKS;
 

@@ -13,6 +13,9 @@ const THREADS_PER_TEAM = Math.round(0.6 * CORES);
 /** The bundle's CommonJS libraries need it for Node's own modules. */
 const REQUIRE = 'const require = process.getBuiltinModule("module").createRequire(import.meta.url);';
 
+/** The teams take turns at the others. */
+const TEAM_OF_TASK: Partial<Record<keyof Tasks, number>> = { mapOf: 0, overviewTiles: 0, groundOf: 1 };
+
 type Team = Piscina<Call, Outcome>;
 
 function teamOf(filename: string): Team {
@@ -30,13 +33,11 @@ function teamOf(filename: string): Team {
 
 /** Each thread optimises for itself the code that it runs, at a cost of seconds. In two teams each runs only half. */
 export class Workers {
-  private readonly teams: Record<keyof Tasks, Team[]>;
+  private readonly teams: Team[];
   private turn = 0;
 
   private constructor(filename: string) {
-    const [cutters, others] = [teamOf(filename), teamOf(filename)];
-    const both = [cutters, others];
-    this.teams = { digestOf: both, writeSlice: both, mapOf: [cutters], overviewTiles: [cutters], groundOf: [others] };
+    this.teams = [teamOf(filename), teamOf(filename)];
   }
 
   /** Their code is compiled once, into `folder`. A TypeScript loader in each thread is far slower to start. */
@@ -58,8 +59,7 @@ export class Workers {
     name: Name,
     task: Parameters<Tasks[Name]>[0],
   ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
-    const teams = this.teams[name];
-    const outcome = await teams[this.turn++ % teams.length].run({ name, task });
+    const outcome = await this.teams[TEAM_OF_TASK[name] ?? this.turn++ % this.teams.length].run({ name, task });
     if ("fault" in outcome) throw new BuildError(outcome.fault);
     return outcome.result as Awaited<ReturnType<Tasks[Name]>>;
   }
@@ -76,6 +76,6 @@ export class Workers {
   }
 
   async stop(): Promise<void> {
-    for (const team of new Set(Object.values(this.teams).flat())) await team.destroy();
+    for (const team of this.teams) await team.destroy();
   }
 }

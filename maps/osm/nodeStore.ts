@@ -30,6 +30,7 @@ function firstRows({ ids, lats, lons }: NodeColumns, count: number): NodeColumns
   return { ids: ids.subarray(0, count), lats: lats.subarray(0, count), lons: lons.subarray(0, count) };
 }
 
+/** In memory that the threads share. */
 export function joinedColumns(parts: NodeColumns[]): NodeColumns {
   const [ids, lats, lons] = COLUMNS.map((name) => parts.map((part) => part[name]));
   return { ids: joined(Float64Array, ids), lats: joined(Int32Array, lats), lons: joined(Int32Array, lons) };

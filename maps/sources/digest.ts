@@ -2,6 +2,7 @@ import { type Header, type OsmRelation, type OsmWay, type Part, readExtract } fr
 import { isProtectedArea } from "../osm/features";
 import { joinedColumns, type NodeColumns } from "../osm/nodeStore";
 import { joined } from "../sharedArrays";
+import type { Workers } from "../workers";
 import { type Reach, reachOfNode, reachOfRelation, reachOfWay } from "./reach";
 
 /** What slicing needs of an extract. It has columns and JSON, where millions of objects would be slow to move and keep. */
@@ -47,13 +48,29 @@ function joinedLists<Lists extends Record<string, unknown[]>>(parts: Lists[]): L
   return Object.fromEntries(Object.keys(parts[0]).map((name) => [name, joinedList(name)])) as Lists;
 }
 
+export function joinedIds(parts: Float64Array[]): Float64Array {
+  return joined(Float64Array, parts);
+}
+
+export function joinedDegrees(parts: Int32Array[]): Int32Array {
+  return joined(Int32Array, parts);
+}
+
 /** There must be at least one. */
-export function joinedDigests(parts: Digest[]): Digest {
-  const refs = parts.map((part) => part.refs);
+export async function joinedDigests(parts: Digest[], workers: Pick<Workers, "run">): Promise<Digest> {
+  const column = <Name extends keyof NodeColumns>(name: Name): NodeColumns[Name][] =>
+    parts.map(({ nodes }) => nodes[name]);
+  const refParts = parts.map((part) => part.refs);
+  const [ids, refs, lats, lons] = await Promise.all([
+    workers.run("joinedIds", column("ids")),
+    workers.run("joinedIds", refParts),
+    workers.run("joinedDegrees", column("lats")),
+    workers.run("joinedDegrees", column("lons")),
+  ]);
   return {
     header: parts.find((part) => part.header)?.header,
-    nodes: joinedColumns(parts.map(({ nodes }) => nodes)),
-    refs: joined(Float64Array, refs),
+    nodes: { ids, lats, lons },
+    refs,
     tagged: joinedLists(parts.map(({ tagged }) => tagged)),
     ways: joinedLists(parts.map(({ ways }) => ways)),
     relations: parts.flatMap(({ relations }) => relations),

@@ -21,7 +21,7 @@ async function readDigest({ file, tile }: Block, workers: Workers): Promise<Dige
   await workers.keepBusy([...parts.keys()], async (i) => void (digests[i] = await workers.run("digestOf", parts[i])));
   if (!tile && digests.every(({ ways }) => ways.ids.length === 0))
     throw new BuildError(`${file} holds no ways: it is empty or cut short.`);
-  return joinedDigests(digests);
+  return joinedDigests(digests, workers);
 }
 
 /** Reads a block, and writes its slices into a folder. */

@@ -9,6 +9,7 @@ import { fillVoids } from "@twotrack/maps/elevation/voids";
 import { packDeltas, unpackDeltas } from "@twotrack/maps/osm/deltas";
 import { partsOf, readExtract } from "@twotrack/maps/osm/extract";
 import { digestOf, joinedDigests } from "@twotrack/maps/sources/digest";
+import { perform } from "@twotrack/maps/worker";
 import fc from "fast-check";
 import { afterAll, expect, test } from "vitest";
 import { lacks } from "../support/programs";
@@ -57,7 +58,7 @@ test.skipIf(lacks("osmium"))("what osmium writes is read back, in any order and 
   await fc.assert(property, { seed: 6, numRuns: 30 });
 });
 
-test.skipIf(lacks("osmium"))("a file that is read in parts gives what it gives when read whole", () => {
+test.skipIf(lacks("osmium"))("a file that is read in parts gives what it gives when read whole", async () => {
   const nodes = fc
     .sample(fc.record({ tags, lat: degrees(90), lon: degrees(180) }), { seed: 6, numRuns: 60_000, unbiased: true })
     .map((node, i) => ({ ...node, id: 2 ** 33 + i }));
@@ -65,7 +66,9 @@ test.skipIf(lacks("osmium"))("a file that is read in parts gives what it gives w
   const options = { input: oplOf(nodes, ways), maxBuffer: 2 ** 24 };
   const whole = { file: "many.osm.pbf", bytes: execFileSync("osmium", ["cat", "-F", "opl", "-f", "pbf"], options) };
   const parts = partsOf(whole);
-  const digest = joinedDigests(parts.map(digestOf));
+  const digest = await joinedDigests(parts.map(digestOf), {
+    run: async (name, task) => (await perform({ name, task })).result,
+  });
   expect([parts.length > 2, digest.nodes.ids.length, digest.refs.length]).toEqual([true, 60_000, 40_000]);
   deepStrictEqual(digest, digestOf(whole));
 });
