@@ -15,7 +15,10 @@ export interface Network {
 
 function rowsOf(refs: Float64Array, nodes: NodeStore): Int32Array {
   const rows = sharedArray(Int32Array, refs.length);
-  for (let at = 0; at < refs.length; at++) rows[at] = nodes.rowOf(refs[at]);
+  const { ids } = nodes.columns;
+  // A way's nodes were mostly numbered as it was drawn, which saves the search.
+  for (let at = 0, row = 0; at < refs.length; at++)
+    rows[at] = row = ids[row + 1] === refs[at] ? row + 1 : nodes.rowOf(refs[at]);
   return rows;
 }
 
