@@ -138,6 +138,16 @@ test("scores earned before the finish count when they arrive after it", async ()
   expect(await points()).toBe(6);
 });
 
+test("a finish that arrives late takes back the scores driven after it, and only those", async () => {
+  const { organiser, event, entry, points } = await anEvent();
+  const finish = (at: number) => organiser.http.put(`${event.path}/finish`).send({ at }).expect(204);
+  await entry.upload([passed(first, NOW - 1), passed(second, NOW)]).expect(204);
+  await finish(NOW);
+  expect(await points()).toBe(first.points + second.points);
+  await finish(NOW - 1);
+  expect(await points()).toBe(first.points);
+});
+
 test("a ruling counts once, and a void holds for a score that arrives later", async () => {
   const { entry, rule, points } = await anEvent();
   const [score] = withIds(entry.id, [passed(first, NOW)]);

@@ -41,10 +41,12 @@ export async function noteReadiness(
 }
 
 /** A whole field's cards can be many megabytes, so each stays text until it is needed. */
-export async function cardJsonsOf(db: Database, eventId: string): Promise<string[]> {
+export async function cardJsonsOf(db: Database, eventId: string, scoredAfter?: number): Promise<string[]> {
   const { rows } = await db.query<{ json: string }>(
-    `SELECT row_to_json(card)::text AS json FROM (${CARDS} WHERE event_id = $1 ORDER BY number) card`,
-    [eventId],
+    `SELECT row_to_json(card)::text AS json FROM (${CARDS} WHERE event_id = $1
+       AND ($2::bigint IS NULL OR (SELECT max(at) FROM event_scores WHERE entry_id = event_entries.id) > $2)
+     ORDER BY number) card`,
+    [eventId, scoredAfter],
   );
   return rows.map(({ json }) => json);
 }

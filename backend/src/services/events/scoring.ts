@@ -18,11 +18,11 @@ import { type EntryRequest, type EventRequest, heldEntry, organisedEvent, requir
 const UPLOADS_AT_ONCE = 7;
 const REMEMBERED_BATCHES = 2000;
 
-/** After a change of what scores are worth. */
-export async function retally(db: Database, event: Event): Promise<void> {
+/** After a change of what scores are worth: all of them, or those after a time. */
+export async function retally(db: Database, event: Event, scoredAfter?: number): Promise<void> {
   const tallyOf = tallying(event);
   const changes = [];
-  for (const json of await cardJsonsOf(db, event.id)) {
+  for (const json of await cardJsonsOf(db, event.id, scoredAfter)) {
     const card = JSON.parse(json) as Card;
     changes.push({ id: card.entry.id, tally: tallyOf(card) });
     await letOthersRun();
@@ -92,6 +92,6 @@ export function finishEvent(pool: Pool, asked: EventRequest, at: number): Promis
   return transaction(pool, async (db) => {
     const { id } = await organisedEvent(db, asked, "change");
     const finished = await markFinished(db, id, at);
-    if (finished) await retally(db, finished);
+    if (finished) await retally(db, finished, at);
   });
 }
