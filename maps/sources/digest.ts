@@ -1,3 +1,4 @@
+import { flattened } from "@twotrack/core/work/collections";
 import { type Header, type OsmRelation, type OsmWay, type Part, readExtract } from "../osm/extract";
 import { isProtectedArea } from "../osm/features";
 import { joinedColumns, type NodeColumns } from "../osm/nodeStore";
@@ -44,7 +45,7 @@ export function digestOf(part: Part): Digest {
 }
 
 function joinedLists<Lists extends Record<string, unknown[]>>(parts: Lists[]): Lists {
-  const joinedList = (name: string): unknown[] => ([] as unknown[]).concat(...parts.map((part) => part[name]));
+  const joinedList = (name: string): unknown[] => flattened(parts.map((part) => part[name]));
   return Object.fromEntries(Object.keys(parts[0]).map((name) => [name, joinedList(name)])) as Lists;
 }
 

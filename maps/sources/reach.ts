@@ -15,7 +15,7 @@ import {
 /** How far off a cell needs an element. For a label it is the zoom of the widest tile that carries it. */
 export type Reach = number;
 
-export const NOWHERE: Reach = 0;
+const NOWHERE: Reach = 0;
 export const MARGIN: Reach = 1;
 export const MARGIN_M = 500;
 

@@ -1,4 +1,5 @@
 import { deserialize, serialize } from "node:v8";
+import { flattened } from "@twotrack/core/work/collections";
 import { writeWhole } from "../files";
 import { packDeltas, unpackDeltas } from "../osm/deltas";
 import type { Extract, OsmRelation, OsmWay } from "../osm/extract";
@@ -20,6 +21,7 @@ interface PackedSlice extends Lists, Record<keyof NodeColumns | "refs", Uint8Arr
   version: 2;
 }
 
+/** What versions up to 1.1 kept. */
 interface FirstPackedSlice extends Omit<Slice, "ways">, Pick<Lists, "ways"> {
   version?: undefined;
   refs: Float64Array;
@@ -74,7 +76,7 @@ function inOrderOfId(a: { id: number }, b: { id: number }): number {
 
 function byId<Element extends { id: number }>(lists: Element[][]): Map<number, Element> {
   const elements = new Map<number, Element>();
-  for (const element of ([] as Element[]).concat(...lists).sort(inOrderOfId)) elements.set(element.id, element);
+  for (const element of flattened(lists).sort(inOrderOfId)) elements.set(element.id, element);
   return elements;
 }
 
