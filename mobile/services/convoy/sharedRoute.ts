@@ -4,6 +4,7 @@ import type { AxiosRequestConfig } from "axios";
 import { z } from "zod";
 import { isPassing, TRANSFER_TIMEOUT_MS } from "../base/api";
 import { Observable } from "../base/observable";
+import { pacedBody } from "../base/pacedBody";
 import { paceOn } from "../base/pacing";
 import type { Given } from "./given";
 import type { Roster } from "./roster";
@@ -41,9 +42,10 @@ export class SharedRoute extends Observable<Copy> {
 
   async attach(routeId: string): Promise<void> {
     const { api, routes, device } = this.given;
-    const data = await checkPaced(convoyRouteSchema, await routes.get(routeId), paceOn(device.clock));
+    const pace = paceOn(device.clock);
+    const body = await pacedBody(await checkPaced(convoyRouteSchema, await routes.get(routeId), pace), pace);
     this.attachedId = routeId;
-    await api.send({ ...this.request, method: "put", data }).catch((error: unknown) => {
+    await api.send({ ...this.request, method: "put", ...body }).catch((error: unknown) => {
       this.attachedId = null;
       throw error;
     });
