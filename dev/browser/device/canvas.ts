@@ -1,4 +1,4 @@
-import { type Canvas, type Font, JPEG_QUALITY } from "@twotrack/core/cartography/canvas";
+import { type Canvas, type Font, JPEG_QUALITY, type Surface } from "@twotrack/core/cartography/canvas";
 import { cssFont, FONT_FAMILIES, surfaceOn } from "@twotrack/core/cartography/canvas2d";
 import { MAP_FONT_ASSETS } from "@twotrack/mobile/constants/mapFonts";
 import { fromBase64 } from "@exodus/bytes/base64.js";
@@ -6,6 +6,21 @@ import { Asset } from "expo-asset";
 
 function newContext(): CanvasRenderingContext2D {
   return document.createElement("canvas").getContext("2d", { willReadFrequently: true }) as CanvasRenderingContext2D;
+}
+
+/**
+ * A phone's Skia draws within the call, so the painter's pacing counts that time. The browser would put it all off to the
+ * end of the task, unless a pixel is asked for.
+ */
+function drawingAtOnce(surface: Surface, context: CanvasRenderingContext2D): Surface {
+  function atOnce<Given extends unknown[]>(draw: (...given: Given) => void): typeof draw {
+    return (...given) => {
+      draw(...given);
+      context.getImageData(0, 0, 1, 1);
+    };
+  }
+  const { fill, stroke, image, shade } = surface;
+  return { ...surface, fill: atOnce(fill), stroke: atOnce(stroke), image: atOnce(image), shade: atOnce(shade) };
 }
 
 export function createBrowserCanvas(): Canvas {
@@ -30,7 +45,8 @@ export function createBrowserCanvas(): Canvas {
         spare.push(context);
         return fromBase64(url.split(",")[1]);
       }
-      return surfaceOn(context, (data) => new Path2D(data), encode);
+      const surface = surfaceOn(context, (data) => new Path2D(data), encode);
+      return drawingAtOnce(surface, context);
     },
     picture: (encoded) => createImageBitmap(new Blob([new Uint8Array(encoded)])),
     textWidth(text, font) {
