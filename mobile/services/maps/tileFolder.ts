@@ -114,13 +114,15 @@ export class TileFolder extends Observable<{ folder: string; pixels: number; rev
       await clock.breathe();
       const { photos, final } = photographic ? await this.satellite.photosUnder(tile) : { photos: [], final: true };
       kept = final ? version : makeshift;
-      const surface = await painter.paint(tile, pixels, paceOn(clock), photos);
+      const pace = paceOn(clock);
+      const surface = await painter.paint(tile, pixels, pace, photos);
       // Encoding can't pause, so it begins a task of its own.
       await clock.breathe();
       const bytes = await surface?.encode("jpeg");
       // The signal may have gone while it was painted, and taken some of its data.
       if (!bytes || (await this.reader.dataVersion(tile)) !== version) return false;
       await this.keep(path, bytes);
+      await pace();
     }
     this.painted.delete(path);
     this.painted.set(path, kept);
