@@ -1,7 +1,9 @@
 import type { RecordedPoint, TrackPoint } from "@twotrack/core/contract/track";
 import type { TrackLog } from "@twotrack/core/recording/log";
 import { drivenSegments } from "@twotrack/core/recording/shape";
+import type { Clock } from "../../device/types/system";
 import { Observable } from "../base/observable";
+import { apart } from "../base/pacing";
 
 const PIECE_POINTS = 400;
 
@@ -10,6 +12,8 @@ interface LiveLineState {
   growing: RecordedPoint[];
   waypoints: TrackPoint[];
 }
+
+const EMPTY: LiveLineState = { settled: [], growing: [], waypoints: [] };
 
 /** One line for each segment, which the map can then thin out as a whole. */
 function withPiece(lines: RecordedPoint[][], piece: RecordedPoint[]): RecordedPoint[][] {
@@ -22,11 +26,15 @@ function withPiece(lines: RecordedPoint[][], piece: RecordedPoint[]): RecordedPo
 /** The recording as the map draws it. Only a short piece changes with each point, however long the trip. */
 export class LiveLine extends Observable<LiveLineState> {
   constructor() {
-    super({ settled: [], growing: [], waypoints: [] });
+    super(EMPTY);
   }
 
-  show({ points, waypoints }: TrackLog): void {
-    this.set({ settled: drivenSegments(points), growing: points.slice(-1), waypoints });
+  async show({ points, waypoints }: TrackLog, clock: Clock): Promise<void> {
+    this.set({ settled: await apart(clock, points, drivenSegments), growing: points.slice(-1), waypoints });
+  }
+
+  clear(): void {
+    this.set(EMPTY);
   }
 
   extend(point: RecordedPoint): void {

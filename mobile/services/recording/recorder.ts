@@ -98,7 +98,8 @@ export class Recorder extends Observable<RecorderState> {
   /** Fills in what was recorded before this launch. Only a screen needs that, so a launch does not wait for it. */
   completeLine(): Promise<void> {
     return this.inOrder(async () => {
-      if (this.current && !this.lineIsWhole) this.line.show(await this.current.file.read());
+      if (this.current && !this.lineIsWhole)
+        await this.line.show(await this.current.file.read(), this.base.device.clock);
       this.lineIsWhole = true;
     });
   }
@@ -147,7 +148,7 @@ export class Recorder extends Observable<RecorderState> {
     this.release?.();
     this.current = null;
     this.recording = FRESH_RECORDING;
-    this.line.show({ points: [], waypoints: [] });
+    this.line.clear();
     this.set({ status: "idle", totals: this.recording.totals, unwritten: null });
     if (!keepFile) await file?.remove();
   }
