@@ -1,5 +1,4 @@
 import { getOrMake } from "@twotrack/core/work/collections";
-import pLimit from "p-limit";
 import { type Drawable, drawMap, inWorld } from "./drawMap";
 import { type Change, type Content, type LayerName, LAYERS, type MapView } from "./drawing";
 
@@ -25,7 +24,7 @@ function replaced(layer: Layer, items: Change["items"]): Promise<Layer> {
 function serveMap(canvas: OffscreenCanvas, port: MessagePort): void {
   const context = canvas.getContext("2d") as OffscreenCanvasRenderingContext2D;
   const layers: Record<LayerName, Layer> = { tiles: [], images: [], shapes: [], markers: [] };
-  const inTurn = pLimit(1);
+  let taken = Promise.resolve();
   let view: MapView | undefined;
   let frame = 0;
 
@@ -39,7 +38,7 @@ function serveMap(canvas: OffscreenCanvas, port: MessagePort): void {
       port.postMessage(change.serial);
     });
   }
-  port.onmessage = ({ data }: MessageEvent<Change>) => inTurn(take, data);
+  port.onmessage = ({ data }: MessageEvent<Change>) => (taken = taken.then(() => take(data)));
 }
 
 onmessage = ({ data, ports }: MessageEvent<OffscreenCanvas>) => serveMap(data, ports[0]);
