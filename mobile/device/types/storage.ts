@@ -18,7 +18,7 @@ export interface Files {
   move(from: string, to: string): Promise<void>;
   /** A file, or a folder with all in it. What is not there is no error. */
   remove(path: string): Promise<void>;
-  /** The names in a folder. */
+  /** The names in a folder, and none for a file or a missing path. */
   list(folder: string): Promise<string[]>;
   freeBytes(): Promise<number>;
   /** The address by which native views find the file. */
