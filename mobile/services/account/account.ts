@@ -23,6 +23,8 @@ export class Account extends Observable<AccountState> {
   private readonly inTurn = pLimit(1);
   private stopPremiumWatch?: Stop;
   private spareSession?: Session;
+  /** The tokens of the guest who last signed in, and of the account that took over what they had. */
+  private handedOver?: { from: (string | null)[]; to: string };
 
   private constructor(
     private readonly base: BaseServices,
@@ -31,7 +33,10 @@ export class Account extends Observable<AccountState> {
   ) {
     super({ ...credentials, isPremium: false });
     this.show({});
-    base.api.authorise({ token: () => this.state.token, refused: (token) => this.tokenRefused(token) });
+    base.api.authorise({
+      token: () => this.state.token,
+      refused: (token, status) => (status === 401 ? this.tokenRefused(token) : this.heirOf(token)),
+    });
   }
 
   static async open(base: BaseServices): Promise<Account> {
@@ -85,9 +90,11 @@ export class Account extends Observable<AccountState> {
 
   signIn(email: string, code: string): Promise<void> {
     return this.inTurn(async () => {
+      const { user, token } = this.state;
       // With a token that has lapsed, the server would not know whose convoy and entries to hand over.
-      if (this.state.user?.isGuest) await this.becomeGuest();
+      if (user?.isGuest) await this.becomeGuest();
       const session = await this.base.api.call(sessionSchema, this.posting("/api/session", { email, code }));
+      this.handedOver = { from: user?.isGuest ? [token, this.state.token] : [], to: session.token };
       await this.keep({ ...session, email: emailSchema.parse(email), guestKey: null });
     });
   }
@@ -133,6 +140,14 @@ export class Account extends Observable<AccountState> {
 
   redeem(receipt: string): Promise<void> {
     return this.updateUser({ method: "put", url: "/api/me/receipt", data: { receipt } });
+  }
+
+  /** A guest's call that was under way during the sign-in finds that its entry or convoy is now the account's. */
+  private heirOf(token: string): Promise<string | null> {
+    return this.inTurn(async () => {
+      const { from, to } = this.handedOver ?? {};
+      return from?.includes(token) && to === this.state.token ? to : null;
+    });
   }
 
   private session(): Session | null {

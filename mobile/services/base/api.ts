@@ -21,6 +21,7 @@ const TIMEOUT_MS = 15_000;
 /** For a call that may carry megabytes over a weak signal. */
 export const TRANSFER_TIMEOUT_MS = 120_000;
 const IDEMPOTENT_METHODS = ["get", "head", "put", "delete"];
+const NOT_YOURS_STATUSES = [401, 403, 404];
 const PASSING_STATUSES = [401, 408, 429];
 const PASSING_CODES = [
   "common.unreachable",
@@ -71,7 +72,7 @@ const readUnlessLong: AxiosResponseTransformer = function (data: unknown, ...res
 export interface Bearer {
   token(): string | null;
   /** Resolves to another token to try, if there is one. */
-  refused(token: string): Promise<string | null>;
+  refused(token: string, status: number): Promise<string | null>;
 }
 
 /** Calls to the server. Whatever goes wrong is thrown as an `ApiError`. */
@@ -104,7 +105,8 @@ export class Api {
     try {
       return await this.sendWith(token, request);
     } catch (error) {
-      const renewed = token && (error as ApiError).status === 401 && (await this.bearer?.refused(token));
+      const status = (error as ApiError).status ?? 0;
+      const renewed = token && NOT_YOURS_STATUSES.includes(status) && (await this.bearer?.refused(token, status));
       if (!renewed) throw error;
       return this.sendWith(renewed, request);
     }

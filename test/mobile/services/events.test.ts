@@ -223,3 +223,19 @@ test("a live leaderboard is shown at once, and stored when the watching ends", a
   await organiser.events.shelf.boards.change(id, (board) => board);
   expect(await standings(await organiser.relaunch())).toHaveLength(1);
 });
+
+test("a guest's scores that are on their way during a sign-in reach the entry", async () => {
+  const { event, id, serverPoints } = await organise();
+  let signedIn;
+  async function http(config) {
+    if (config.url.endsWith("/scores")) await (signedIn ??= signIn(competitor));
+    return getAdapter("http")(config);
+  }
+  const competitor = await compete(event, "Sweep", { http });
+  await drive(competitor, 0, 200);
+  const refusals = [];
+  competitor.outbox.store.subscribe(({ items }) => refusals.push(...items.filter(({ refused }) => refused)));
+  await allSent(competitor);
+  await competitor.events.sync.refresh(id);
+  expect([competitor.account.isSignedIn, refusals, await serverPoints()]).toEqual([true, [], [10]]);
+});
