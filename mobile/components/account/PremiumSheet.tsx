@@ -1,5 +1,5 @@
 import { type Limit, LIMITS, TRIAL_DAYS } from "@twotrack/core/premium/limits";
-import { type ReactNode, useCallback, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useEffectEvent, useState } from "react";
 import { View } from "react-native";
 import type { Gate } from "../../contexts/GateContext";
 import { useServices } from "../../contexts/ServicesContext";
@@ -68,12 +68,21 @@ export function PremiumSheet({
   const { t } = useWords();
   const { run, busy, problem } = useAttempt();
   const [afterSignIn, setAfterSignIn] = useState<Deal | null>(null);
+  const [taken, setTaken] = useState(false);
   async function take(deal: Deal): Promise<void> {
     setAfterSignIn(() => (account.isSignedIn ? null : deal));
-    if (!account.isSignedIn || !(await run(deal)) || !account.isPremium) return;
+    if (account.isSignedIn && (await run(deal)) && account.isPremium) setTaken(true);
+  }
+  // Premium may also come by itself: bought on another phone, or approved late by the store.
+  useEffect(
+    () => account.store.subscribe((now, before) => now.isPremium && !before.isPremium && setTaken(true)),
+    [account],
+  );
+  const goOn = useEffectEvent(() => {
     toast(t("premium.active"));
     onLeave(resume);
-  }
+  });
+  useEffect(() => void (taken && goOn()), [taken]);
   return (
     <Sheet
       title={t("premium.title")}

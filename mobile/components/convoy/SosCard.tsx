@@ -49,14 +49,20 @@ function Resolve({ onResolve }: { onResolve: () => unknown }): ReactNode {
   );
 }
 
+/** Any nearer, and the direction is only the receivers' error. */
+const BESIDE_M = 15;
+
 function Whereabouts({ place }: { place: LatLon }): ReactNode {
   const wording = useWords();
   const { fix } = useWatch(useServices().locator);
   if (!fix) return null;
-  const distance = wording.format.distance(distanceM(fix, place), 10);
+  const metres = distanceM(fix, place);
+  const distance = wording.format.distance(metres, 10);
   return (
     <Label kind="heading" centred>
-      {wording.t("convoy.sos.away", { distance, direction: compassPoint(wording, bearing(fix, place)) })}
+      {metres < BESIDE_M
+        ? wording.t("convoy.sos.beside")
+        : wording.t("convoy.sos.away", { distance, direction: compassPoint(wording, bearing(fix, place)) })}
     </Label>
   );
 }

@@ -131,6 +131,7 @@ export const convoy = {
     noPosition: "Position unbekannt",
     position: "Position {{age}} ermittelt",
     away: "{{distance}} Richtung {{direction}}",
+    beside: "In unmittelbarer Nähe",
     call: "112 anrufen",
     sms: "Als SMS senden",
     smsText: "SOS von {{name}}: {{position}} ({{age}})",

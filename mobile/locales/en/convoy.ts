@@ -130,6 +130,7 @@ export const convoy = {
     noPosition: "Position unknown",
     position: "Position taken {{age}}",
     away: "{{distance}} {{direction}} of you",
+    beside: "Right beside you",
     call: "Call 112",
     sms: "Send as SMS",
     smsText: "SOS from {{name}}: {{position}} ({{age}})",
