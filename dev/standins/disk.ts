@@ -77,9 +77,10 @@ export class Disk {
     append: async (path, bytes) => {
       const pieces = (this.entries.get(path) ?? []) as Uint8Array[];
       this.take(bytes.length);
-      pieces.push(new Uint8Array(bytes));
+      // Before the push, since `persist` takes the last piece for what is new.
       if ((pieces.at(-JOINED_PIECES)?.length ?? Infinity) < SMALL_PIECE_BYTES)
         pieces.push(joined(pieces.splice(-JOINED_PIECES)));
+      pieces.push(new Uint8Array(bytes));
       this.enter(path, pieces);
       await this.persist?.(path, pieces);
     },

@@ -35,9 +35,9 @@ test("a newcomer can try all that the demo lists, by its words alone", async ({ 
   await expect(text(/^\d weather alert/)).toBeVisible();
   await tap("Back", "Offline Areas", "Download a country");
   await app.shot("demo-countries");
-  await press("Sign in with Premium");
-  await expect(panel.getByRole("button", { name: "Let Premium run out" })).toBeEnabled();
   await tap("Download Demo island");
+  await expect(text("Country packs need Premium.")).toBeVisible();
+  await press("Sign in with Premium");
   await expect(text(/Ready offline/)).toBeVisible();
   await press("Open with Twotrack");
   await expect(text("Stage 3")).toBeVisible();
@@ -64,4 +64,14 @@ test("a newcomer can try all that the demo lists, by its words alone", async ({ 
   await expect(text(/^Team Bracken: \d scores read/)).toBeVisible();
   await app.shot("demo-desk");
   expect(app.errors).toEqual([]);
+});
+
+test("a file that has grown in hundreds of small pieces is the same after a reload", async ({ page, server }) => {
+  const app = await new App(page).open(server.url);
+  const bytes = Array.from({ length: 250 }, (_, index) => index);
+  await page.evaluate(async (all) => {
+    for (const byte of all) await window.simulator.phone.disk.files.append("grown", Uint8Array.of(byte));
+  }, bytes);
+  await app.relaunch();
+  expect(await page.evaluate(() => [...window.simulator.phone.disk.bytesOf("grown")])).toEqual(bytes);
 });

@@ -1,16 +1,20 @@
 import type { ReactNode } from "react";
 import { Section, Tick, useSwitch } from "./controls";
+import { routeToDrive } from "./sampleConvoy";
 import type { Simulator } from "./simulator";
 
 const STRAY_M = 80;
 
-export function VehicleSection({ phone, services: { guide, routes, lastView }, pace }: Simulator): ReactNode {
+export function VehicleSection(simulator: Simulator): ReactNode {
+  const { phone, pace } = simulator;
+  const { guide, routes, convoys, lastView } = simulator.services;
   const { vehicle } = phone;
   const speed = useSwitch(pace);
 
   async function drive(): Promise<void> {
     const { guidance } = guide.state;
     if (guidance) return vehicle.drive(guidance.course.geometry, undefined, guidance.state.progress.alongM);
+    if (convoys.state.ride) return vehicle.drive(await routeToDrive(simulator));
     const [latest] = await routes.list();
     if (latest) await vehicle.drive((await routes.get(latest.id)).geometry);
     else phone.note("simulator: plan a route first");

@@ -1,11 +1,11 @@
 import { type LinePoint, travel } from "@twotrack/core/geo/point";
 import type { Simulator } from "./simulator";
 
-/** The latest saved route, or else a long way north. */
+/** The oldest saved route, so that planning another does not move the convoy. Or else a long way north. */
 export async function routeToDrive({ services: { routes }, phone }: Simulator): Promise<LinePoint[]> {
-  const [latest] = await routes.list();
+  const oldest = (await routes.list()).at(-1);
   const here = phone.vehicle.position.current() ?? { lat: 0, lon: 0 };
-  return latest ? (await routes.get(latest.id)).geometry : [here, travel(here, 0, 10_000)];
+  return oldest ? (await routes.get(oldest.id)).geometry : [here, travel(here, 0, 10_000)];
 }
 
 /** A leader and a member, who wait for this phone. Resolves to the invite's code. */

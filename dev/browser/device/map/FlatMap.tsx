@@ -18,7 +18,14 @@ export function flatMapOn(disk: Disk): ComponentType<FlatMapProps> {
       <div
         ref={host}
         data-testid="map"
-        style={{ ...props.size, position: "absolute", zIndex: 0, touchAction: "none", background: props.background }}
+        style={{
+          ...props.size,
+          position: "absolute",
+          zIndex: 0,
+          touchAction: "none",
+          userSelect: "none",
+          background: props.background,
+        }}
       />
     );
   };
