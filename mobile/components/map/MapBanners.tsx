@@ -14,7 +14,9 @@ import { Banner, SignalBanner } from "../ui";
 function PhotoBanner({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   const { satellite } = useServices();
   const { t } = useWords();
-  const middle = useWatch(viewpoint, ({ view }) => tileKey(tileAt(view.center, Math.round(view.zoom) + 1)));
+  const middle = useWatch(viewpoint, ({ view }) =>
+    tileKey(tileAt(viewpoint.placeAt(0.5, 0.5), Math.round(view.zoom) + 1)),
+  );
   const { value } = useLoaded(
     useCallback(() => satellite.photoOf(tileFromKey(middle)), [satellite, middle]),
     useWatch(satellite).revision,
@@ -36,7 +38,9 @@ function useSignalJustLost(): boolean {
 export function MapBanners({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   const { reader, mapServer, areas, locator } = useServices();
   const { t } = useWords();
-  const sheet = useWatch(viewpoint, ({ view }) => tileKey(sheetOf(tileAt(view.center, Math.round(view.zoom)))));
+  const sheet = useWatch(viewpoint, ({ view }) =>
+    tileKey(sheetOf(tileAt(viewpoint.placeAt(0.5, 0.5), Math.round(view.zoom)))),
+  );
   const downloaded = useWatch(areas, ({ sheets }) => sheet in sheets);
   const { reachable } = useWatch(mapServer);
   const version = useLoaded(

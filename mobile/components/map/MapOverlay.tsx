@@ -23,7 +23,7 @@ interface MapOverlayProps {
   onFooter: (height: number) => void;
 }
 
-/** Banners keep clear of buttons that leave them less height than this. */
+/** Banners keep clear of buttons that leave them less height than this, or than they take. */
 const BANNERS_HEIGHT = 110;
 const NO_SIZE: Size = { width: 0, height: 0 };
 
@@ -32,8 +32,9 @@ export function MapOverlay(props: MapOverlayProps): ReactNode {
   const { viewpoint, covered, room, corner, notices, leftButtons, withButtons, withFooter, onFooter } = props;
   const [left, setLeft] = useState(NO_SIZE);
   const [right, setRight] = useState(NO_SIZE);
+  const [needed, setNeeded] = useState(BANNERS_HEIGHT);
   const clearOf = ({ width, height }: Size): number =>
-    withButtons && room - height < BANNERS_HEIGHT ? width + MAP_GAP.between : 0;
+    withButtons && room - height < needed ? width + MAP_GAP.between : 0;
   return (
     <View style={[styles.overlay, layout.seeThrough, covered]}>
       <View style={[styles.above, layout.seeThrough]}>
@@ -43,6 +44,7 @@ export function MapOverlay(props: MapOverlayProps): ReactNode {
             layout.seeThrough,
             { marginLeft: corner || clearOf(left), marginRight: clearOf(right) },
           ]}
+          onLayout={onMeasured(({ height }) => setNeeded(Math.max(height, BANNERS_HEIGHT)))}
         >
           {notices}
           <MapBanners viewpoint={viewpoint} />
