@@ -35,7 +35,8 @@ export class Account extends Observable<AccountState> {
     this.show({});
     base.api.authorise({
       token: () => this.state.token,
-      refused: (token, status) => (status === 401 ? this.tokenRefused(token) : this.heirOf(token)),
+      refused: async (token, status) =>
+        (await this.heirOf(token)) ?? (status === 401 ? this.tokenRefused(token) : null),
     });
   }
 
