@@ -67,7 +67,7 @@ export class OwnEntries {
       const held = await shelf.entries.find(event.id);
       if (held?.card.entry.id === entryId)
         await shelf.entries.change(event.id, (own) => (isSameCard(own.card, card) ? own : { ...own, card }));
-      else await shelf.entries.put(event.id, { card, slipKey, unsent: [], finishedAt: card.entry.finishedAt });
+      else await this.replace(event.id, { card, slipKey, unsent: [], finishedAt: card.entry.finishedAt });
       return reply;
     });
     if (version > event.version) await this.checkIn(await this.fetch(event.id), entryId);
@@ -86,6 +86,18 @@ export class OwnEntries {
       device.notifications.show({ id: `event-${id}`, channel: "notice", title: event.name, body }).catch(faults.report);
     }
     return event;
+  }
+
+  /** The unsent scores of another account's entry are set aside under that entry's id, until its account is back. */
+  async replace(eventId: string, next: OwnEntry | null): Promise<void> {
+    const { entries } = this.given.shelf;
+    const held = await entries.find(eventId);
+    if (held?.unsent.length) await entries.put(held.card.entry.id, held);
+    const setAside = next && (await entries.find(next.card.entry.id));
+    await entries.put(eventId, setAside ? { ...setAside, card: next.card } : next);
+    if (!setAside) return;
+    await this.queue(eventId);
+    await entries.put(next.card.entry.id, null);
   }
 
   /** Refuses while anything of the event waits to be sent. */

@@ -148,8 +148,8 @@ export class EventSync {
       // Who registered as a guest and as the account that they then signed in to goes on with this phone's entry.
       const entryId = entryIds.find((other) => other === own?.card.entry.id) ?? entryIds.at(0) ?? null;
       await shelf.keep(event, { organises, entryId });
-      if (!entryId) return await shelf.entries.put(id, null);
-      if (own?.unsent.length) await this.entries.queue(id);
+      if (!entryId) return await this.entries.replace(id, null);
+      if (own?.card.entry.id === entryId && own.unsent.length > 0) await this.entries.queue(id);
       await this.entries.checkIn(event, entryId);
     } catch (error) {
       if (!hasCode(error, "events.gone")) throw error;

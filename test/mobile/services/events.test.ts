@@ -235,3 +235,28 @@ test("a guest's check-in that is on its way during a sign-in reaches the entry, 
   expect(await competitor.events.sync.register(event.code, registrationFor(event))).toBe(id);
   expect((await competitor.events.shelf.entries.get(id)).card.entry.competitorId).toBe(competitor.account.accountId);
 });
+
+test.each([
+  ["organises", false],
+  ["competes too", true],
+])("unsent scores wait for their account while one that %s uses the phone", async (_, competes) => {
+  const { organiser, event, id, serverPoints } = await organise();
+  if (competes) await organiser.events.sync.register(event.code, registrationFor(event));
+  const competitor = await compete(event);
+  competitor.phone.signal.set(true);
+  const email = await signIn(competitor);
+  await allSent(competitor);
+  competitor.phone.signal.set(false);
+  await drive(competitor, 0, 200);
+  await competitor.account.signOut();
+  competitor.phone.signal.set(true);
+  await signIn(competitor, { email: organiser.account.state.email });
+  await competitor.events.sync.refresh(id);
+  await competitor.account.signOut();
+  expect(await serverPoints()).not.toContain(10);
+
+  const again = await competitor.relaunch();
+  await signIn(again, { email });
+  await again.events.sync.refresh(id);
+  await soon(serverPoints).toEqual(competes ? [10, 0] : [10]);
+});
