@@ -1,4 +1,5 @@
 import "./simulator/simulator.css";
+import "./device/screens.css";
 import { startPhone } from "./startPhone";
 
 const WIDE_WINDOW = 900;
