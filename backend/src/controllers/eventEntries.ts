@@ -1,14 +1,12 @@
 import type { Readiness } from "@twotrack/core/contract/event";
 import type { Ruling } from "@twotrack/core/contract/score";
 import type { Pool } from "pg";
-import { LARGE_BODIES } from "../config/bodies";
 import type { Context } from "../context";
 import type { BodyHandler } from "../middlewares/body";
 import type { EntryRequest } from "../services/events/access";
 import { withdraw } from "../services/events/registration";
 import { acceptRuling, checkIn, scoreIntake } from "../services/events/scoring";
 import { acceptTracePiece, reviewTrace } from "../services/events/traces";
-import { readLargeJson } from "../services/largeJson";
 import { asked } from "./events";
 
 /** Replies with what `work` gives, or with 204 when that is nothing. */
@@ -30,10 +28,7 @@ export const takeTracePiece = onEntry<{ points: string }>((pool, request, { poin
 export const removeEntry = onEntry(withdraw);
 
 export function takeScoreBatch(context: Context): BodyHandler<Buffer> {
-  const accept = scoreIntake();
-  return onEntry<Buffer>((pool, request, body) => accept(pool, request, readLargeJson(LARGE_BODIES.scores, body)))(
-    context,
-  );
+  return onEntry<Buffer>(scoreIntake())(context);
 }
 
 export function showTrace({ pool }: Context): BodyHandler<void> {

@@ -12,7 +12,9 @@ import { Refusal } from "../../middlewares/errors";
 import { changeEntries } from "../../models/eventEntries";
 import { markFinished, slipSecretOf } from "../../models/events";
 import { type Card, cardJsonsOf, cardOf, insertRuling, noteReadiness, putScores } from "../../models/eventScores";
+import { LARGE_BODIES } from "../../config/bodies";
 import { type Database, transaction } from "../../config/database";
+import { readLargeJson } from "../largeJson";
 import { type EntryRequest, type EventRequest, heldEntry, organisedEvent, requireOrganiser } from "./access";
 
 const UPLOADS_AT_ONCE = 7;
@@ -55,11 +57,13 @@ function acceptScores(pool: Pool, asked: EntryRequest, batch: ScoreBatch): Promi
  * Takes batches from competitors' phones, and time slips from the organiser's. When a whole field reconnects they wait
  * in line, which leaves connections for everyone else, and one that is sent again shares the first one's answer.
  */
-export function scoreIntake(): typeof acceptScores {
+export function scoreIntake(): (pool: Pool, asked: EntryRequest, body: Uint8Array) => Promise<void> {
   const inLine = pLimit(UPLOADS_AT_ONCE);
   const once = loadOnce<void>(REMEMBERED_BATCHES);
-  return (pool, asked, batch) =>
-    once(hash("sha256", JSON.stringify([asked, batch])), () => inLine(() => acceptScores(pool, asked, batch)));
+  return (pool, asked, body) =>
+    once(JSON.stringify([asked, hash("sha256", body)]), () =>
+      inLine(() => acceptScores(pool, asked, readLargeJson(LARGE_BODIES.scores, body))),
+    );
 }
 
 /** A competitor's phone says what it holds, and hears what is on record. The organiser's only hears. */
