@@ -72,6 +72,7 @@ export class Painter {
     if (!vectors) return null;
     const picture = shade && (await this.pictures(shade.key, () => this.canvas.picture(shade.image)));
     await pace();
+    await heights?.unpackUnder(tile, pace);
     const contours = heights && contourLayer(heights, tile, this.options.units);
 
     const frame = new Frame(tile, pixels, this.widthOf, await this.canvas.surface(pixels, pixels));

@@ -1,7 +1,8 @@
 import { deflateSync, inflateSync } from "fflate";
 import { PbfReader, PbfWriter } from "pbf";
 import { clamp, type LatLon } from "../geo/point";
-import { placeInTile, type Tile } from "../geo/tiles";
+import { placeInTile, type Tile, tileBbox } from "../geo/tiles";
+import type { Pace } from "../work/pace";
 import { type ContainerFormat, type Deflate, packSections, unpackSections, viewAs } from "./container";
 
 const FORMAT: ContainerFormat = { magic: "TTHT", version: 1 };
@@ -86,6 +87,17 @@ export class HeightGrid {
   /** Row 0 is the northernmost. */
   row(index: number): Float32Array {
     return this.rows[index] ?? this.unpackBandOf(index);
+  }
+
+  /** With pauses, where the first look at a wide tile would unpack all its bands in one go. */
+  async unpackUnder(tile: Tile, pace: Pace): Promise<void> {
+    const { perDegree, north, height } = this.lattice;
+    const [first, last] = tileBbox(tile).map((lat) => clamp(Math.floor(north - lat * perDegree), 0, height - 1));
+    for (let top = first - (first % BAND_ROWS); top <= last; top += BAND_ROWS) {
+      if (this.rows[top]) continue;
+      this.unpackBandOf(top);
+      await pace();
+    }
   }
 
   heightAt({ lat, lon }: LatLon): number {

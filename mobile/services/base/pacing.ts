@@ -2,7 +2,7 @@ import { AppError } from "@twotrack/core/contract/error";
 import { type Pace, POINTS_AT_ONCE } from "@twotrack/core/work/pace";
 import type { Clock } from "../../device/types/system";
 
-export const SLICE_MS = 20;
+export const SLICE_MS = 14;
 
 export function paceOn(clock: Pick<Clock, "breathe">, signal?: AbortSignal): Pace {
   let sliceBegan = Date.now();
