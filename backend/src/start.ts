@@ -9,6 +9,9 @@ import { authenticate } from "./services/sessions";
 import { serveSockets } from "./socket";
 import { Hub } from "./socket/hub";
 
+/** A whole field reconnects at once. Those past Node's default of 511 would be dropped, and retry for seconds. */
+const WAITING_CONNECTIONS = 4096;
+
 export interface RunningServer {
   port: number;
   hub: Hub;
@@ -28,7 +31,7 @@ export async function startServer(context: Context, port: number, host: Express 
   const server = createServer(host.use(createApp({ ...context, hub })));
   serveSockets({ ...live, hub });
   hub.io.attach(server);
-  await once(server.listen(port), "listening");
+  await once(server.listen({ port, backlog: WAITING_CONNECTIONS }), "listening");
   return {
     port: (server.address() as AddressInfo).port,
     hub,
