@@ -1,4 +1,4 @@
-import { sumOf } from "@twotrack/core/work/collections";
+import { joinedIn } from "@twotrack/core/work/pieces";
 
 interface ArrayKind<Typed> {
   new (buffer: SharedArrayBuffer): Typed;
@@ -15,12 +15,5 @@ export function joined<Typed extends Pick<Int32Array, "set">>(
   Kind: ArrayKind<Typed>,
   parts: ArrayLike<number>[],
 ): Typed {
-  const length = sumOf(parts, (part) => part.length);
-  const all = sharedArray(Kind, length);
-  let end = 0;
-  for (const part of parts) {
-    all.set(part, end);
-    end += part.length;
-  }
-  return all;
+  return joinedIn((length) => sharedArray(Kind, length), parts);
 }

@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { Manoeuvre, RouteCourse } from "../contract/route";
 import type { Fix } from "../fixes/fix";
 import { clamp, type LinePoint } from "../geo/point";
-import { sumOf } from "../work/collections";
+import { flattened, sumOf } from "../work/collections";
 import { type Drive, driveStep, type DriveStep, placedAt, startDrive } from "./drive";
 import { type Hazard, usualSeconds } from "./outlook";
 import { nextManoeuvreIndex } from "./prompts";
@@ -107,6 +107,5 @@ export function reliefAhead(guidance: Guidance): LinePoint[] {
     const share = (progress.alongM - outlook.fromM) / (outlook.toM - outlook.fromM);
     return outlook.relief.slice(Math.max(Math.floor(share * (outlook.relief.length - 1)), 0));
   });
-  // `flatMap` would copy a long line point by point.
-  return reliefs.reduce((whole, relief) => whole.concat(relief));
+  return flattened(reliefs);
 }

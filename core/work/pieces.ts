@@ -33,8 +33,20 @@ export function* piecesOf(bytes: Uint8Array): Generator<Uint8Array> {
   for (let start = 0; start < bytes.length; start += PIECE_BYTES) yield bytes.subarray(start, start + PIECE_BYTES);
 }
 
-export function joined(pieces: Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(sumOf(pieces, ({ length }) => length));
-  pieces.reduce((offset, piece) => (whole.set(piece, offset), offset + piece.length), 0);
+/** One after another, in an array that `make` gives. */
+export function joinedIn<Typed extends Pick<Uint8Array, "set">>(
+  make: (length: number) => Typed,
+  pieces: ArrayLike<number>[],
+): Typed {
+  const whole = make(sumOf(pieces, ({ length }) => length));
+  let end = 0;
+  for (const piece of pieces) {
+    whole.set(piece, end);
+    end += piece.length;
+  }
   return whole;
+}
+
+export function joined(pieces: Uint8Array[]): Uint8Array {
+  return joinedIn((length) => new Uint8Array(length), pieces);
 }
