@@ -1,6 +1,7 @@
 import type { Bbox } from "./bbox";
 import { clamp, type LatLon, METRES_PER_DEGREE, RADIANS } from "./point";
 import { fromWorld, type Tile, toWorld, type Xy } from "./tiles";
+import { type Tilt, tilted, untilted } from "./tilt";
 
 /** At zoom z the world is 2^z tiles across, each this many screen points wide. */
 export const TILE_POINTS = 256;
@@ -38,32 +39,35 @@ function worldAtOffset({ center, zoom, heading }: Camera, offset: Xy): Xy {
 }
 
 /** The place shown `offset` screen points to the right of and below the middle of the view. */
-export function placeAtOffset(camera: Camera, offset: Xy): LatLon {
-  return fromWorld(worldAtOffset(camera, offset));
+export function placeAtOffset(camera: Camera, offset: Xy, tilt?: Tilt): LatLon {
+  return fromWorld(worldAtOffset(camera, tilt ? untilted(offset, tilt) : offset));
 }
 
 /** The reverse of `placeAtOffset`. */
-export function offsetOf({ center, zoom, heading }: Camera, place: LatLon): Xy {
+export function offsetOf({ center, zoom, heading }: Camera, place: LatLon, tilt?: Tilt): Xy {
   const [from, to] = [toWorld(center), toWorld(place)];
   const worldPoints = TILE_POINTS * 2 ** zoom;
   const [east, south] = [(to.x - from.x) * worldPoints, (to.y - from.y) * worldPoints];
   const [cos, sin] = [Math.cos(heading * RADIANS), Math.sin(heading * RADIANS)];
-  return { x: east * cos + south * sin, y: south * cos - east * sin };
+  const offset = { x: east * cos + south * sin, y: south * cos - east * sin };
+  return tilt ? tilted(offset, tilt) : offset;
 }
 
 /** Moves the camera so that its centre shows in the middle of what the insets leave free. */
-export function clearOf(camera: Camera, { top, right, bottom, left }: Insets): Camera {
-  return { ...camera, center: placeAtOffset(camera, { x: (right - left) / 2, y: (bottom - top) / 2 }) };
+export function clearOf(camera: Camera, { top, right, bottom, left }: Insets, tilt?: Tilt): Camera {
+  const middle = { x: (left - right) / 2, y: (top - bottom) / 2 };
+  const { x, y } = tilt ? untilted(middle, tilt) : middle;
+  return { ...camera, center: placeAtOffset(camera, { x: -x, y: -y }) };
 }
 
-export function cameraFitting([north, south, east, west]: Bbox, size: Size, insets: Insets): Camera {
+export function cameraFitting([north, south, east, west]: Bbox, size: Size, insets: Insets, tilt?: Tilt): Camera {
   const first = toWorld({ lat: north, lon: west });
   const last = toWorld({ lat: south, lon: east });
   const width = Math.max(size.width - insets.left - insets.right, 64);
   const height = Math.max(size.height - insets.top - insets.bottom, 64);
   const zoom = Math.log2(Math.min(width / (last.x - first.x), height / (last.y - first.y)) / TILE_POINTS);
   const center = fromWorld({ x: (first.x + last.x) / 2, y: (first.y + last.y) / 2 });
-  return clearOf({ center, zoom: clamp(zoom, MIN_ZOOM, 16), heading: 0 }, insets);
+  return clearOf({ center, zoom: clamp(zoom, MIN_ZOOM, 16), heading: 0 }, insets, tilt);
 }
 
 /** The tiles of zoom `z` that the view shows, the middle one first. */

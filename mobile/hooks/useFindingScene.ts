@@ -15,8 +15,7 @@ export function useFindingScene(viewpoint: Viewpoint): Scene {
   const found = useWatch(useServices().finder);
   const { finding } = found;
   useEffect(() => {
-    if (!found.finding) viewpoint.keepInView(null);
-    else if (found.searched && found.finding.spot) viewpoint.fit(bboxAround(found.finding.spot, SURROUNDINGS_M));
+    if (found.searched && found.finding?.spot) viewpoint.fit(bboxAround(found.finding.spot, SURROUNDINGS_M));
   }, [found, viewpoint]);
   return useMemo((): Scene => {
     if (finding?.way)

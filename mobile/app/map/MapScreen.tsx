@@ -31,8 +31,12 @@ export function MapScreen(): ReactNode {
 
   function tap(place: LatLon): void {
     if (choosingLayers) return setChoosingLayers(false);
-    viewpoint.keepInView(place);
     finder.tap(place, viewpoint.state.view.zoom, mapChoices.state).catch(faults.report);
+  }
+
+  function chooseLayers(): void {
+    viewpoint.keepInView(null);
+    setChoosingLayers(true);
   }
 
   const panel = choosingLayers ? (
@@ -55,7 +59,7 @@ export function MapScreen(): ReactNode {
       top={
         !panel && (
           <>
-            <HomeBar onLayers={() => setChoosingLayers(true)} />
+            <HomeBar onLayers={chooseLayers} />
             <ResumeEvent />
           </>
         )

@@ -21,10 +21,7 @@ export function PlannerScreen(): ReactNode {
     <MapStage
       {...useMemo(() => planScene({ waypoints, legs }, t), [waypoints, legs, t])}
       viewpoint={viewpoint}
-      onTap={(place) => {
-        planner.add(place);
-        viewpoint.keepInView(place);
-      }}
+      onTap={(place) => planner.add(place)}
       onMarkerTap={(id) => markerMeaning(id).inserts && planner.insert(markerMeaning(id).index)}
       onMarkerDrop={(id, place) => {
         const { index, inserts } = markerMeaning(id);

@@ -91,11 +91,7 @@ export function NewSurveyScreen(): ReactNode {
     <MapStage
       {...useMemo(() => surveyorScene(state, t), [state, t])}
       viewpoint={viewpoint}
-      onTap={(place) => {
-        if (state.walking) return;
-        viewpoint.keepInView(place);
-        surveyor.add(place).catch(faults.report);
-      }}
+      onTap={state.walking ? undefined : (place) => void surveyor.add(place).catch(faults.report)}
       onMarkerDrop={(id, place) => void surveyor.move(Number(id), place).catch(faults.report)}
       top={
         <MapTitle title={t("survey.new")} subtitle={t(state.walking ? "survey.walkHint" : "survey.tapHint")}>

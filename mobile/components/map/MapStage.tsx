@@ -1,4 +1,6 @@
 import type { Size } from "@twotrack/core/geo/camera";
+import type { LatLon } from "@twotrack/core/geo/point";
+import type { Xy } from "@twotrack/core/geo/tiles";
 import { setStatusBarStyle } from "expo-status-bar";
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -66,7 +68,7 @@ function Stage({
   bare,
   ...scene
 }: MapStageProps): ReactNode {
-  const { viewpoint } = scene;
+  const { viewpoint, onTap } = scene;
   const safe = useSafeAreaInsets();
   const dark = useIsDark();
   const [size, setSize] = useState<Size>();
@@ -108,9 +110,14 @@ function Stage({
   const isOpen = pulledUp && Boolean(details);
   const underSheet = isOpen && !beside;
 
+  function tap(place: LatLon, offset?: Xy): void {
+    onTap?.(place);
+    viewpoint.keepInView(place, offset);
+  }
+
   return (
     <View style={styles.stage} onLayout={onMeasured(setSize)}>
-      {size && <SceneView {...scene} size={size} />}
+      {size && <SceneView {...scene} size={size} onTap={onTap && tap} />}
       {size && (
         <MapOverlay
           {...{ viewpoint, covered, room, notices }}

@@ -52,6 +52,7 @@ export function TerrainView({ viewpoint, size, options, lines, polygons, markers
   }, [faults, mapChoices]);
 
   useEffect(() => (ready ? undefined : device.clock.after(START_WITHIN_MS, giveUp)), [ready, device, giveUp]);
+  useEffect(() => () => viewpoint.pitched(0), [viewpoint]);
   useEffect(
     () => mapServer.store.subscribe(({ reachable }) => reachable && setRegained((count) => count + 1)),
     [mapServer],
@@ -67,7 +68,8 @@ export function TerrainView({ viewpoint, size, options, lines, polygons, markers
             onFail={giveUp}
             onView={viewpoint.showed}
             onPan={viewpoint.dragged}
-            onTap={(place) => void on.onTap?.(place)}
+            onPitch={viewpoint.pitched}
+            onTap={(place, offset) => void on.onTap?.(place, offset)}
             onLongPress={(place) => void on.onLongPress?.(place)}
             onMarkerTap={(id) => void on.onMarkerTap?.(id)}
             onMarkerDrop={(id, place) => void on.onMarkerDrop?.(id, place)}

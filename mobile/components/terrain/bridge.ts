@@ -3,7 +3,7 @@ import type { MapOptions } from "@twotrack/core/cartography/style";
 import type { MapFile, Sheet } from "@twotrack/core/contract/catalogue";
 import type { Camera, Size } from "@twotrack/core/geo/camera";
 import type { LatLon } from "@twotrack/core/geo/point";
-import type { Tile } from "@twotrack/core/geo/tiles";
+import type { Tile, Xy } from "@twotrack/core/geo/tiles";
 import type { MapMarker } from "../map/scene";
 
 /** All that passes between the app and the 3D view's page. Only JSON can, so bytes travel as base64. */
@@ -25,8 +25,9 @@ export interface TerrainBridge {
   onReady: () => void;
   onFail: () => void;
   onView: (camera: Camera) => void;
+  onPitch: (degrees: number) => void;
   onPan: () => void;
-  onTap: (place: LatLon) => void;
+  onTap: (place: LatLon, offset: Xy) => void;
   onLongPress: (place: LatLon) => void;
   onMarkerTap: (id: string) => void;
   onMarkerDrop: (id: string, place: LatLon) => void;

@@ -92,6 +92,8 @@ export class TerrainMap {
     map.on("idle", () => (container.ariaBusy = "false"));
     map.on("dragstart", () => this.bridge.onPan());
     map.on("moveend", ({ originalEvent }) => originalEvent && this.reportView());
+    map.on("pitchend", () => this.bridge.onPitch(map.getPitch()));
+    bridge.onPitch(PITCH);
     this.listenForPresses();
   }
 
@@ -143,6 +145,9 @@ export class TerrainMap {
     this.map.on("touchstart", press);
     for (const ended of ["mouseup", "touchend", "touchcancel", "dragstart", "pitchstart"] as const)
       this.map.on(ended, release);
-    this.map.on("click", ({ lngLat }) => held || this.bridge.onTap(placeOf(lngLat)));
+    this.map.on("click", ({ lngLat, point }) => {
+      const { width, height } = this.bridge.size;
+      if (!held) this.bridge.onTap(placeOf(lngLat), { x: point.x - width / 2, y: point.y - height / 2 });
+    });
   }
 }

@@ -1,6 +1,7 @@
 import type { Bbox } from "@twotrack/core/geo/bbox";
 import type { Camera, Size } from "@twotrack/core/geo/camera";
 import type { LatLon } from "@twotrack/core/geo/point";
+import type { Xy } from "@twotrack/core/geo/tiles";
 
 export interface MapLine {
   id: string;
@@ -43,7 +44,8 @@ export interface PicturedPin extends MapPin {
 }
 
 export interface MapGestures {
-  onTap?: (place: LatLon) => void;
+  /** `offset` is from the middle of the view, where the place and the camera alone don't tell it. */
+  onTap?: (place: LatLon, offset?: Xy) => void;
   onLongPress?: (place: LatLon) => void;
   onMarkerTap?: (id: string) => void;
   onMarkerDrop?: (id: string, place: LatLon) => void;

@@ -101,7 +101,6 @@ export function useEventEditor(id: string, plan: EventPlan, viewpoint: Viewpoint
   const zoneGestures = (zone: NoGoZone): MapGestures => ({
     onTap(place) {
       viewpoint.letGo();
-      viewpoint.keepInView(place);
       if (zone.polygon.length < EVENT_LIMITS.zoneCorners) draw({ ...zone, polygon: [...zone.polygon, place] });
       else faults.report(new AppError("events.tooMany", { limit: EVENT_LIMITS.zoneCorners }));
     },
@@ -112,7 +111,6 @@ export function useEventEditor(id: string, plan: EventPlan, viewpoint: Viewpoint
   const checkpointGestures: MapGestures = {
     onTap(place) {
       viewpoint.letGo();
-      viewpoint.keepInView(place);
       if (tab === "checkpoints") addCheckpoints([place]).catch(faults.report);
     },
     onMarkerTap(tapped) {

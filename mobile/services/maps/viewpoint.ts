@@ -13,6 +13,7 @@ import {
 } from "@twotrack/core/geo/camera";
 import { clamp, type LatLon } from "@twotrack/core/geo/point";
 import type { Xy } from "@twotrack/core/geo/tiles";
+import type { Tilt } from "@twotrack/core/geo/tilt";
 import { Observable } from "../base/observable";
 
 export const EUROPE: Camera = { center: { lat: 48, lon: 10 }, zoom: 4, heading: 0 };
@@ -29,6 +30,13 @@ export interface ViewpointState {
   headingUp: boolean;
 }
 
+/** Hills shift a place on the screen, so the 3D view tells where the finger was. That holds for `view` only. */
+interface Tap {
+  place: LatLon;
+  view: Camera;
+  offset?: Xy;
+}
+
 function isUnderPanel({ x, y }: Xy, { width, height }: Size, { left, bottom }: Insets): boolean {
   return height / 2 - y < bottom + FIT_MARGIN || width / 2 + x < left + FIT_MARGIN;
 }
@@ -40,13 +48,18 @@ export class Viewpoint extends Observable<ViewpointState> {
   private fix: Fix | null = null;
   /** Kept in view as cards come and go, until the driver moves the map. */
   private fitted: Bbox | null = null;
-  private tapped: LatLon | null = null;
+  private tapped: Tap | null = null;
+  private pitch = 0;
 
   constructor(camera: Camera, following: boolean) {
     super({ camera, view: camera, frame: null, following, headingUp: following });
   }
 
   readonly showed = (view: Camera): void => this.set({ view });
+
+  readonly pitched = (pitch: number): void => {
+    this.pitch = pitch;
+  };
 
   readonly dragged = (): void => {
     this.panned = true;
@@ -59,9 +72,9 @@ export class Viewpoint extends Observable<ViewpointState> {
   };
 
   /** The map holds still under the finger, and slides only if a panel then grows over the place. */
-  keepInView(place: LatLon | null): void {
+  keepInView(place: LatLon | null, offset?: Xy): void {
     if (place) this.fitted = null;
-    this.tapped = place;
+    this.tapped = place && { place, offset, view: this.state.view };
   }
 
   laidOut(size: Size, covered: Insets): void {
@@ -71,9 +84,9 @@ export class Viewpoint extends Observable<ViewpointState> {
     const { tapped } = this;
     this.set({ frame: { size, covered } });
     if (this.fitted) this.fit(this.fitted);
-    else if (tapped && grown && !underWay && isUnderPanel(offsetOf(this.state.view, tapped), size, covered)) {
+    else if (tapped && grown && !underWay && isUnderPanel(this.shownAt(tapped), size, covered)) {
       this.set({ following: false });
-      this.aim({ center: tapped });
+      this.aim({ center: tapped.place });
     } else if (this.state.following) this.aim({ zoom: this.state.camera.zoom });
   }
 
@@ -107,7 +120,7 @@ export class Viewpoint extends Observable<ViewpointState> {
     const [top, right, bottom, left] = [covered.top, covered.right, covered.bottom, covered.left].map(
       (inset) => inset + FIT_MARGIN,
     );
-    this.send(cameraFitting(bbox, size, { top, right, bottom, left }));
+    this.send(cameraFitting(bbox, size, { top, right, bottom, left }, this.tilt));
   }
 
   /** The place at the given shares of the uncovered map's width and height. */
@@ -115,10 +128,18 @@ export class Viewpoint extends Observable<ViewpointState> {
     const { view, frame } = this.state;
     if (!frame) return view.center;
     const { size, covered } = frame;
-    return placeAtOffset(view, {
-      x: covered.left + right * (size.width - covered.left - covered.right) - size.width / 2,
-      y: covered.top + down * (size.height - covered.top - covered.bottom) - size.height / 2,
-    });
+    const x = covered.left + right * (size.width - covered.left - covered.right) - size.width / 2;
+    const y = covered.top + down * (size.height - covered.top - covered.bottom) - size.height / 2;
+    return placeAtOffset(view, { x, y }, this.tilt);
+  }
+
+  private get tilt(): Tilt | undefined {
+    const height = this.state.frame?.size.height;
+    return this.pitch && height ? { pitch: this.pitch, height } : undefined;
+  }
+
+  private shownAt({ place, view, offset }: Tap): Xy {
+    return offset && view === this.state.view ? offset : offsetOf(this.state.view, place, this.tilt);
   }
 
   private aim(change: Partial<Camera>): void {
@@ -135,7 +156,7 @@ export class Viewpoint extends Observable<ViewpointState> {
     const { size, covered } = frame;
     // Heading up, the vehicle sits low, to leave more room for the way ahead.
     const lead = vehicle && headingUp ? 0.4 * (size.height - covered.top - covered.bottom) : 0;
-    this.send(clearOf(camera, { ...covered, top: covered.top + lead, right: vehicle ? 0 : covered.right }));
+    this.send(clearOf(camera, { ...covered, top: covered.top + lead, right: vehicle ? 0 : covered.right }, this.tilt));
   }
 
   private send(camera: Camera): void {

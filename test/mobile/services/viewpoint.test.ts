@@ -41,3 +41,19 @@ test.each([true, false])("a tap leaves the map following only a vehicle that mov
   viewpoint.laidOut(SIZE, { ...BARE, bottom: 300 });
   expect(viewpoint.state.following).toBe(moving);
 });
+
+const TILT = { pitch: 58, height: SIZE.height };
+
+test.each([
+  ["clear of the panel stays", { ground: -100, finger: -100 }, 300, -100],
+  ["under a tall panel comes to the middle of the rest", { ground: -120, finger: -120 }, 420, -210],
+  ["in a valley under the panel comes out", { ground: -60, finger: 10 }, 300, -150],
+])("in the tilted view, a place %s", (_, { ground, finger }, bottom, expected) => {
+  const viewpoint = new Viewpoint(CAMERA, false);
+  viewpoint.laidOut(SIZE, BARE);
+  viewpoint.pitched(TILT.pitch);
+  const place = placeAtOffset(CAMERA, { x: 0, y: ground }, TILT);
+  viewpoint.keepInView(place, { x: 0, y: finger });
+  viewpoint.laidOut(SIZE, { ...BARE, bottom });
+  expect(offsetOf(viewpoint.state.view, place, TILT).y).toBeCloseTo(expected, 0);
+});
