@@ -200,6 +200,8 @@ export class Guide extends Observable<GuideStatus> {
     void this.lookAhead(guidance);
     const movedM = Math.max(Math.abs(guidance.state.progress.alongM - this.noted.alongM), tripM - this.noted.tripM);
     if (movedM >= NOTE_PLACE_EVERY_M) await this.notePlace();
+    // No later fix could make up for metres lost in a kill. A failure is told by `notePlace`, and so not every second.
+    else if (drivenM > 0) await this.logbook.write({ ...this.state, guidance }).catch(() => undefined);
   }
 
   private async lookAhead({ line, state }: Guidance): Promise<void> {

@@ -157,3 +157,10 @@ test("the arrival time learns the driver's tempo, and a rest changes neither it 
   expect(guide.state.tripM).toBeCloseTo(2000, -2);
   expect(guide.state.stops).toMatchObject([{ name: "Hut", alongM: expect.closeTo(3000, -1) }]);
 });
+
+test("a kill takes nothing off the trip meter", async () => {
+  const { guide, drive, relaunch } = await guided(track("0,0 4000,0"));
+  await drive("0,0 170,0");
+  expect(guide.state.tripM).toBeGreaterThan(150);
+  expect((await relaunch()).guide.state.tripM).toBe(guide.state.tripM);
+});
