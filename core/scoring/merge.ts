@@ -2,12 +2,15 @@ import { parse, v5 } from "uuid";
 import type { DrivenScore, Passage, TimeSpan } from "../contract/score";
 import { byId } from "./courseIndex";
 
+/** Makes the version 5 UUID of a name. */
+export type NameUuid = (name: string, namespace: Uint8Array) => string;
+
 /** Gives an entry's passages their ids, which are the same whoever makes them: the phone, a slip or a rescore. */
-export function withIds(entryId: string, passages: readonly Passage[]): DrivenScore[] {
+export function withIds(entryId: string, passages: readonly Passage[], uuidOf: NameUuid = v5): DrivenScore[] {
   const namespace = parse(entryId);
   return passages.map((passage) => {
     const { type, targetId, at } = passage;
-    return { ...passage, id: v5(type === "nogo" ? `${type}/${targetId}/${at}` : `${type}/${targetId}`, namespace) };
+    return { ...passage, id: uuidOf(type === "nogo" ? `${type}/${targetId}/${at}` : `${type}/${targetId}`, namespace) };
   });
 }
 
@@ -50,7 +53,8 @@ export function isCovered(spans: readonly TimeSpan[], { at, startedAt = at, left
 export function takeScores(
   card: { entry: { id: string }; scores: DrivenScore[]; rescored: TimeSpan[] },
   passages: readonly Passage[],
+  uuidOf?: NameUuid,
 ): Merged {
   const open = passages.filter((passage) => !isCovered(card.rescored, passage));
-  return mergeScores(card.scores, withIds(card.entry.id, open));
+  return mergeScores(card.scores, withIds(card.entry.id, open, uuidOf));
 }

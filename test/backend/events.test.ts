@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
+import { quickV5 } from "@twotrack/backend/services/events/scoreIds";
 import { CourseIndex } from "@twotrack/core/scoring/courseIndex";
 import { withIds } from "@twotrack/core/scoring/merge";
 import { replay } from "@twotrack/core/scoring/step";
 import { packTrace, tracePointOf } from "@twotrack/core/scoring/trace";
+import pg from "pg";
 import { io } from "socket.io-client";
 import supertest from "supertest";
 import { describe, expect, onTestFinished, test } from "vitest";
@@ -21,8 +23,9 @@ import {
   zoneFrom,
 } from "../support/events";
 import { testServer } from "../support/server";
+import { sqlOn } from "../support/sql";
 
-const { url, addNode } = await testServer();
+const { url, databaseUrl, addNode } = await testServer();
 const NOW = Date.now();
 const checkpoints = [checkpointAt(200), checkpointAt(700), checkpointAt(1200)];
 const [first, second, third] = checkpoints;
@@ -128,6 +131,28 @@ test("uploads that race each other count once, and the earliest driven wins", as
     batches.flatMap((batch) => [entry.upload(batch).expect(204), entry.upload(batch, organiser).expect(204)]),
   );
   expect(await points()).toBe(13);
+});
+
+test("an upload that is overtaken by the finish is scored by that finish", async () => {
+  const { event, entry, points } = await anEvent();
+  const finisher = new pg.Client(databaseUrl);
+  await finisher.connect();
+  onTestFinished(() => finisher.end());
+  await finisher.query("BEGIN");
+  await finisher.query("SELECT FROM events WHERE id = $1 FOR UPDATE", [event.id]);
+  await finisher.query("UPDATE events SET finished_at = $2 WHERE id = $1", [event.id, NOW]);
+  const uploaded = Promise.resolve(entry.upload([passed(first, NOW - 1), passed(second, NOW + 1)]).expect(204));
+  const waiting = "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+  await expect.poll(() => sqlOn(databaseUrl)(waiting), { timeout: 15_000 }).toHaveLength(1);
+  await finisher.query("COMMIT");
+  await uploaded;
+  expect(await points()).toBe(first.points);
+});
+
+test("the server's quick ids are the ones that a phone makes", () => {
+  const entryId = randomUUID();
+  const visits = Array.from({ length: 200 }, (_, at) => ({ ...passed(first, at), type: "nogo" }));
+  expect(withIds(entryId, visits, quickV5)).toEqual(withIds(entryId, visits));
 });
 
 test("scores earned before the finish count when they arrive after it", async () => {

@@ -34,7 +34,7 @@ export const RATES = {
   convoyChanges: eachUser(200, QUARTER_HOUR),
   userInvites: { ...eachUser(10, QUARTER_HOUR), onlyMisses: true },
   addressInvites: { ...eachPhone(10, QUARTER_HOUR), onlyMisses: true },
-  eventCalls: eachUser(600, MINUTE),
+  eventCalls: { ...eachUser(600, MINUTE), eachNode: true },
   eventPlans: eachUser(20, MINUTE),
   eventLedgers: eachUser(60, MINUTE),
   eventTraces: eachUser(30, MINUTE),

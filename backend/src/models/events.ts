@@ -1,7 +1,7 @@
 import type { Event, EventPlan, OwnEvent } from "@twotrack/core/contract/event";
 import { statusAt } from "@twotrack/core/scoring/timetable";
 import QuickLRU from "quick-lru";
-import type { Database } from "../config/database";
+import { type Database, prepared } from "../config/database";
 
 type EventRow = Omit<Event, keyof EventPlan | "status"> & { plan: EventPlan; stamp: string };
 
@@ -9,9 +9,9 @@ type EventRow = Omit<Event, keyof EventPlan | "status"> & { plan: EventPlan; sta
 const PLAN_WITHOUT_LINES = `plan || jsonb_build_object('stages', ARRAY(
   SELECT stage || '{"line": [], "manoeuvres": []}' FROM jsonb_array_elements(plan->'stages') stage))`;
 /** Changes whenever the event does, also when it is deleted and made again. */
-const STAMP = "concat_ws('/', slip_secret, version, finished_at, spectators) AS stamp";
+export const STAMP = "concat_ws('/', slip_secret, version, finished_at, spectators)";
 const EVENT = `id, organiser_id AS "organiserId", code, free, version, ${PLAN_WITHOUT_LINES} AS plan, targets,
-  finished_at::float8 AS "finishedAt", spectators, ${STAMP}`;
+  finished_at::float8 AS "finishedAt", spectators, ${STAMP} AS stamp`;
 
 const REMEMBERED_EVENTS = 50;
 const remembered = new QuickLRU<string, EventRow>({ maxSize: REMEMBERED_EVENTS });
@@ -29,20 +29,26 @@ async function oneEvent(db: Database, sql: string, values: unknown[]): Promise<E
   return (await db.query<EventRow>(sql, values)).rows.map(eventFrom)[0];
 }
 
-/** The course is read only when it has changed. */
+/** The event as it was at `stamp`, or later. The course is read only when it has changed. */
+export async function eventAt(db: Database, id: string, stamp: string): Promise<Event | undefined> {
+  const row: EventRow | undefined =
+    remembered.get(stamp) ?? (await db.query(`SELECT ${EVENT} FROM events WHERE id = $1`, [id])).rows[0];
+  if (!row) return undefined;
+  remembered.set(row.stamp, row);
+  return eventFrom(row);
+}
+
 async function eventWith(
   db: Database,
   column: "id" | "code",
   value: string,
   lock: EventLock,
 ): Promise<Event | undefined> {
-  const select = async (fields: string): Promise<EventRow | undefined> =>
-    (await db.query<EventRow>(`SELECT ${fields} FROM events WHERE ${column} = $1 ${LOCKS[lock]}`, [value])).rows[0];
-  const stamp = (await select(STAMP))?.stamp;
-  const row = stamp && (remembered.get(stamp) ?? (await select(EVENT)));
-  if (!row) return undefined;
-  remembered.set(row.stamp, row);
-  return eventFrom(row);
+  const { rows } = await db.query<{ id: string; stamp: string }>(
+    prepared(`SELECT id, ${STAMP} AS stamp FROM events WHERE ${column} = $1 ${LOCKS[lock]}`),
+    [value],
+  );
+  return rows[0] && eventAt(db, rows[0].id, rows[0].stamp);
 }
 
 export function findEvent(db: Database, id: string, lock: EventLock = "none"): Promise<Event | undefined> {
@@ -123,7 +129,7 @@ export async function eventsOfUser(db: Database, userId: string): Promise<OwnEve
 /** For each of the events, a text that changes whenever its leaderboard does. */
 export async function boardStamps(db: Database, ids: string[]): Promise<{ id: string; stamp: string }[]> {
   const { rows } = await db.query<{ id: string; stamp: string }>(
-    `SELECT id, concat_ws('/', slip_secret, version, finished_at, spectators, last_number, ends_at <= $2,
+    `SELECT id, concat_ws('/', ${STAMP}, last_number, ends_at <= $2,
        (SELECT count(*) || '/' || sum(revision) FROM event_entries WHERE event_id = events.id)) AS stamp
      FROM events WHERE id = ANY($1)`,
     [ids, Date.now()],

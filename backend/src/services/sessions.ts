@@ -17,8 +17,8 @@ function keyOf({ tokenSecret }: Keyed): KeyObject {
 }
 
 /** Keyed, because a plain hash of a short code or an address is soon guessed. */
-export function fingerprint(context: Keyed, text: string): string {
-  return createHmac("sha256", keyOf(context)).update(`fingerprint:${text}`).digest("base64url");
+export function fingerprint({ tokenSecret }: Keyed, text: string): string {
+  return createHmac("sha256", tokenSecret).update(`fingerprint:${text}`).digest("base64url");
 }
 
 export async function openSession(context: Keyed, database: Database, user: User): Promise<Session> {

@@ -1,7 +1,8 @@
 import type { Entry, Event } from "@twotrack/core/contract/event";
 import { Refusal } from "../../middlewares/errors";
 import { findEntryOf, lockEntry } from "../../models/eventEntries";
-import { type EventLock, findEvent } from "../../models/events";
+import { eventAt, type EventLock, findEvent } from "../../models/events";
+import { seeCard, type SeenCard } from "../../models/eventScores";
 import type { Database } from "../../config/database";
 
 /** Who asks about which event. */
@@ -31,7 +32,12 @@ export async function organisedEvent(db: Database, asked: EventRequest, lock?: E
   return event;
 }
 
-/** For the entry's competitor and the organiser. Both stay as they are until the transaction ends. */
+/** An entry is for its competitor and the organiser. */
+function requireSay(event: Event, { competitorId }: Entry, userId: string): void {
+  if (competitorId !== userId) requireOrganiser(event, userId);
+}
+
+/** Both stay as they are until the transaction ends. */
 export async function heldEntry(
   db: Database,
   { userId, eventId, entryId }: EntryRequest,
@@ -39,6 +45,18 @@ export async function heldEntry(
   const event = await findEvent(db, eventId, "keep");
   const entry = event && (await lockEntry(db, eventId, entryId));
   if (!event || !entry) throw new Refusal(404, "events.gone");
-  if (entry.competitorId !== userId) requireOrganiser(event, userId);
+  requireSay(event, entry, userId);
   return { event, entry };
+}
+
+/** Locks nothing. */
+export async function seenEntry(
+  db: Database,
+  { userId, eventId, entryId }: EntryRequest,
+): Promise<{ event: Event; card: SeenCard }> {
+  const card = await seeCard(db, eventId, entryId);
+  const event = card && (await eventAt(db, eventId, card.stamp));
+  if (!event || !card) throw new Refusal(404, "events.gone");
+  requireSay(event, card.entry, userId);
+  return { event, card };
 }

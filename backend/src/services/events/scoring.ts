@@ -11,11 +11,12 @@ import type { Pool } from "pg";
 import { Refusal } from "../../middlewares/errors";
 import { changeEntries } from "../../models/eventEntries";
 import { markFinished, slipSecretOf } from "../../models/events";
-import { type Card, cardJsonsOf, cardOf, insertRuling, noteReadiness, putScores } from "../../models/eventScores";
+import { addToCard, type Card, cardJsonsOf, cardOf, insertRuling, noteReadiness } from "../../models/eventScores";
 import { LARGE_BODIES } from "../../config/bodies";
 import { type Database, transaction } from "../../config/database";
 import { readLargeJson } from "../largeJson";
-import { type EntryRequest, type EventRequest, heldEntry, organisedEvent, requireOrganiser } from "./access";
+import { type EntryRequest, type EventRequest, heldEntry, organisedEvent, requireOrganiser, seenEntry } from "./access";
+import { quickV5 } from "./scoreIds";
 
 const UPLOADS_AT_ONCE = 7;
 const REMEMBERED_BATCHES = 2000;
@@ -32,25 +33,20 @@ export async function retally(db: Database, event: Event, scoredAfter?: number):
   await changeEntries(db, changes);
 }
 
-function acceptScores(pool: Pool, asked: EntryRequest, batch: ScoreBatch): Promise<void> {
-  return transaction(pool, async (db) => {
-    const { event, entry } = await heldEntry(db, asked);
-    const targets = new Set(event.targets);
-    if (batch.scores.some(({ targetId, courseVersion }) => !targets.has(targetId) || courseVersion > event.version))
-      throw new Refusal(400, "events.unknownTarget");
-    const card = await cardOf(db, entry.id);
-    const { scores, changed } = takeScores(card, batch.scores);
-    if (scores.length > SCORE_LIMITS.perEntry) throw new Refusal(413, "events.tooManyScores");
-    if (changed.length > 0) await putScores(db, entry.id, changed);
-    await changeEntries(db, [
-      {
-        id: entry.id,
-        tally: changed.length > 0 ? tallying(event)({ ...card, scores }) : undefined,
-        syncedAt: entry.competitorId === asked.userId ? Date.now() : undefined,
-        finishedAt: batch.finishedAt,
-      },
-    ]);
+/** Begins again if someone else has changed the entry or the event between its reading and its writing. */
+async function acceptScores(pool: Pool, asked: EntryRequest, batch: ScoreBatch): Promise<void> {
+  const { event, card } = await seenEntry(pool, asked);
+  const targets = new Set(event.targets);
+  if (batch.scores.some(({ targetId, courseVersion }) => !targets.has(targetId) || courseVersion > event.version))
+    throw new Refusal(400, "events.unknownTarget");
+  const { scores, changed } = takeScores(card, batch.scores, quickV5);
+  if (scores.length > SCORE_LIMITS.perEntry) throw new Refusal(413, "events.tooManyScores");
+  const isAdded = await addToCard(pool, card, changed, {
+    tally: changed.length > 0 ? tallying(event)({ ...card, scores }) : undefined,
+    syncedAt: card.entry.competitorId === asked.userId ? Date.now() : undefined,
+    finishedAt: batch.finishedAt,
   });
+  if (!isAdded) await acceptScores(pool, asked, batch);
 }
 
 /**

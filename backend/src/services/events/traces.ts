@@ -8,14 +8,8 @@ import pLimit from "p-limit";
 import type { Pool } from "pg";
 import { Refusal } from "../../middlewares/errors";
 import { changeEntries } from "../../models/eventEntries";
-import {
-  cardOf,
-  insertTracePiece,
-  replaceScores,
-  tracedEntryIds,
-  tracePiecesOf,
-  tracePointCount,
-} from "../../models/eventScores";
+import { cardOf, replaceScores } from "../../models/eventScores";
+import { insertTracePiece, tracedEntryIds, tracePiecesOf, tracePointCount } from "../../models/eventTraces";
 import { transaction } from "../../config/database";
 import { offLoop, THREADS } from "../../work/offLoop";
 import { type EntryRequest, type EventRequest, heldEntry, organisedEvent } from "./access";
