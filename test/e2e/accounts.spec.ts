@@ -2,6 +2,7 @@ import { RECEIPT_KEY } from "../../dev/standins/billing";
 import { someRoute } from "../support/cloudRoutes";
 import { answerSignIn, givePremium, signIn } from "./support/accounts";
 import { App } from "./support/app";
+import { fill } from "./support/hands";
 import { expect, test } from "./support/test";
 
 async function openSavedRoute(app: App) {
@@ -91,6 +92,27 @@ test("accounts: Premium runs out, and nothing is lost", async ({ app, server }) 
   await app.tap(/^Ridge/);
   await expect(cloudSwitch(app)).toBeChecked();
   expect(await app.figure("Distance")).toBe(distance);
+});
+
+test("accounts: the Premium sheet waits for a purchase, though the phone had not heard of Premium's end", async ({
+  app,
+  server,
+}) => {
+  await givePremium(app);
+  await app.page.evaluate(async (key) => {
+    const { services, phone } = window.simulator;
+    await services.convoys.create("First", { nickname: "Lead", vehicleLabel: "" });
+    await services.convoys.leave();
+    await phone.device.secrets.remove(key);
+  }, RECEIPT_KEY);
+  const accountId = await app.page.evaluate(() => window.simulator.services.account.accountId);
+  await fetch(`${server.url}/dev/premium/${accountId}`, { method: "DELETE" });
+  await app.tab("Convoy");
+  await app.tap(/^Create a convoy /);
+  await fill(app, "Convoy name", "Second");
+  await app.tap("Create convoy");
+  await app.tap("Start 14-day free trial");
+  await expect(app.page.getByTestId("invite-code")).toBeVisible();
 });
 
 test("accounts: a 401 waits for navigation to end, and the account can be deleted", async ({ app }) => {

@@ -68,16 +68,13 @@ export function PremiumSheet({
   const { t } = useWords();
   const { run, busy, problem } = useAttempt();
   const [afterSignIn, setAfterSignIn] = useState<Deal | null>(null);
-  const [taken, setTaken] = useState(false);
+  // Bought here, found on signing in, or approved late by the store. What the phone knew before was not enough.
+  const [refusedUntil] = useState(account.state.user?.premiumUntil);
+  const taken = useWatch(account, ({ isPremium, user }) => isPremium && user?.premiumUntil !== refusedUntil);
   async function take(deal: Deal): Promise<void> {
     setAfterSignIn(() => (account.isSignedIn ? null : deal));
-    if (account.isSignedIn && (await run(deal)) && account.isPremium) setTaken(true);
+    if (account.isSignedIn) await run(deal);
   }
-  // Premium may also come by itself: bought on another phone, or approved late by the store.
-  useEffect(
-    () => account.store.subscribe((now, before) => now.isPremium && !before.isPremium && setTaken(true)),
-    [account],
-  );
   const goOn = useEffectEvent(() => {
     toast(t("premium.active"));
     onLeave(resume);
