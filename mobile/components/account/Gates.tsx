@@ -3,6 +3,7 @@ import { type Gate, GateContext } from "../../contexts/GateContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { PremiumSheet } from "./PremiumSheet";
+import { type SignInDraft, SignInDraftContext } from "./signInDraft";
 import { SignInSheet } from "./SignInSheet";
 
 /** Asks once after a 401, and waits with that until a running navigation has ended. */
@@ -19,6 +20,7 @@ function SignInAgain(): ReactNode {
 export function Gates({ children }: { children: ReactNode }): ReactNode {
   const { faults } = useServices();
   const [gate, setGate] = useState<Gate | null>(null);
+  const draft = useState<SignInDraft | null>(null);
   function leave(next?: () => unknown): void {
     setGate(null);
     Promise.resolve().then(next).catch(faults.report);
@@ -26,9 +28,11 @@ export function Gates({ children }: { children: ReactNode }): ReactNode {
   return (
     <GateContext value={setGate}>
       {children}
-      {gate?.needs === "signIn" && <SignInSheet onClose={() => leave()} onSignedIn={() => leave(gate.resume)} />}
-      {gate?.needs === "premium" && <PremiumSheet {...gate} onLeave={leave} />}
-      {!gate && <SignInAgain />}
+      <SignInDraftContext value={draft}>
+        {gate?.needs === "signIn" && <SignInSheet onClose={() => leave()} onSignedIn={() => leave(gate.resume)} />}
+        {gate?.needs === "premium" && <PremiumSheet {...gate} onLeave={leave} />}
+        {!gate && <SignInAgain />}
+      </SignInDraftContext>
     </GateContext>
   );
 }

@@ -1,29 +1,34 @@
 import { AppError } from "@twotrack/core/contract/error";
 import { CODE_LENGTH, CODE_MINUTES, codeSchema, emailSchema } from "@twotrack/core/contract/user";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useContext, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useWords } from "../../hooks/useWords";
 import { Button, Field, Label, Notice } from "../ui";
 import { Columns } from "../ui/Columns";
+import { type SignInDraft, SignInDraftContext } from "./signInDraft";
 
-function AddressStep({ initial, onSent }: { initial: string; onSent: (email: string) => void }): ReactNode {
-  const { account } = useServices();
+interface StepProps {
+  address: string;
+  onDraft: (draft: SignInDraft | null) => void;
+}
+
+function AddressStep({ address, onDraft }: StepProps): ReactNode {
+  const { account, device } = useServices();
   const { t, explain } = useWords();
   const { run, busy, problem } = useAttempt();
-  const [typed, setTyped] = useState(initial);
   async function send(): Promise<void> {
-    const email = emailSchema.safeParse(typed).data;
+    const email = emailSchema.safeParse(address).data;
     if (!email) throw new AppError("account.notAnAddress");
     await account.requestCode(email);
-    onSent(email);
+    onDraft({ address: email, sentAt: device.clock.now() });
   }
   return (
     <>
       <Field
         label={t("account.email")}
-        value={typed}
+        value={address}
         error={problem && explain(problem)}
         inputMode="email"
         autoComplete="email"
@@ -31,7 +36,7 @@ function AddressStep({ initial, onSent }: { initial: string; onSent: (email: str
         autoCorrect={false}
         autoFocus
         returnKeyType="send"
-        onChangeText={setTyped}
+        onChangeText={(typed) => onDraft({ address: typed })}
         onSubmitEditing={() => void run(send)}
       />
       <Button icon="mail" label={t("account.sendCode")} busy={busy} onPress={() => run(send)} />
@@ -42,16 +47,8 @@ function AddressStep({ initial, onSent }: { initial: string; onSent: (email: str
   );
 }
 
-function CodeStep({
-  email,
-  onBack,
-  onSignedIn,
-}: {
-  email: string;
-  onBack: () => void;
-  onSignedIn?: () => void;
-}): ReactNode {
-  const { account } = useServices();
+function CodeStep({ address: email, onDraft, onSignedIn }: StepProps & { onSignedIn?: () => void }): ReactNode {
+  const { account, device } = useServices();
   const { t, explain } = useWords();
   const { run, busy, problem } = useAttempt();
   const [code, setCode] = useState("");
@@ -59,6 +56,7 @@ function CodeStep({
   async function signIn(digits: string): Promise<void> {
     if (!codeSchema.safeParse(digits).success) throw new AppError("account.notACode", { digits: CODE_LENGTH });
     await account.signIn(email, digits);
+    onDraft(null);
     onSignedIn?.();
   }
   function type(text: string): void {
@@ -68,6 +66,7 @@ function CodeStep({
   }
   async function resend(): Promise<void> {
     await account.requestCode(email);
+    onDraft({ address: email, sentAt: device.clock.now() });
     setCode("");
     setResent(true);
   }
@@ -93,19 +92,18 @@ function CodeStep({
     <Columns first={entry}>
       <Button label={t("account.signIn")} busy={busy} onPress={() => run(() => signIn(code))} />
       <Button kind="quiet" label={t("account.resend")} onPress={() => run(resend)} />
-      <Button kind="quiet" label={t("account.otherAddress")} onPress={onBack} />
+      <Button kind="quiet" label={t("account.otherAddress")} onPress={() => onDraft({ address: email })} />
     </Columns>
   );
 }
 
 export function SignInForm({ onSignedIn }: { onSignedIn?: () => void }): ReactNode {
-  const { account } = useServices();
-  const [{ email, sent }, setStep] = useState({ email: account.state.email ?? "", sent: false });
-  return sent ? (
-    <CodeStep email={email} onBack={() => setStep({ email, sent: false })} onSignedIn={onSignedIn} />
-  ) : (
-    <AddressStep initial={email} onSent={(address) => setStep({ email: address, sent: true })} />
-  );
+  const { account, device } = useServices();
+  const [draft, onDraft] = useContext(SignInDraftContext);
+  const [openedAt] = useState(() => device.clock.now());
+  const step = { address: draft?.address ?? account.state.email ?? "", onDraft };
+  const codeIsOut = draft?.sentAt !== undefined && openedAt - draft.sentAt < CODE_MINUTES * 60_000;
+  return codeIsOut ? <CodeStep {...step} onSignedIn={onSignedIn} /> : <AddressStep {...step} />;
 }
 
 const styles = StyleSheet.create({ code: { fontSize: 26, fontWeight: "700", letterSpacing: 8, textAlign: "center" } });
