@@ -4,7 +4,7 @@ import { useWords } from "./useWords";
 
 const GOING_BACK = ["GO_BACK", "POP"];
 
-/** Asks before Back loses what was typed on a screen. A form that has been sent moves on by other actions. */
+/** Asks before Back loses what was entered on a screen. A form that has been sent moves on by other actions. */
 export function useAskBeforeLeaving(unsaved: boolean): void {
   const navigation = useNavigation();
   const ask = useAsk();

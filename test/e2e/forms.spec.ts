@@ -1,5 +1,7 @@
+import { mailedCode } from "../../dev/standins/logins";
+import { newEmail } from "../support/accounts";
 import { signIn } from "./support/accounts";
-import { answer, fill } from "./support/hands";
+import { answer, choose, fill } from "./support/hands";
 import { expect, test } from "./support/test";
 
 test("forms lead from field to field, and ask before what was typed is lost", async ({ app }) => {
@@ -9,6 +11,10 @@ test("forms lead from field to field, and ask before what was typed is lost", as
   await app.tab("Events");
   await app.tap(/^Organise/);
   await answer(app, "Cancel");
+  await app.tap(/^Organise/);
+  await choose(app, "Hunt");
+  await app.tap("Cancel");
+  await answer(app, "Discard");
   await app.tap(/^Organise/);
   await app.tap("Save");
   await expect(field("Name")).toBeFocused();
@@ -22,6 +28,21 @@ test("forms lead from field to field, and ask before what was typed is lost", as
   await page.keyboard.press("Escape");
   await answer(app, "Discard");
 
+  await app.tap(/^Organise/);
+  await app.answerName("Autumn run");
+  await app.tap("Name and times");
+  await fill(app, "Name", "Winter run");
+  await app.tap("Delete the draft");
+  await app.tap("Keep editing");
+  await expect(field("Name")).toHaveValue("Winter run");
+  await answer(app, "Save");
+  await app.tab("No-go zones");
+  await app.tap("Add");
+  await page.mouse.click(150, 300);
+  await expect(app.map.getByAltText("Corner 1")).toBeVisible();
+  await app.tap("Back");
+  await answer(app, "Discard");
+
   await app.tab("Convoy");
   await app.tap(/^Type/);
   await page.getByRole("textbox").first().fill("ABCD");
@@ -31,4 +52,19 @@ test("forms lead from field to field, and ask before what was typed is lost", as
   await app.tap("Back");
   await answer(app, "Discard");
   await expect(page.getByRole("textbox")).toHaveCount(0);
+});
+
+test("closing the sign-in sheet loses neither the address nor the code that is on its way", async ({ app, server }) => {
+  const email = newEmail();
+  await app.tab("Events");
+  await app.tap(/^Organise/);
+  await fill(app, "Email address", email);
+  await answer(app, "Close");
+  await app.tap(/^Organise/);
+  await app.tap("Send code");
+  await expect(app.button("Send a new code")).toBeVisible();
+  await answer(app, "Close");
+  await app.tap(/^Organise/);
+  await fill(app, "Code", await mailedCode(server.url, email));
+  await expect(app.page.getByRole("radio", { name: "Hunt" })).toBeVisible();
 });

@@ -11,13 +11,13 @@ import { WithDocument } from "../../components/events/WithEvent";
 import { MapStage } from "../../components/map/MapStage";
 import { MapTitle } from "../../components/map/MapTitle";
 import type { Scene } from "../../components/map/scene";
-import { Button, RoundButton } from "../../components/ui";
+import { RoundButton } from "../../components/ui";
 import { SOLID } from "../../constants/theme";
-import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useCourseViewpoint } from "../../hooks/events/useCourseViewpoint";
 import { useDocument } from "../../hooks/events/useDocument";
 import { useEventEditor } from "../../hooks/events/useEventEditor";
+import { useAskBeforeLeaving } from "../../hooks/useAskBeforeLeaving";
 import { useShortWindow } from "../../hooks/useLowWindow";
 import { useWords } from "../../hooks/useWords";
 
@@ -44,7 +44,6 @@ function Editor({ id, plan, unpublished }: { id: string; plan: EventPlan; unpubl
   const { drafts } = useServices().events;
   const { t } = useWords();
   const navigation = useNavigation();
-  const ask = useAsk();
   const viewpoint = useCourseViewpoint(plan);
   const editor = useEventEditor(id, plan, viewpoint);
   const { tab, drawing } = editor;
@@ -56,14 +55,14 @@ function Editor({ id, plan, unpublished }: { id: string; plan: EventPlan; unpubl
     [plan, drawing, onCheckpoints, t],
   );
 
-  function askDiscard(): void {
-    setDescribing(false);
-    ask.deletion({
-      title: t("events.editor.discardQuestion"),
-      body: t("events.editor.discardHint"),
-      act: () => drafts.discard(id).then(navigation.goBack),
-    });
-  }
+  useAskBeforeLeaving(Boolean(drawing?.polygon.length));
+
+  const deletion = {
+    title: t("events.editor.discardQuestion"),
+    body: t("events.editor.discardHint"),
+    label: t("events.editor.discard"),
+    act: () => drafts.discard(id).then(navigation.goBack),
+  };
 
   return (
     <>
@@ -93,11 +92,7 @@ function Editor({ id, plan, unpublished }: { id: string; plan: EventPlan; unpubl
         <DetailsDialog
           title={t("events.details.title")}
           details={plan}
-          below={
-            unpublished && (
-              <Button kind="quiet" icon="trash-outline" label={t("events.editor.discard")} onPress={askDiscard} />
-            )
-          }
+          deletion={unpublished ? deletion : undefined}
           act={(details) => drafts.describe(id, details)}
           onClose={() => setDescribing(false)}
         />

@@ -39,6 +39,7 @@ function CodeCard({
       read: (text) => eventCodeIn(text) ?? eventCodeSchema.safeParse(text).data,
     },
   });
+  useAskBeforeLeaving(form.changed);
   const take = (code?: string | null): void => void (code && onCode(code));
   function scanned(text: string): void {
     if (!eventCodeIn(text)) toast(t("events.join.otherCode"), "error");

@@ -9,8 +9,8 @@ interface FormDialogProps<Values> extends DialogProps {
   /** "Save" when left out. */
   action?: string;
   act: (values: Values) => unknown;
-  /** Further buttons. */
-  below?: ReactNode;
+  /** Something has been changed that is not typed, such as a date. */
+  picked?: boolean;
 }
 
 /** Stays open, with what was typed, until the action has worked. */
@@ -18,7 +18,7 @@ export function FormDialog<Values>({
   form,
   action,
   act,
-  below,
+  picked,
   children,
   ...dialog
 }: FormDialogProps<Values>): ReactNode {
@@ -29,11 +29,10 @@ export function FormDialog<Values>({
     if (values && (await run(() => act(values)))) dialog.onClose();
   }
   return (
-    <Dialog {...dialog} unsaved={form.changed}>
+    <Dialog {...dialog} unsaved={form.changed || picked}>
       {children}
       {problem && <Failure problem={problem} />}
       <Button label={action ?? t("common.save")} busy={busy} onPress={submit} />
-      {below}
     </Dialog>
   );
 }

@@ -2,11 +2,21 @@ import { type ReactNode, useState } from "react";
 import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCRIM } from "../../constants/theme";
+import { useAttempt } from "../../hooks/useAttempt";
 import { useWords } from "../../hooks/useWords";
 import { Button } from "./Button";
 import { Card } from "./Card";
 import { Label } from "./Label";
 import { layout } from "./layout";
+import { Failure } from "./States";
+
+/** A way out of a dialog that loses something, and so is asked about first. */
+interface Loss {
+  title: string;
+  body?: string;
+  label: string;
+  act?: () => unknown;
+}
 
 export interface DialogProps {
   title: string;
@@ -14,21 +24,45 @@ export interface DialogProps {
   onClose: () => void;
   /** There is nothing to decide, and so nothing to cancel. */
   message?: boolean;
-  /** Something has been typed, so cancelling asks first. */
+  /** Something has been entered, so cancelling asks first. */
   unsaved?: boolean;
+  /** Offers to delete what the dialog edits. */
+  deletion?: Loss;
   children?: ReactNode;
 }
 
+function LossAnswers({ loss, onKeep, onLost }: { loss: Loss; onKeep: () => void; onLost: () => void }): ReactNode {
+  const { t } = useWords();
+  const { run, busy, problem } = useAttempt();
+  return (
+    <>
+      {problem && <Failure problem={problem} />}
+      <Button label={t("common.keepEditing")} onPress={onKeep} />
+      <Button
+        kind="danger"
+        label={loss.label}
+        busy={busy}
+        onPress={async () => (await run(() => loss.act?.())) && onLost()}
+      />
+    </>
+  );
+}
+
 /** A tap beside it does not close it: in a moving vehicle that is seldom meant. */
-export function Dialog({ title, body, onClose, message, unsaved, children }: DialogProps): ReactNode {
+export function Dialog({ title, body, onClose, message, unsaved, deletion, children }: DialogProps): ReactNode {
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
   // In place, because a phone can't put one dialog over another.
-  const [asking, setAsking] = useState(false);
-  function cancel(): void {
-    if (!unsaved) return onClose();
+  const [asking, setAsking] = useState<Loss | null>(null);
+  const shown = asking ?? { title, body };
+  function ask(loss: Loss): void {
     Keyboard.dismiss();
-    setAsking(!asking);
+    setAsking(loss);
+  }
+  function cancel(): void {
+    if (asking) setAsking(null);
+    else if (unsaved) ask({ title: t("common.discardQuestion"), label: t("common.discard") });
+    else onClose();
   }
   return (
     <Modal
@@ -43,17 +77,15 @@ export function Dialog({ title, body, onClose, message, unsaved, children }: Dia
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.middle}>
           <Card floating style={[styles.card, { marginTop: top, marginBottom: bottom }]}>
             <Label kind="heading" role="heading">
-              {asking ? t("common.discardQuestion") : title}
+              {shown.title}
             </Label>
-            {asking && (
-              <>
-                <Button label={t("common.keepEditing")} onPress={() => setAsking(false)} />
-                <Button kind="danger" label={t("common.discard")} onPress={onClose} />
-              </>
-            )}
+            {shown.body ? <Label tone="muted">{shown.body}</Label> : null}
+            {asking && <LossAnswers loss={asking} onKeep={() => setAsking(null)} onLost={onClose} />}
             <View style={asking ? styles.hidden : layout.stack}>
-              {body ? <Label tone="muted">{body}</Label> : null}
               {children}
+              {deletion && (
+                <Button kind="quiet" icon="trash-outline" label={deletion.label} onPress={() => ask(deletion)} />
+              )}
               <Button kind="quiet" label={t(message ? "common.close" : "common.cancel")} onPress={cancel} />
             </View>
           </Card>

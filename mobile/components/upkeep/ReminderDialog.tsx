@@ -36,6 +36,7 @@ export function ReminderDialog({ draft, onClose }: { draft: ReminderDraft; onClo
     <FormDialog
       title={t(draft.id ? "reminders.edit" : "reminders.add")}
       form={form}
+      picked={type !== draft.type || dueDate !== draft.dueDate}
       act={(typed) => reminders.save({ ...draft, ...typed, type, dueDate })}
       onClose={onClose}
     >

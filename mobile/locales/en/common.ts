@@ -6,7 +6,7 @@ export const common = {
   save: "Save",
   edit: "Edit",
   done: "Done",
-  discardQuestion: "Discard what you typed?",
+  discardQuestion: "Discard what you entered?",
   discard: "Discard",
   keepEditing: "Keep editing",
   undo: "Undo",

@@ -6,7 +6,7 @@ import { type ReactNode, useState } from "react";
 import { useInputs } from "../../../hooks/useInputs";
 import { useForm } from "../../../hooks/useForm";
 import { useWords } from "../../../hooks/useWords";
-import { Label, Segmented } from "../../ui";
+import { type DialogProps, Label, Segmented } from "../../ui";
 import { Calendar } from "../../ui/Calendar";
 import { FormDialog } from "../../forms/FormDialog";
 import { SideBySide } from "../../forms/SideBySide";
@@ -30,21 +30,18 @@ function DayRow({ title, day, onChange }: { title: string; day: string; onChange
   );
 }
 
-interface DetailsDialogProps {
-  title: string;
+interface DetailsDialogProps extends Pick<DialogProps, "title" | "deletion" | "onClose"> {
   details: EventDetails;
   act: (details: EventDetails) => unknown;
-  /** Further buttons. */
-  below?: ReactNode;
-  onClose: () => void;
 }
 
 export function DetailsDialog({ details, act, ...dialog }: DetailsDialogProps): ReactNode {
   const { t } = useWords();
   const inputs = useInputs();
   const [mode, setMode] = useState(details.mode);
-  const [firstDay, setFirstDay] = useState(lightFormat(details.startsAt, DAY));
-  const [lastDay, setLastDay] = useState(lightFormat(details.endsAt, DAY));
+  const [firstBefore, lastBefore] = [details.startsAt, details.endsAt].map((at) => lightFormat(at, DAY));
+  const [firstDay, setFirstDay] = useState(firstBefore);
+  const [lastDay, setLastDay] = useState(lastBefore);
 
   const form = useForm({
     name: inputs.name(details.name),
@@ -66,6 +63,7 @@ export function DetailsDialog({ details, act, ...dialog }: DetailsDialogProps): 
     <FormDialog
       {...dialog}
       form={form}
+      picked={mode !== details.mode || firstDay !== firstBefore || lastDay !== lastBefore}
       act={({ from, until, ...typed }) => {
         const [startsAt, endsAt] = [`${firstDay}T${from}`, `${lastDay}T${until}`].map((text) =>
           parseISO(text).getTime(),

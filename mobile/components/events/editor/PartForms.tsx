@@ -12,14 +12,11 @@ import { useForm } from "../../../hooks/useForm";
 import { useWords } from "../../../hooks/useWords";
 import { FormDialog } from "../../forms/FormDialog";
 import { SideBySide } from "../../forms/SideBySide";
-import { Button } from "../../ui";
+import { Button, type DialogProps } from "../../ui";
 
-export interface PartFormProps<Part> {
-  title: string;
+export interface PartFormProps<Part> extends Pick<DialogProps, "title" | "deletion" | "onClose"> {
   part: Part;
   save: (part: Part) => unknown;
-  below: ReactNode;
-  onClose: () => void;
 }
 
 export function CheckpointForm({ part, save, ...dialog }: PartFormProps<Checkpoint>): ReactNode {

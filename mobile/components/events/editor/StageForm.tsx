@@ -71,7 +71,7 @@ export function StageForm({ part, plan, save, ...dialog }: PartFormProps<TsdStag
   const moveEnd = (change: Partial<TsdStage>): void =>
     setStage({ ...stage, ...change, line: [], manoeuvres: [], distanceM: 0 });
   return (
-    <FormDialog {...dialog} form={form} act={(typed) => save({ ...stage, ...typed })}>
+    <FormDialog {...dialog} form={form} picked={stage !== part} act={(typed) => save({ ...stage, ...typed })}>
       {form.fields.name}
       <UnfoldingList
         icon="play"
