@@ -6,6 +6,7 @@ export const SCORE_LIMITS = {
   perEntry: 2000,
   rulingsPerEntry: 500,
   reasonLength: 300,
+  pageCards: 100,
   piecePoints: 1000,
   /** Three days at a fix a second. */
   tracePoints: 260_000,
@@ -72,12 +73,23 @@ export type Scorecard = z.infer<typeof scorecardSchema>;
 export const timeSpanSchema = z.tuple([eventTimeSchema, eventTimeSchema]);
 export type TimeSpan = z.infer<typeof timeSpanSchema>;
 
-/** What the organiser's phone needs to run the event with no signal. */
-export const ledgerSchema = z.object({
-  slipSecret: z.uuid(),
-  cards: z.array(scorecardSchema.extend({ rescored: z.array(timeSpanSchema) })),
+const ledgerCardSchema = scorecardSchema.extend({
+  rescored: z.array(timeSpanSchema),
+  /** The server's hash of all but the entry. A card that a phone has changed has none. */
+  mark: z.string().optional(),
 });
+
+/** What the organiser's phone needs to run the event with no signal. */
+export const ledgerSchema = z.object({ slipSecret: z.uuid(), cards: z.array(ledgerCardSchema) });
 export type Ledger = z.infer<typeof ledgerSchema>;
+
+/** Tells a phone which cards it lacks, and how large they are. */
+export const ledgerIndexSchema = ledgerSchema.extend({
+  cards: z.array(z.object({ entry: entrySchema, mark: z.string(), bytes: z.int() })),
+});
+export type LedgerIndex = z.infer<typeof ledgerIndexSchema>;
+
+export const ledgerPageSchema = ledgerSchema.pick({ cards: true });
 
 const eventNews = eventSchema.pick({ version: true, finishedAt: true });
 

@@ -13,7 +13,7 @@ import type { Boards } from "../services/events/boards";
 import { closedPage, invitationPage, livePage } from "../services/pages";
 import { publish } from "../services/events/publishing";
 import { eventWithCode, register } from "../services/events/registration";
-import { packedEvent, packedLedger } from "../services/events/replies";
+import { packedEvent } from "../services/events/replies";
 import { finishEvent } from "../services/events/scoring";
 import { rescoreEvent } from "../services/events/traces";
 import { offLoop } from "../work/offLoop";
@@ -71,13 +71,6 @@ export function admitSpectators({ pool }: Context): BodyHandler<{ spectators: bo
 
 export function rescore({ pool }: Context): RequestHandler {
   return async (request, response) => response.json(await rescoreEvent(pool, asked(request, response)));
-}
-
-export function showLedger({ pool }: Context): RequestHandler {
-  return async (request, response) => {
-    const { id } = await organisedEvent(pool, asked(request, response));
-    await sendPacked(response, await packedLedger(pool, id));
-  };
 }
 
 export function showLeaderboard({ pool }: Context, boards: Boards): RequestHandler {

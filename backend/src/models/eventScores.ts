@@ -41,14 +41,35 @@ export async function noteReadiness(
 }
 
 /** A whole field's cards can be many megabytes, so each stays text until it is needed. */
-export async function cardJsonsOf(db: Database, eventId: string, scoredAfter?: number): Promise<string[]> {
+async function cardJsons(db: Database, fields: string, where: string, values: unknown[]): Promise<string[]> {
   const { rows } = await db.query<{ json: string }>(
-    `SELECT row_to_json(card)::text AS json FROM (SELECT ${CARD} FROM event_entries WHERE event_id = $1
-       AND ($2::bigint IS NULL OR (SELECT max(at) FROM event_scores WHERE entry_id = event_entries.id) > $2)
-     ORDER BY number) card`,
-    [eventId, scoredAfter],
+    `SELECT (SELECT row_to_json(card)::text FROM (SELECT ${fields}) card) AS json
+     FROM (SELECT ${CARD} FROM event_entries WHERE ${where} ORDER BY number) cards`,
+    values,
   );
   return rows.map(({ json }) => json);
+}
+
+const WHOLE_CARD = "entry, rescored, scores, rulings";
+const ON_RECORD = "convert_to(concat(rescored, scores, rulings), 'UTF8')";
+const MARK = `left(encode(sha256(${ON_RECORD}), 'base64'), 12) AS mark`;
+
+export function cardJsonsOf(db: Database, eventId: string, scoredAfter?: number): Promise<string[]> {
+  const latest = "SELECT max(at) FROM event_scores WHERE entry_id = event_entries.id";
+  return cardJsons(db, WHOLE_CARD, `event_id = $1 AND ($2::bigint IS NULL OR (${latest}) > $2)`, [
+    eventId,
+    scoredAfter,
+  ]);
+}
+
+/** The cards of a `LedgerIndex`. */
+export function cardMarkJsonsOf(db: Database, eventId: string): Promise<string[]> {
+  const bytes = `octet_length(entry::text) + length(${ON_RECORD}) AS bytes`;
+  return cardJsons(db, `entry, ${MARK}, ${bytes}`, "event_id = $1", [eventId]);
+}
+
+export function markedCardJsonsOf(db: Database, eventId: string, numbers: number[]): Promise<string[]> {
+  return cardJsons(db, `${WHOLE_CARD}, ${MARK}`, "event_id = $1 AND number = ANY($2)", [eventId, numbers]);
 }
 
 /** A card, with what tells whether it or its event has changed since. */

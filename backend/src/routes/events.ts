@@ -5,6 +5,7 @@ import express, { Router } from "express";
 import { LARGE_BODIES } from "../config/bodies";
 import type { Context } from "../context";
 import * as entries from "../controllers/eventEntries";
+import * as ledgers from "../controllers/eventLedgers";
 import * as events from "../controllers/events";
 import { largeBody, validBody } from "../middlewares/body";
 import { identified, signedIn } from "../middlewares/identity";
@@ -18,6 +19,7 @@ const LIVE_FILES = fileURLToPath(new URL("../../public/live", import.meta.url));
 export function eventRoutes(context: Context): Router {
   const boards = new Boards(context.pool);
   const callRate = rateLimited(context, "eventCalls");
+  const ledgerRate = rateLimited(context, "eventLedgers");
   const anyone = [identified(context), callRate];
   const organiser = [signedIn(context), callRate];
   const codeHolder = [identified(context), rateLimited(context, "eventCodes"), rateLimited(context, "wrongEventCodes")];
@@ -35,7 +37,9 @@ export function eventRoutes(context: Context): Router {
     )
     .delete(EVENT, organiser, events.removeEvent(context))
     .get(`${EVENT}/leaderboard`, anyone, events.showLeaderboard(context, boards))
-    .get(`${EVENT}/ledger`, organiser, rateLimited(context, "eventLedgers"), events.showLedger(context))
+    .get(`${EVENT}/ledger`, organiser, ledgerRate, ledgers.showLedger(context))
+    .get(`${EVENT}/ledger/index`, organiser, ledgerRate, ledgers.showIndex(context))
+    .get(`${EVENT}/ledger/cards`, organiser, ledgers.showPage(context))
     .put(`${EVENT}/finish`, organiser, validBody(finishSchema), events.finish(context))
     .put(`${EVENT}/spectators`, organiser, validBody(spectatorsSchema), events.admitSpectators(context))
     .post(`${EVENT}/rescore`, organiser, rateLimited(context, "eventRescores"), events.rescore(context))

@@ -2,7 +2,6 @@ import { AppError } from "@twotrack/core/contract/error";
 import { eventSchema, finishSchema } from "@twotrack/core/contract/event";
 import {
   type Ledger,
-  ledgerSchema,
   type Rescore,
   rescoreSchema,
   rulingSchema,
@@ -18,6 +17,7 @@ import type { EventBase } from ".";
 import { PRIORITY } from "../account/outbox";
 import { NO_CONTENT, TRANSFER_TIMEOUT_MS } from "../base/api";
 import { aboutEventSchema } from "./entries";
+import { fetchLedger } from "./ledger";
 import { eventPath } from "./shelf";
 
 const DEED = "eventDeed";
@@ -38,7 +38,9 @@ function withDeed(cards: Ledger["cards"], deed: Deed): Ledger["cards"] {
   if (deed.kind === "finish") return cards;
   if (deed.kind === "ruling")
     return cards.map((card) =>
-      card.entry.id === deed.entryId ? { ...card, rulings: [...byId([...card.rulings, deed.ruling]).values()] } : card,
+      card.entry.id === deed.entryId
+        ? { ...card, mark: undefined, rulings: [...byId([...card.rulings, deed.ruling]).values()] }
+        : card,
     );
   const { eventId, slip } = deed;
   const latecomer = {
@@ -59,7 +61,7 @@ function withDeed(cards: Ledger["cards"], deed: Deed): Ledger["cards"] {
   const entry = { ...card.entry, finishedAt: Math.max(card.entry.finishedAt ?? 0, slip.finishedAt ?? 0) || null };
   return [
     ...cards.filter((other) => other !== card),
-    { ...card, entry, scores: takeScores(card, slip.scores).scores },
+    { ...card, entry, mark: undefined, scores: takeScores(card, slip.scores).scores },
   ].sort((a, b) => a.entry.number - b.entry.number);
 }
 
@@ -85,11 +87,10 @@ export class EventDesk {
   async refresh(eventId: string): Promise<void> {
     const { api, shelf, outbox, device } = this.given;
     await outbox.loaded;
+    const held = await shelf.ledgers.find(eventId).catch(() => null);
     const deeds = this.waiting(eventId);
     this.unseen.add(deeds);
-    const ledger = await api
-      .call(ledgerSchema, { url: `${eventPath(eventId)}/ledger`, timeout: TRANSFER_TIMEOUT_MS })
-      .finally(() => this.unseen.delete(deeds));
+    const ledger = await fetchLedger(api, eventId, held?.cards ?? []).finally(() => this.unseen.delete(deeds));
     const cards = deeds.filter((deed) => deed.eventId === eventId).reduce(withDeed, ledger.cards);
     await shelf.ledgers.put(eventId, { ...ledger, cards, receivedAt: device.clock.now() });
   }

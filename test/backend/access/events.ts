@@ -31,6 +31,8 @@ export const rows: AccessRow[] = [
   row(`DELETE ${EVENT}`, 403, 404),
   row(`GET ${EVENT}/leaderboard`, 404, 404),
   row(`GET ${EVENT}/ledger`, 403, 404),
+  row(`GET ${EVENT}/ledger/index`, 403, 404),
+  row(`GET ${EVENT}/ledger/cards`, 403, 404),
   row(`PUT ${EVENT}/finish`, 403, 404, () => ({ at: 1 })),
   row(`PUT ${EVENT}/spectators`, 403, 404, () => ({ spectators: true })),
   row(`POST ${EVENT}/rescore`, 403, 404),

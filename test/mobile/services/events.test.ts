@@ -1,12 +1,23 @@
+import { SCORE_LIMITS } from "@twotrack/core/contract/score";
 import { leaderboardOf } from "@twotrack/core/scoring/leaderboard";
 import { withFrame } from "@twotrack/core/scoring/slip";
 import { lacksSlip } from "@twotrack/mobile/services/events/desk";
 import { ownCard, ownSlipFrames } from "@twotrack/mobile/services/events/entries";
+import { fetchLedger } from "@twotrack/mobile/services/events/ledger";
 import { shareResults } from "@twotrack/mobile/services/events/results";
 import { AxiosError, getAdapter } from "axios";
 import { expect, test, vi } from "vitest";
-import { callerOf, signIn } from "../../support/accounts";
-import { checkpointAt, planWith, registrationFor, spot, stageOf, zoneFrom } from "../../support/events";
+import { callerOf, newGuest, signIn } from "../../support/accounts";
+import {
+  checkpointAt,
+  entered,
+  passed,
+  planWith,
+  registrationFor,
+  spot,
+  stageOf,
+  zoneFrom,
+} from "../../support/events";
 import { testPhone } from "../../support/phone";
 import { testServer } from "../../support/server";
 
@@ -185,6 +196,41 @@ test("a penalty that was queued just before a kill shows after it, with no signa
   await desk.rule(id, entry.id, { kind: "manual", points: -15, reason: "Late start" });
   const { ledgers } = (await killed.relaunch()).events.shelf;
   await soon(async () => (await ledgers.get(id)).cards[0].rulings).toMatchObject([{ points: -15 }]);
+});
+
+test("only the cards that differ are fetched, in pages, and they make up the server's whole ledger", async () => {
+  const { organiser, event, id } = await organise();
+  const { http } = callerOf(url, await organiser.account.identity());
+  const path = `/api/events/${id}`;
+  const entries = [];
+  for (let count = 0; count <= SCORE_LIMITS.pageCards; count++)
+    entries.push(await entered(await newGuest(url), { ...event, path }));
+  let held = [];
+  async function pagesFetched() {
+    const call = vi.fn((schema, request) => organiser.api.call(schema, request));
+    held = (await fetchLedger({ call }, id, held)).cards;
+    expect(held.map(({ mark, ...card }) => card)).toEqual((await http.get(`${path}/ledger`)).body.cards);
+    return call.mock.calls.flatMap(([, request]) => request.url.split("numbers=").slice(1));
+  }
+  expect(await pagesFetched()).toEqual([expect.stringMatching(/^1,2,.*,100$/), "101"]);
+  expect(await pagesFetched()).toEqual([]);
+
+  await entries[0].upload([]).expect(204);
+  await entries[1].upload([passed(checkpoints[0], Date.now())]).expect(204);
+  await http.delete(entries[2].path).expect(204);
+  expect(await pagesFetched()).toEqual(["2"]);
+});
+
+test("a ruling that never reaches the server is gone from the card after a refresh", async () => {
+  const { organiser, event, id } = await organise();
+  await compete(event);
+  const { desk, shelf } = organiser.events;
+  const card = async () => (await shelf.ledgers.get(id)).cards[0];
+  await desk.refresh(id);
+  vi.spyOn(organiser.outbox, "add").mockResolvedValueOnce();
+  await desk.rule(id, (await card()).entry.id, { kind: "manual", points: -15, reason: "Late start" });
+  await desk.refresh(id);
+  expect((await card()).rulings).toEqual([]);
 });
 
 test("each minute a competitor makes one request, stores nothing unless there is news, and learns that the event has gone", async () => {

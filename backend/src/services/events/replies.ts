@@ -4,9 +4,9 @@ import type { Pool } from "pg";
 import { Refusal } from "../../middlewares/errors";
 import { packJson, withList } from "../../middlewares/packedJson";
 import { slipSecretOf, wholeEventJson } from "../../models/events";
-import { cardJsonsOf } from "../../models/eventScores";
+import { cardJsonsOf, cardMarkJsonsOf, markedCardJsonsOf } from "../../models/eventScores";
 
-/** The two long replies. PostgreSQL writes their JSON, and the server only compresses it. */
+/** The long replies. PostgreSQL writes their JSON, and the server only compresses it. */
 
 const REMEMBERED_COURSES = 20;
 const packedEvents = loadOnce<Buffer>(REMEMBERED_COURSES);
@@ -22,9 +22,19 @@ export function packedEvent(pool: Pool, event: Event): Promise<Buffer> {
   });
 }
 
-export async function packedLedger(pool: Pool, eventId: string): Promise<Buffer> {
-  const slipSecret = await slipSecretOf(pool, eventId);
-  const cards = await cardJsonsOf(pool, eventId);
+function packedCards(head: object, cards: string[]): Promise<Buffer> {
   // `json_agg` breaks the line after each row.
-  return packJson(withList({ slipSecret }, "cards", cards, (json) => [json.replaceAll("\n", "")]));
+  return packJson(withList(head, "cards", cards, (json) => [json.replaceAll("\n", "")]));
+}
+
+export async function packedLedger(pool: Pool, eventId: string): Promise<Buffer> {
+  return packedCards({ slipSecret: await slipSecretOf(pool, eventId) }, await cardJsonsOf(pool, eventId));
+}
+
+export async function packedLedgerIndex(pool: Pool, eventId: string): Promise<Buffer> {
+  return packedCards({ slipSecret: await slipSecretOf(pool, eventId) }, await cardMarkJsonsOf(pool, eventId));
+}
+
+export async function packedLedgerPage(pool: Pool, eventId: string, numbers: number[]): Promise<Buffer> {
+  return packedCards({}, await markedCardJsonsOf(pool, eventId, numbers));
 }
