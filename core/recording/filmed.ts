@@ -3,6 +3,7 @@ import type { RecordedPoint } from "../contract/track";
 import { VIDEO_LIMITS } from "../contract/video";
 import { distanceM, type LatLon } from "../geo/point";
 import { flattened } from "../work/collections";
+import type { Pace } from "../work/pace";
 import { drivenSegments, segmentsOf } from "./shape";
 
 export const HIDDEN_ENDS_M = 200;
@@ -16,15 +17,19 @@ function withoutEnds(points: RecordedPoint[]): RecordedPoint[] {
 }
 
 /** The part of a track that leaves the phone for a video: bare places, and no more of them than the server takes. */
-export function filmedSegments(recorded: readonly RecordedPoint[], hideEnds: boolean): LatLon[][] {
-  const driven = flattened(drivenSegments(recorded));
+export async function filmedSegments(
+  recorded: readonly RecordedPoint[],
+  hideEnds: boolean,
+  pace: Pace,
+): Promise<LatLon[][]> {
+  const driven = flattened(await drivenSegments(recorded, pace));
   const shown = hideEnds ? withoutEnds(driven) : driven;
   const count = Math.min(shown.length, VIDEO_LIMITS.points);
   const thinned = Array.from(
     { length: count },
     (_, i) => shown[Math.round((i * (shown.length - 1)) / (count - 1 || 1))],
   );
-  const segments = segmentsOf(thinned).filter(({ length }) => length > 1);
+  const segments = (await segmentsOf(thinned, pace)).filter(({ length }) => length > 1);
   if (segments.length === 0) throw new AppError("video.tooShort");
   return segments.map((segment) => segment.map(({ lat, lon }) => ({ lat, lon })));
 }

@@ -3,19 +3,27 @@ import type { RecordedPoint } from "../contract/track";
 import { lastAtMost, MeasuredLine } from "../geo/line";
 import type { LatLon } from "../geo/point";
 import { flattened } from "../work/collections";
+import { eachPaced, mapPaced, type Pace } from "../work/pace";
 
-export function segmentsOf(points: readonly RecordedPoint[]): RecordedPoint[][] {
+/** Each segment has its first point, and of the others those that `counts` lets through. */
+export async function segmentsOf(
+  points: readonly RecordedPoint[],
+  pace: Pace,
+  counts: (point: RecordedPoint, before: RecordedPoint) => boolean = () => true,
+): Promise<RecordedPoint[][]> {
   const segments: RecordedPoint[][] = [];
-  for (let first = 0, end = 1; end <= points.length; end++)
-    if (points[end]?.segment !== points[first].segment) segments.push(points.slice(first, (first = end)));
+  function sort(point: RecordedPoint, index: number): void {
+    if (index === 0 || point.segment !== points[index - 1].segment) segments.push([point]);
+    else if (counts(point, points[index - 1])) segments[segments.length - 1].push(point);
+  }
+  await eachPaced(points, sort, pace);
   return segments;
 }
 
 /** The lines that were driven: without the scribble of a parked vehicle, or a stale fix far away. */
-export function drivenSegments(points: readonly RecordedPoint[]): RecordedPoint[][] {
-  return segmentsOf(points)
-    .map((segment) => segment.filter(({ distanceM }, index) => distanceM !== segment[index - 1]?.distanceM))
-    .filter(({ length }) => length > 1);
+export async function drivenSegments(points: readonly RecordedPoint[], pace: Pace): Promise<RecordedPoint[][]> {
+  const segments = await segmentsOf(points, pace, (point, before) => point.distanceM !== before.distanceM);
+  return segments.filter(({ length }) => length > 1);
 }
 
 /** Where one line through all the segments crosses from each to the next. */
@@ -29,8 +37,12 @@ export function gapsBetween(segments: LatLon[][]): Span[] {
 }
 
 /** Points at even steps of distance, for a graph. Each has the mean moving speed of the stretch round it. */
-export function graphSamples(points: readonly RecordedPoint[], count: number): RecordedPoint[] {
-  const distances = points.map(({ distanceM }) => distanceM);
+export async function graphSamples(
+  points: readonly RecordedPoint[],
+  count: number,
+  pace: Pace,
+): Promise<RecordedPoint[]> {
+  const distances = await mapPaced(points, ({ distanceM }) => distanceM, pace);
   const stepM = distances[distances.length - 1] / (count - 1);
   const at = (step: number): RecordedPoint => points[lastAtMost(distances, step * stepM)];
   return Array.from({ length: count }, (_, step) => {

@@ -7,14 +7,24 @@ export type Pace = () => Promise<void> | void;
 /** One simple pass over this many points of a line takes a few milliseconds on a phone. */
 export const POINTS_AT_ONCE = 10_000;
 
+export async function eachPaced<Item>(
+  items: readonly Item[],
+  visit: (item: Item, index: number) => unknown,
+  pace: Pace,
+): Promise<void> {
+  for (let index = 0; index < items.length; index++) {
+    visit(items[index], index);
+    if ((index + 1) % POINTS_AT_ONCE === 0) await pace();
+  }
+}
+
 export async function mapPaced<Item, Mapped>(
   items: readonly Item[],
   map: (item: Item, index: number) => Mapped,
   pace: Pace,
 ): Promise<Mapped[]> {
   const mapped: Mapped[] = [];
-  for (let index = 0; index < items.length; index++)
-    if (mapped.push(map(items[index], index)) % POINTS_AT_ONCE === 0) await pace();
+  await eachPaced(items, (item, index) => mapped.push(map(item, index)), pace);
   return mapped;
 }
 

@@ -2,13 +2,14 @@ import type { RecordedPoint, Track, TrackSummary } from "@twotrack/core/contract
 import { bboxOf } from "@twotrack/core/geo/bbox";
 import { drivenSegments, graphSamples } from "@twotrack/core/recording/shape";
 import { flattened } from "@twotrack/core/work/collections";
+import type { Pace } from "@twotrack/core/work/pace";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import type { Scene } from "../components/map/scene";
 import { casedTrackLines, waypointMarkers } from "../components/recording/trackScene";
 import { SOLID } from "../constants/theme";
 import { useServices } from "../contexts/ServicesContext";
 import type { MapLine } from "../device/types/flatMap";
-import { apart } from "../services/base/pacing";
+import { paceOn } from "../services/base/pacing";
 import type { Viewpoint } from "../services/maps/viewpoint";
 import { type Loaded, useLoaded } from "./useLoaded";
 import { useViewpoint } from "./useViewpoint";
@@ -29,13 +30,13 @@ interface TrackDetail extends Omit<Loaded<unknown>, "value"> {
   graph?: { samples: RecordedPoint[]; cursor: number; onCursor: (cursor: number) => void };
 }
 
-function drawn(track: Track): { track: Track; lines: MapLine[]; samples: RecordedPoint[] } {
-  const segments = drivenSegments(track.points);
+async function drawn(track: Track, pace: Pace): Promise<{ track: Track; lines: MapLine[]; samples: RecordedPoint[] }> {
+  const segments = await drivenSegments(track.points, pace);
   const points = segments.length > 0 ? flattened(segments) : track.points.slice(-1);
   return {
     track,
     lines: casedTrackLines(segments),
-    samples: points.length > 0 ? graphSamples(points, GRAPH_SAMPLES) : [],
+    samples: points.length > 0 ? await graphSamples(points, GRAPH_SAMPLES, pace) : [],
   };
 }
 
@@ -51,7 +52,7 @@ export function useTrackDetail(id: string): TrackDetail {
       async (signal) => {
         const onProgress = (read: number): void => setShare(Math.floor(read * PROGRESS_STEPS) / PROGRESS_STEPS);
         const track = await tracks.list().then(() => tracks.get(id, { signal, onProgress }));
-        return apart(device.clock, track.points, () => drawn(track));
+        return drawn(track, paceOn(device.clock, signal));
       },
       [tracks, device, id],
     ),

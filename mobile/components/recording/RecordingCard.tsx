@@ -25,18 +25,44 @@ function StartCard(): ReactNode {
   );
 }
 
+function Distance(): ReactNode {
+  const { format } = useWords();
+  return (
+    <Label kind="figure" testID="recorded" numberOfLines={1} style={layout.fill}>
+      {useWatch(useServices().recorder, ({ totals }) => format.distance(totals.distanceM))}
+    </Label>
+  );
+}
+
+function Figures(): ReactNode {
+  const { t, format } = useWords();
+  const totals = useWatch(useServices().recorder, (state) => state.totals);
+  return (
+    <Stats
+      stats={[
+        { icon: "time", label: t("recording.time"), value: stopwatch(totals.durationS) },
+        {
+          icon: "speedometer",
+          tone: "secondary",
+          label: t("recording.moving"),
+          value: format.speed(movingSpeed(totals)),
+        },
+        { icon: "trending-up", tone: "success", label: t("route.ascent"), value: format.height(totals.ascentM) },
+      ]}
+    />
+  );
+}
+
 export function RecordingCard(): ReactNode {
   const { recorder } = useServices();
-  const { t, format } = useWords();
+  const { t } = useWords();
   const { start, askStop } = useRecordingActions();
-  const { status, totals } = useWatch(recorder);
+  const status = useWatch(recorder, (state) => state.status);
   if (status === "idle") return <StartCard />;
   return (
     <Card floating style={styles.card}>
       <View style={[layout.row, styles.row]}>
-        <Label kind="figure" testID="recorded" numberOfLines={1} style={layout.fill}>
-          {format.distance(totals.distanceM)}
-        </Label>
+        <Distance />
         {status === "paused" ? (
           <RoundButton kind="inset" large active icon="play" label={t("recording.resume")} onPress={start} />
         ) : (
@@ -44,18 +70,7 @@ export function RecordingCard(): ReactNode {
         )}
         <RoundButton kind="inset" large icon="stop" tone="danger" label={t("recording.stop")} onPress={askStop} />
       </View>
-      <Stats
-        stats={[
-          { icon: "time", label: t("recording.time"), value: stopwatch(totals.durationS) },
-          {
-            icon: "speedometer",
-            tone: "secondary",
-            label: t("recording.moving"),
-            value: format.speed(movingSpeed(totals)),
-          },
-          { icon: "trending-up", tone: "success", label: t("route.ascent"), value: format.height(totals.ascentM) },
-        ]}
-      />
+      <Figures />
     </Card>
   );
 }

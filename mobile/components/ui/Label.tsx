@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 import { type Tone, TYPE, WHITE } from "../../constants/theme";
 import { useTextGrowth } from "../../contexts/TextGrowthContext";
 import { useColors } from "../../contexts/ThemeContext";
@@ -10,6 +10,8 @@ interface LabelProps extends TextProps {
   centred?: boolean;
 }
 
+const kinds = StyleSheet.create(TYPE);
+
 export function Label({ kind = "body", tone = "text", centred, style, ...text }: LabelProps): ReactNode {
   const colors = useColors();
   const color = tone === "white" ? WHITE : colors[tone];
@@ -17,7 +19,7 @@ export function Label({ kind = "body", tone = "text", centred, style, ...text }:
     <Text
       maxFontSizeMultiplier={useTextGrowth()[kind]}
       {...text}
-      style={[TYPE[kind], { color }, centred && { textAlign: "center" }, style]}
+      style={[kinds[kind], { color }, centred && { textAlign: "center" }, style]}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "../../constants/theme";
 import { useColors } from "../../contexts/ThemeContext";
@@ -13,26 +13,26 @@ export interface Stat {
   value: string;
 }
 
-export function Stats({ stats }: { stats: Stat[] }): ReactNode {
+const StatCard = memo(function StatCard({ icon, tone = "primary", label, value }: Stat): ReactNode {
   const { inset } = useColors();
   return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={[styles.card, { backgroundColor: inset }]}>
+      <Label kind="heading">{value}</Label>
+      <View style={styles.caption}>
+        <Icon name={icon} size={14} tone={tone} />
+        <Label kind="small" tone="muted" style={layout.shrink}>
+          {label}
+        </Label>
+      </View>
+    </View>
+  );
+});
+
+export function Stats({ stats }: { stats: Stat[] }): ReactNode {
+  return (
     <View style={styles.row}>
-      {stats.map(({ icon, tone = "primary", label, value }) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value}`}
-          style={[styles.card, { backgroundColor: inset }]}
-        >
-          <Label kind="heading">{value}</Label>
-          <View style={styles.caption}>
-            <Icon name={icon} size={14} tone={tone} />
-            <Label kind="small" tone="muted" style={layout.shrink}>
-              {label}
-            </Label>
-          </View>
-        </View>
+      {stats.map((stat) => (
+        <StatCard key={stat.label} {...stat} />
       ))}
     </View>
   );

@@ -1,5 +1,5 @@
 import { AppError } from "@twotrack/core/contract/error";
-import { type Pace, POINTS_AT_ONCE } from "@twotrack/core/work/pace";
+import type { Pace } from "@twotrack/core/work/pace";
 import type { Clock } from "../../device/types/system";
 
 export const SLICE_MS = 14;
@@ -16,17 +16,4 @@ export function paceOn(clock: Pick<Clock, "breathe">, signal?: AbortSignal): Pac
       goOn();
     });
   };
-}
-
-/** One pass over a line that can't pause. A long line's gets a task of its own, so that such passes don't add up. */
-export async function apart<Line extends readonly unknown[], Outcome>(
-  clock: Clock,
-  line: Line,
-  pass: (line: Line) => Outcome,
-): Promise<Outcome> {
-  if (line.length < POINTS_AT_ONCE) return pass(line);
-  await clock.breathe();
-  const outcome = pass(line);
-  await clock.breathe();
-  return outcome;
 }

@@ -3,7 +3,7 @@ import type { TrackLog } from "@twotrack/core/recording/log";
 import { drivenSegments } from "@twotrack/core/recording/shape";
 import type { Clock } from "../../device/types/system";
 import { Observable } from "../base/observable";
-import { apart } from "../base/pacing";
+import { paceOn } from "../base/pacing";
 
 const PIECE_POINTS = 400;
 
@@ -30,7 +30,7 @@ export class LiveLine extends Observable<LiveLineState> {
   }
 
   async show({ points, waypoints }: TrackLog, clock: Clock): Promise<void> {
-    this.set({ settled: await apart(clock, points, drivenSegments), growing: points.slice(-1), waypoints });
+    this.set({ settled: await drivenSegments(points, paceOn(clock)), growing: points.slice(-1), waypoints });
   }
 
   clear(): void {

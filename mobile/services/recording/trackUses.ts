@@ -7,7 +7,7 @@ import type { TrackLog } from "@twotrack/core/recording/log";
 import { drivenSegments, segmentsOf } from "@twotrack/core/recording/shape";
 import { mapPaced } from "@twotrack/core/work/pace";
 import type { BaseServices } from "../base";
-import { apart, paceOn } from "../base/pacing";
+import { paceOn } from "../base/pacing";
 import type { GpxServices } from "../gpx";
 import type { RouteServices } from "../routes";
 
@@ -45,13 +45,12 @@ export class TrackUses {
 
   private async converted(
     points: RecordedPoint[],
-    split: (points: RecordedPoint[]) => RecordedPoint[][],
+    split: typeof drivenSegments,
     convert: (point: TrackPoint) => GpxPoint,
   ): Promise<GpxPoint[][]> {
-    const { clock } = this.given.device;
-    const pace = paceOn(clock);
+    const pace = paceOn(this.given.device.clock);
     const segments: GpxPoint[][] = [];
-    for (const segment of await apart(clock, points, split)) {
+    for (const segment of await split(points, pace)) {
       segments.push(await mapPaced(segment, convert, pace));
       await pace();
     }

@@ -10,7 +10,7 @@ import { Errand } from "../account/errand";
 import type { BaseServices } from "../base";
 import { isPassing, TRANSFER_TIMEOUT_MS } from "../base/api";
 import { Observable } from "../base/observable";
-import { apart } from "../base/pacing";
+import { paceOn } from "../base/pacing";
 
 const POLL_MS = 1500;
 /** Small enough to arrive within a call's time limit on a weak signal. */
@@ -65,7 +65,7 @@ export class Videos extends Observable<{ videos: Video[] | null; stalled: boolea
     const { device, records, words } = this.given;
     const { id: trackId, name, distanceM, ascentM, movingS } = track;
     const { language, units } = words.state.format;
-    const segments = await apart(device.clock, track.points, (points) => filmedSegments(points, hideEnds));
+    const segments = await filmedSegments(track.points, hideEnds, paceOn(device.clock));
     await this.remove(trackId);
     const tripFile = await records.putFile(TRIP, { name, language, units, segments, distanceM, ascentM, movingS });
     const id = device.crypto.uuid();

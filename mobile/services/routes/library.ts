@@ -6,14 +6,14 @@ import {
   type RouteSummary,
   routeSummarySchema,
 } from "@twotrack/core/contract/route";
-import { climbOf } from "@twotrack/core/geo/climb";
+import { pacedClimb } from "@twotrack/core/geo/climb";
 import { MeasuredLine } from "@twotrack/core/geo/line";
 import { loadOnce } from "@twotrack/core/work/loadOnce";
 import pLimit from "p-limit";
 import { z } from "zod";
 import type { BaseServices } from "../base";
 import { Observable } from "../base/observable";
-import { apart, paceOn } from "../base/pacing";
+import { paceOn } from "../base/pacing";
 
 const ROUTE = { name: "route", schema: routeSummarySchema.extend({ file: z.string() }) };
 const COURSE = { name: "routes", schema: routeCourseSchema };
@@ -48,9 +48,10 @@ export class RouteLibrary extends Observable<{ routes: StoredRoute[] | null }> {
     const { device, records } = this.base;
     const id = draft.id ?? device.crypto.uuid();
     const { ownerId = null, cloud = false } = (await records.get(ROUTE, id)) ?? {};
+    const pace = paceOn(device.clock);
     const figures = {
-      distanceM: (await MeasuredLine.paced(draft.geometry, paceOn(device.clock))).lengthM,
-      ascentM: (await apart(device.clock, draft.geometry, climbOf)).ascentM,
+      distanceM: (await MeasuredLine.paced(draft.geometry, pace)).lengthM,
+      ascentM: (await pacedClimb(draft.geometry, pace)).ascentM,
     };
     const route = { ...draft, ...figures, id, ownerId, cloud, name: draft.name.trim(), updatedAt: device.clock.now() };
     await this.put(route);

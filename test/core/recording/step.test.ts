@@ -4,6 +4,7 @@ import { stopwatch } from "@twotrack/core/recording/figures";
 import { filmedSegments } from "@twotrack/core/recording/filmed";
 import { pointEntry, readLog } from "@twotrack/core/recording/log";
 import { drivenSegments, graphSamples, segmentsOf } from "@twotrack/core/recording/shape";
+import { flatOut } from "@twotrack/core/work/pace";
 import alea from "alea";
 import { describe, expect, test } from "vitest";
 import { recorded } from "../../../dev/probe/record";
@@ -96,23 +97,23 @@ describe("distance and time", () => {
 });
 
 describe("breaks", () => {
-  test("a stale first fix is neither counted nor drawn", () => {
+  test("a stale first fix is neither counted nor drawn", async () => {
     const [first, ...rest] = drive(2000);
     const { distanceM, points } = recorded([{ ...first, ...travel(HOME, 0, 30_000) }, ...rest]);
     expectWithin(distanceM, 1950, 2020);
-    expect(drivenSegments(points).flat()[0].t).toBe(rest[0].t);
+    expect((await drivenSegments(points, flatOut)).flat()[0].t).toBe(rest[0].t);
   });
 
   test.each([
     ["a flat battery", 3 * HOUR, 40_000],
     ["a clock set back", -HOUR, 1010],
     ["a clock set forward", HOUR, 1010],
-  ])("%s starts a segment, and its gap adds nothing", (_, shiftMs, awayM) => {
+  ])("%s starts a segment, and its gap adds nothing", async (_, shiftMs, awayM) => {
     const after = drive(1000, {}, travel(HOME, 70, awayM)).map((fix) => ({ ...fix, t: fix.t + shiftMs }));
     const { distanceM, durationS, points } = recorded([...drive(1000), ...after]);
     expectWithin(distanceM, 1960, 2040);
     expectWithin(durationS, 198, 202);
-    expect(segmentsOf(points)).toHaveLength(2);
+    expect(await segmentsOf(points, flatOut)).toHaveLength(2);
   });
 });
 
@@ -143,11 +144,11 @@ test("a log cut at any byte gives every whole entry, and takes more", () => {
     expect(readLog(entries[0] + entries[1].slice(0, cut) + entries[2])).toEqual(readLog(entries[0] + entries[2]));
 });
 
-test("a graph is spaced by distance, with the speed of each stretch", () => {
+test("a graph is spaced by distance, with the speed of each stretch", async () => {
   const slow = drive(1000, { speed: 4 });
   const fast = drive(1000, { speed: 20 }, slow.at(-1)).map((fix) => ({ ...fix, t: fix.t + 1000 * slow.length }));
-  const speeds = graphSamples(recorded([...slow, ...fast]).points, 5).map(({ speed }) => Math.round(speed));
-  expect(speeds).toEqual([4, 4, 7, 20, 20]);
+  const samples = await graphSamples(recorded([...slow, ...fast]).points, 5, flatOut);
+  expect(samples.map(({ speed }) => Math.round(speed))).toEqual([4, 4, 7, 20, 20]);
 });
 
 test("a stopwatch shows hours only when there are some", () => {
@@ -155,22 +156,22 @@ test("a stopwatch shows hours only when there are some", () => {
 });
 
 describe("what a video is made from", () => {
-  test("begins and ends 200 m from the ends, even after circling the yard", () => {
+  test("begins and ends 200 m from the ends, even after circling the yard", async () => {
     const finish = travel(HOME, 90, 2000);
     const { points } = recorded(fixesAlong([HOME, travel(HOME, 0, 150), HOME, finish]));
-    const [shown] = filmedSegments(points, true);
+    const [shown] = await filmedSegments(points, true, flatOut);
     expectWithin(distanceM(HOME, shown[0]), 200, 215);
     expectWithin(distanceM(finish, shown.at(-1)), 200, 215);
     expect(Object.keys(shown[0])).toEqual(["lat", "lon"]);
-    expect(distanceM(HOME, filmedSegments(points, false)[0][0])).toBe(0);
+    expect(distanceM(HOME, (await filmedSegments(points, false, flatOut))[0][0])).toBe(0);
   });
 
-  test("is thinned to what the server takes", () => {
+  test("is thinned to what the server takes", async () => {
     const { points } = recorded(drive(500_000, { speed: 25 }));
-    expect(filmedSegments(points, true).flat()).toHaveLength(VIDEO_LIMITS.points);
+    expect((await filmedSegments(points, true, flatOut)).flat()).toHaveLength(VIDEO_LIMITS.points);
   });
 
-  test("is refused when nothing is left", () => {
-    expect(() => filmedSegments(recorded(drive(380)).points, true)).toThrow("video.tooShort");
+  test("is refused when nothing is left", async () => {
+    await expect(filmedSegments(recorded(drive(380)).points, true, flatOut)).rejects.toThrow("video.tooShort");
   });
 });

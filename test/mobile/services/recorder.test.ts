@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { distanceM, travel } from "@twotrack/core/geo/point";
 import { segmentsOf } from "@twotrack/core/recording/shape";
+import { flatOut } from "@twotrack/core/work/pace";
 import { expect, test, vi } from "vitest";
 import { Disk } from "../../../dev/standins/disk";
 import { fillDisk } from "../../support/fullDisk";
@@ -118,7 +119,7 @@ test("what is driven in a pause is not counted, even across kills", async () => 
   await phone.vehicle.drive(ROAD, 10, 600);
   await phone.vehicle.pass(30);
   expect(recorder.state.totals.distanceM).toBeCloseTo(600, -1);
-  expect(segmentsOf((await recorder.soFar()).points)).toHaveLength(2);
+  expect(await segmentsOf((await recorder.soFar()).points, flatOut)).toHaveLength(2);
 });
 
 test("a full disk is announced once, and loses nothing when space comes back", async () => {
