@@ -1,6 +1,6 @@
 import { sheetOf } from "@twotrack/core/cells/sheets";
 import { tileAt, tileFromKey, tileKey } from "@twotrack/core/geo/tiles";
-import { type ReactNode, useCallback, useEffect } from "react";
+import { memo, type ReactNode, useCallback, useEffect } from "react";
 import { SOLID } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { useBriefly } from "../../hooks/useBriefly";
@@ -35,7 +35,7 @@ function useSignalJustLost(): boolean {
   return shown;
 }
 
-export function MapBanners({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
+export const MapBanners = memo(function MapBanners({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   const { reader, mapServer, areas, locator } = useServices();
   const { t } = useWords();
   const sheet = useWatch(viewpoint, ({ view }) =>
@@ -65,4 +65,4 @@ export function MapBanners({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
       {gps && <Banner icon="locate" text={t(gps)} color={SOLID.amber} />}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 import { MAP_GAP, RADIUS, SHADOW, SOLID, TOUCH } from "../../constants/theme";
@@ -67,7 +67,13 @@ function ZoomButtons({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
 }
 
 /** From the bottom up. Short of `room`, the compass and the locate button take turns, and then zooming is by pinch. */
-export function MapControls({ viewpoint, room }: { viewpoint: Viewpoint; room: number }): ReactNode {
+export const MapControls = memo(function MapControls({
+  viewpoint,
+  room,
+}: {
+  viewpoint: Viewpoint;
+  room: number;
+}): ReactNode {
   const following = useWatch(viewpoint, (state) => state.following);
   const fits = (buttons: number): boolean => room >= buttons * TOUCH.glove + (buttons - 2) * MAP_GAP.between;
   return (
@@ -77,7 +83,7 @@ export function MapControls({ viewpoint, room }: { viewpoint: Viewpoint; room: n
       {fits(4) && <CompassButton viewpoint={viewpoint} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   rocker: { borderRadius: RADIUS.pill, boxShadow: SHADOW.floating },

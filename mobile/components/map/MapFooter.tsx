@@ -1,6 +1,6 @@
 import { metresPerPoint } from "@twotrack/core/geo/camera";
 import { METRES_PER_FOOT, METRES_PER_MILE } from "@twotrack/core/geo/units";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useColors } from "../../contexts/ThemeContext";
@@ -23,7 +23,7 @@ const UNITS = {
 };
 
 /** The scale bar, the credits that the map's licences ask for, and a mark while there is no signal. */
-export function MapFooter({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
+export const MapFooter = memo(function MapFooter({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   const { t, format } = useWords();
   const { text, card } = useColors();
   const { satellite, connection } = useServices();
@@ -52,7 +52,7 @@ export function MapFooter({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   plate: {

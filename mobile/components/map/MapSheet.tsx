@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SHADOW } from "../../constants/theme";
@@ -42,6 +42,11 @@ function Handle(): ReactNode {
       <Grip />
     </Touchable>
   );
+}
+
+/** What is out of sight need not hold up the screen's first frame. */
+function Afterwards({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) && children;
 }
 
 export function MapSheet({ summary, details, tallest, isOpen, onOpen, onRest }: MapSheetProps): ReactNode {
@@ -108,12 +113,14 @@ export function MapSheet({ summary, details, tallest, isOpen, onOpen, onRest }: 
             {summary}
           </View>
           {details ? (
-            <View
-              style={[styles.part, { paddingBottom: bottom + 16 }]}
-              onLayout={onMeasured(({ height }) => setDetailsHeight(height))}
-            >
-              {details}
-            </View>
+            <Afterwards>
+              <View
+                style={[styles.part, { paddingBottom: bottom + 16 }]}
+                onLayout={onMeasured(({ height }) => setDetailsHeight(height))}
+              >
+                {details}
+              </View>
+            </Afterwards>
           ) : null}
         </BottomSheetScrollView>
       </BottomSheet>

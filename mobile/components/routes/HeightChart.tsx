@@ -3,8 +3,7 @@ import { MeasuredLine } from "@twotrack/core/geo/line";
 import type { LinePoint } from "@twotrack/core/geo/point";
 import { type ReactNode, useId, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { LineChart } from "react-native-gifted-charts";
-import { LinearGradient, Stop } from "react-native-svg";
+import { LinearGradient, Polygon, Polyline, Stop, Svg } from "react-native-svg";
 import { useColors } from "../../contexts/ThemeContext";
 import { useWords } from "../../hooks/useWords";
 import { Label, layout, onMeasured } from "../ui";
@@ -12,6 +11,9 @@ import { Label, layout, onMeasured } from "../ui";
 const SAMPLES = 90;
 /** So that a flat route does not look like mountains. */
 const LEAST_RANGE_M = 60;
+/** So that the curve's ends lie level with their labels. */
+const ROOM_ABOVE = 10;
+const ROOM_BELOW = 4;
 
 /** A colour, from one share of the chart's width to another. */
 export interface Band {
@@ -36,6 +38,16 @@ function Stripes({ id, bands }: { id: string; bands: Band[] }): ReactNode {
   );
 }
 
+function Fade({ id, color }: { id: string; color: string }): ReactNode {
+  return (
+    <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
+      <Stop offset={0} stopColor={color} stopOpacity={0.4} />
+      <Stop offset={1} stopColor={color} stopOpacity={0.05} />
+    </LinearGradient>
+  );
+}
+
+/** It is redrawn while driving, so it does without the chart library, which mounts three views for each sample. */
 export function HeightChart({ geometry, height = 64, bands }: HeightChartProps): ReactNode {
   const id = useId();
   const { t, format } = useWords();
@@ -46,6 +58,9 @@ export function HeightChart({ geometry, height = 64, bands }: HeightChartProps):
   const lowest = Math.min(...heights);
   const highest = Math.max(...heights);
   const range = Math.max(highest - lowest, LEAST_RANGE_M);
+  const downTo = (metres: number): number =>
+    ROOM_ABOVE + (height - ROOM_ABOVE - ROOM_BELOW) * (1 - (metres - lowest) / range);
+  const curve = heights.map((metres, index) => `${(width * index) / (SAMPLES - 1)},${downTo(metres)}`).join(" ");
   return (
     <View
       accessible
@@ -63,31 +78,17 @@ export function HeightChart({ geometry, height = 64, bands }: HeightChartProps):
       </View>
       <View style={layout.fill} onLayout={onMeasured((size) => setWidth(size.width))}>
         {width > 0 && (
-          <LineChart
-            data={heights.map((metres) => ({ value: 4 + (96 * (metres - lowest)) / range }))}
-            maxValue={100}
-            width={width}
-            height={height - 10}
-            spacing={width / (SAMPLES - 1)}
-            initialSpacing={0}
-            endSpacing={0}
-            yAxisLabelWidth={0}
-            color={secondary}
-            startFillColor={secondary}
-            endFillColor={secondary}
-            startOpacity={0.4}
-            endOpacity={0.05}
-            {...(bands && {
-              color: muted,
-              thickness: 1,
-              areaGradientId: id,
-              areaGradientComponent: () => <Stripes id={id} bands={bands} />,
-            })}
-            areaChart
-            hideDataPoints
-            hideAxesAndRules
-            disableScroll
-          />
+          <Svg width={width} height={height}>
+            {bands ? <Stripes id={id} bands={bands} /> : <Fade id={id} color={secondary} />}
+            <Polygon points={`0,${height} ${curve} ${width},${height}`} fill={`url(#${id})`} />
+            <Polyline
+              points={curve}
+              fill="none"
+              stroke={bands ? muted : secondary}
+              strokeWidth={bands ? 1 : 2}
+              strokeLinejoin="round"
+            />
+          </Svg>
         )}
       </View>
     </View>

@@ -1,6 +1,6 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { POI_BADGES } from "@twotrack/core/cartography/icons";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 import { tinted, type Tone, WHITE } from "../../constants/theme";
@@ -24,7 +24,7 @@ function isOwn(name: IconName): name is keyof typeof GLYPHS {
   return name in GLYPHS;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 22,
   tone = "text",
@@ -43,9 +43,9 @@ export function Icon({
       </Svg>
     </View>
   );
-}
+});
 
-export function IconBadge({
+export const IconBadge = memo(function IconBadge({
   name,
   tone = "primary",
   size = 48,
@@ -59,4 +59,4 @@ export function IconBadge({
       <Icon name={name} size={size / 2} tone={tone} />
     </View>
   );
-}
+});

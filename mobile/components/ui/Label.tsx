@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { type Tone, TYPE, WHITE } from "../../constants/theme";
 import { useTextGrowth } from "../../contexts/TextGrowthContext";
@@ -12,7 +12,13 @@ interface LabelProps extends TextProps {
 
 const kinds = StyleSheet.create(TYPE);
 
-export function Label({ kind = "body", tone = "text", centred, style, ...text }: LabelProps): ReactNode {
+export const Label = memo(function Label({
+  kind = "body",
+  tone = "text",
+  centred,
+  style,
+  ...text
+}: LabelProps): ReactNode {
   const colors = useColors();
   const color = tone === "white" ? WHITE : colors[tone];
   return (
@@ -22,4 +28,4 @@ export function Label({ kind = "body", tone = "text", centred, style, ...text }:
       style={[kinds[kind], { color }, centred && { textAlign: "center" }, style]}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { MotiView } from "moti";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useColors } from "../../contexts/ThemeContext";
 import { Icon, type IconName } from "./Icon";
@@ -8,7 +8,15 @@ import { disc } from "./layout";
 
 const SPRING = { type: "spring", damping: 14, stiffness: 220, mass: 0.7 } as const;
 
-export function TabIcon({ name, title, focused }: { name: IconName; title: string; focused: boolean }): ReactNode {
+export const TabIcon = memo(function TabIcon({
+  name,
+  title,
+  focused,
+}: {
+  name: IconName;
+  title: string;
+  focused: boolean;
+}): ReactNode {
   const { primary } = useColors();
   const tone = focused ? "primary" : "muted";
   return (
@@ -22,6 +30,6 @@ export function TabIcon({ name, title, focused }: { name: IconName; title: strin
       <MotiView animate={{ scale: focused ? 1 : 0 }} transition={SPRING} style={disc(5, primary)} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ tab: { alignItems: "center", gap: 1, paddingBottom: 4 } });
