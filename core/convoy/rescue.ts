@@ -1,6 +1,6 @@
 import type { MapReader } from "../cells/reader";
 import { AppError } from "../contract/error";
-import { type LatLon, travel } from "../geo/point";
+import { barePlace, type LatLon, travel } from "../geo/point";
 import { courseOf, type PlannedCourse } from "../routing/course";
 import { type Leg, straightLeg } from "../routing/leg";
 import { AVOID_NOTHING, type Trip } from "../routing/profile";
@@ -36,6 +36,6 @@ export async function planRescue(reader: MapReader, trip: Trip, from: LatLon, to
   const driven = start && end && (await router.leg(start, end, pace).catch(unlessUnroutable));
   const leavesTrailAt = driven?.line.points.at(-1) ?? null;
   const legs: Leg[] = [...(driven ? [driven] : []), await straightLeg(reader, leavesTrailAt ?? from, to, pace)];
-  const waypoints = [from, to].map(({ lat, lon }) => ({ lat, lon }));
+  const waypoints = [from, to].map(barePlace);
   return { course: await courseOf(waypoints, legs, trip, pace), leavesTrailAt };
 }

@@ -48,6 +48,11 @@ export function between(from: LinePoint, to: LinePoint, share: number): LinePoin
   return point;
 }
 
+/** Without whatever else the point holds. */
+export function barePlace({ lat, lon }: LatLon): LatLon {
+  return { lat, lon };
+}
+
 export function clamp(value: number, lowest: number, highest: number): number {
   return value < lowest ? lowest : value > highest ? highest : value;
 }

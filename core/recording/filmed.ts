@@ -1,7 +1,7 @@
 import { AppError } from "../contract/error";
 import type { RecordedPoint } from "../contract/track";
 import { VIDEO_LIMITS } from "../contract/video";
-import { distanceM, type LatLon } from "../geo/point";
+import { barePlace, distanceM, type LatLon } from "../geo/point";
 import { flattened } from "../work/collections";
 import type { Pace } from "../work/pace";
 import { drivenSegments, segmentsOf } from "./shape";
@@ -31,5 +31,5 @@ export async function filmedSegments(
   );
   const segments = (await segmentsOf(thinned, pace)).filter(({ length }) => length > 1);
   if (segments.length === 0) throw new AppError("video.tooShort");
-  return segments.map((segment) => segment.map(({ lat, lon }) => ({ lat, lon })));
+  return segments.map((segment) => segment.map(barePlace));
 }

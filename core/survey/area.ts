@@ -1,6 +1,6 @@
 import { AppError } from "../contract/error";
 import { type Crossing, distinctCorners, findCrossing } from "../geo/crossing";
-import { distanceM, EARTH_RADIUS_M, type LatLon, RADIANS, turnAngle } from "../geo/point";
+import { barePlace, distanceM, EARTH_RADIUS_M, type LatLon, RADIANS, turnAngle } from "../geo/point";
 
 /** A shape that is on average narrower than this is a line. */
 const THINNEST_M = 0.05;
@@ -37,7 +37,7 @@ export function meanWidthM({ areaM2, perimeterM }: Measures): number {
 }
 
 export function boundaryOf(points: readonly LatLon[]): Boundary {
-  const polygon = distinctCorners(points).map(({ lat, lon }) => ({ lat, lon }));
+  const polygon = distinctCorners(points).map(barePlace);
   const crossing = findCrossing(polygon);
   const measures = measureRing(polygon);
   const isFlat = meanWidthM(measures) < THINNEST_M;

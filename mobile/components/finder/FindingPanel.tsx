@@ -1,5 +1,5 @@
 import type { ProtectedArea } from "@twotrack/core/contract/places";
-import { distanceM } from "@twotrack/core/geo/point";
+import { barePlace, distanceM } from "@twotrack/core/geo/point";
 import type { Finding, TappedWay } from "@twotrack/core/places/inspect";
 import type { Spot } from "@twotrack/core/places/spot";
 import { type Access, wayAccess } from "@twotrack/core/routing/access";
@@ -43,7 +43,7 @@ function SpotDetails({ spot, children }: { spot: Spot; children: ReactNode }): R
   const words = useWords();
   const openPlanner = useOpenPlanner();
   const { fix } = useWatch(locator);
-  const waypoints = (fix ? [fix, spot] : [spot]).map(({ lat, lon }) => ({ lat, lon }));
+  const waypoints = (fix ? [fix, spot] : [spot]).map(barePlace);
   return (
     <>
       <PanelHeader {...spotRow(spot, fix && distanceM(fix, spot), words)} onClose={finder.dismiss} />

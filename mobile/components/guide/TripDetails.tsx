@@ -1,9 +1,8 @@
-import { climbOf } from "@twotrack/core/geo/climb";
-import type { LinePoint } from "@twotrack/core/geo/point";
-import { distanceToM, reliefAhead, remainingM, routeOf } from "@twotrack/core/guidance/journey";
-import { memo, type ReactNode, useState } from "react";
+import { distanceToM, routeOf } from "@twotrack/core/guidance/journey";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
+import { useClimbAhead } from "../../hooks/useClimbAhead";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import type { Guidance } from "../../services/guide/guide";
@@ -11,24 +10,11 @@ import { usePanel } from "../map/Panel";
 import { HeightChart } from "../routes/HeightChart";
 import { Button, type ButtonProps, layout, RoundButton, Row, Stats } from "../ui";
 
-const CLIMB_EVERY_M = 200;
 /** A waypoint this near has been reached. */
 const REACHED_M = 20;
 const UNKNOWN = "—";
 
 const ClimbChart = memo(HeightChart);
-
-/** It takes a pass over the whole line, so it is not worked out for every fix, nor while the panel is closed. */
-function useClimbAhead(guidance: Guidance): { relief: LinePoint[]; ascentM: number | null } {
-  const key = `${Math.round(remainingM(guidance) / CLIMB_EVERY_M)} ${guidance.outlook?.toM}`;
-  function measured(): { key: string; relief: LinePoint[]; ascentM: number | null } {
-    const relief = reliefAhead(guidance);
-    return { key, relief, ascentM: relief.some(({ ele }) => ele !== undefined) ? climbOf(relief).ascentM : null };
-  }
-  const [climb, setClimb] = useState(measured);
-  if (usePanel().isOpen && climb.key !== key) setClimb(measured());
-  return climb;
-}
 
 function NextStops({ guidance }: { guidance: Guidance }): ReactNode {
   const { t, format } = useWords();

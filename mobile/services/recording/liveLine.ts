@@ -1,6 +1,8 @@
 import type { RecordedPoint, TrackPoint } from "@twotrack/core/contract/track";
+import { barePlace, type LatLon } from "@twotrack/core/geo/point";
 import type { TrackLog } from "@twotrack/core/recording/log";
 import { drivenSegments } from "@twotrack/core/recording/shape";
+import { mapPaced } from "@twotrack/core/work/pace";
 import type { Clock } from "../../device/types/system";
 import { Observable } from "../base/observable";
 import { paceOn } from "../base/pacing";
@@ -8,19 +10,26 @@ import { paceOn } from "../base/pacing";
 const PIECE_POINTS = 400;
 
 interface LiveLineState {
-  settled: RecordedPoint[][];
+  /** Bare places, which take a third of the memory. One line for each segment, which the map can thin out as a whole. */
+  settled: LatLon[][];
+  /** That of the last settled line. */
+  segment: number | null;
   growing: RecordedPoint[];
   waypoints: TrackPoint[];
 }
 
-const EMPTY: LiveLineState = { settled: [], growing: [], waypoints: [] };
+const EMPTY: LiveLineState = { settled: [], segment: null, growing: [], waypoints: [] };
 
-/** One line for each segment, which the map can then thin out as a whole. */
-function withPiece(lines: RecordedPoint[][], piece: RecordedPoint[]): RecordedPoint[][] {
-  const last = lines.at(-1);
-  return last?.[0].segment === piece[0].segment
-    ? [...lines.slice(0, -1), last.concat(piece.slice(1))]
-    : [...lines, piece];
+function withGrowthSettled({ settled, segment, growing }: LiveLineState): Partial<LiveLineState> {
+  if (growing.length < 2) return {};
+  const places = growing.map(barePlace);
+  const goesOn = segment === growing[0].segment;
+  return {
+    segment: growing[0].segment,
+    settled: goesOn
+      ? [...settled.slice(0, -1), settled[settled.length - 1].concat(places.slice(1))]
+      : [...settled, places],
+  };
 }
 
 /** The recording as the map draws it. Only a short piece changes with each point, however long the trip. */
@@ -30,7 +39,11 @@ export class LiveLine extends Observable<LiveLineState> {
   }
 
   async show({ points, waypoints }: TrackLog, clock: Clock): Promise<void> {
-    this.set({ settled: await drivenSegments(points, paceOn(clock)), growing: points.slice(-1), waypoints });
+    const pace = paceOn(clock);
+    const driven = await drivenSegments(points, pace);
+    const settled: LatLon[][] = [];
+    for (const line of driven) settled.push(await mapPaced(line, barePlace, pace));
+    this.set({ settled, segment: driven.at(-1)?.[0].segment ?? null, growing: points.slice(-1), waypoints });
   }
 
   clear(): void {
@@ -38,15 +51,12 @@ export class LiveLine extends Observable<LiveLineState> {
   }
 
   extend(point: RecordedPoint): void {
-    const { settled, growing } = this.state;
+    const { growing } = this.state;
     const last = growing.at(-1);
     const joined = last?.segment === point.segment;
     if (joined && point.distanceM <= last.distanceM) return;
     if (joined && growing.length < PIECE_POINTS) return this.set({ growing: [...growing, point] });
-    this.set({
-      settled: growing.length > 1 ? withPiece(settled, growing) : settled,
-      growing: joined ? [last, point] : [point],
-    });
+    this.set({ ...withGrowthSettled(this.state), growing: joined ? [last, point] : [point] });
   }
 
   mark(waypoint: TrackPoint): void {
