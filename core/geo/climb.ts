@@ -1,5 +1,4 @@
 import { eachPaced, type Pace } from "../work/pace";
-import type { MeasuredLine } from "./line";
 import type { LinePoint } from "./point";
 
 export interface Climb {
@@ -37,14 +36,4 @@ export async function pacedClimb(points: readonly LinePoint[], pace: Pace): Prom
   const { climb, count } = climbCounter();
   await eachPaced(points, count, pace);
   return climb;
-}
-
-/** Heights at even steps along the line, for a chart. Empty when the line has none. */
-export function heightProfile(line: MeasuredLine, samples: number): number[] {
-  let height = line.points.find(({ ele }) => ele !== undefined)?.ele ?? NaN;
-  if (Number.isNaN(height)) return [];
-  return Array.from({ length: samples }, (_, index) => {
-    height = line.pointAt((line.lengthM * index) / (samples - 1)).ele ?? height;
-    return height;
-  });
 }

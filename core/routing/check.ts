@@ -2,6 +2,7 @@ import { draped } from "../cells/drape";
 import type { MapReader } from "../cells/reader";
 import { AppError } from "../contract/error";
 import type { Manoeuvre, Span } from "../contract/route";
+import { extremesOf } from "../geo/heightProfile";
 import { lastAtMost, MeasuredLine } from "../geo/line";
 import type { LinePoint } from "../geo/point";
 import { leastBy } from "../work/collections";
@@ -51,10 +52,15 @@ function byCause({ fromM, toM }: Span, withoutMap: Span[]): Unchecked[] {
     .filter((span) => spanLengthM(span) > 0);
 }
 
-/** The line's own heights, unless they are all one filler. The rest are the ground's, but not at a bridge or tunnel. */
+/** Some files give every point one filler. */
+function hasOwnHeights({ points }: Probes): boolean {
+  return points.some(({ ele }) => ele !== undefined && ele !== points[0].ele);
+}
+
+/** The line's own heights. The rest are the ground's, but not at a bridge or tunnel. */
 async function reliefOf(reader: MapReader, probes: Probes, sections: Section[], pace: Pace): Promise<LinePoint[]> {
   const { points, stepM } = probes;
-  const hasOwn = points.some(({ ele }) => ele !== undefined && ele !== points[0].ele);
+  const hasOwn = hasOwnHeights(probes);
   if (hasOwn && points.every(({ ele }) => ele !== undefined)) return points;
   const relief = await draped(reader, points, pace);
   const startsM = sections.map(({ fromM }) => fromM);
@@ -100,6 +106,9 @@ export async function checkRoute(
   const probes = await probesOf(line, pace);
   const { supplies, protectedAreas, withoutMap } = await waysideOf(reader, probes, pace);
   const relief = await reliefOf(reader, probes, sections, pace);
+  const steepest = steepestOf({ points: relief, stepM: probes.stepM });
+  for (const { index, ele } of hasOwnHeights(probes) ? extremesOf(line, relief.length) : [])
+    relief[index] = { ...relief[index], ele };
   return {
     line,
     sections,
@@ -108,7 +117,7 @@ export async function checkRoute(
     supplies,
     longestWithoutFuel: longestWithoutFuel(supplies, line.lengthM),
     relief,
-    steepest: steepestOf({ points: relief, stepM: probes.stepM }),
+    steepest,
     manoeuvres: await lineManoeuvres(line, runs, trip, pace),
   };
 }

@@ -1,4 +1,4 @@
-import { heightProfile } from "@twotrack/core/geo/climb";
+import { heightProfile } from "@twotrack/core/geo/heightProfile";
 import { MeasuredLine } from "@twotrack/core/geo/line";
 import type { LinePoint } from "@twotrack/core/geo/point";
 import { type ReactNode, useId, useMemo, useState } from "react";
