@@ -10,7 +10,7 @@ export interface Hop extends Trail {
   toM: number;
   /** The whole drive's length. */
   totalM: number;
-  /** The same, but with unlikely metres counting for more. */
+  /** That of its metres, of which unlikely ones weigh more. */
   weight: number;
   rate: number;
   before: Hop | undefined;
@@ -28,13 +28,6 @@ const TOLL_M = 120;
 /** For going on to a way that is more unlikely than the last. */
 const tollM = (rateBefore: number, rate: number): number => (rate > rateBefore ? TOLL_M * (rate - rateBefore) : 0);
 
-function hopAlong({ id, graph, edge }: Trail, fromM: number, toM: number, rate: number, before?: Hop): Hop {
-  const lengthM = toM > fromM ? toM - fromM : fromM - toM;
-  const totalM = before ? before.totalM + lengthM : lengthM;
-  const weight = (before ? before.weight + tollM(before.rate, rate) : 0) + lengthM * rate;
-  return { id, graph, edge, fromM, toM, totalM, weight, rate, before };
-}
-
 /** Every short drive from one place, by any way and in any direction: what was driven need not be allowed. */
 export class Hops {
   private readonly costing = new Costing(unlikeliness);
@@ -42,17 +35,20 @@ export class Hops {
   private readonly through = new Map<number, Hop>();
   private first: Hop[] = [];
   private limitM = 0;
+  private metreWeight = 1;
 
   constructor(private readonly nearby: NearbyTrails) {}
 
-  startFrom(place: TrailPlace, limitM: number, rateBefore: number): void {
+  /** The more a plain metre weighs, the shorter the detour that is likelier than an unlikely way. */
+  startFrom(place: TrailPlace, limitM: number, rateBefore: number, metreWeight: number): void {
     const { graph, edge, alongM } = place;
     this.through.clear();
     this.limitM = limitM;
+    this.metreWeight = metreWeight;
     this.first = [false, true].map((backward) => {
       const arc = graph.arcAlong(edge, backward);
       const rate = this.costing.rateOfArc(graph, arc);
-      const hop = hopAlong(place, alongM, backward ? 0 : graph.columns.edgeLengthM[edge], rate);
+      const hop = this.hopAlong(place, alongM, backward ? 0 : graph.columns.edgeLengthM[edge], rate);
       hop.weight += tollM(rateBefore, rate);
       this.goOn(hop, arc);
       return hop;
@@ -63,13 +59,21 @@ export class Hops {
   to(place: TrailPlace): Hop | undefined {
     const { id, fromM } = this.first[0];
     const { alongM } = place;
-    let best = place.id === id ? hopAlong(place, fromM, alongM, this.first[alongM < fromM ? 1 : 0].rate) : undefined;
+    let best =
+      place.id === id ? this.hopAlong(place, fromM, alongM, this.first[alongM < fromM ? 1 : 0].rate) : undefined;
     for (let backward = 0; backward < 2; backward++) {
       const whole = this.through.get(2 * place.id + backward);
-      const hop = whole && hopAlong(place, whole.fromM, alongM, whole.rate, whole.before);
+      const hop = whole && this.hopAlong(place, whole.fromM, alongM, whole.rate, whole.before);
       if (hop && (!best || hop.weight < best.weight)) best = hop;
     }
     return best && best.totalM <= this.limitM ? best : undefined;
+  }
+
+  private hopAlong({ id, graph, edge }: Trail, fromM: number, toM: number, rate: number, before?: Hop): Hop {
+    const lengthM = toM > fromM ? toM - fromM : fromM - toM;
+    const totalM = before ? before.totalM + lengthM : lengthM;
+    const weight = (before ? before.weight + tollM(before.rate, rate) : 0) + lengthM * (this.metreWeight + rate - 1);
+    return { id, graph, edge, fromM, toM, totalM, weight, rate, before };
   }
 
   private goOn(hop: Hop, arc: number): void {
@@ -92,7 +96,7 @@ export class Hops {
       const backward = (kindFlags[arcKind[arc]] & KIND_BACKWARD) !== 0;
       const lengthM = edgeLengthM[edge];
       const rate = this.costing.rateOfArc(graph, arc);
-      const hop = hopAlong({ id, graph, edge }, backward ? lengthM : 0, backward ? 0 : lengthM, rate, before);
+      const hop = this.hopAlong({ id, graph, edge }, backward ? lengthM : 0, backward ? 0 : lengthM, rate, before);
       const key = backward ? 2 * id + 1 : 2 * id;
       if (hop.weight >= (this.through.get(key)?.weight ?? Infinity)) continue;
       this.through.set(key, hop);

@@ -1,11 +1,12 @@
 import type { MapReader } from "../cells/reader";
 import type { Span } from "../contract/route";
 import type { MeasuredLine } from "../geo/line";
-import { between, clamp, distanceM, type LatLon } from "../geo/point";
 import { sumOf } from "../work/collections";
 import type { Pace } from "../work/pace";
 import { type Hop, Hops } from "./hops";
+import { LineNoise } from "./lineNoise";
 import { NearbyTrails, type Trail, type TrailPlace } from "./nearbyTrails";
+import { LONGEST_STEP_M, type Sample, sampleWindows } from "./samples";
 import { spanLengthM } from "./spans";
 import { type Stretch, stretchLengthM } from "./stretch";
 
@@ -21,29 +22,15 @@ export interface MatchedRun extends Span {
 
 /** How far a recording and the map may disagree on where a trail is. */
 const REACH_M = 30;
-const SHORTEST_STEP_M = 35;
-const LONGEST_STEP_M = 80;
-const SAMPLES_PER_WINDOW = 10;
 const GUESSES_PER_SAMPLE = 6;
 /** Costs are in metres of disagreement. This one is for a jump between trails that don't meet. */
 const BREAK_COST = 320;
 /** A guess that costs this much more than the best is given up. */
 const HOPELESS_COST = 150;
-/** On a line that strays less than this, each metre from a trail costs more, up to the highest cost. */
-const RECEIVER_NOISE_M = 4;
-const HIGHEST_OFF_COST = 20;
-const NOISE_SAMPLES = 8;
 /** A turn into a side trail and straight back that is shorter than this is noise. */
 const SPUR_M = 20;
 /** A line that follows trails for less than this only crosses them. */
 const SHORTEST_RUN_M = 120;
-
-interface Sample {
-  place: LatLon;
-  atM: number;
-  /** From the sample before, as the crow flies. */
-  stepM: number;
-}
 
 /** Where on the trails a sample might lie, and the likeliest way to have come there. */
 interface Guess {
@@ -56,65 +43,39 @@ interface Guess {
 
 type Drive = Span & { trail: Trail; along: Span };
 
-/** The line's own points where it has enough, since a sparse line cuts the bends between them. */
-async function samplesOf({ points, alongM }: MeasuredLine, pace: Pace): Promise<Sample[]> {
-  let last: Sample = { place: points[0], atM: 0, stepM: 0 };
-  const samples = [last];
-  for (let i = 1; i < points.length; i++) {
-    const lengthM = alongM[i] - alongM[i - 1];
-    const steps = Math.ceil(lengthM / LONGEST_STEP_M) || 1;
-    for (let step = 1; step <= steps; step++) {
-      const atM = alongM[i] - (lengthM * (steps - step)) / steps;
-      const leastM = step === steps && i === points.length - 1 ? 0 : SHORTEST_STEP_M;
-      if (atM - last.atM < leastM) continue;
-      const place = step === steps ? points[i] : between(points[i - 1], points[i], step / steps);
-      const stepM = distanceM(last.place, place);
-      if (stepM >= leastM / 2 && samples.push((last = { place, atM, stepM })) % 500 === 0) await pace();
-    }
-  }
-  return samples;
-}
-
-/** How far the line has lately strayed from its nearest trail. The first assumption counts as one sample. */
-function noiseAfter(noiseM: number, places: TrailPlace[], samplesBefore: number): number {
-  let nearestM = REACH_M;
-  for (const { offM } of places) if (offM < nearestM) nearestM = offM;
-  return noiseM + (nearestM - noiseM) / Math.min(samplesBefore + 2, NOISE_SAMPLES);
+function nearestM(places: TrailPlace[]): number {
+  let metres = REACH_M;
+  for (const { offM } of places) if (offM < metres) metres = offM;
+  return metres;
 }
 
 /** The likeliest first. */
 function guessesAt(
-  { atM, stepM }: Sample,
+  { atM, stepM, isDetailed }: Sample,
   places: TrailPlace[],
   earlier: Guess[],
   hops: Hops,
-  noiseM: number,
+  noise: LineNoise,
 ): Guess[] {
-  // A line that was planned on the map lies right on its way, so a lane a few metres off is no candidate.
-  const offCost = clamp(RECEIVER_NOISE_M / noiseM, 1, HIGHEST_OFF_COST);
+  const misfitCost = isDetailed ? noise.misfitCost : 1;
   const afterBreak = (earlier[0]?.cost ?? 0) + BREAK_COST;
-  const guesses = places.map((place): Guess => ({
-    place,
-    atM,
-    cost: afterBreak + offCost * place.offM,
-    before: earlier[0],
-    hop: undefined,
-  }));
+  const guesses = places.map((place): Guess => ({ place, atM, cost: afterBreak, before: earlier[0], hop: undefined }));
   for (const before of earlier) {
     if (before.cost > earlier[0].cost + HOPELESS_COST) break;
     const lineM = Math.min(atM - before.atM, 2 * LONGEST_STEP_M);
-    hops.startFrom(before.place, 1.5 * lineM + 2 * REACH_M, before.hop?.rate ?? 1);
+    hops.startFrom(before.place, 1.5 * lineM + 2 * REACH_M, before.hop?.rate ?? 1, misfitCost);
     for (const guess of guesses) {
       const hop = hops.to(guess.place);
       if (!hop) continue;
       const misfitM = Math.max(hop.totalM - lineM, stepM - hop.totalM, 0);
-      const cost = before.cost + offCost * guess.place.offM + misfitM + hop.weight - hop.totalM;
+      const cost = before.cost + hop.weight + misfitCost * (misfitM - hop.totalM);
       if (cost >= guess.cost) continue;
       guess.cost = cost;
       guess.before = before;
       guess.hop = hop;
     }
   }
+  for (const guess of guesses) guess.cost += noise.costOf(guess.place.offM);
   return guesses.length > 1 ? guesses.sort((a, b) => a.cost - b.cost).slice(0, GUESSES_PER_SAMPLE) : guesses;
 }
 
@@ -199,24 +160,24 @@ export async function matchLine(
   pace: Pace,
   onProgress?: (share: number) => void,
 ): Promise<MatchedRun[]> {
-  const samples = await samplesOf(line, pace);
   const nearby = new NearbyTrails(reader, REACH_M);
   const hops = new Hops(nearby);
+  const noise = new LineNoise();
   const ends: Guess[] = [];
   let guesses: Guess[] = [];
-  let noiseM = RECEIVER_NOISE_M;
-  for (let first = 0; first < samples.length; first += SAMPLES_PER_WINDOW) {
-    const end = first + SAMPLES_PER_WINDOW;
-    await nearby.moveTo(samples.slice(Math.max(first - 1, 0), end).map(({ place }) => place));
-    for (const [i, sample] of samples.slice(first, end).entries()) {
+  let reached = line.points[0];
+  for (const samples of sampleWindows(line, () => noise.isDrawn)) {
+    await nearby.moveTo([reached, ...samples.map(({ place }) => place)]);
+    for (const sample of samples) {
       const places = nearby.around(sample.place);
-      noiseM = noiseAfter(noiseM, places, first + i);
-      const next = guessesAt(sample, places, guesses, hops, noiseM);
+      noise.note(nearestM(places), sample.isOwn);
+      const next = guessesAt(sample, places, guesses, hops, noise);
       if (next.length === 0 && guesses.length > 0) ends.push(guesses[0]);
       guesses = next;
+      reached = sample.place;
       await pace();
     }
-    onProgress?.(first / samples.length);
+    onProgress?.(samples[0].atM / (line.lengthM || 1));
   }
 
   const runs: MatchedRun[] = [];

@@ -1,5 +1,6 @@
 import { VEHICLE_PRESETS } from "@twotrack/core/contract/vehicle";
-import { densified } from "@twotrack/core/geo/line";
+import { heightProfile } from "@twotrack/core/geo/heightProfile";
+import { densified, MeasuredLine } from "@twotrack/core/geo/line";
 import { travel } from "@twotrack/core/geo/point";
 import { tileAt, tileKey } from "@twotrack/core/geo/tiles";
 import { checkRoute } from "@twotrack/core/routing/check";
@@ -106,6 +107,33 @@ test("a planned line that runs right on the oncoming carriageway is a wrong way"
   expect(listed(await check(reader, lineOf("0,0 1000,0 1020,4 1280,4 1300,0 1600,0")))).toEqual(["wrongWay! 10-13"]);
 });
 
+test("a planned line the wrong way round a small roundabout is found", async () => {
+  const approach = "-1200,0 -1000,15 -800,0 -600,15 -400,0 -200,15 -12,0";
+  const [south, north] = ["-8,-8 0,-12 8,-8", "8,8 0,12 -8,8"];
+  const reader = groundOf({
+    [approach]: { highway: "primary" },
+    [`-12,0 ${south} 12,0 ${north} -12,0`]: { highway: "primary", junction: "roundabout" },
+    "12,0 500,0": { highway: "primary" },
+  }).reader();
+  expect(listed(await check(reader, lineOf(`${approach} ${south} 12,0 500,0`)))).toEqual([]);
+  expect(listed(await check(reader, lineOf(`${approach} -8,8 0,12 8,8 12,0 500,0`)))).toEqual(["wrongWay! 12-12"]);
+});
+
+test("a thinned line that cuts every bend is still found on the oncoming carriageway", async () => {
+  const lane = { highway: "primary", oneway: "yes" };
+  const bends = Array.from({ length: 41 }, (_, i) => `${50 * i},${i % 2 ? 12 : 0}`);
+  const reader = groundOf({
+    [bends.join(" ")]: { highway: "primary" },
+    "2000,0 2050,2 2100,-10 2150,2 2200,-10 2250,2 2300,-10 2350,2 2400,0": lane,
+    "2400,0 2350,22 2300,10 2250,22 2200,10 2150,22 2100,10 2050,22 2000,0": lane,
+    "2400,0 2700,0": { highway: "primary" },
+  }).reader();
+  const thinned = (north: number) =>
+    lineOf(`${bends.filter((_, i) => i % 2 === 0).join(" ")} 2100,${north} 2200,${north} 2300,${north} 2400,0 2700,0`);
+  expect(listed(await check(reader, thinned(10)))).toEqual(["wrongWay! 20-24"]);
+  expect(listed(await check(reader, thinned(-10)))).toEqual([]);
+});
+
 test("what follows no trail or has no map is unchecked, and never clear", async () => {
   const reader = groundOf({ "0,0 2000,0": { access: "yes" } }).reader();
   const detour = await check(reader, lineOf("0,0 500,0 500,-400 1000,-400 1000,0 2000,0"));
@@ -166,4 +194,11 @@ test.each([
   for (const sketch of ["0,0 800,0", "1700,0 2500,0"]) ground.way(pointsOf(sketch));
   ground.way(pointsOf("800,0 1700,0"), tags);
   expect((await check(ground.reader(), lineOf("0,0 2500,0"))).steepest?.gradient ?? 0).toBeCloseTo(gradient, 1);
+});
+
+test("the profiles of a route and of its check have the same top and bottom, which are the line's own", async () => {
+  const points = lineOf("0,0 1013,0 3371,0 9000,0").map((point, i) => ({ ...point, ele: [700, 904, 512, 600][i] }));
+  const { relief } = await check(groundOf({ "0,0 9000,0": {} }).reader(), points);
+  for (const heights of [points, relief].map((line) => heightProfile(new MeasuredLine(line), 90)))
+    expect([Math.min(...heights), Math.max(...heights)]).toEqual([512, 904]);
 });
