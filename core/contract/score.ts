@@ -83,8 +83,9 @@ const ledgerCardSchema = scorecardSchema.extend({
 export const ledgerSchema = z.object({ slipSecret: z.uuid(), cards: z.array(ledgerCardSchema) });
 export type Ledger = z.infer<typeof ledgerSchema>;
 
-/** Tells a phone which cards it lacks, and how large they are. */
+/** Tells a phone whether the event has changed, which cards it lacks, and how large they are. */
 export const ledgerIndexSchema = ledgerSchema.extend({
+  ...eventSchema.pick({ version: true, finishedAt: true, spectators: true }).shape,
   cards: z.array(z.object({ entry: entrySchema, mark: z.string(), bytes: z.int() })),
 });
 export type LedgerIndex = z.infer<typeof ledgerIndexSchema>;

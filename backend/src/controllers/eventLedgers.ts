@@ -1,3 +1,4 @@
+import type { Event } from "@twotrack/core/contract/event";
 import { SCORE_LIMITS } from "@twotrack/core/contract/score";
 import type { Request, RequestHandler } from "express";
 import type { Pool } from "pg";
@@ -17,17 +18,17 @@ const pageSchema = z.object({
 });
 
 function forOrganiser(
-  packed: (pool: Pool, eventId: string, query: Request["query"]) => Promise<Buffer>,
+  packed: (pool: Pool, event: Event, query: Request["query"]) => Promise<Buffer>,
 ): (context: Context) => RequestHandler {
   return ({ pool }) =>
     async (request, response) => {
-      const { id } = await organisedEvent(pool, asked(request, response));
-      await sendPacked(response, await packed(pool, id, request.query));
+      const event = await organisedEvent(pool, asked(request, response));
+      await sendPacked(response, await packed(pool, event, request.query));
     };
 }
 
 export const showLedger = forOrganiser(packedLedger);
 export const showIndex = forOrganiser(packedLedgerIndex);
-export const showPage = forOrganiser((pool, id, query) =>
-  packedLedgerPage(pool, id, checked(pageSchema, query).numbers),
+export const showPage = forOrganiser((pool, event, query) =>
+  packedLedgerPage(pool, event, checked(pageSchema, query).numbers),
 );

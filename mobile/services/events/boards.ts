@@ -9,12 +9,10 @@ const STORE_EVERY_MS = 30_000;
 /** Keeps an event's leaderboard on the shelf up to date over the socket, until stopped. */
 export function watchLeaderboard({ realtime, shelf, device, faults }: EventBase, eventId: string): Stop {
   let storedAt = -Infinity;
-  let isStored = true;
   const keep = async (board: Leaderboard): Promise<void> => {
     if (board.eventId !== eventId) return;
     const held = { ...board, receivedAt: device.clock.now() };
-    isStored = Math.abs(held.receivedAt - storedAt) >= STORE_EVERY_MS;
-    if (!isStored) return shelf.boards.hold(eventId, held);
+    if (Math.abs(held.receivedAt - storedAt) < STORE_EVERY_MS) return shelf.boards.hold(eventId, held);
     storedAt = held.receivedAt;
     await shelf.boards.put(eventId, held);
   };
@@ -24,6 +22,6 @@ export function watchLeaderboard({ realtime, shelf, device, faults }: EventBase,
     stopListening();
     realtime.emit("score_watch", { eventId: null });
     release();
-    if (!isStored) shelf.boards.flush(eventId).catch(faults.report);
+    shelf.boards.flush(eventId).catch(faults.report);
   };
 }

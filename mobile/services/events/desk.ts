@@ -18,7 +18,7 @@ import { PRIORITY } from "../account/outbox";
 import { NO_CONTENT, TRANSFER_TIMEOUT_MS } from "../base/api";
 import { aboutEventSchema } from "./entries";
 import { fetchLedger } from "./ledger";
-import { eventPath } from "./shelf";
+import { eventPath, type EventState } from "./shelf";
 
 const DEED = "eventDeed";
 const RESCORE_PATIENCE_MS = 300_000;
@@ -84,7 +84,8 @@ export class EventDesk {
     return this.allWaiting().filter((deed) => deed.eventId === eventId);
   }
 
-  async refresh(eventId: string): Promise<void> {
+  /** Resolves to how the event stands on the server. */
+  async refresh(eventId: string, keep: "put" | "hold" = "put"): Promise<EventState> {
     const { api, shelf, outbox, device } = this.given;
     await outbox.loaded;
     const held = await shelf.ledgers.find(eventId).catch(() => null);
@@ -92,7 +93,8 @@ export class EventDesk {
     this.unseen.add(deeds);
     const ledger = await fetchLedger(api, eventId, held?.cards ?? []).finally(() => this.unseen.delete(deeds));
     const cards = deeds.filter((deed) => deed.eventId === eventId).reduce(withDeed, ledger.cards);
-    await shelf.ledgers.put(eventId, { ...ledger, cards, receivedAt: device.clock.now() });
+    await shelf.ledgers[keep](eventId, { slipSecret: ledger.slipSecret, cards, receivedAt: device.clock.now() });
+    return ledger;
   }
 
   /** Null while a frame is missing. */

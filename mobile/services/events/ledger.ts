@@ -6,7 +6,7 @@ import {
   SCORE_LIMITS,
 } from "@twotrack/core/contract/score";
 import { type Api, TRANSFER_TIMEOUT_MS } from "../base/api";
-import { eventPath } from "./shelf";
+import { eventPath, type EventState } from "./shelf";
 
 /** A reply is taken in as one task, which at this size is a few milliseconds. */
 const PAGE_BYTES = 200_000;
@@ -25,7 +25,7 @@ function* pagesOf(cards: LedgerIndex["cards"]): Generator<number[]> {
 }
 
 /** The server's ledger. A large field's is megabytes, so only the cards that differ from those held are fetched. */
-export async function fetchLedger(api: Api, eventId: string, held: Ledger["cards"]): Promise<Ledger> {
+export async function fetchLedger(api: Api, eventId: string, held: Ledger["cards"]): Promise<Ledger & EventState> {
   const path = `${eventPath(eventId)}/ledger`;
   const timeout = TRANSFER_TIMEOUT_MS;
   const index = await api.call(ledgerIndexSchema, { url: `${path}/index`, timeout });
@@ -40,5 +40,5 @@ export async function fetchLedger(api: Api, eventId: string, held: Ledger["cards
     // An entry may have been removed since the index was made.
     return same ? { ...same, entry } : (fetched.get(entry.id) ?? []);
   });
-  return { slipSecret: index.slipSecret, cards };
+  return { ...index, cards };
 }

@@ -41,6 +41,15 @@ const heldBoardSchema = leaderboardSchema.extend(received);
 export type HeldLedger = z.infer<typeof heldLedgerSchema>;
 export type HeldBoard = z.infer<typeof heldBoardSchema>;
 
+/** All of a published event that can change, since a change of its plan is a new version. */
+export type EventState = Pick<Event, "version" | "finishedAt" | "spectators">;
+
+export function isSameState(event: EventState, held: EventState | null): boolean {
+  return (
+    event.version === held?.version && event.finishedAt === held.finishedAt && event.spectators === held.spectators
+  );
+}
+
 export function eventPath(eventId: string, entryId?: string): string {
   return `/api/events/${eventId}${entryId ? `/entries/${entryId}` : ""}`;
 }
@@ -84,8 +93,7 @@ export class EventShelf extends Observable<{ events: ListedEvent[] | null }> {
     const held = await this.published.find(event.id).catch(() => null);
     const latest = held && held.version > event.version ? held : event;
     const kept = { ...latest, finishedAt: event.finishedAt ?? held?.finishedAt ?? null };
-    if (kept.version !== held?.version || kept.finishedAt !== held.finishedAt || kept.spectators !== held.spectators)
-      await this.published.put(event.id, kept);
+    if (!isSameState(kept, held)) await this.published.put(event.id, kept);
     await this.note(event.id, { ...kept, ...roles, published: true, gone: false });
     return kept;
   }

@@ -16,10 +16,10 @@ import type { Stop } from "../../device/types/system";
 import { Errand } from "../account/errand";
 import type { EventDesk } from "./desk";
 import type { OwnEntries } from "./entries";
-import { eventPath, type ListedEvent } from "./shelf";
+import { eventPath, isSameState, type ListedEvent } from "./shelf";
 
 const SYNC_EVERY_MS = 60_000;
-/** The ledger of a large field is megabytes. With the screen off it is only kept for when the signal goes. */
+/** With the screen off, the ledger is only kept for when the signal goes. */
 const UNSEEN_LEDGER_EVERY_MS = 10 * 60_000;
 
 function isPast(event: ListedEvent | undefined, now: number): boolean {
@@ -123,8 +123,8 @@ export class EventSync {
     for (const { id, organises, entryId } of await this.nearEvents()) {
       const ledgerAgeMs = Math.abs(device.clock.now() - (shelf.ledgers.state.open[id]?.receivedAt ?? 0));
       if (organises && (device.onScreen.current() || ledgerAgeMs > UNSEEN_LEDGER_EVERY_MS)) {
-        await this.entries.fetch(id);
-        await this.desk.refresh(id);
+        const state = await this.desk.refresh(id, device.onScreen.current() ? "hold" : "put");
+        if (!isSameState(state, await shelf.published.find(id))) await this.entries.fetch(id);
       }
       if (entryId) await this.entries.checkIn(await shelf.published.get(id), entryId);
     }

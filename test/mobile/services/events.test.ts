@@ -233,6 +233,27 @@ test("a ruling that never reaches the server is gone from the card after a refre
   expect((await card()).rulings).toEqual([]);
 });
 
+test("each minute an organiser fetches the course only if it has changed, and stores the ledger on leaving the screen", async () => {
+  const { organiser, event, id } = await organise();
+  const { phone, api, records, events } = organiser;
+  const { http } = callerOf(url, await organiser.account.identity());
+  const [sent, stored] = [vi.spyOn(api, "send"), vi.spyOn(records, "putFile")];
+  const aMinuteLater = (read) => soon(() => (phone.clock.move(60_000), read()));
+  await aMinuteLater(() => sent.mock.calls.slice(-3).filter(([{ url }]) => url.endsWith("/index"))).toHaveLength(3);
+
+  await compete(event);
+  await http.put(`/api/events/${id}/spectators`).send({ spectators: true });
+  await aMinuteLater(() => events.shelf.published.state.open[id].spectators).toBe(true);
+  expect(events.shelf.ledgers.state.open[id].cards).toHaveLength(1);
+
+  await events.sync.refresh(id);
+  stored.mockClear();
+  await events.desk.refresh(id, "hold");
+  expect(stored).not.toHaveBeenCalled();
+  phone.onScreen.set(false);
+  await soon(() => stored.mock.calls.map(([{ name }]) => name)).toContain("eventLedger");
+});
+
 test("each minute a competitor makes one request, stores nothing unless there is news, and learns that the event has gone", async () => {
   const { organiser, event, id } = await organise();
   const { phone, events, api, records } = await testPhone(url);

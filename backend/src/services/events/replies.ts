@@ -27,14 +27,15 @@ function packedCards(head: object, cards: string[]): Promise<Buffer> {
   return packJson(withList(head, "cards", cards, (json) => [json.replaceAll("\n", "")]));
 }
 
-export async function packedLedger(pool: Pool, eventId: string): Promise<Buffer> {
-  return packedCards({ slipSecret: await slipSecretOf(pool, eventId) }, await cardJsonsOf(pool, eventId));
+export async function packedLedger(pool: Pool, { id }: Event): Promise<Buffer> {
+  return packedCards({ slipSecret: await slipSecretOf(pool, id) }, await cardJsonsOf(pool, id));
 }
 
-export async function packedLedgerIndex(pool: Pool, eventId: string): Promise<Buffer> {
-  return packedCards({ slipSecret: await slipSecretOf(pool, eventId) }, await cardMarkJsonsOf(pool, eventId));
+export async function packedLedgerIndex(pool: Pool, { id, version, finishedAt, spectators }: Event): Promise<Buffer> {
+  const head = { version, finishedAt, spectators, slipSecret: await slipSecretOf(pool, id) };
+  return packedCards(head, await cardMarkJsonsOf(pool, id));
 }
 
-export async function packedLedgerPage(pool: Pool, eventId: string, numbers: number[]): Promise<Buffer> {
-  return packedCards({}, await markedCardJsonsOf(pool, eventId, numbers));
+export async function packedLedgerPage(pool: Pool, { id }: Event, numbers: number[]): Promise<Buffer> {
+  return packedCards({}, await markedCardJsonsOf(pool, id, numbers));
 }
