@@ -39,7 +39,8 @@ export function CountriesScreen(): ReactNode {
   return (
     <Page list title={t("areas.countries")} subtitle={t("areas.countriesHint")}>
       <List
-        items={listed(built, language)}
+        // Not while it loads, or the rows would change places under the finger.
+        items={built || problem ? listed(built, language) : []}
         keyOf={({ code }) => code}
         show={(country) => <CountryCard {...country} />}
         above={problem ? <Failure problem={problem} retry={retry} /> : built ? premiumNote : <Loading />}
