@@ -1,6 +1,7 @@
 import { AppError } from "../contract/error";
 import type { Described, GpxDocument, GpxPoint, GpxRoute, GpxTrack } from "./document";
-import type { Attributes, XmlListener } from "./slices";
+import type { XmlListener } from "./slices";
+import type { Attributes } from "./xml";
 
 const POINT_PARTS = ["ele", "time", "name", "desc", "sym"];
 /** What is read inside each element. Anything else is passed over, with all that it holds. */

@@ -1,9 +1,7 @@
 import { EntityDecoder } from "@nodable/entities";
-import { XMLParser } from "fast-xml-parser";
 import { AppError } from "../contract/error";
-import { WellFormedCheck } from "./wellFormed";
-
-export type Attributes = Record<string, string | undefined>;
+import { PointRuns, RUN } from "./pointRuns";
+import { type Attributes, damagedLine, parsed, tagOf, type XmlNode } from "./xml";
 
 /** Told of each element in the document's order. `text` is what the element itself holds. */
 export interface XmlListener {
@@ -11,47 +9,11 @@ export interface XmlListener {
   close(text: string): void;
 }
 
-/** As fast-xml-parser gives it: the first key is the tag, and holds the children. */
-type XmlNode = Record<string, XmlNode[]> & { ":@"?: Attributes; "#text"?: string };
-
-const MAX_DEPTH = 40;
 /** The most characters that a single text, comment or tag can be sure to be read with. */
 const LONGEST_UNCUT = 250_000;
-const INDENTATION = />\r?\n\s*</g;
 const CUT = "twotrack-cut";
 
-const parser = new XMLParser({
-  preserveOrder: true,
-  ignoreAttributes: false,
-  attributeNamePrefix: "",
-  cdataPropName: "#cdata",
-  ignorePiTags: true,
-  parseTagValue: false,
-  trimValues: false,
-  // So a file's own entities are never expanded.
-  processEntities: false,
-  jPath: false,
-  maxNestedTags: MAX_DEPTH,
-});
 const entities = new EntityDecoder();
-
-function tagOf(node: XmlNode): string {
-  for (const tag in node) return tag;
-  return "";
-}
-
-function parsed(xml: string): XmlNode[] | null {
-  try {
-    // Indentation would be half of all the nodes.
-    return parser.parse(xml.includes("<![CDATA[") ? xml : xml.replace(INDENTATION, "><")) as XmlNode[];
-  } catch (error) {
-    if (!/nested tags/.test((error as Error).message)) return null;
-    // A web page's unclosed tags nest too.
-    throw /<([\w.-]+:)?gpx\b/.test(xml)
-      ? new AppError("gpx.tooDeep", { limit: MAX_DEPTH })
-      : new AppError("gpx.notGpx");
-  }
-}
 
 /** The elements around the marker that ends a slice. Null when the parser did not take it for an element. */
 function openAtCut(nodes: XmlNode[]): string[] | null {
@@ -68,7 +30,7 @@ function openAtCut(nodes: XmlNode[]): string[] | null {
  * are opened again in front of it, and those that it leaves open are closed behind it.
  */
 export class SlicedXml {
-  private readonly check = new WellFormedCheck();
+  private readonly runs = new PointRuns();
   private pending = "";
   private retryAt = 0;
   private open: string[] = [];
@@ -83,17 +45,19 @@ export class SlicedXml {
     // With no new tag there is no new place to cut, and looking for one would copy a long text over and over.
     if (this.pending.length < this.retryAt || !text.includes("<")) return;
     const slice = this.pending.slice(0, Math.max(0, this.pending.lastIndexOf("<")));
-    const nodes = parsed(`${this.reopened(slice)}<${CUT}/>`);
+    const short = this.reopened(this.runs.shortened(slice));
+    const nodes = parsed(`${short}<${CUT}/>`);
     const open = nodes && openAtCut(nodes);
     // A cut inside a comment, CDATA or the prolog waits for twice the text, which keeps the work linear.
     this.retryAt = open?.length ? 0 : 2 * this.pending.length;
-    if (open?.length) this.take(slice, nodes, open);
+    if (open?.length) this.take(slice, short, nodes, open);
     else if (this.pending.length > LONGEST_UNCUT)
       throw this.damageAt(1, this.pending.includes("<!") ? "gpx.longText" : undefined);
   }
 
   end(): void {
-    this.take(this.pending, parsed(this.reopened(this.pending)), []);
+    const short = this.reopened(this.runs.shortened(this.pending));
+    this.take(this.pending, short, parsed(short), []);
   }
 
   private damageAt(lineInSlice: number, code: string = "gpx.malformed"): AppError {
@@ -104,12 +68,12 @@ export class SlicedXml {
     return this.open.map((tag) => `<${tag}>`).join("") + slice;
   }
 
-  private take(slice: string, nodes: XmlNode[] | null, open: string[]): void {
-    const damagedLine = this.check.damagedLine(open.reduceRight((xml, tag) => `${xml}</${tag}>`, this.reopened(slice)));
+  private take(slice: string, short: string, nodes: XmlNode[] | null, open: string[]): void {
+    const closers = open.reduceRight((xml, tag) => `${xml}</${tag}>`, "");
     const roots = nodes?.filter((node) => node["#text"] === undefined) ?? [];
     // A web page is seldom well-formed, and should be refused for what it is.
     if (roots.length > 0 && !/(^|:)gpx$/.test(tagOf(roots[0]))) throw new AppError("gpx.notGpx");
-    if (damagedLine !== null) throw this.damageAt(damagedLine);
+    if (damagedLine(short + closers) !== null) throw this.damageAt(damagedLine(this.reopened(slice) + closers) ?? 1);
     if (roots.length !== 1) throw this.damageAt(1);
     this.tell(roots, 0, this.open.length, open.length);
     this.open = open;
@@ -129,7 +93,8 @@ export class SlicedXml {
       }
       const tag = tagOf(node);
       if (tag === "#cdata") text += node[tag][0]["#text"];
-      if (tag === "#cdata" || tag === CUT) continue;
+      if (tag === RUN) this.runs.eachPoint(node, (point) => this.tell(point, depth, 0, 0));
+      if (tag === "#cdata" || tag === RUN || tag === CUT) continue;
       const resumes = index === 0 && depth < begun;
       const goesOn = index === last && depth < unended;
       if (!resumes) this.listener.open(tag, node[":@"]);

@@ -1,10 +1,8 @@
 import { GpxCollector } from "@twotrack/core/gpx/collector";
 import { readGpx } from "@twotrack/core/gpx/read";
 import { SlicedXml } from "@twotrack/core/gpx/slices";
-import { WellFormedCheck } from "@twotrack/core/gpx/wellFormed";
 import { flatOut } from "@twotrack/core/work/pace";
 import fc from "fast-check";
-import { XMLValidator } from "fast-xml-parser";
 import { expect, test } from "vitest";
 import { exportedGpx } from "../../../dev/standins/exchange";
 import { gpxText, parseGpx, trackText } from "../../support/gpx";
@@ -86,30 +84,29 @@ test("damage deep in a long file is reported with its line", async () => {
   await expect(parseGpx(lines.join("\r\n"))).rejects.toMatchObject({ params: { line: 2500 } });
 });
 
-test("sparing the validator alike points changes none of its verdicts", () => {
-  const sound = `<trkseg>${'<trkpt lat="1.5" lon="-2"><ele>7</ele><a1:b>2</a1:b></trkpt>'.repeat(6)}</trkseg>`;
+test("sparing the parser alike points changes nothing that is read or refused", async () => {
+  const point = (n) => `<trkpt lat="1.${n}" lon='-${n}'>\n <ele>${n}</ele><name>P ${n}</name><a1:b>2</a1:b></trkpt>\n`;
+  const sound = `<trk><trkseg>${[1, 2, 3, 4].map(point).join("")}${'<trkpt lon="3" lat="4"/>'.repeat(3)}</trkseg></trk>`;
   const scrap = fc.constantFrom(
     "",
-    "<",
-    ">",
-    '"',
-    "&",
-    "3",
-    "=",
-    "/",
-    "<!--",
+    ..."<>\"'&3=/? \t\r\nß",
+    "&amp;",
+    "<?a ",
+    "?>",
     "-->",
-    "<![CDATA[",
     "]]>",
     "<a>",
     "</a>",
+    point(9),
   );
-  const edits = fc.array(fc.tuple(fc.nat(sound.length), fc.nat(3), scrap), { minLength: 1, maxLength: 3 });
-  const property = fc.property(edits, (changes) => {
+  const edits = fc.array(fc.tuple(fc.nat(sound.length), fc.nat(3), scrap), { maxLength: 3 });
+  const outcomeOf = (body) => parseGpx(gpxText(body)).catch(({ code, params }) => ({ code, params }));
+  const property = fc.asyncProperty(edits, async (changes) => {
     const xml = changes.reduce((text, [at, cut, put]) => text.slice(0, at) + put + text.slice(at + cut), sound);
-    expect(new WellFormedCheck().damagedLine(xml) === null, xml).toBe(XMLValidator.validate(xml) === true);
+    // Beside a comment, every point goes through the parser.
+    expect(await outcomeOf(xml), xml).toEqual(await outcomeOf(`<!-- -->${xml}`));
   });
-  fc.assert(property, { seed: 5, numRuns: 3000, unbiased: true });
+  await fc.assert(property, { seed: 5, numRuns: 3000, unbiased: true });
 });
 
 test("a file's own entities are not expanded", async () => {
