@@ -10,7 +10,7 @@ import { Switch } from "../standins/switch";
 import { createBrowserCanvas } from "./device/canvas";
 import { desktop } from "./device/desktop";
 import { openDisk } from "./device/disk";
-import { http } from "./device/http";
+import { browserHttp } from "./device/http";
 import { flatMapOn } from "./device/map/FlatMap";
 import { browserSpeaker } from "./device/speaker";
 import { videoPlayerOn } from "./device/VideoPlayer";
@@ -67,7 +67,7 @@ export async function startPhone(): Promise<void> {
   const host = {
     disk,
     serverUrl,
-    http,
+    http: browserHttp,
     VideoPlayer: videoPlayerOn(disk),
     canvas: createBrowserCanvas(),
     FlatMap: flatMapOn(disk),

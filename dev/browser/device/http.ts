@@ -14,7 +14,7 @@ async function blobOf(text: string): Promise<Blob> {
 }
 
 /** A phone sends a body from a thread of its own. A browser sends text from the screen's, but not a blob. */
-export const http: AxiosAdapter = async (request) => {
+export const browserHttp: AxiosAdapter = async (request) => {
   const { data } = request;
   return xhr(typeof data === "string" && data.length > LONG_TEXT ? { ...request, data: await blobOf(data) } : request);
 };
