@@ -1,4 +1,3 @@
-import type { ConvoyMember } from "@twotrack/core/contract/convoy";
 import { placeOf } from "@twotrack/core/convoy/presence";
 import type { ChoiceQuestion } from "../components/ui/ChoiceDialog";
 import { useAsk } from "../contexts/AskContext";
@@ -8,13 +7,15 @@ import { useRouteToThem } from "./useRouteToThem";
 import { useWords } from "./useWords";
 
 /** Opens what is known of a member, and what can be done about them. */
-export function useMemberActions({ roster, lead }: Ride): (member: ConvoyMember) => void {
+export function useMemberActions({ roster, lead }: Ride): (memberId: string) => void {
   const wording = useWords();
   const ask = useAsk();
   const routeToThem = useRouteToThem();
   const { t, format } = wording;
-  return (member) => {
-    const { memberId, nickname: name, vehicleLabel } = member;
+  return (memberId) => {
+    const member = roster.state.members.find((one) => one.memberId === memberId);
+    if (!member) return;
+    const { nickname: name, vehicleLabel } = member;
     const place = placeOf(member.lastLat, member.lastLon);
     const choices: ChoiceQuestion["choices"] = place
       ? [{ label: t("convoy.routeTo"), act: () => routeToThem(name, place) }]

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { tileBbox, tileFromKey } from "@twotrack/core/geo/tiles";
 import { useEffect, useMemo, useState } from "react";
 import type { Scene } from "../components/map/scene";
@@ -41,10 +42,11 @@ export function useRadar(viewpoint: Viewpoint): RadarPlayer {
   const [chosen, seek] = useState(Infinity);
   const last = (film?.frames.length ?? 1) - 1;
   const index = Math.min(chosen, last);
+  const running = useIsFocused() && playing;
   useEffect(() => {
-    if (playing && last > 0)
+    if (running && last > 0)
       return device.clock.after(index === last ? LAST_FRAME_MS : FRAME_MS, () => seek((index + 1) % (last + 1)));
-  }, [device, playing, index, last]);
+  }, [device, running, index, last]);
 
   // Every frame stays on the map, so that none has to load when its turn comes.
   const pictures = useMemo(

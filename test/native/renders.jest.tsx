@@ -16,8 +16,8 @@ const MOVING = 3;
 const SCREENS = [
   { name: "Map", tab: true, convoy: true, line: true, mostPerFix: 20 },
   { name: "Convoy", tab: true, convoy: true, mostPerFix: 20 },
-  { name: "Recording", line: true, mostPerFix: 80 },
-  { name: "Navigation", convoy: true, line: true, mostPerFix: 70 },
+  { name: "Recording", line: true, mostPerFix: 40 },
+  { name: "Navigation", convoy: true, line: true, mostPerFix: 60 },
 ];
 const MOST_PER_FRAME = 50;
 
@@ -25,10 +25,10 @@ let app: Services;
 let fixes;
 
 /** A position frame in which the first few of the others have moved. */
-function moveOthers(count: number) {
+function moveOthers(count: number, awayM = 100) {
   const now = Date.now();
   const sightings = Array.from({ length: count }, (_, index) => ({
-    ...travel(fixes[0], 18 * index, 100),
+    ...travel(fixes[0], 18 * index, awayM),
     slot: 100 + index,
     heading: 0,
     seenAt: now,
@@ -93,3 +93,19 @@ test.each(SCREENS)(
     expect(frame.length).toBeLessThanOrEqual(MOST_PER_FRAME);
   },
 );
+
+test("a frame renders only the rows of members who have moved", async () => {
+  await open({ name: "ConvoyMembers" }, { onTop: true });
+  await act(async () => moveOthers(OTHERS));
+  const renders = await rendersDuring(() => act(async () => moveOthers(MOVING, 900)));
+  expect(renders.filter(({ name }) => name === "MemberRow")).toHaveLength(MOVING);
+});
+
+test("time passing renders no screen that lies under another", async () => {
+  await open({ name: "Tabs", params: { screen: "Events" } });
+  await open({ name: "About" }, { onTop: true });
+  const now = jest.spyOn(app.device.clock, "now").mockReturnValue(Date.now() + 6000);
+  const renders = await rendersDuring(() => act(async () => app.schedule.runDue()));
+  now.mockRestore();
+  expect(renders.filter(({ screen }) => screen === "Events")).toEqual([]);
+});

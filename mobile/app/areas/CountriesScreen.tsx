@@ -43,7 +43,8 @@ export function CountriesScreen(): ReactNode {
         items={built || problem ? listed(built, language) : []}
         keyOf={({ code }) => code}
         show={(country) => <CountryCard {...country} />}
-        above={problem ? <Failure problem={problem} retry={retry} /> : built ? premiumNote : <Loading />}
+        above={problem ? <Failure problem={problem} retry={retry} /> : built && premiumNote}
+        empty={<Loading />}
       />
     </Page>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useCallback } from "react";
 import { type RideProps, WithRide } from "../../components/convoy/WithRide";
-import { Button, Card, EmptyState, Failure, List, Loading, Page, Row, toast } from "../../components/ui";
+import { Button, Card, EmptyState, Failure, List, Loading, Page, Pending, Row, toast } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useLoaded } from "../../hooks/useLoaded";
@@ -12,7 +12,7 @@ function RouteChoice({ ride }: RideProps): ReactNode {
   const { t, format } = useWords();
   const navigation = useNavigation();
   const saved = useLoaded(useCallback(() => routes.list(), [routes]));
-  const { run, busy, problem = saved.problem } = useAttempt();
+  const { run, busy, problem } = useAttempt();
   async function attach(id: string): Promise<void> {
     await ride.route.attach(id);
     toast(t("convoy.route.attached"));
@@ -23,15 +23,17 @@ function RouteChoice({ ride }: RideProps): ReactNode {
       <List
         items={saved.value ?? []}
         keyOf={({ id }) => id}
-        above={problem ? <Failure problem={problem} /> : (busy || !saved.value) && <Loading />}
+        above={problem ? <Failure problem={problem} /> : busy && <Loading />}
         empty={
-          saved.value && (
+          saved.value ? (
             <EmptyState icon="trail-sign" title={t("convoy.route.none")} hint={t("convoy.route.noneHint")}>
               <Button
                 label={t("route.title")}
                 onPress={() => navigation.navigate("Tabs", { screen: "Routes" }, { pop: true })}
               />
             </EmptyState>
+          ) : (
+            <Pending {...saved} />
           )
         }
         show={({ id, name, distanceM }) => (

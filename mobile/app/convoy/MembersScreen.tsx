@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ConvoyMember } from "@twotrack/core/contract/convoy";
 import { isGrey } from "@twotrack/core/convoy/presence";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { type RideProps, WithRide } from "../../components/convoy/WithRide";
 import { Card, EmptyState, List, Page, RoundButton, Row } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
@@ -18,10 +18,26 @@ const LOOKS = {
   member: { icon: "car", tone: "success" },
 } as const;
 
+interface MemberRowProps extends RideProps, Record<"memberId" | "title" | "description", string> {
+  look: keyof typeof LOOKS;
+}
+
+const MemberRow = memo(function MemberRow({ ride, memberId, look, ...words }: MemberRowProps): ReactNode {
+  const openMember = useMemberActions(ride);
+  return (
+    <Card>
+      <Row
+        {...LOOKS[look]}
+        {...words}
+        onPress={memberId === ride.seat.memberId ? undefined : () => openMember(memberId)}
+      />
+    </Card>
+  );
+});
+
 function Members({ ride }: RideProps): ReactNode {
   const wording = useWords();
   const navigation = useNavigation();
-  const openMember = useMemberActions(ride);
   const { members, now } = useWatch(ride.roster);
   const { alongM } = useWatch(ride.lookout);
   const callers = useWatch(useServices().sos)
@@ -42,14 +58,13 @@ function Members({ ride }: RideProps): ReactNode {
       ],
     ];
     return (
-      <Card>
-        <Row
-          {...LOOKS[calls ? "calling" : isGrey(member, now) ? "grey" : member.role]}
-          title={member === own ? t("convoy.members.you", { name: member.nickname }) : member.nickname}
-          description={lines.flatMap((parts) => parts.filter(Boolean).join(" · ") || []).join("\n")}
-          onPress={member === own ? undefined : () => openMember(member)}
-        />
-      </Card>
+      <MemberRow
+        ride={ride}
+        memberId={member.memberId}
+        look={calls ? "calling" : isGrey(member, now) ? "grey" : member.role}
+        title={member === own ? t("convoy.members.you", { name: member.nickname }) : member.nickname}
+        description={lines.flatMap((parts) => parts.filter(Boolean).join(" · ") || []).join("\n")}
+      />
     );
   }
 

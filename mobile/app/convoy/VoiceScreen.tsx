@@ -11,6 +11,8 @@ import { useWords } from "../../hooks/useWords";
 import { ageText } from "../../services/base/age";
 import { VOICE_KIND } from "../../services/convoy/talk";
 
+const AGES_EVERY_MS = 5000;
+
 function Unsent(): ReactNode {
   const { outbox, talk } = useServices();
   const { t, explain, format } = useWords();
@@ -32,7 +34,7 @@ function Unsent(): ReactNode {
 function Messages({ ride: { radio, roster } }: RideProps): ReactNode {
   const wording = useWords();
   const { notes, playing } = useWatch(radio);
-  const now = useWatch(roster, (state) => state.now);
+  const now = useWatch(roster, (state) => state.now - (state.now % AGES_EVERY_MS));
   const anyUnsent = useWatch(useServices().outbox, ({ items }) => items.some(({ kind }) => kind === VOICE_KIND));
   const { t } = wording;
   const show = (note: VoiceNote): ReactNode => (

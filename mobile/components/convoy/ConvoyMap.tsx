@@ -69,9 +69,8 @@ export function ConvoyMap({ ride }: RideProps): ReactNode {
     if (places.length > 0) viewpoint.fit(widened(bboxOf(places), ROOM_AROUND_M));
   }
   function openMarker(id: string): void {
-    const member = ride.roster.state.members.find(({ memberId }) => memberId === id);
-    if (member) openMember(member);
-    else if (sos.state.alerts.some((alert) => alert.id === id)) sos.bringToFront();
+    if (sos.state.alerts.some((alert) => alert.id === id)) sos.bringToFront();
+    else openMember(id);
   }
 
   const bar = <ConvoyBar>{leads ? !laying && <GoButton ride={ride} /> : <FollowButton ride={ride} />}</ConvoyBar>;

@@ -15,9 +15,10 @@ export function TickList({ hint, rows, actions }: TickListProps): ReactNode {
   const [ticked, setTicked] = useState(() => new Set(rows.keys()));
   const all = ticked.size === rows.length;
   function toggle(index: number): void {
-    const next = new Set(ticked);
-    if (!next.delete(index)) next.add(index);
-    setTicked(next);
+    setTicked((before) => {
+      const next = new Set(before);
+      return next.delete(index) ? next : next.add(index);
+    });
   }
   return (
     <List
