@@ -13,7 +13,12 @@ export function useTextGrowth(): typeof TEXT_GROWTH.full {
   return use(Growth);
 }
 
+/** How many times its usual size text has here. */
+export function useTextScale(): number {
+  return Math.min(useWindowDimensions().fontScale, useTextGrowth().body);
+}
+
 /** Whether text is so large here that it needs the whole width. */
 export function useLargeText(): boolean {
-  return Math.min(useWindowDimensions().fontScale, useTextGrowth().body) > TEXT_GROWTH.modest.body;
+  return useTextScale() > TEXT_GROWTH.modest.body;
 }

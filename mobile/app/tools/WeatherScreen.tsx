@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { bboxAround } from "@twotrack/core/geo/bbox";
 import { type ReactNode, useEffect, useMemo } from "react";
+import { ScrollView } from "react-native";
 import { MapStage } from "../../components/map/MapStage";
 import { MapTitle } from "../../components/map/MapTitle";
 import { courseLines } from "../../components/routes/courseLines";
-import { Card } from "../../components/ui";
+import { Card, layout } from "../../components/ui";
 import { OutlookRow } from "../../components/weather/OutlookRow";
 import { RadarControls } from "../../components/weather/RadarControls";
 import { useServices } from "../../contexts/ServicesContext";
@@ -41,9 +42,11 @@ export function WeatherScreen(): ReactNode {
         />
       }
       bottom={
-        <Card floating>
-          <RadarControls {...player} />
-          <OutlookRow onPress={() => navigation.navigate("WeatherAlerts")} />
+        <Card floating style={layout.shrink}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={layout.stack}>
+            <RadarControls {...player} />
+            <OutlookRow onPress={() => navigation.navigate("WeatherAlerts")} />
+          </ScrollView>
         </Card>
       }
     />

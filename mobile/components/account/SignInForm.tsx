@@ -72,10 +72,6 @@ function CodeStep({ address: email, onDraft, onSignedIn }: StepProps & { onSigne
   }
   const entry = (
     <>
-      <Notice
-        icon="mail-unread"
-        text={t(resent ? "account.codeResent" : "account.codeSent", { email, minutes: CODE_MINUTES })}
-      />
       <Field
         label={t("account.code")}
         value={code}
@@ -85,6 +81,10 @@ function CodeStep({ address: email, onDraft, onSignedIn }: StepProps & { onSigne
         autoFocus
         style={styles.code}
         onChangeText={type}
+      />
+      <Notice
+        icon="mail-unread"
+        text={t(resent ? "account.codeResent" : "account.codeSent", { email, minutes: CODE_MINUTES })}
       />
     </>
   );

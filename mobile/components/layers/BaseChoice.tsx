@@ -63,7 +63,7 @@ export function BaseChoice(): ReactNode {
             <View aria-hidden style={[styles.frame, { borderColor: base === chosen ? primary : border }]}>
               <Sample base={base} />
             </View>
-            <Label kind="strong" tone={base === chosen ? "primary" : "muted"} centred maxFontSizeMultiplier={1.15}>
+            <Label kind="strong" tone={base === chosen ? "primary" : "muted"} centred maxFontSizeMultiplier={1.1}>
               {t(`map.layers.${base}`)}
             </Label>
           </Touchable>

@@ -6,7 +6,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAP_GAP, type Tone, TOUCH } from "../../constants/theme";
-import { ModestText } from "../../contexts/TextGrowthContext";
+import { ModestText, useTextScale } from "../../contexts/TextGrowthContext";
 import { useIsDark } from "../../contexts/ThemeContext";
 import { useWhileFocused } from "../../hooks/useWhileFocused";
 import { Button, type IconName, layout, onMeasured, RoundButton } from "../ui";
@@ -42,6 +42,8 @@ interface MapStageProps extends SceneViewProps {
 }
 
 const SIDE_COLUMN = 340;
+/** Large text widens that column, but not beyond this share of the screen. */
+const WIDEST_COLUMN = 0.53;
 const BUTTON_STEP = TOUCH.glove + MAP_GAP.between;
 /** More buttons in a column would wall the map in. */
 const TALLEST_COLUMN = 4.5 * BUTTON_STEP;
@@ -70,6 +72,7 @@ function Stage({
 }: MapStageProps): ReactNode {
   const { viewpoint, onTap } = scene;
   const safe = useSafeAreaInsets();
+  const textScale = useTextScale();
   const dark = useIsDark();
   const [size, setSize] = useState<Size>();
   const [topHeight, setTopHeight] = useState(0);
@@ -81,13 +84,14 @@ function Stage({
 
   const { width = 0, height = 0 } = size ?? {};
   const beside = width > height;
+  const column = Math.max(Math.min(SIDE_COLUMN * textScale, WIDEST_COLUMN * width), SIDE_COLUMN);
   const inColumn = beside && Boolean((top && !lowTop) || bottom || sheet);
   const underTop = beside && !inColumn;
   const covered = {
     top: beside || !top ? safe.top : topHeight,
     right: safe.right,
     bottom: beside || !(bottom || sheet) ? safe.bottom : bottomHeight,
-    left: safe.left + (inColumn ? SIDE_COLUMN : 0),
+    left: safe.left + (inColumn ? column : 0),
   };
   useEffect(() => {
     if (size)
@@ -121,7 +125,7 @@ function Stage({
       {size && (
         <MapOverlay
           {...{ viewpoint, covered, room, notices }}
-          corner={underTop ? SIDE_COLUMN - MAP_GAP.edge : 0}
+          corner={underTop ? column - MAP_GAP.edge : 0}
           withButtons={!bare && !underSheet}
           withFooter={!underSheet}
           onFooter={setFooterHeight}
@@ -140,9 +144,7 @@ function Stage({
           }
         />
       )}
-      <View
-        style={[styles.cards, layout.seeThrough, beside ? { left: safe.left, width: SIDE_COLUMN } : styles.fullWidth]}
-      >
+      <View style={[styles.cards, layout.seeThrough, beside ? { left: safe.left, width: column } : styles.fullWidth]}>
         <View
           style={[styles.slot, layout.seeThrough, { paddingTop: safe.top + MAP_GAP.edge }]}
           onLayout={onMeasured((measured) => setTopHeight(measured.height))}
@@ -151,7 +153,7 @@ function Stage({
         </View>
         {bottom ? (
           <View
-            style={[styles.slot, layout.seeThrough, { paddingBottom: safe.bottom + MAP_GAP.edge }]}
+            style={[styles.slot, layout.shrink, layout.seeThrough, { paddingBottom: safe.bottom + MAP_GAP.edge }]}
             onLayout={onMeasured((measured) => setBottomHeight(measured.height))}
           >
             {bottom}

@@ -9,10 +9,10 @@ export function Columns({ first, children }: { first: ReactNode; children: React
   const column = [layout.stack, sideways && layout.fill];
   return (
     <View style={sideways ? [layout.row, styles.apart] : layout.stack}>
-      <View style={column}>{first}</View>
+      <View style={[column, sideways && styles.first]}>{first}</View>
       <View style={column}>{children}</View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ apart: { gap: 20 } });
+const styles = StyleSheet.create({ apart: { gap: 20 }, first: { alignSelf: "flex-start" } });

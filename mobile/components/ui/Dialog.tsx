@@ -1,7 +1,8 @@
+import { clamp } from "@twotrack/core/geo/point";
 import { type ReactNode, useState } from "react";
-import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SCRIM } from "../../constants/theme";
+import { PAGE_WIDTH, SCRIM } from "../../constants/theme";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useWords } from "../../hooks/useWords";
 import { Button } from "./Button";
@@ -31,6 +32,8 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
+const WIDTH = 400;
+
 function LossAnswers({ loss, onKeep, onLost }: { loss: Loss; onKeep: () => void; onLost: () => void }): ReactNode {
   const { t } = useWords();
   const { run, busy, problem } = useAttempt();
@@ -52,6 +55,7 @@ function LossAnswers({ loss, onKeep, onLost }: { loss: Loss; onKeep: () => void;
 export function Dialog({ title, body, onClose, message, unsaved, deletion, children }: DialogProps): ReactNode {
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
+  const maxWidth = WIDTH * clamp(useWindowDimensions().fontScale, 1, PAGE_WIDTH / WIDTH);
   // In place, because a phone can't put one dialog over another.
   const [asking, setAsking] = useState<Loss | null>(null);
   const shown = asking ?? { title, body };
@@ -75,7 +79,7 @@ export function Dialog({ title, body, onClose, message, unsaved, deletion, child
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.middle}>
-          <Card floating style={[styles.card, { marginTop: top, marginBottom: bottom }]}>
+          <Card floating style={[styles.card, { maxWidth, marginTop: top, marginBottom: bottom }]}>
             <Label kind="heading" role="heading">
               {shown.title}
             </Label>
@@ -98,6 +102,6 @@ export function Dialog({ title, body, onClose, message, unsaved, deletion, child
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: SCRIM },
   middle: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: 20, paddingVertical: 8 },
-  card: { width: "100%", maxWidth: 400, padding: 20 },
+  card: { width: "100%", padding: 20 },
   hidden: { display: "none" },
 });

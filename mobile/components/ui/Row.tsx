@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Tone } from "../../constants/theme";
 import { useLargeText } from "../../contexts/TextGrowthContext";
+import { useSideways } from "../../hooks/useSideways";
 import { Icon, IconBadge, type IconName } from "./Icon";
 import { Label } from "./Label";
 import { layout } from "./layout";
@@ -19,13 +20,20 @@ export interface RowProps {
   button?: ReactNode;
 }
 
+/** Whether a row's icon stands above its words, which large text needs unless height is the scarcer. */
+export function useStackedRows(): boolean {
+  const large = useLargeText();
+  return !useSideways() && large;
+}
+
 export function Row({ icon, tone, title, description, onPress, children, button }: RowProps): ReactNode {
   const large = useLargeText();
+  const stacked = useStackedRows();
   const content = (
     <>
-      {!large && <IconBadge name={icon} tone={tone} />}
+      {!stacked && <IconBadge name={icon} tone={tone} />}
       <View style={[layout.fill, large && { paddingVertical: 6 }]}>
-        {large && <Icon name={icon} tone={tone ?? "primary"} size={28} />}
+        {stacked && <Icon name={icon} tone={tone ?? "primary"} size={28} />}
         <Label kind="strong" numberOfLines={large ? 4 : 2}>
           {title}
         </Label>

@@ -14,6 +14,8 @@ const LOOKS = {
   wide: { words: de, colorScheme: "light", locale: "de-DE", viewport: { width: 740, height: 360 } },
   night: { words: en, colorScheme: "dark", locale: "en-GB", viewport: { width: 740, height: 360 } },
   large: { words: de, colorScheme: "light", locale: "de-DE", viewport: { width: 360, height: 740 } },
+  narrow: { words: en, colorScheme: "light", locale: "en-GB", viewport: { width: 360, height: 640 } },
+  largeWide: { words: de, colorScheme: "dark", locale: "de-DE", viewport: { width: 740, height: 360 } },
 } as const;
 
 /** The largest that Android offers. */
@@ -69,7 +71,7 @@ interface Tour {
 export function tour(title: string, walk: (tour: Tour) => Promise<void>, usual: (keyof typeof LOOKS)[] = ["small"]) {
   for (const name of process.env.SHOTS_DIR ? Object.keys(LOOKS) : usual) {
     const { words, ...use } = LOOKS[name];
-    const largeText = name === "large";
+    const largeText = name.startsWith("large");
     test.describe(() => {
       test.use(use);
       test.beforeEach(async ({ page }) => {
