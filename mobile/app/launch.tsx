@@ -8,7 +8,7 @@ import { InviteLinks } from "../components/convoy/InviteLinks";
 import { SosAlarm } from "../components/convoy/SosAlarm";
 import { ArrivingGpx } from "../components/gpx/ImportGpx";
 import { EventOpener } from "../components/events/EventDoors";
-import { EmptyState, layout, Toasts } from "../components/ui";
+import { BounceShield, EmptyState, layout, Toasts } from "../components/ui";
 import { AskProvider } from "../contexts/AskContext";
 import { ServicesContext } from "../contexts/ServicesContext";
 import { ThemeContext } from "../contexts/ThemeContext";
@@ -32,6 +32,7 @@ function Running({ services, navigation }: { services: Services; navigation: Roo
               <EventOpener />
               <SosAlarm />
               <Toasts />
+              <BounceShield />
             </Navigator>
           </Gates>
         </AskProvider>

@@ -16,6 +16,25 @@ function drive(app: App, line: object[], speed: number) {
 
 const screen = (app: App, on: boolean) => app.page.evaluate((on) => window.simulator.phone.onScreen.set(on), on);
 
+test("a finger that bounces marks one waypoint and discards nothing, but zooms twice", async ({ app }) => {
+  async function bounceOn(name: string) {
+    await app.button(name).click({ trial: true });
+    await app.button(name).dblclick();
+  }
+  await startRecording(app);
+  await app.pass(5);
+  await bounceOn("Mark waypoint");
+  await expect(app.page.getByRole("img", { name: /^Scale: 200\sm/ })).toBeVisible();
+  await bounceOn("Zoom in");
+  await expect(app.page.getByRole("img", { name: /^Scale: 50\sm/ })).toBeVisible();
+  await app.tap("Stop");
+  await bounceOn("Discard");
+  await expect(app.text("Discard this recording?")).toBeVisible();
+  await app.tap("Cancel");
+  await expect(app.button("Pause")).toBeVisible();
+  await expect(app.map.getByAltText(/^Waypoint/)).toHaveCount(1);
+});
+
 test("acceptance 5: a 200 m walk is recorded with the screen locked", async ({ app, server }) => {
   const { start } = server.samples;
   await startRecording(app);

@@ -33,6 +33,7 @@ export function PlannerScreen(): ReactNode {
           <RoundButton
             icon="arrow-undo"
             label={t("common.undo")}
+            repeats
             disabled={history.length === 0}
             onPress={() => planner.undo()}
           />

@@ -105,7 +105,13 @@ export function NewSurveyScreen(): ReactNode {
         </MapTitle>
       }
       leftButtons={
-        <RoundButton icon="arrow-undo" label={t("common.undo")} disabled={isEmpty} onPress={() => surveyor.undo()} />
+        <RoundButton
+          icon="arrow-undo"
+          label={t("common.undo")}
+          repeats
+          disabled={isEmpty}
+          onPress={() => surveyor.undo()}
+        />
       }
       sheet={{ summary: <SurveyorPanel onWalk={() => viewpoint.follow(WALK_ZOOM)} /> }}
     />

@@ -6,7 +6,7 @@ import { ModestText } from "../../contexts/TextGrowthContext";
 import { useColors } from "../../contexts/ThemeContext";
 import { useLowWindow } from "../../hooks/useLowWindow";
 import { useWords } from "../../hooks/useWords";
-import { Gradient, Label, layout, RoundButton } from "../ui";
+import { BounceShield, Gradient, Label, layout, RoundButton } from "../ui";
 
 interface SheetProps {
   title: string;
@@ -51,6 +51,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
           <View style={[layout.stack, padded, { marginBottom: bottom }]}>{children}</View>
         </ScrollView>
       </KeyboardAvoidingView>
+      <BounceShield />
     </Modal>
   );
 }

@@ -23,6 +23,7 @@ export function EntryStepper({ entries, index, onStep, onClose }: EntryStepperPr
         <RoundButton
           kind="inset"
           icon="chevron-back"
+          repeats
           label={t("check.previous")}
           disabled={index === 0}
           onPress={() => onStep(index - 1)}
@@ -33,6 +34,7 @@ export function EntryStepper({ entries, index, onStep, onClose }: EntryStepperPr
         <RoundButton
           kind="inset"
           icon="chevron-forward"
+          repeats
           label={t("check.next")}
           disabled={index === entries.length - 1}
           onPress={() => onStep(index + 1)}

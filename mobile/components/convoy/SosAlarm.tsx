@@ -9,7 +9,7 @@ import { useSideways } from "../../hooks/useSideways";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
 import { isActive } from "../../services/convoy/sos";
-import { Gradient, Label, layout, RoundButton, Touchable } from "../ui";
+import { BounceShield, Gradient, Label, layout, RoundButton, Touchable } from "../ui";
 import { SosCard } from "./SosCard";
 
 function OverEverything({ onClose, children }: { onClose: () => void; children: ReactNode }): ReactNode {
@@ -74,6 +74,7 @@ export function SosAlarm(): ReactNode {
           )}
         </Gradient>
       </ModestText>
+      <BounceShield />
     </OverEverything>
   );
 }

@@ -24,8 +24,8 @@ export function Nudge({ title, description, less, more }: NudgeProps): ReactNode
           {description}
         </Label>
       </View>
-      {less && <RoundButton kind="inset" icon="remove" disabled={!less.onPress} {...less} />}
-      {more && <RoundButton kind="inset" icon="add" disabled={!more.onPress} {...more} />}
+      {less && <RoundButton kind="inset" icon="remove" repeats disabled={!less.onPress} {...less} />}
+      {more && <RoundButton kind="inset" icon="add" repeats disabled={!more.onPress} {...more} />}
     </View>
   );
 }

@@ -55,10 +55,10 @@ function ZoomButtons({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   const { card, border } = useColors();
   return (
     <View style={[styles.rocker, { backgroundColor: card }]}>
-      <Touchable aria-label={t("map.zoomIn")} style={styles.half} onPress={() => viewpoint.zoomBy(1)}>
+      <Touchable repeats aria-label={t("map.zoomIn")} style={styles.half} onPress={() => viewpoint.zoomBy(1)}>
         <Icon name="add" size={30} />
       </Touchable>
-      <Touchable aria-label={t("map.zoomOut")} style={styles.half} onPress={() => viewpoint.zoomBy(-1)}>
+      <Touchable repeats aria-label={t("map.zoomOut")} style={styles.half} onPress={() => viewpoint.zoomBy(-1)}>
         <Icon name="remove" size={30} />
       </Touchable>
       <View style={[styles.divider, { backgroundColor: border }]} />

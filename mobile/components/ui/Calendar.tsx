@@ -41,6 +41,7 @@ export function Calendar({ value, earliest = "", onChange }: CalendarProps): Rea
         icon={step < 0 ? "chevron-back" : "chevron-forward"}
         label={text(other, "LLLL y")}
         disabled={text(endOfMonth(other), DAY) < earliest}
+        repeats
         onPress={() => setMonth(other)}
       />
     );

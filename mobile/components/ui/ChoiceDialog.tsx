@@ -17,7 +17,7 @@ export function ChoiceDialog({ choices, ...dialog }: ChoiceQuestion & { onClose:
       {problem && <Failure problem={problem} />}
       {choices.map(({ label, danger, act }) => (
         <Button
-          key={label}
+          key={`${dialog.title} ${label}`}
           large
           label={label}
           kind={danger ? "danger" : "brand"}

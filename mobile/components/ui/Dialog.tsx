@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PAGE_WIDTH, SCRIM } from "../../constants/theme";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useWords } from "../../hooks/useWords";
+import { BounceShield } from "./BounceShield";
 import { Button } from "./Button";
 import { Card } from "./Card";
 import { Label } from "./Label";
@@ -95,6 +96,7 @@ export function Dialog({ title, body, onClose, message, unsaved, deletion, child
           </Card>
         </ScrollView>
       </KeyboardAvoidingView>
+      <BounceShield />
     </Modal>
   );
 }

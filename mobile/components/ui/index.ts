@@ -1,4 +1,5 @@
 export * from "./Banner";
+export * from "./BounceShield";
 export * from "./Button";
 export * from "./Card";
 export * from "./Dialog";

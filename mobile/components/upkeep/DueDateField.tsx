@@ -33,6 +33,7 @@ export function DueDateField({ day, onChange }: { day: string; onChange: (day: s
         <Button
           kind="quiet"
           label={t("reminders.yearLater")}
+          repeats
           onPress={() => choose(lightFormat(addYears(parseISO(day), 1), "yyyy-MM-dd"))}
         />
       </View>

@@ -76,6 +76,7 @@ export function ZonePanel({ zone, editor: { draw, open } }: { zone: NoGoZone; ed
           kind="inset"
           icon="arrow-undo"
           label={t("common.undo")}
+          repeats
           disabled={polygon.length === 0}
           onPress={() => draw({ ...zone, polygon: polygon.slice(0, -1) })}
         />
