@@ -1,14 +1,16 @@
-import { piecesOf } from "@twotrack/core/work/pieces";
 import { type AxiosAdapter, getAdapter } from "axios";
 
-const LONG_TEXT = 500_000;
+const PIECE_BYTES = 250_000;
 const xhr = getAdapter("xhr");
 
 async function blobOf(text: string): Promise<Blob> {
   const parts: Blob[] = [];
-  for (const piece of piecesOf(new TextEncoder().encode(text))) {
+  const piece = new Uint8Array(PIECE_BYTES);
+  for (let at = 0; at < text.length;) {
     await new Promise((resolve) => setTimeout(resolve));
-    parts.push(new Blob([piece.slice()]));
+    const { read, written } = new TextEncoder().encodeInto(text.slice(at, at + PIECE_BYTES), piece);
+    parts.push(new Blob([piece.subarray(0, written)]));
+    at += read;
   }
   return new Blob(parts);
 }
@@ -16,5 +18,7 @@ async function blobOf(text: string): Promise<Blob> {
 /** A phone sends a body from a thread of its own. A browser sends text from the screen's, but not a blob. */
 export const browserHttp: AxiosAdapter = async (request) => {
   const { data } = request;
-  return xhr(typeof data === "string" && data.length > LONG_TEXT ? { ...request, data: await blobOf(data) } : request);
+  return xhr(
+    typeof data === "string" && data.length > PIECE_BYTES ? { ...request, data: await blobOf(data) } : request,
+  );
 };
