@@ -19,8 +19,15 @@ function drawingAtOnce(surface: Surface, context: CanvasRenderingContext2D): Sur
       context.getImageData(0, 0, 1, 1);
     };
   }
-  const { fill, stroke, image, shade } = surface;
-  return { ...surface, fill: atOnce(fill), stroke: atOnce(stroke), image: atOnce(image), shade: atOnce(shade) };
+  const { fill, stroke, text, image, shade } = surface;
+  return {
+    ...surface,
+    fill: atOnce(fill),
+    stroke: atOnce(stroke),
+    text: atOnce(text),
+    image: atOnce(image),
+    shade: atOnce(shade),
+  };
 }
 
 export function createBrowserCanvas(): Canvas {

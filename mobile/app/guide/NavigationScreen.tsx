@@ -28,10 +28,10 @@ export function NavigationScreen(): ReactNode {
   const { guide } = useServices();
   const navigation = useNavigation();
   const viewpoint = useViewpoint(GUIDE_ZOOM);
-  const course = useWatch(guide, ({ guidance }) => guidance?.course);
+  const guided = useWatch(guide, ({ guidance }) => guidance !== null);
   useEffect(() => {
-    if (!course && navigation.isFocused()) navigation.goBack();
-  }, [course, navigation]);
+    if (!guided && navigation.isFocused()) navigation.goBack();
+  }, [guided, navigation]);
 
   return (
     <MapStage

@@ -71,7 +71,6 @@ export function SosCard({ alert }: { alert: Alert }): ReactNode {
   const { sos, device } = useServices();
   const wording = useWords();
   const ride = useRide();
-  const roster = useWatchIfAny(ride?.roster);
   const routeToThem = useRouteToThem();
   const { run, busy, problem } = useAttempt();
 
@@ -79,8 +78,10 @@ export function SosCard({ alert }: { alert: Alert }): ReactNode {
   const { senderName: name, mine } = alert;
   const place = placeOf(alert.lat, alert.lon);
   const position = place ? format.coordinates(place) : t("convoy.sos.noPosition");
-  const age = ageText(wording, (roster?.now ?? device.clock.now()) - alert.sentAt + alert.positionAgeS * 1000);
-  const number = roster?.convoy.emergencyNumber ?? alert.emergencyNumber ?? "";
+  const ageAt = (now: number): string => ageText(wording, now - alert.sentAt + alert.positionAgeS * 1000);
+  const age = useWatchIfAny(ride?.roster, ({ now }) => ageAt(now)) ?? ageAt(device.clock.now());
+  const convoy = useWatchIfAny(ride?.roster, (state) => state.convoy);
+  const number = convoy?.emergencyNumber ?? alert.emergencyNumber ?? "";
   const sms = `sms:${number}${Platform.OS === "ios" ? "&" : "?"}body=${encodeURIComponent(t("convoy.sos.smsText", { name, position, age }))}`;
 
   const facts = (

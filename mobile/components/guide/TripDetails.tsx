@@ -1,11 +1,11 @@
 import { distanceToM, routeOf } from "@twotrack/core/guidance/journey";
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useDeferredValue } from "react";
 import { View } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useClimbAhead } from "../../hooks/useClimbAhead";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
-import type { Guidance } from "../../services/guide/guide";
+import type { Guidance, Guide } from "../../services/guide/guide";
 import { usePanel } from "../map/Panel";
 import { HeightChart } from "../routes/HeightChart";
 import { Button, type ButtonProps, layout, RoundButton, Row, Stats } from "../ui";
@@ -13,6 +13,7 @@ import { Button, type ButtonProps, layout, RoundButton, Row, Stats } from "../ui
 /** A waypoint this near has been reached. */
 const REACHED_M = 20;
 const UNKNOWN = "—";
+const HIDDEN_EVERY_M = 500;
 
 const ClimbChart = memo(HeightChart);
 
@@ -60,7 +61,7 @@ function RouteChange({ act, ...button }: ButtonProps & { act: () => Promise<void
   return <Button large {...button} onPress={press} />;
 }
 
-function Details({ guidance, tripM }: { guidance: Guidance; tripM: number }): ReactNode {
+const Details = memo(function Details({ guidance, tripM }: { guidance: Guidance; tripM: number }): ReactNode {
   const { guide } = useServices();
   const { t, format } = useWords();
   const { relief, ascentM } = useClimbAhead(guidance);
@@ -100,13 +101,19 @@ function Details({ guidance, tripM }: { guidance: Guidance; tripM: number }): Re
       )}
     </>
   );
+});
+
+/** Changes with the buttons, and often enough that the figures are about right as the panel comes up. */
+function outline({ guidance, tripM }: Guide["state"]): string {
+  const { arrived, joinedAtM, offSince } = guidance?.state ?? {};
+  return [arrived, joinedAtM, offSince, Math.floor(tripM / HIDDEN_EVERY_M)].join();
 }
 
-/** Follows the fixes only while the panel is open. */
+/** Follows every fix only while the panel is open. */
 export function TripDetails(): ReactNode {
   const { guide } = useServices();
   const { isOpen } = usePanel();
-  useWatch(guide, (status) => (isOpen ? status : status.guidance?.state.arrived));
-  const { guidance, tripM } = guide.state;
+  useWatch(guide, (status) => (isOpen ? status : outline(status)));
+  const { guidance, tripM } = useDeferredValue(guide.state);
   return guidance && <Details guidance={guidance} tripM={tripM} />;
 }

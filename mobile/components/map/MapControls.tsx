@@ -10,7 +10,7 @@ import { useWords } from "../../hooks/useWords";
 import type { Viewpoint } from "../../services/maps/viewpoint";
 import { Icon, Label, RoundButton, toast, Touchable } from "../ui";
 
-function CompassButton({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
+const CompassButton = memo(function CompassButton({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   const { t } = useWords();
   const { muted } = useColors();
   const heading = useWatch(viewpoint, ({ view }) => Math.round(view.heading) % 360);
@@ -33,9 +33,9 @@ function CompassButton({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
       </View>
     </RoundButton>
   );
-}
+});
 
-function LocateButton({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
+const LocateButton = memo(function LocateButton({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   const { locator } = useServices();
   const { t } = useWords();
   const ask = useAsk();
@@ -48,9 +48,9 @@ function LocateButton({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
     viewpoint.follow();
   }
   return <RoundButton icon="locate" label={t("map.locate")} active={following} onPress={locate} />;
-}
+});
 
-function ZoomButtons({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
+const ZoomButtons = memo(function ZoomButtons({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
   const { t } = useWords();
   const { card, border } = useColors();
   return (
@@ -64,7 +64,7 @@ function ZoomButtons({ viewpoint }: { viewpoint: Viewpoint }): ReactNode {
       <View style={[styles.divider, { backgroundColor: border }]} />
     </View>
   );
-}
+});
 
 /** From the bottom up. Short of `room`, the compass and the locate button take turns, and then zooming is by pinch. */
 export const MapControls = memo(function MapControls({

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
-import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from "react";
+import { memo, type ReactNode, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SHADOW } from "../../constants/theme";
@@ -49,7 +49,14 @@ function Afterwards({ children }: { children: ReactNode }): ReactNode {
   return useDeferredValue(true, false) && children;
 }
 
-export function MapSheet({ summary, details, tallest, isOpen, onOpen, onRest }: MapSheetProps): ReactNode {
+export const MapSheet = memo(function MapSheet({
+  summary,
+  details,
+  tallest,
+  isOpen,
+  onOpen,
+  onRest,
+}: MapSheetProps): ReactNode {
   const { card } = useColors();
   const { bottom } = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
@@ -65,22 +72,26 @@ export function MapSheet({ summary, details, tallest, isOpen, onOpen, onRest }: 
     if (!hasDetails) sheet.current?.collapse();
   }, [hasDetails, rest]);
 
-  function revealDetails(): void {
-    if (tallest - rest < LEAST_GAIN) scroller.current?.scrollTo({ y: summaryHeight });
-  }
-  const panel: Panel = {
-    isOpen,
-    open() {
-      if (isOpen) return revealDetails();
-      // The sheet lets its content scroll only once it is up.
-      asked.current = true;
-      sheet.current?.expand();
-    },
-    close() {
-      scroller.current?.scrollTo({ y: 0, animated: false });
-      sheet.current?.collapse();
-    },
-  };
+  const scrolledTo = tallest - rest < LEAST_GAIN ? summaryHeight : null;
+  const revealDetails = useCallback(() => {
+    if (scrolledTo !== null) scroller.current?.scrollTo({ y: scrolledTo });
+  }, [scrolledTo]);
+  const panel = useMemo(
+    (): Panel => ({
+      isOpen,
+      open() {
+        if (isOpen) return revealDetails();
+        // The sheet lets its content scroll only once it is up.
+        asked.current = true;
+        sheet.current?.expand();
+      },
+      close() {
+        scroller.current?.scrollTo({ y: 0, animated: false });
+        sheet.current?.collapse();
+      },
+    }),
+    [isOpen, revealDetails],
+  );
   function snapped(index: number): void {
     onOpen(index > 0);
     if (index > 0 && asked.current) revealDetails();
@@ -126,7 +137,7 @@ export function MapSheet({ summary, details, tallest, isOpen, onOpen, onRest }: 
       </BottomSheet>
     </PanelContext>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: RADIUS.header, borderTopRightRadius: RADIUS.header, boxShadow: SHADOW.floating },

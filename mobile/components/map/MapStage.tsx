@@ -2,7 +2,7 @@ import type { Size } from "@twotrack/core/geo/camera";
 import type { LatLon } from "@twotrack/core/geo/point";
 import type { Xy } from "@twotrack/core/geo/tiles";
 import { setStatusBarStyle } from "expo-status-bar";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAP_GAP, type Tone, TOUCH } from "../../constants/theme";
@@ -47,6 +47,7 @@ const WIDEST_COLUMN = 0.53;
 const BUTTON_STEP = TOUCH.glove + MAP_GAP.between;
 /** More buttons in a column would wall the map in. */
 const TALLEST_COLUMN = 4.5 * BUTTON_STEP;
+const NO_ACTIONS: MapAction[] = [];
 
 function SpareActions({ actions }: { actions: MapAction[] }): ReactNode {
   if (actions.length === 0) return null;
@@ -65,7 +66,7 @@ function Stage({
   bottom,
   sheet,
   leftButtons,
-  actions = [],
+  actions = NO_ACTIONS,
   lowTop,
   bare,
   ...scene
@@ -105,11 +106,17 @@ function Stage({
 
   const room = height - covered.top - covered.bottom - MAP_GAP.edge - footerHeight;
   const fitting = Math.max(Math.floor((Math.min(room, TALLEST_COLUMN) - buttonsHeight) / BUTTON_STEP), 0);
-  const details = (sheet?.details || actions.length > fitting) && (
-    <>
-      <SpareActions actions={actions.slice(fitting)} />
-      {sheet?.details}
-    </>
+  const ownDetails = sheet?.details;
+  // The cards above change their height at most turns, which the sheet need not render for.
+  const details = useMemo(
+    () =>
+      (ownDetails || actions.length > fitting) && (
+        <>
+          <SpareActions actions={actions.slice(fitting)} />
+          {ownDetails}
+        </>
+      ),
+    [ownDetails, actions, fitting],
   );
   const isOpen = pulledUp && Boolean(details);
   const underSheet = isOpen && !beside;

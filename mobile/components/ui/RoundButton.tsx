@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { GLASS, SHADOW, SOLID, type Tone, TOUCH } from "../../constants/theme";
 import { useColors } from "../../contexts/ThemeContext";
 import { Icon, type IconName } from "./Icon";
@@ -16,7 +16,7 @@ interface RoundButtonProps extends TouchableProps {
   active?: boolean;
 }
 
-export function RoundButton({
+export const RoundButton = memo(function RoundButton({
   label,
   icon,
   kind = "floating",
@@ -42,4 +42,4 @@ export function RoundButton({
       {icon ? <Icon name={icon} size={large ? 28 : 22} tone={active || kind === "glass" ? "white" : tone} /> : children}
     </Touchable>
   );
-}
+});
