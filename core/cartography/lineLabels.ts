@@ -2,6 +2,7 @@ import type { TileLayer } from "../cells/vectorTile";
 import { clamp } from "../geo/point";
 import type { Xy } from "../geo/tiles";
 import { sumOf } from "../work/collections";
+import type { Pace } from "../work/pace";
 import type { Ink } from "./canvas";
 import type { Box, Frame } from "./frame";
 import { chained, gentleStretch } from "./labelPaths";
@@ -37,7 +38,13 @@ function drawAlong({ surface }: Frame, path: Xy[], letters: string[], widths: nu
 }
 
 /** Writes names along lines, wholly inside the tile so that none is cut at a seam. Adds to `taken`. */
-export function drawLineLabels(frame: Frame, layer: TileLayer, rule: Rule, taken: Box[]): void {
+export async function drawLineLabels(
+  frame: Frame,
+  layer: TileLayer,
+  rule: Rule,
+  taken: Box[],
+  pace: Pace,
+): Promise<void> {
   const { pixels, ratio, tile } = frame;
   const { x: left, y: top, scale } = frame.placementOf(layer);
   const named = new Set<string>();
@@ -69,6 +76,7 @@ export function drawLineLabels(frame: Frame, layer: TileLayer, rule: Rule, taken
         y: y * scale + top,
       }));
       if (!path) continue;
+      await pace();
       drawAlong(frame, path, letters, widths, ink);
       const around =
         (by: number) =>

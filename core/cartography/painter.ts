@@ -99,10 +99,10 @@ export class Painter {
         else lineLabels.unshift([layer, rule]);
       }
     }
-    const taken = drawPointLabels(frame, pointLabels);
+    const taken = await drawPointLabels(frame, pointLabels, pace);
     for (const [layer, rule] of lineLabels) {
       await pace();
-      drawLineLabels(frame, layer, rule, taken);
+      await drawLineLabels(frame, layer, rule, taken, pace);
     }
     return frame.surface;
   }

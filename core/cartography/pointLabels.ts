@@ -1,6 +1,7 @@
 import type { TileLayer } from "../cells/vectorTile";
 import type { Xy } from "../geo/tiles";
 import { getOrMake } from "../work/collections";
+import type { Pace } from "../work/pace";
 import type { Ink } from "./canvas";
 import { type Box, boxesMeet, type Frame } from "./frame";
 import { type Icon, MAP_ICONS } from "./icons";
@@ -108,13 +109,18 @@ export function pointLabelsOf(
  * A label gives way to any more important one that it touches, shown or not. That looks no further than its neighbours,
  * so the tiles on both sides of a seam decide alike and no label is cut. Returns the space taken.
  */
-export function drawPointLabels({ surface, pixels, ratio }: Frame, labels: PointLabel[]): Box[] {
+export async function drawPointLabels(
+  { surface, pixels, ratio }: Frame,
+  labels: PointLabel[],
+  pace: Pace,
+): Promise<Box[]> {
   const tile: Box = { left: 0, top: 0, right: pixels, bottom: pixels };
   labels.sort((a, b) => b.layerOrder - a.layerOrder || a.set.rank - b.set.rank || a.y - b.y || a.x - b.x);
   const drawn = labels.filter(
     (label) => boxesMeet(label, tile) && labels.find((rival) => boxesMeet(rival, label)) === label,
   );
   for (const { x, y, set } of drawn) {
+    await pace();
     const { icon, lines, ink, firstBaseline } = set;
     for (const { path, color } of icon?.shapes ?? []) surface.shape(path, { x, y, scale: ratio }, 0, color);
     lines.forEach((line, row) => surface.text(line, { x, y: y + firstBaseline + row * ink.size * LEADING }, 0, ink));
