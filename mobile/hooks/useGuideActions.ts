@@ -11,12 +11,13 @@ export function useGuideActions(): MapAction[] {
   const { t } = useWords();
   const navigation = useNavigation();
   const muted = useWatch(guide, (state) => state.muted);
-  const alerts = useWatch(weatherAlerts, ({ outlook }) => outlook?.alerts) ?? [];
+  const count = useWatch(weatherAlerts, ({ outlook }) => outlook?.alerts.length ?? 0);
+  const worst = useWatch(weatherAlerts, ({ outlook }) => outlook?.alerts.at(0)?.severity);
   return [
-    ...alerts.slice(0, 1).map(({ severity }): MapAction => ({
+    ...(worst ? [worst] : []).map((severity): MapAction => ({
       icon: "thunderstorm",
       tone: SEVERITY_TONES[severity],
-      label: t("weather.alerts", { count: alerts.length }),
+      label: t("weather.alerts", { count }),
       onPress: () => navigation.navigate("WeatherAlerts"),
     })),
     {

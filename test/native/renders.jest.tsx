@@ -1,5 +1,5 @@
 import { rendersDuring } from "./support/renders";
-import { act, cleanup } from "@testing-library/react-native/pure";
+import { act, cleanup, fireEvent, screen } from "@testing-library/react-native/pure";
 import { packFrame } from "@twotrack/core/convoy/frame";
 import { travel } from "@twotrack/core/geo/point";
 import type { Services } from "@twotrack/mobile/services";
@@ -81,7 +81,7 @@ test.each(SCREENS)(
     const count = (renders, names: RegExp) => renders.filter((render) => names.test(render.name)).length;
 
     for (const renders of [fix, frame]) {
-      expect(renders.filter(({ screen }) => screen !== name)).toEqual([]);
+      expect(renders.filter((render) => render.screen !== name)).toEqual([]);
       expect(count(renders, /Screen$|^MapStage$/)).toBe(0);
     }
     expect(count(fix, /^MapMarker$/)).toBe(1);
@@ -93,6 +93,18 @@ test.each(SCREENS)(
     expect(frame.length).toBeLessThanOrEqual(MOST_PER_FRAME);
   },
 );
+
+test("on Navigation, neither a taller card nor the same weather renders the panel", async () => {
+  const reviewWeather = () => app.weatherAlerts.store.setState({ outlook: { alerts: [] } });
+  await act(async () => reviewWeather());
+  const renders = await rendersDuring(async () => {
+    await act(async () => reviewWeather());
+    fireEvent(screen.getByTestId("next-step"), "layout", { nativeEvent: { layout: { width: 390, height: 124 } } });
+  });
+  const names = renders.map(({ name }) => name);
+  expect(names).toContain("MapOverlay");
+  expect(names.filter((name) => /Screen$|Sheet$|Details$/.test(name))).toEqual([]);
+});
 
 test("a frame renders only the rows of members who have moved", async () => {
   await open({ name: "ConvoyMembers" }, { onTop: true });
@@ -107,5 +119,5 @@ test("time passing renders no screen that lies under another", async () => {
   const now = jest.spyOn(app.device.clock, "now").mockReturnValue(Date.now() + 6000);
   const renders = await rendersDuring(() => act(async () => app.schedule.runDue()));
   now.mockRestore();
-  expect(renders.filter(({ screen }) => screen === "Events")).toEqual([]);
+  expect(renders.filter((render) => render.screen === "Events")).toEqual([]);
 });
