@@ -14,10 +14,10 @@ const { film, mapsDir } = workerData as Studio;
 const ground = new GroundPainter(new MapReader(await MapStore.open(mapsDir)));
 const drawn = frameDrawer(film);
 
-export function paintTile(slot: number): Promise<void> {
-  return ground.fill(film.landscape, slot, film.tiles[slot], film.trail);
-}
+/** A tile to paint, or a frame to draw. */
+export type Task = { slot: number } | { frame: number; into: Uint8Array };
 
-export function drawFrame({ frame, into }: { frame: number; into: Uint8Array }): void {
-  into.set(drawn(frame));
+export async function perform(task: Task): Promise<void> {
+  if ("slot" in task) await ground.fill(film.landscape, task.slot, film.tiles[task.slot], film.trail);
+  else task.into.set(drawn(task.frame));
 }
