@@ -4,7 +4,8 @@ import { type Attributes, damagedLine, parsed, tagOf, type XmlNode } from "./xml
 /** The element that stands for a run, and holds its number. */
 export const RUN = "twotrack-run";
 
-const POINT = /<(trkpt|rtept)\b[^<>]*(?:\/>|>[^]{0,2000}?<\/\1>)/g;
+/** A longer one is left to the parser, since a pattern can hold only so many groups. */
+const POINT = /<(trkpt|rtept)\b[^<>]{0,200}(?:\/>|>[^]{0,2000}?<\/\1>)/g;
 /** A text or an attribute's value of which the parser would change nothing. */
 const PLAIN = String.raw`[^<>&"'?\0- ][^<>&"'?\0-\x1f]*`;
 const VALUE = new RegExp(`(>|=["'])${PLAIN}(?=[<"'])`, "g");

@@ -109,6 +109,12 @@ test("sparing the parser alike points changes nothing that is read or refused", 
   await fc.assert(property, { seed: 5, numRuns: 3000, unbiased: true });
 });
 
+test("a point with thousands of attributes is read", async () => {
+  const more = Array.from({ length: 20_000 }, (_, i) => `a${i}="1"`).join(" ");
+  const { tracks } = await parseGpx(gpxText(`<trk><trkseg><trkpt lat="1" lon="2" ${more}/></trkseg></trk>`));
+  expect(tracks[0].segments).toEqual([[{ lat: 1, lon: 2 }]]);
+});
+
 test("a file's own entities are not expanded", async () => {
   const text = `<!DOCTYPE gpx [<!ENTITY a "many">]><gpx version="1.1"><wpt lat="1" lon="2"><name>&a;</name></wpt></gpx>`;
   expect((await parseGpx(text)).waypoints[0].name).toBe("&a;");
