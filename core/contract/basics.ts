@@ -11,3 +11,9 @@ export const bboxSchema = z.tuple([latSchema, latSchema, lonSchema, lonSchema]);
 /** Milliseconds since 1970. */
 export const instantSchema = z.number().nonnegative();
 export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
+
+/** Any text as a name: on one line, and shortened until it fits with its ending. No emoji is halved. */
+export function fittedName(name: string, ending: string = "", most: number = MAX_NAME_LENGTH): string {
+  const line = name.replace(/[\s\p{Cc}]+/gu, " ");
+  return line.slice(0, most - ending.length).replace(/[\uD800-\uDBFF]$/, "") + ending;
+}

@@ -1,3 +1,4 @@
+import { fittedName } from "@twotrack/core/contract/basics";
 import { type Driver, driverSchema } from "@twotrack/core/contract/convoy";
 import { MAX_LABEL_LENGTH } from "@twotrack/core/convoy/limits";
 import { useServices } from "../contexts/ServicesContext";
@@ -12,7 +13,7 @@ export function useDriverInputs(): Record<keyof Driver, Input<string>> {
   return {
     nickname: {
       label: t("convoy.nickname"),
-      initial: driver?.nickname ?? account.state.user?.displayName.slice(0, MAX_LABEL_LENGTH) ?? "",
+      initial: driver?.nickname ?? fittedName(account.state.user?.displayName ?? "", "", MAX_LABEL_LENGTH),
       maxLength: MAX_LABEL_LENGTH,
       autoCapitalize: "words",
       error: t("convoy.nicknameNeeded"),

@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from "@react-navigation/native";
+import { fittedName } from "@twotrack/core/contract/basics";
 import { bboxOf } from "@twotrack/core/geo/bbox";
 import { sumOf } from "@twotrack/core/work/collections";
 import { type ReactNode, useEffect, useMemo, useState } from "react";
@@ -15,7 +16,6 @@ import { useShowSavedRoutes } from "../../hooks/useShowSavedRoutes";
 import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWords } from "../../hooks/useWords";
 import type { GpxContents } from "../../services/gpx/importer";
-import { fittedName } from "../../services/gpx/saveAll";
 
 function Joining({ contents, picked }: { contents: GpxContents; picked: number[] }): ReactNode {
   const { importer } = useServices();

@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from "@react-navigation/native";
+import { fittedName } from "@twotrack/core/contract/basics";
 import type { Route } from "@twotrack/core/contract/route";
 import { type ReactNode, useMemo } from "react";
 import { CutStage } from "../../components/gpx/CutStage";
@@ -7,7 +8,6 @@ import { WithRoute } from "../../components/gpx/WithRoute";
 import { SOLID } from "../../constants/theme";
 import { useCuts } from "../../hooks/useCuts";
 import { useWords } from "../../hooks/useWords";
-import { fittedName } from "../../services/gpx/saveAll";
 
 function Trimming({ route }: { route: Route }): ReactNode {
   const { t } = useWords();

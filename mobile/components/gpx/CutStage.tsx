@@ -1,3 +1,4 @@
+import { fittedName } from "@twotrack/core/contract/basics";
 import type { Route, Span } from "@twotrack/core/contract/route";
 import { bboxOf, widened } from "@twotrack/core/geo/bbox";
 import { partsOf } from "@twotrack/core/gpx/reshape";
@@ -10,7 +11,7 @@ import { useShowSavedRoutes } from "../../hooks/useShowSavedRoutes";
 import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWords } from "../../hooks/useWords";
 import { paceOn } from "../../services/base/pacing";
-import { fittedName, saveAll } from "../../services/gpx/saveAll";
+import { saveAll } from "../../services/gpx/saveAll";
 import type { SheetContent } from "../map/MapSheet";
 import { MapStage } from "../map/MapStage";
 import { MapTitle } from "../map/MapTitle";

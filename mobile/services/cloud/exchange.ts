@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from "@twotrack/core/contract/basics";
+import { fittedName } from "@twotrack/core/contract/basics";
 import { CLOUD_LIMITS, type CloudEntry, cloudEntrySchema, cloudListSchema } from "@twotrack/core/contract/cloudRoute";
 import { AppError, hasCode } from "@twotrack/core/contract/error";
 import { routeSchema, type RouteSummary } from "@twotrack/core/contract/route";
@@ -97,8 +97,7 @@ export class Exchange {
     });
     const local = await this.local(key);
     if (local && !expendable.includes(local.updatedAt)) {
-      const suffix = words.state.t("cloud.otherVersion");
-      const name = `${local.name.slice(0, MAX_NAME_LENGTH - suffix.length - 1)} ${suffix}`;
+      const name = fittedName(local.name, ` ${words.state.t("cloud.otherVersion")}`);
       await routes.put({ ...(await routes.get(key.id)), id: device.crypto.uuid(), name });
     }
     await routes.put(theirs);

@@ -8,7 +8,7 @@ import {
   type EventPlan,
   eventSchema,
 } from "@twotrack/core/contract/event";
-import { MAX_NAME_LENGTH } from "@twotrack/core/contract/basics";
+import { fittedName } from "@twotrack/core/contract/basics";
 import type { LatLon } from "@twotrack/core/geo/point";
 import { flawsOf } from "@twotrack/core/scoring/checks";
 import { byId } from "@twotrack/core/scoring/courseIndex";
@@ -33,7 +33,7 @@ export class EventDrafts {
   }
 
   newPart(eventId: string, name: string): Part<"categories"> {
-    return { id: this.given.device.crypto.uuid(), eventId, name: name.slice(0, MAX_NAME_LENGTH) };
+    return { id: this.given.device.crypto.uuid(), eventId, name: fittedName(name) };
   }
 
   /** Checkpoints that follow the plan's own in order, and are like its latest in radius and points. */

@@ -1,17 +1,6 @@
-import { MAX_NAME_LENGTH } from "@twotrack/core/contract/basics";
+import { fittedName } from "@twotrack/core/contract/basics";
 import type { Route } from "@twotrack/core/contract/route";
 import type { RouteDraft, RouteLibrary } from "../routes/library";
-
-/** A name from a file, on one line and shortened until it fits with its ending. */
-export function fittedName(name: string, ending: string = ""): string {
-  const room = MAX_NAME_LENGTH - ending.length;
-  return (
-    name
-      .replace(/[\s\p{Cc}]+/gu, " ")
-      .slice(0, room)
-      .replace(/[\uD800-\uDBFF]$/, "") + ending
-  );
-}
 
 /** Saves all of them, or none. */
 export async function saveAll(routes: RouteLibrary, drafts: RouteDraft[]): Promise<Route[]> {

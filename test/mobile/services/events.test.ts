@@ -185,6 +185,14 @@ test("with no signal the organiser takes slips and penalties, finishes and expor
   });
 });
 
+test("a checkpoint whose name from a file is cut inside an emoji can be published", async () => {
+  const { organiser, id } = await organise();
+  const { drafts } = organiser.events;
+  const part = drafts.newPart(id, `Ford\n${"🚙".repeat(100)}`);
+  await drafts.put(id, "checkpoints", [{ ...checkpoints[0], ...spot(2000), ...part }]);
+  expect((await drafts.publish(id)).checkpoints.at(-1).name).toBe(`Ford ${"🚙".repeat(57)}`);
+});
+
 test("a penalty that was queued just before a kill shows after it, with no signal", async () => {
   const { organiser: killed, event, id } = await organise();
   await compete(event);
