@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from "@twotrack/core/contract/basics";
 import { VEHICLE_PRESETS, VEHICLE_RANGES, vehicleSchema } from "@twotrack/core/contract/vehicle";
 import { type ReactNode, useState } from "react";
+import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWords } from "../../hooks/useWords";
 import type { VehicleDraft } from "../../services/vehicles/garage";
@@ -13,13 +14,29 @@ export function VehicleForm({ id, vehicle }: { id: string; vehicle: VehicleDraft
   const { vehicles, faults } = useServices();
   const { t, format } = useWords();
   const [typed, setTyped] = useState<Partial<Record<Size | "name", { text: string; valid: boolean }>>>({});
+  const [beforeTyping, setBeforeTyping] = useState(vehicle);
+  const ask = useAsk();
 
   function type(field: Size | "name", text: string): void {
     const { success, data } = vehicleSchema.shape[field].safeParse(
       field === "name" ? text : readSize(field, text, format),
     );
     setTyped({ ...typed, [field]: { text, valid: success } });
-    if (success) vehicles.change(id, { [field]: data }).catch(faults.report);
+    // "295" passes through "2", which must not stay when the whole is refused.
+    vehicles.change(id, { [field]: success ? data : beforeTyping[field] }).catch(faults.report);
+  }
+  async function changeKind(kind: VehicleDraft["kind"]): Promise<void> {
+    if (kind === vehicle.kind) return;
+    const takeUsual = (): Promise<void> =>
+      vehicles.change(id, VEHICLE_PRESETS[kind]).then(() => setTyped({ name: typed.name }));
+    if (SIZES.every((size) => vehicle[size] === VEHICLE_PRESETS[vehicle.kind][size])) return takeUsual();
+    ask.choice({
+      title: t("vehicles.ownSizeQuestion"),
+      choices: [
+        { label: t("vehicles.keepSize"), act: () => vehicles.change(id, { kind }) },
+        { label: t("vehicles.usualSize"), act: takeUsual },
+      ],
+    });
   }
   function rangeOf(size: Size): string {
     const [least, most] = VEHICLE_RANGES[size].map((bound) => sizeText(size, bound, format));
@@ -33,17 +50,14 @@ export function VehicleForm({ id, vehicle }: { id: string; vehicle: VehicleDraft
         value={typed.name?.text ?? vehicle.name}
         error={typed.name?.valid === false ? t("common.nameNeeded") : undefined}
         maxLength={MAX_NAME_LENGTH}
+        onFocus={() => setBeforeTyping(vehicle)}
         onChangeText={(text) => type("name", text)}
       />
       <Segmented
         label={t("vehicles.kind")}
         options={t("vehicles.kinds", { returnObjects: true })}
         value={vehicle.kind}
-        onChange={async (kind) => {
-          if (kind === vehicle.kind) return;
-          await vehicles.change(id, VEHICLE_PRESETS[kind]);
-          setTyped({ name: typed.name });
-        }}
+        onChange={changeKind}
       />
       <Label kind="small" tone="muted">
         {t("vehicles.sizeHint")}
@@ -58,6 +72,7 @@ export function VehicleForm({ id, vehicle }: { id: string; vehicle: VehicleDraft
             inputMode="decimal"
             maxLength={8}
             selectTextOnFocus
+            onFocus={() => setBeforeTyping(vehicle)}
             onChangeText={(text) => type(size, text)}
           />
         ))}

@@ -25,5 +25,7 @@ export function sizeText(size: Size, value: number, format: Format): string {
 
 /** Metres or tonnes, or NaN. */
 export function readSize(size: Size, typed: string, format: Format): number {
-  return readDecimal(typed) * sizeUnit(size, format).worth;
+  const { name, worth } = sizeUnit(size, format);
+  // Pounds come in thousands, and never with three decimals.
+  return readDecimal(name === "lb" ? typed.replace(/[.,\s](?=\d{3}\b)/, "") : typed) * worth;
 }

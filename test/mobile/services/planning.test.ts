@@ -116,4 +116,6 @@ test("sizes are typed with a comma or a point, in the driver's units", () => {
   expect(["2,35", "2.35", "2 m", ""].map((text) => readSize("heightM", text, german))).toEqual([2.35, 2.35, NaN, NaN]);
   expect(typedSize("weightT", 3, imperial)).toBe("6614");
   expect(readSize("widthM", "6.5", imperial)).toBeCloseTo(1.98);
+  for (const pounds of ["66,000", "66.000", "66 000", "66000,0"])
+    expect(readSize("weightT", pounds, imperial)).toBeCloseTo(29.94);
 });
