@@ -1,5 +1,6 @@
 import { mailedCode } from "../../dev/standins/logins";
-import { newEmail } from "../support/accounts";
+import { newEmail, newUser } from "../support/accounts";
+import { found } from "../support/convoys";
 import { signIn } from "./support/accounts";
 import { answer, choose, fill } from "./support/hands";
 import { expect, test } from "./support/test";
@@ -67,4 +68,32 @@ test("closing the sign-in sheet loses neither the address nor the code that is o
   await app.tap(/^Organise/);
   await fill(app, "Code", await mailedCode(server.url, email));
   await expect(app.page.getByRole("radio", { name: "Hunt" })).toBeVisible();
+});
+
+test("a vehicle keeps its size through a refused number and a change of kind", async ({ app }) => {
+  await app.tab("More");
+  await app.tap(/^Vehicles/);
+  await app.tap(/^My 4x4/);
+  await fill(app, "Height (m)", "2,85");
+  await fill(app, "Weight (t)", "");
+  await app.page.keyboard.type("3500");
+  await expect(app.text(/it stays 3\st/)).toBeVisible();
+  await choose(app, "Truck");
+  await answer(app, "Keep it");
+  await app.tap("Back");
+  await expect(app.button(/^My 4x4/)).toContainText(/Truck · 1\.9\sm × 2\.85\sm · 3\st/);
+});
+
+test("a change of convoy that waits for a signal shows, and can be taken back", async ({ app, server }) => {
+  const invite = async () => (await found(await newUser(server.url))).convoy.inviteCode;
+  for (const signal of [true, false]) {
+    await app.signal(signal);
+    await app.page.evaluate((code) => window.simulator.phone.openLink(`twotrack://join/${code}`), await invite());
+    await fill(app, "Nickname", "Sweep");
+    await app.tap("Join convoy");
+    await expect(app.button("Convoy options")).toBeVisible();
+  }
+  await app.tap("Waiting to switch convoy");
+  await answer(app, "Stay with this convoy");
+  await expect(app.button("Waiting to switch convoy")).toHaveCount(0);
 });

@@ -38,7 +38,11 @@ test("acceptance 11: a square of 100 m sides shows about 10,000 m² and 1.0 ha",
     (line) => window.simulator.phone.vehicle.drive(line, 5),
     [...square, start, travel(start, 5, 20)],
   );
+  await app.tap("Back");
+  await app.tap("Back");
+  await app.tab("Map");
   await app.pass(85);
+  await app.tap("Survey walk is running");
   await app.tap("Save");
   await app.answerName("Paddock");
   await expect(app.button("Export")).toBeVisible();
@@ -49,6 +53,7 @@ test("acceptance 11: a square of 100 m sides shows about 10,000 m² and 1.0 ha",
   await app.tap("Rename");
   await app.answerName("Top field");
   await app.tap("Back");
+  await openTool(app, /^Area Survey/);
   await app.shot("surveys");
   await app.tap(/^Top field/);
   await app.tap("Delete");

@@ -9,6 +9,7 @@ import { MapStage } from "../../components/map/MapStage";
 import { joinedScenes } from "../../components/map/scene";
 import { TouchLock } from "../../components/map/TouchLock";
 import { RecordButton } from "../../components/recording/RecordButton";
+import { WalkBanner } from "../../components/survey/WalkBanner";
 import { RoundButton } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useFindingScene } from "../../hooks/useFindingScene";
@@ -55,7 +56,12 @@ export function MapScreen(): ReactNode {
       onTap={tap}
       onLongPress={(place) => openPlanner([place])}
       sheet={panel ? { summary: panel } : undefined}
-      notices={<ConvoyNews />}
+      notices={
+        <>
+          <ConvoyNews />
+          <WalkBanner />
+        </>
+      }
       top={
         !panel && (
           <>

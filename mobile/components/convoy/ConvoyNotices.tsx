@@ -9,6 +9,7 @@ import { useWords } from "../../hooks/useWords";
 import { worryText } from "../../services/convoy/lookout";
 import { Banner } from "../ui";
 import { ConvoyNews } from "./ConvoyBar";
+import { QueuedJoinBanner } from "./QueuedJoinBanner";
 import type { RideProps } from "./WithRide";
 
 function Worries({ ride: { roster, lookout } }: RideProps): ReactNode {
@@ -71,6 +72,7 @@ export function ConvoyNotices({ ride }: RideProps): ReactNode {
   return (
     <>
       <ConvoyNews />
+      <QueuedJoinBanner />
       <Worries ride={ride} />
       <NextToDo ride={ride} />
     </>

@@ -21,6 +21,8 @@ export const convoy = {
   privacy: "Nur die Mitglieder sehen deine Position, auch bei ausgeschaltetem Bildschirm, bis du den Konvoi verlässt.",
   switching: "Du fährst gerade mit {{name}} und wirst davon nichts mehr sehen oder hören.",
   queued: "Warte auf Empfang",
+  switchQueued: "Konvoi-Wechsel wartet",
+  stay: "In diesem Konvoi bleiben",
   queuedHint: "Du trittst mit dem Code {{code}} bei, sobald der Server erreichbar ist.",
   none: "Noch kein Konvoi",
   noneHint:

@@ -9,6 +9,7 @@ export const survey: typeof en.survey = {
   emptyHint: "Geh eine Grenze ab oder tippe ihre Ecken auf der Karte an. Das geht auch ohne Empfang.",
   tapHint: "Antippen oder abgehen",
   walkHint: "Geh die Grenze entlang",
+  running: "Flächenmessung läuft",
   walk: "Gehen",
   pause: "Pause",
   area: "Fläche",

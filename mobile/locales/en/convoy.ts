@@ -21,6 +21,8 @@ export const convoy = {
   privacy: "Only the convoy's members see your position, also with your screen off, until you leave.",
   switching: "You are with {{name}} now, and will no longer see or hear it.",
   queued: "Waiting for a signal",
+  switchQueued: "Waiting to switch convoy",
+  stay: "Stay with this convoy",
   queuedHint: "You will join with the code {{code}} as soon as the server can be reached.",
   none: "No convoy yet",
   noneHint:

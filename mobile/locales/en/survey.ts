@@ -7,6 +7,7 @@ export const survey = {
   emptyHint: "Walk round a boundary, or tap its corners on the map. It works with no signal.",
   tapHint: "Tap the corners, or walk",
   walkHint: "Walk along the boundary",
+  running: "Survey walk is running",
   walk: "Walk",
   pause: "Pause",
   area: "Area",
