@@ -126,7 +126,7 @@ tour("driving and judging an event", async ({ app, server, words: { events, comm
   await app.tap(events.join.find);
   await expect(app.text(events.errors.unknownCode)).toBeVisible();
   await look("events-code");
-  await fill(app, events.join.code, event.code);
+  await fill(app, events.join.code, `${event.code.slice(0, 3)} ${event.code.slice(3)}`.toLowerCase());
   await app.tap(events.join.find);
   await fill(app, events.join.driver, LONG_NICKNAME);
   await look("events-register");

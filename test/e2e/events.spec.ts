@@ -29,11 +29,15 @@ test("acceptance 9: a checkpoint passed with no signal is on the leaderboard onc
   const spectator = await app.page.context().newPage();
   await spectator.goto(`${server.url}/live/${event.id}`);
 
-  await app.page.evaluate((link) => window.simulator.phone.openLink(link), `${server.url}/event/${event.code}`);
+  const tapLink = () =>
+    app.page.evaluate((link) => window.simulator.phone.openLink(link), `${server.url}/event/${event.code}`);
+  await tapLink();
   await fill(app, "Driver or team", "Sweep");
   await app.tap("Register");
   await expect(app.button("Download the map")).toBeVisible();
   await app.signal(false);
+  await app.tap("Back");
+  await tapLink();
   await app.tap("Start");
   await expect(app.page.getByTestId("next-step")).toContainText(/200\sm.*At 200 · north/);
   await drive(app, [start, far], 15);

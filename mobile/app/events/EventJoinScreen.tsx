@@ -36,7 +36,7 @@ function CodeCard({
       autoCapitalize: "characters",
       autoCorrect: false,
       error: t("events.join.codeNeeded"),
-      read: (text) => eventCodeIn(text) ?? eventCodeSchema.safeParse(text).data,
+      read: (text) => eventCodeIn(text) ?? eventCodeSchema.safeParse(text.replace(/[\s-]/g, "")).data,
     },
   });
   useAskBeforeLeaving(form.changed);

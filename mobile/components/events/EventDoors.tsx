@@ -4,22 +4,35 @@ import { type ReactNode, useEffect } from "react";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import type { EventShelf } from "../../services/events/shelf";
 import { Button } from "../ui";
 
-/** Opens the registration for a tapped link, and the competitor's view after a restart in the middle of a run. */
+async function enteredWith(shelf: EventShelf, code: string): Promise<string | undefined> {
+  for (const { id, entryId, gone } of await shelf.list())
+    if (entryId && !gone && (await shelf.published.find(id).catch(() => null))?.code === code) return id;
+  return undefined;
+}
+
+/** Opens a tapped link's event or its registration, and the competitor's view after a restart in the middle of a run. */
 export function EventOpener(): ReactNode {
   const { device, events, faults } = useServices();
   const navigation = useNavigation();
   useEffect(() => {
-    function open(link: string | null): void {
+    async function open(link: string | null): Promise<void> {
       const code = link && eventCodeIn(link);
-      if (code) navigation.navigate("EventJoin", { code });
+      if (!code) return;
+      const id = await enteredWith(events.shelf, code);
+      if (id) navigation.navigate("Event", { id }, { pop: true });
+      else navigation.navigate("EventJoin", { code });
     }
-    device.links.first().then((link) => {
-      if (events.run.state.run) navigation.navigate("EventDrive");
-      open(link);
-    }, faults.report);
-    return device.links.watch(open);
+    device.links
+      .first()
+      .then((link) => {
+        if (events.run.state.run) navigation.navigate("EventDrive");
+        return open(link);
+      })
+      .catch(faults.report);
+    return device.links.watch((link) => void open(link).catch(faults.report));
   }, [device, events, faults, navigation]);
   return null;
 }
