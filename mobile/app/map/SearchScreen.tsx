@@ -5,7 +5,19 @@ import type { Spot } from "@twotrack/core/places/spot";
 import { type ReactNode, useCallback, useState } from "react";
 import { View } from "react-native";
 import { SPOT_ICONS, spotRow } from "../../components/finder/spotWords";
-import { Button, Card, EmptyState, layout, List, Notice, Page, Pending, Row, SearchField } from "../../components/ui";
+import {
+  Button,
+  Card,
+  EmptyState,
+  Label,
+  layout,
+  List,
+  Notice,
+  Page,
+  Pending,
+  Row,
+  SearchField,
+} from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useLoaded } from "../../hooks/useLoaded";
 import { useWords } from "../../hooks/useWords";
@@ -55,6 +67,12 @@ export function SearchScreen(): ReactNode {
   function status(): ReactNode {
     if (!text.trim()) return <Suggestions onChoose={setText} />;
     if (!spots) return <Pending problem={problem} retry={retry} />;
+    if (spots.length > 1)
+      return (
+        <Label kind="small" tone="muted">
+          {t("map.search.order")}
+        </Label>
+      );
     return (
       spots.length === 0 && (
         <EmptyState icon="search" title={t("map.search.none")} hint={t("map.search.noneHint")}>

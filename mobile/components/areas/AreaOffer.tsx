@@ -22,11 +22,12 @@ export function AreaOffer({
   sheets: { value: sheets, problem, retry },
   onDownload,
 }: AreaOfferProps): ReactNode {
-  const { satellite } = useServices();
+  const { satellite, connection } = useServices();
   const { t, format } = useWords();
   const { source } = useWatch(satellite);
+  const { online } = useWatch(connection);
   const [withPhotos, setWithPhotos] = useState(false);
-  useEffect(() => void satellite.refresh(), [satellite]);
+  useEffect(() => void satellite.refresh(), [satellite, online]);
   const cover = useMemo(
     () => (sheets && source?.offline ? photoCoverOf([...outline(PHOTO_BLOCK_ZOOM)], source) : undefined),
     [sheets, source, outline],

@@ -33,7 +33,7 @@ export function ReminderCard({ reminder, onEdit }: { reminder: Reminder; onEdit:
     const distance = mileageText(Math.abs(kmLeft ?? 0), format);
     const label =
       kmLeft === null
-        ? t("reminders.odometer")
+        ? t("reminders.dueReading")
         : t(kmLeft < 0 ? "reminders.distanceAgo" : "reminders.inDistance", { distance });
     stats.push({ icon: "speedometer", value: mileageText(reminder.dueKm, format), label });
   }

@@ -90,6 +90,7 @@ export const map: typeof en.map = {
     coordinates: "Koordinaten eingeben oder einfügen",
     examples: "42.5063, 1.5218\nN 42° 30,378' O 1° 31,308'\n42°30'22.7\"N 1°31'18.5\"E",
     none: "Nichts gefunden",
+    order: "Beste Treffer rund um die Kartenmitte",
     noneHint:
       "Gesucht wird in deinen Offline-Gebieten und, mit Empfang, rund um den Kartenausschnitt. Prüfe die Schreibweise oder lade das Gebiet herunter.",
   },

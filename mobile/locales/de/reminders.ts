@@ -38,6 +38,7 @@ export const reminders: typeof en.reminders = {
   dueAt: "Fällig bei {{due}}. Der Tacho steht bei {{now}}.",
   odometer: "Tachostand",
   reading: "Stand",
+  dueReading: "Fällig bei",
   odometerUnset: "Trage ihn ein, um nach Strecke erinnert zu werden.",
   odometerHint: "Touren, die du mit diesem Fahrzeug aufzeichnest, zählen dazu.",
   refused: "Mitteilungen sind aus. Erinnerungen erscheinen deshalb nur hier.",

@@ -88,6 +88,7 @@ export const map = {
     coordinates: "Type or paste coordinates",
     examples: "42.5063, 1.5218\nN 42° 30.378' E 1° 31.308'\n42°30'22.7\"N 1°31'18.5\"E",
     none: "Nothing found",
+    order: "Best matches round the middle of the map",
     noneHint:
       "Search covers your offline areas and, with a signal, the map around your view. Check the spelling, or download that area.",
   },

@@ -36,6 +36,7 @@ export const reminders = {
   dueAt: "Due at {{due}}. The odometer is at {{now}}.",
   odometer: "Odometer",
   reading: "Reading",
+  dueReading: "Due reading",
   odometerUnset: "Type it in to be reminded by distance.",
   odometerHint: "Tracks that you record with this vehicle add to it.",
   refused: "Notifications are off, so reminders show only here.",
