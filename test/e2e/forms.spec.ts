@@ -37,6 +37,10 @@ test("forms lead from field to field, and ask before what was typed is lost", as
   await app.tap("Keep editing");
   await expect(field("Name")).toHaveValue("Winter run");
   await answer(app, "Save");
+  await page.evaluate(() => window.simulator.phone.clock.move(86_400_000));
+  await app.tap("Publish");
+  await expect(app.text(/Its end time has passed/)).toBeVisible();
+  await answer(app, "Close");
   await app.tab("No-go zones");
   await app.tap("Add");
   await page.mouse.click(150, 300);

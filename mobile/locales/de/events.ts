@@ -322,6 +322,7 @@ export const events: typeof en.events = {
     lineTooLong: "Die Linie einer Etappe darf höchstens {{limit}} Punkte haben.",
     lapNeedsLine:
       "Eine Runde braucht eine Linie, die den Checkpoint verlässt und zurückkehrt. Plane sie als Route oder importiere sie.",
+    endPassed: "Das Ende liegt in der Vergangenheit. Ändere es mit der Taste links auf der Karte.",
     endsBeforeStart: "Das Event muss nach seinem Beginn enden.",
     noCheckpoints: "Füge zuerst einen Checkpoint hinzu.",
     noCategories: "Füge mindestens eine Klasse hinzu.",

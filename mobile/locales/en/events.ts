@@ -318,6 +318,7 @@ export const events = {
     lineMisses: "The line does not reach the circle of “{{checkpoint}}”. Move the checkpoint onto the trail.",
     lineTooLong: "A stage's line can have at most {{limit}} points.",
     lapNeedsLine: "A lap needs a line that leaves the checkpoint and comes back. Plan it as a route, or import it.",
+    endPassed: "Its end time has passed. Change it with the button at the left of the map.",
     endsBeforeStart: "The event must end after it starts.",
     noCheckpoints: "Add a checkpoint first.",
     noCategories: "Add at least one category.",

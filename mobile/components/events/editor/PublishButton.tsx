@@ -13,7 +13,10 @@ import { Button, layout, toast } from "../../ui";
 const FLAWS_SHOWN = 8;
 
 export function PublishButton({ id, plan }: { id: string; plan: EventPlan }): ReactNode {
-  const { drafts, shelf } = useServices().events;
+  const {
+    events: { drafts, shelf },
+    device,
+  } = useServices();
   const { t, explain } = useWords();
   const navigation = useNavigation();
   const ask = useAsk();
@@ -30,8 +33,11 @@ export function PublishButton({ id, plan }: { id: string; plan: EventPlan }): Re
     else toast(t("events.editor.changesPublished"));
   }
 
-  function check(): unknown {
+  async function check(): Promise<void> {
     const flaws = flawsOf(plan).slice(0, FLAWS_SHOWN);
+    // A draft starts with the times of the day on which it was begun, and publishing spends the free event.
+    if (plan.endsAt <= device.clock.now() && !(await shelf.published.find(id)))
+      flaws.push({ code: "events.endPassed", params: {} });
     if (flaws.length === 0) return whenSignedIn(() => withinLimit(publish));
     return ask.choice({ title: t("events.editor.flawed"), body: flaws.map(explain).join("\n\n"), choices: [] });
   }
