@@ -6,12 +6,16 @@ import { useWords } from "./useWords";
 
 /** Opens the planner on new waypoints, after asking about a plan that would be lost. */
 export function useOpenPlanner(): (waypoints: Waypoint[], editing?: Route) => void {
-  const { planner } = useServices();
+  const { planner, finder } = useServices();
   const navigation = useNavigation();
   const ask = useAsk();
   const { t } = useWords();
   return (waypoints, editing) => {
-    const open = (): void => navigation.navigate("Planner");
+    const open = (): void => {
+      // Its panel would go on hiding the home map's buttons, SOS among them.
+      finder.dismiss();
+      navigation.navigate("Planner");
+    };
     const begin = (): void => {
       planner.begin(waypoints, editing);
       open();

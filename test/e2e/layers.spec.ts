@@ -107,4 +107,6 @@ test("with no signal, a tap tells of a track or a reserve, and a search leads to
   await expect(app.button("Save route")).toBeVisible();
   await app.panTo(await nearest(app, "Gullhaven"), 15);
   await expect.poll(() => count(app, 0x7c3aed)).toBeGreaterThan(100);
+  await app.tap("Back");
+  await expect(app.button("Record")).toBeVisible();
 });
