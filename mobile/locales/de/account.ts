@@ -38,7 +38,7 @@ export const account: typeof en.account = {
     codeExpired: "Dieser Code gilt nicht mehr. Fordere einen neuen an.",
     mailFailed: "Die E-Mail konnte nicht gesendet werden. Prüfe die Adresse oder versuche es gleich noch einmal.",
     sessionEnded: "Deine Sitzung ist beendet. Melde dich unter Mehr, Konto wieder an.",
-    signInNeeded: "Melde dich dafür an.",
+    signInNeeded: "Melde dich zuerst unter Mehr, Konto an.",
     tooManyRequests: "Zu viele Versuche. Warte eine Weile und versuche es dann erneut.",
     tooLarge: "Das ist zu groß für den Server.",
   },

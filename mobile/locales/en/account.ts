@@ -36,7 +36,7 @@ export const account = {
     codeExpired: "This code no longer works. Send a new one.",
     mailFailed: "The mail could not be sent. Check the address, or try again in a moment.",
     sessionEnded: "Your session has ended. Sign in again under More, Account.",
-    signInNeeded: "Sign in to do this.",
+    signInNeeded: "Sign in first, under More, Account.",
     tooManyRequests: "Too many tries. Wait a while, then try again.",
     tooLarge: "That is too large for the server.",
   },
