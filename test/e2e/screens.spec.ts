@@ -127,29 +127,33 @@ tour("planner, routes and the check", async ({ app, server, words: { check, comm
   await look("check-finding");
 });
 
-tour("GPX import, join, trim and split", async ({ app, words: { areas, common, gpx, route }, look }) => {
-  await openWithTwotrack(app, gpxText(gpxTrack("Second", 150, 60) + gpxTrack("First", 0, 50), "1.0"));
-  await look("gpx-refused");
-  await app.tap(gpx.convert);
-  await look("gpx-pick");
-  await app.tap(gpx.join.action);
-  await look("gpx-join");
-  await app.tap(gpx.join.arrange);
-  await look("gpx-join-order");
-  await app.tap(gpx.join.save);
-  await app.answerName("Von Gullhaven über die Hochmoore nach Norden", common.save);
-  await app.tap(starting(route.actions));
-  await look("gpx-actions");
-  for (const [name, action] of Object.entries({
-    trim: gpx.trim.title,
-    split: gpx.split.title,
-    corridor: areas.alongRoute,
-  })) {
-    await app.tap(action);
-    await look(`gpx-${name}`);
-    await app.tap(common.back);
-  }
-});
+tour(
+  "GPX import, join, trim and split",
+  async ({ app, words: { areas, common, gpx, route }, look }) => {
+    await openWithTwotrack(app, gpxText(gpxTrack("Second", 150, 60) + gpxTrack("First", 0, 50), "1.0"));
+    await look("gpx-refused");
+    await app.tap(gpx.convert);
+    await look("gpx-pick");
+    await app.tap(gpx.join.action);
+    await look("gpx-join");
+    await app.tap(gpx.join.arrange);
+    await look("gpx-join-order");
+    await app.tap(gpx.join.save);
+    await app.answerName("Von Gullhaven über die Hochmoore nach Norden", common.save);
+    await app.tap(starting(route.actions));
+    await look("gpx-actions");
+    for (const [name, action] of Object.entries({
+      trim: gpx.trim.title,
+      split: gpx.split.title,
+      corridor: areas.alongRoute,
+    })) {
+      await app.tap(action);
+      await look(`gpx-${name}`);
+      await app.tap(common.back);
+    }
+  },
+  ["narrow"],
+);
 
 tour(
   "navigation, alone and with everything at once",
