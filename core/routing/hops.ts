@@ -36,6 +36,7 @@ export class Hops {
   private first: Hop[] = [];
   private limitM = 0;
   private metreWeight = 1;
+  private rateBefore = 1;
 
   constructor(private readonly nearby: NearbyTrails) {}
 
@@ -45,11 +46,11 @@ export class Hops {
     this.through.clear();
     this.limitM = limitM;
     this.metreWeight = metreWeight;
+    this.rateBefore = rateBefore;
     this.first = [false, true].map((backward) => {
       const arc = graph.arcAlong(edge, backward);
       const rate = this.costing.rateOfArc(graph, arc);
       const hop = this.hopAlong(place, alongM, backward ? 0 : graph.columns.edgeLengthM[edge], rate);
-      hop.weight += tollM(rateBefore, rate);
       this.goOn(hop, arc);
       return hop;
     });
@@ -72,7 +73,9 @@ export class Hops {
   private hopAlong({ id, graph, edge }: Trail, fromM: number, toM: number, rate: number, before?: Hop): Hop {
     const lengthM = toM > fromM ? toM - fromM : fromM - toM;
     const totalM = before ? before.totalM + lengthM : lengthM;
-    const weight = (before ? before.weight + tollM(before.rate, rate) : 0) + lengthM * (this.metreWeight + rate - 1);
+    const weight =
+      (before ? before.weight + tollM(before.rate, rate) : tollM(this.rateBefore, rate)) +
+      lengthM * (this.metreWeight + rate - 1);
     return { id, graph, edge, fromM, toM, totalM, weight, rate, before };
   }
 

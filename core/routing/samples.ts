@@ -7,7 +7,7 @@ export const LONGEST_STEP_M = 80;
 const BEND_STEP_M = 8;
 /** A bend makes the line this much longer than the crow flies. */
 const BEND_M = 0.5;
-const DETAIL_M = 15;
+const DETAIL_M = 10;
 const SAMPLES_PER_WINDOW = 10;
 
 /** A place on a line that is looked for on the map. */
