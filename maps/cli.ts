@@ -1,9 +1,9 @@
 import { join } from "node:path";
 import { parseArgs } from "node:util";
-import { config } from "dotenv";
 import { buildMaps, type BuildOptions } from "./build";
 import { BuildError } from "./buildError";
 import { workFolder } from "./files";
+import { loadSettingsFile } from "./settingsFile";
 import { fetchCountries } from "./sources/remote";
 
 const USAGE = `Usage: npm run maps -- build --osm FILE.osm.pbf --dem DIR --out DIR [--sea FILE.shp]
@@ -36,7 +36,7 @@ async function chosenOptions(): Promise<BuildOptions> {
 }
 
 async function main(): Promise<void> {
-  config({ quiet: true });
+  loadSettingsFile();
   const options = await chosenOptions();
   const cells = await buildMaps({ ...options, report: console.log });
   console.log(`Published ${cells.length} cells in ${options.out} after ${process.uptime().toFixed(1)} s`);
