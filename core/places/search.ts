@@ -4,30 +4,13 @@ import { distanceM, type LatLon } from "../geo/point";
 import { placeInTile, type Tile, tileKey } from "../geo/tiles";
 import { loadOnce } from "../work/loadOnce";
 import type { Pace } from "../work/pace";
+import { folded } from "./folded";
 import { type Spot, spotsOf } from "./spot";
 
 const MAX_RESULTS = 40;
-/** Letters that Unicode does not count as a plain one with an accent. */
-const PLAIN: Record<string, string> = {
-  ß: "ss",
-  æ: "ae",
-  œ: "oe",
-  ø: "o",
-  ł: "l",
-  đ: "d",
-  ð: "d",
-  þ: "th",
-  ı: "i",
-  ħ: "h",
-  ς: "σ",
-};
 
-function folded(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f·]/g, "")
-    .replace(/[ßæœøłđðþıħς]/g, (letter) => PLAIN[letter])
+function plainWords(text: string): string {
+  return folded(text)
     .replace(/[\s\-–'’.,/()]+/g, " ")
     .trim();
 }
@@ -54,9 +37,9 @@ export class PlaceSearch {
 
   /** The best matches first, and among equals the nearest. It reads outwards, and stops once it has enough good ones. */
   async find({ text, near, kindNames }: Query, cells: Tile[], pace: Pace): Promise<Spot[]> {
-    const words = folded(text).split(" ");
+    const words = plainWords(text).split(" ");
     if (!words[0]) return [];
-    const kinds = new Map(Object.entries(kindNames).map(([kind, name]) => [kind, folded(name)]));
+    const kinds = new Map(Object.entries(kindNames).map(([kind, name]) => [kind, plainWords(name)]));
     const outwards = cells
       .map((cell) => ({ cell, awayM: distanceM(near, placeInTile(cell, 0.5, 0.5)) }))
       .sort((a, b) => a.awayM - b.awayM);
@@ -82,7 +65,7 @@ export class PlaceSearch {
     return this.indexes(tileKey(cell) + version, async () => {
       const places = await this.reader.places(cell);
       if (!places) throw new AppError("common.unreachable");
-      return spotsOf(places).map((spot) => ({ spot, name: folded(spot.name ?? "") }));
+      return spotsOf(places).map((spot) => ({ spot, name: plainWords(spot.name ?? "") }));
     }).catch((error: unknown) => (hasCode(error, "common.unreachable") ? [] : Promise.reject(error as Error)));
   }
 }

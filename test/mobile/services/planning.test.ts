@@ -108,6 +108,7 @@ test("routes stay on the map after a kill, less those that were deleted", async 
 test("a search ignores case, accents and the order of words", () => {
   const routes = [{ name: "Col d'Ordinò, day 2" }, { name: "Ordino (short)" }];
   expect(namedLike(routes, " DAY ordino")).toEqual([routes[0]]);
+  expect(namedLike([{ name: "Maira-Kammstraße" }], "kammstrasse")).toHaveLength(1);
   expect(namedLike(routes, "(")).toEqual([routes[1]]);
 });
 
