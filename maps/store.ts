@@ -23,6 +23,7 @@ import {
 } from "@twotrack/core/contract/catalogue";
 import { type Bbox, bboxOf, cornersOf } from "@twotrack/core/geo/bbox";
 import { ancestorOf, type Tile, tileBbox, tileFromKey, tileKey } from "@twotrack/core/geo/tiles";
+import { DAY_MS } from "@twotrack/core/geo/units";
 import { sumOf } from "@twotrack/core/work/collections";
 import { BuildError } from "./buildError";
 import { writeWhole } from "./files";
@@ -31,7 +32,7 @@ import type { Source } from "./sources/source";
 export type SheetContent = { [Part in keyof Sheet]: Uint8Array };
 
 /** A phone that began a download can still finish it for this long. */
-const KEEP_REPLACED_MS = 30 * 24 * 3_600_000;
+const KEEP_REPLACED_MS = 30 * DAY_MS;
 
 function bboxOfCells(cells: Tile[]): Bbox {
   return bboxOf(cells.flatMap((cell) => cornersOf(tileBbox(cell))));

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { bboxSchema } from "./basics";
 
-export const mapFileSchema = z.object({
+const mapFileSchema = z.object({
   /** SHA-256 of the content, and the file's name. */
   hash: z.string().regex(/^[0-9a-f]{64}$/),
   bytes: z.int().positive(),
@@ -23,7 +23,7 @@ export type SheetPart = keyof Sheet;
 export const sheetsSchema = z.record(z.string().regex(/^\d+\/\d+\/\d+$/), sheetSchema);
 export type Sheets = z.infer<typeof sheetsSchema>;
 
-export const countryPackSchema = z.object({
+const countryPackSchema = z.object({
   name: z.object({ en: z.string(), de: z.string() }),
   /** Of its cells and their overviews. */
   bytes: z.int().nonnegative(),

@@ -64,7 +64,7 @@ export type VoiceUpload = z.infer<typeof voiceUploadSchema>;
 /** The first piece that the server lacks, or `count` once it has the message. */
 export const voiceProgressSchema = z.object({ next: countSchema });
 
-export const voiceFormatSchema = z.enum(["opus", "aac"]);
+const voiceFormatSchema = z.enum(["opus", "aac"]);
 export type VoiceFormat = z.infer<typeof voiceFormatSchema>;
 
 export const voiceQuerySchema = seatedSchema.extend({ id: z.uuid(), format: voiceFormatSchema, index: countSchema });

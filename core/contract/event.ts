@@ -53,13 +53,13 @@ export const tsdStageSchema = namedPart.extend({
 });
 export type TsdStage = z.infer<typeof tsdStageSchema>;
 
-export const noGoZoneSchema = namedPart.extend({
+const noGoZoneSchema = namedPart.extend({
   polygon: z.array(latLonSchema).min(3).max(EVENT_LIMITS.zoneCorners),
   penaltyPoints: pointsSchema,
 });
 export type NoGoZone = z.infer<typeof noGoZoneSchema>;
 
-export const categorySchema = namedPart;
+const categorySchema = namedPart;
 export type Category = z.infer<typeof categorySchema>;
 
 /** A named penalty for the organiser to apply. */
@@ -76,7 +76,7 @@ const eventPartsSchema = z.object({
 export type EventParts = z.infer<typeof eventPartsSchema>;
 export type EventCourse = Pick<EventParts, "checkpoints" | "stages" | "zones">;
 
-export const eventModeSchema = z.enum(["club", "hunt", "competition"]);
+const eventModeSchema = z.enum(["club", "hunt", "competition"]);
 export type EventMode = z.infer<typeof eventModeSchema>;
 
 export const eventDetailsSchema = z.object({

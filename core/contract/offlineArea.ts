@@ -6,7 +6,7 @@ import { problemSchema } from "./error";
 const photoCoverSchema = z.object({ blocks: z.array(z.string()), zoom: z.int() });
 export type PhotoCover = z.infer<typeof photoCoverSchema>;
 
-export const offlineAreaSchema = z.object({
+const offlineAreaSchema = z.object({
   id: z.uuid(),
   name: nameSchema,
   bbox: bboxSchema,

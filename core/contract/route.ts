@@ -33,7 +33,7 @@ export const manoeuvreSchema = z.object({
 });
 export type Manoeuvre = z.infer<typeof manoeuvreSchema>;
 
-export const spanSchema = z.object({ fromM: z.number(), toM: z.number() });
+const spanSchema = z.object({ fromM: z.number(), toM: z.number() });
 export type Span = z.infer<typeof spanSchema>;
 
 /** What a list of routes needs. */

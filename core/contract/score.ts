@@ -42,7 +42,7 @@ export const scoreBatchSchema = z.object({
 export type ScoreBatch = z.infer<typeof scoreBatchSchema>;
 
 export const reasonSchema = z.string().trim().min(1).max(SCORE_LIMITS.reasonLength);
-export const manualPointsSchema = z.int().min(-EVENT_LIMITS.points).max(EVENT_LIMITS.points);
+const manualPointsSchema = z.int().min(-EVENT_LIMITS.points).max(EVENT_LIMITS.points);
 const rulingBase = z.object({ id: z.uuid(), reason: reasonSchema, at: eventTimeSchema });
 
 /** The organiser's word on an entry. It is never changed or deleted. */
@@ -70,7 +70,7 @@ export const scorecardSchema = z.object({
 });
 export type Scorecard = z.infer<typeof scorecardSchema>;
 
-export const timeSpanSchema = z.tuple([eventTimeSchema, eventTimeSchema]);
+const timeSpanSchema = z.tuple([eventTimeSchema, eventTimeSchema]);
 export type TimeSpan = z.infer<typeof timeSpanSchema>;
 
 const ledgerCardSchema = scorecardSchema.extend({
@@ -97,7 +97,7 @@ const eventNews = eventSchema.pick({ version: true, finishedAt: true });
 export const checkInSchema = eventNews.extend({ card: scorecardSchema, slipKey: z.uuid() });
 export type CheckIn = z.infer<typeof checkInSchema>;
 
-export const standingSchema = entrySchema
+const standingSchema = entrySchema
   .pick({ id: true, number: true, driverName: true, vehicleLabel: true, categoryId: true, syncedAt: true })
   .extend({
     /** Within the category. */
@@ -132,7 +132,7 @@ export type TracePoint = z.infer<typeof tracePointSchema>;
 /** A piece begins with the last point of the one before, which is how the server knows that none is missing. */
 export const tracePieceSchema = z.object({ points: z.base64().max(24 * SCORE_LIMITS.piecePoints) });
 
-export const disagreementSchema = z.object({
+const disagreementSchema = z.object({
   kind: z.enum(["notInTrace", "notClaimed", "otherPoints", "noTrace"]),
   score: drivenScoreSchema,
   claimed: z.number(),

@@ -8,7 +8,7 @@ export const trackPointSchema = latLonSchema.extend({
 });
 export type TrackPoint = z.infer<typeof trackPointSchema>;
 
-export const totalsSchema = z.object({
+const totalsSchema = z.object({
   distanceM: z.number().nonnegative(),
   durationS: z.number().nonnegative(),
   movingS: z.number().nonnegative(),

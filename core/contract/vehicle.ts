@@ -7,7 +7,7 @@ export const VEHICLE_RANGES = { widthM: [0.3, 4], heightM: [0.5, 5], weightT: [0
 const within = ([least, most]: readonly [number, number]): z.ZodNumber => z.number().min(least).max(most);
 
 /** What the router needs to know of a vehicle. */
-export const vehicleBuildSchema = z.object({
+const vehicleBuildSchema = z.object({
   kind: z.enum(["4x4", "truck", "atv", "enduro"]),
   widthM: within(VEHICLE_RANGES.widthM),
   heightM: within(VEHICLE_RANGES.heightM),

@@ -8,7 +8,7 @@ export const RADAR_TILE_PIXELS = 512;
 export const severitySchema = z.enum(["extreme", "severe", "moderate", "minor", "unknown"]);
 export type Severity = z.infer<typeof severitySchema>;
 
-export const shapeSchema = z.object({ outline: z.array(latLonSchema), holes: z.array(z.array(latLonSchema)) });
+const shapeSchema = z.object({ outline: z.array(latLonSchema), holes: z.array(z.array(latLonSchema)) });
 export type Shape = z.infer<typeof shapeSchema>;
 
 export const weatherAlertSchema = z.object({
@@ -35,7 +35,7 @@ const freshnessSchema = z.object({
 });
 export type Freshness = z.infer<typeof freshnessSchema>;
 
-export const alertFeedSchema = freshnessSchema.extend({
+const alertFeedSchema = freshnessSchema.extend({
   /** The feed's country. Null for one that is not tied to any. */
   reach: z.array(shapeSchema).nullable(),
   alerts: z.array(weatherAlertSchema),

@@ -1,4 +1,5 @@
-import Flatbush from "flatbush";
+import { bboxOf } from "./bbox";
+import { boxSearch } from "./boxSearch";
 import { between, type LatLon } from "./point";
 
 export interface Crossing {
@@ -19,7 +20,7 @@ export function distinctCorners<Point extends LatLon>(ring: readonly Point[]): P
 }
 
 /** Where a–b and c–d cross or touch. Parallel edges never do: where they overlap, their neighbours touch. */
-export function edgesMeet(a: LatLon, b: LatLon, c: LatLon, d: LatLon): LatLon | null {
+function edgesMeet(a: LatLon, b: LatLon, c: LatLon, d: LatLon): LatLon | null {
   const skew = (b.lon - a.lon) * (d.lat - c.lat) - (b.lat - a.lat) * (d.lon - c.lon);
   const alongFirst = ((c.lon - a.lon) * (d.lat - c.lat) - (c.lat - a.lat) * (d.lon - c.lon)) / skew;
   const alongSecond = ((c.lon - a.lon) * (b.lat - a.lat) - (c.lat - a.lat) * (b.lon - a.lon)) / skew;
@@ -32,15 +33,10 @@ export function findCrossing(ring: readonly LatLon[]): Crossing | null {
   const count = corners.length;
   if (count < 4) return null;
   const endOf = (edge: number): LatLon => corners[(edge + 1) % count];
-  const boxes = corners.map(({ lat, lon }, edge) => {
-    const end = endOf(edge);
-    return [Math.min(lon, end.lon), Math.min(lat, end.lat), Math.max(lon, end.lon), Math.max(lat, end.lat)] as const;
-  });
-  const index = new Flatbush(count);
-  for (const box of boxes) index.add(...box);
-  index.finish();
+  const boxes = corners.map((corner, edge) => bboxOf([corner, endOf(edge)]));
+  const edgesIn = boxSearch(boxes);
   for (let later = 2; later < count; later++) {
-    for (const earlier of index.search(...boxes[later])) {
+    for (const earlier of edgesIn(boxes[later])) {
       if (earlier > later - 2 || later - earlier === count - 1) continue;
       const at = edgesMeet(corners[earlier], endOf(earlier), corners[later], endOf(later));
       if (at) return { at, edges: [earlier, later] };

@@ -19,6 +19,11 @@ export function reversedGeometry(geometry: RoutePoint[], pace: Pace): Promise<Ro
   return mapPaced(reversed, turned, pace);
 }
 
+/** A straight leg is marked at its end, which is now its other one. */
+export function reversedWaypoints(waypoints: Waypoint[]): Waypoint[] {
+  return waypoints.map((waypoint, i) => ({ ...waypoint, straight: waypoints.at(i + 1)?.straight })).reverse();
+}
+
 /** Its manoeuvres have to be worked out anew: a junction looks different from the other side. */
 export async function reversedCourse(
   { geometry, waypoints, straightSpans }: RouteCourse,
@@ -27,7 +32,7 @@ export async function reversedCourse(
   const lengthM = straightSpans.length > 0 ? (await MeasuredLine.paced(geometry, pace)).lengthM : 0;
   return {
     geometry: await reversedGeometry(geometry, pace),
-    waypoints: waypoints.map((waypoint, i) => ({ ...waypoint, straight: waypoints.at(i + 1)?.straight })).reverse(),
+    waypoints: reversedWaypoints(waypoints),
     straightSpans: straightSpans.map(({ fromM, toM }) => ({ fromM: lengthM - toM, toM: lengthM - fromM })).reverse(),
     manoeuvres: [],
   };

@@ -1,10 +1,10 @@
 import type { User } from "../contract/user";
+import { DAY_MS } from "../geo/units";
 
-export const DAY_MS = 86_400_000;
 export const TRIAL_DAYS = 14;
 
 /** How many of each a driver may have without Premium. With it there is no limit. */
-export const FREE_LIMITS = { customAreas: 1, countryPacks: 0, activeConvoys: 1, publishedEvents: 1, cloudRoutes: 0 };
+const FREE_LIMITS = { customAreas: 1, countryPacks: 0, activeConvoys: 1, publishedEvents: 1, cloudRoutes: 0 };
 export type Limit = keyof typeof FREE_LIMITS;
 export const LIMITS = Object.keys(FREE_LIMITS) as Limit[];
 

@@ -14,7 +14,7 @@ import type { Trip } from "./profile";
 import { gapsBetween, spanLengthM } from "./spans";
 import { type Probes, probesOf, type Supply, waysideOf } from "./wayside";
 
-export const MAX_CHECK_M = 10_000_000;
+const MAX_CHECK_M = 10_000_000;
 /** Over less than this, a gradient is mostly the error in the heights. */
 const GRADIENT_RUN_M = 200;
 

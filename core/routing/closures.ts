@@ -1,12 +1,13 @@
 import type { Tags } from "../cells/graphFormat";
 import { VEHICLE_PRESETS, type VehicleKind } from "../contract/vehicle";
 import { ACCESS_KEYS, wayAccess } from "./access";
+import { clausesOf } from "./conditions";
 
 const KINDS = Object.keys(VEHICLE_PRESETS) as VehicleKind[];
 
 /** A way's access rules that hold only at times, as the map words them: `no @ (Nov 01-Apr 30)`. */
 export function timedRulesOf(way: Tags, kind: VehicleKind): string[] {
-  return ACCESS_KEYS[kind].flatMap((key) => way[`${key}:conditional`]?.split(/;(?=[^;@()]*@)/) ?? []);
+  return ACCESS_KEYS[kind].flatMap((key) => clausesOf(way[`${key}:conditional`]));
 }
 
 /** The kinds of vehicle that a way is closed to on every day and at any size, and those for which that depends. */

@@ -73,15 +73,16 @@ function holds(term: string, { vehicle, date }: Trip): Verdict {
   return own === limit ? orEqual === "=" : own > limit === (sign === ">");
 }
 
+/** A semicolon inside a clause's condition parts nothing. */
+export function clausesOf(tag: string | undefined): string[] {
+  return tag?.split(/;(?=[^;@()]*@)/) ?? [];
+}
+
 /** Reads a `*:conditional` tag, such as `no @ (Nov 01-Apr 30); destination @ (weight>3.5)`. */
 export function conditionalValues(tag: string, trip: Trip): ConditionalValue[] {
-  return tag
-    .toLowerCase()
-    .replace(/[–—]/g, "-")
-    .split(/;(?=[^;@()]*@)/)
-    .map((clause) => {
-      const [value, condition = ""] = clause.split("@");
-      const terms = condition.replace(/[()]/g, " ").split(/\band\b/);
-      return { value: value.trim(), applies: allOf(terms.map((term) => holds(term.trim(), trip))) };
-    });
+  return clausesOf(tag.toLowerCase().replace(/[–—]/g, "-")).map((clause) => {
+    const [value, condition = ""] = clause.split("@");
+    const terms = condition.replace(/[()]/g, " ").split(/\band\b/);
+    return { value: value.trim(), applies: allOf(terms.map((term) => holds(term.trim(), trip))) };
+  });
 }

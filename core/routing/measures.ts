@@ -1,3 +1,4 @@
+import { METRES_PER_FOOT } from "../geo/units";
 import { lookUp } from "../work/collections";
 
 const METRES_IN: Record<string, number> = {
@@ -6,8 +7,8 @@ const METRES_IN: Record<string, number> = {
   metres: 1,
   meters: 1,
   cm: 0.01,
-  ft: 0.3048,
-  feet: 0.3048,
+  ft: METRES_PER_FOOT,
+  feet: METRES_PER_FOOT,
   in: 0.0254,
   '"': 0.0254,
 };

@@ -14,7 +14,7 @@ import { type EdgeTest, nearestTrail, type Snap } from "./snap";
 import type { Stretch } from "./stretch";
 import { wayClassOf } from "./ways";
 
-export const MAX_LEG_M = 300_000;
+const MAX_LEG_M = 300_000;
 const SNAP_REACH_M = 1000;
 /** A waypoint this near a track was meant to be on it, and is moved no further than `MEANT_SLACK_M` to another. */
 const MEANT_M = 25;

@@ -1,9 +1,9 @@
-import Flatbush from "flatbush";
 import type { MapReader } from "../cells/reader";
 import { CELL_ZOOM, cellNumber } from "../cells/sheets";
 import type { Poi, ProtectedArea } from "../contract/places";
 import type { Span } from "../contract/route";
-import { type Bbox, bboxAround, bboxHolds, bboxOf, widened } from "../geo/bbox";
+import { bboxAround, bboxHolds, bboxOf, widened } from "../geo/bbox";
+import { type BoxSearch, boxSearch } from "../geo/boxSearch";
 import type { MeasuredLine } from "../geo/line";
 import { distanceM, type LatLon, type LinePoint, RADIANS } from "../geo/point";
 import { ringsHold } from "../geo/polygon";
@@ -65,19 +65,11 @@ function spanOf({ points, stepM }: Probes, first: number, end: number): Span {
   return { fromM: Math.max(first - 0.5, 0) * stepM, toM: Math.min(end - 0.5, points.length - 1) * stepM };
 }
 
-function indexOf(boxes: Bbox[]): (box: Bbox) => number[] {
-  if (boxes.length === 0) return () => [];
-  const index = new Flatbush(boxes.length);
-  for (const box of boxes) index.add(box[3], box[1], box[2], box[0]);
-  index.finish();
-  return (box) => index.search(box[3], box[1], box[2], box[0]);
-}
-
 /** An outline can have thousands of points, so it is asked again only where the line comes to it. */
 function spansInside({ rings }: ProtectedArea, probes: Probes, { first, end }: Visit): Span[] {
   const { points } = probes;
   const bounds = bboxOf(rings.flat());
-  let sidesIn: ((box: Bbox) => number[]) | undefined;
+  let sidesIn: BoxSearch | undefined;
   let inside: boolean | undefined;
   const spans: Span[] = [];
   for (let i = first; i < end; i++) {
@@ -85,7 +77,7 @@ function spansInside({ rings }: ProtectedArea, probes: Probes, { first, end }: V
       inside = undefined;
       continue;
     }
-    sidesIn ??= indexOf(rings.flatMap((ring) => ring.map((to, at) => bboxOf([ring.at(at - 1) ?? to, to]))));
+    sidesIn ??= boxSearch(rings.flatMap((ring) => ring.map((to, at) => bboxOf([ring.at(at - 1) ?? to, to]))));
     if (inside === undefined || sidesIn(bboxOf([points[i - 1], points[i]])).length > 0)
       inside = ringsHold(rings, points[i]);
     if (inside) spans.push(spanOf(probes, i, i + 1));

@@ -1,6 +1,6 @@
-import Flatbush from "flatbush";
 import type { Checkpoint, EventCourse, NoGoZone, TsdStage } from "../contract/event";
 import { type Bbox, bboxAround, bboxOf } from "../geo/bbox";
+import { type BoxSearch, boxSearch } from "../geo/boxSearch";
 import { MeasuredLine } from "../geo/line";
 import type { LatLon } from "../geo/point";
 import { ringsHold } from "../geo/polygon";
@@ -31,25 +31,21 @@ export class CourseParts {
 export class CourseIndex extends CourseParts {
   readonly version: number;
   private readonly places: (Checkpoint | NoGoZone)[];
-  private readonly boxes?: Flatbush;
+  private readonly search: BoxSearch;
   private readonly outlines = new Map<NoGoZone, MeasuredLine>();
 
   constructor(course: EventCourse & { version: number }) {
     super(course);
     this.version = course.version;
     this.places = [...course.checkpoints, ...course.zones];
-    if (this.places.length === 0) return;
-    this.boxes = new Flatbush(this.places.length, 4);
-    for (const place of this.places) {
-      const [north, south, east, west] =
-        "polygon" in place ? bboxOf(place.polygon) : bboxAround(place, place.radiusM + 1);
-      this.boxes.add(west, south, east, north);
-    }
-    this.boxes.finish();
+    const boxes = this.places.map((place) =>
+      "polygon" in place ? bboxOf(place.polygon) : bboxAround(place, place.radiusM + 1),
+    );
+    this.search = boxSearch(boxes, 4);
   }
 
-  placesIn([north, south, east, west]: Bbox): (Checkpoint | NoGoZone)[] {
-    return this.boxes?.search(west, south, east, north).map((index) => this.places[index]) ?? [];
+  placesIn(box: Bbox): (Checkpoint | NoGoZone)[] {
+    return this.search(box).map((index) => this.places[index]);
   }
 
   /** Zero inside it. */

@@ -1,7 +1,7 @@
 import type { Reminder } from "../contract/reminder";
+import { DAY_MS } from "../geo/units";
 
 const NOTICE_HOUR = 9;
-const DAY_MS = 86_400_000;
 /** A reminder by distance is announced this long before it is due. */
 export const NOTICE_KM = 500;
 

@@ -4,7 +4,7 @@ import type { MeasuredLine } from "../geo/line";
 import type { LatLon } from "../geo/point";
 import { ringsHold } from "../geo/polygon";
 
-export const OLD_AFTER_MS = 20 * 60_000;
+const OLD_AFTER_MS = 20 * 60_000;
 const ROUTE_STEP_M = 250;
 const MOST_ROUTE_PLACES = 1000;
 

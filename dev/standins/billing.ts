@@ -1,5 +1,6 @@
 import type { Product } from "@twotrack/core/contract/user";
-import { DAY_MS, TRIAL_DAYS } from "@twotrack/core/premium/limits";
+import { DAY_MS } from "@twotrack/core/geo/units";
+import { TRIAL_DAYS } from "@twotrack/core/premium/limits";
 import type { Billing } from "@twotrack/mobile/device/types/billing";
 import type { Secrets } from "@twotrack/mobile/device/types/secrets";
 

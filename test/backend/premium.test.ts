@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { CLOUD_LIMITS } from "@twotrack/core/contract/cloudRoute";
-import { DAY_MS } from "@twotrack/core/premium/limits";
+import { DAY_MS } from "@twotrack/core/geo/units";
 import { expect, test } from "vitest";
 import { receiptFor } from "../../dev/standins/billing";
 import { type Caller, newEmail, newPremiumUser, newUser } from "../support/accounts";

@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { MapReader } from "@twotrack/core/cells/reader";
 import { CELL_ZOOM, withOverviews, WORLD } from "@twotrack/core/cells/sheets";
-import { DAY_MS } from "@twotrack/core/premium/limits";
+import { DAY_MS } from "@twotrack/core/geo/units";
 import { MapStore } from "@twotrack/maps/store";
 import { Records } from "@twotrack/mobile/services/storage/records";
 import { afterEach, describe, expect, inject, onTestFinished, test, vi } from "vitest";

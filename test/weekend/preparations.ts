@@ -1,7 +1,7 @@
 import type { Event } from "@twotrack/core/contract/event";
 import type { Route } from "@twotrack/core/contract/route";
 import type { MeasuredLine } from "@twotrack/core/geo/line";
-import { DAY_MS } from "@twotrack/core/premium/limits";
+import { DAY_MS } from "@twotrack/core/geo/units";
 import type { Samples } from "../../dev/samples";
 import { signInAs } from "../../dev/standins/logins";
 import type { App } from "../support/app";

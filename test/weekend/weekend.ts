@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { REMEMBERED_FIXES } from "@twotrack/core/fixes/filter";
-import { DAY_MS } from "@twotrack/core/premium/limits";
+import { DAY_MS } from "@twotrack/core/geo/units";
 import { sumOf } from "@twotrack/core/work/collections";
 import type { DevMaps } from "../../dev/server/devMaps";
 import { type Cluster, startCluster } from "./cluster";

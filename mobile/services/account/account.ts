@@ -1,6 +1,7 @@
 import { AppError, hasCode } from "@twotrack/core/contract/error";
 import { emailSchema, type Session, sessionSchema, userSchema } from "@twotrack/core/contract/user";
-import { allowsAnother, DAY_MS, hasPremium, type Limit, limitCode } from "@twotrack/core/premium/limits";
+import { DAY_MS } from "@twotrack/core/geo/units";
+import { allowsAnother, hasPremium, type Limit, limitCode } from "@twotrack/core/premium/limits";
 import type { AxiosRequestConfig } from "axios";
 import pLimit from "p-limit";
 import type { Stop } from "../../device/types/system";

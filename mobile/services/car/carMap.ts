@@ -1,6 +1,6 @@
-import { type Camera, clearOf, metresPerPoint, type Size, TILE_POINTS, tilesInView } from "@twotrack/core/geo/camera";
-import { type LatLon, RADIANS } from "@twotrack/core/geo/point";
-import { placeInTile, type Tile, toWorld, type Xy } from "@twotrack/core/geo/tiles";
+import { type Camera, clearOf, metresPerPoint, offsetOf, type Size, tilesInView } from "@twotrack/core/geo/camera";
+import type { LatLon } from "@twotrack/core/geo/point";
+import { placeInTile, type Tile, type Xy } from "@twotrack/core/geo/tiles";
 import type { RouteLine } from "@twotrack/core/guidance/routeLine";
 import type { CarMapScene } from "../../device/types/car";
 
@@ -60,18 +60,12 @@ export class CarView {
   }
 
   private northUp(place: LatLon): Xy {
-    const [there, here] = [toWorld(place), toWorld(this.camera.center)];
-    const scale = TILE_POINTS * 2 ** this.camera.zoom;
-    return {
-      x: this.vehicle.x + Math.round((there.x - here.x) * scale * 2) / 2,
-      y: this.vehicle.y + Math.round((there.y - here.y) * scale * 2) / 2,
-    };
+    const { x, y } = offsetOf({ ...this.camera, heading: 0 }, place);
+    return { x: this.vehicle.x + Math.round(x * 2) / 2, y: this.vehicle.y + Math.round(y * 2) / 2 };
   }
 
   private turned(place: LatLon): Xy {
-    const { x, y } = this.northUp(place);
-    const [east, south] = [x - this.vehicle.x, y - this.vehicle.y];
-    const [cos, sin] = [Math.cos(this.camera.heading * RADIANS), Math.sin(this.camera.heading * RADIANS)];
-    return { x: this.vehicle.x + east * cos + south * sin, y: this.vehicle.y + south * cos - east * sin };
+    const { x, y } = offsetOf(this.camera, place);
+    return { x: this.vehicle.x + x, y: this.vehicle.y + y };
   }
 }

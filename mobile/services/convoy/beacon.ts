@@ -2,7 +2,7 @@ import { instantSchema, latLonSchema } from "@twotrack/core/contract/basics";
 import type { Position } from "@twotrack/core/contract/convoySocket";
 import { isPositionDue } from "@twotrack/core/convoy/presence";
 import type { Fix } from "@twotrack/core/fixes/fix";
-import { DAY_MS } from "@twotrack/core/premium/limits";
+import { DAY_MS } from "@twotrack/core/geo/units";
 import { z } from "zod";
 import type { Given } from "./given";
 import type { Roster } from "./roster";

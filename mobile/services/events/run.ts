@@ -2,7 +2,7 @@ import { AppError } from "@twotrack/core/contract/error";
 import type { Event } from "@twotrack/core/contract/event";
 import type { Passage, TracePoint } from "@twotrack/core/contract/score";
 import type { Fix } from "@twotrack/core/fixes/fix";
-import { DAY_MS } from "@twotrack/core/premium/limits";
+import { DAY_MS } from "@twotrack/core/geo/units";
 import { CourseIndex } from "@twotrack/core/scoring/courseIndex";
 import { doneIn, FRESH_SCORING, type ScoringState, scoringStateSchema, scoringStep } from "@twotrack/core/scoring/step";
 import { closingTime, statusAt } from "@twotrack/core/scoring/timetable";

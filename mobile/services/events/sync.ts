@@ -8,7 +8,7 @@ import {
   ownEventsSchema,
   type Registration,
 } from "@twotrack/core/contract/event";
-import { DAY_MS } from "@twotrack/core/premium/limits";
+import { DAY_MS } from "@twotrack/core/geo/units";
 import { closingTime } from "@twotrack/core/scoring/timetable";
 import pLimit from "p-limit";
 import type { EventBase } from ".";

@@ -1,6 +1,7 @@
 import { AppError, hasCode, type Problem, problemOf } from "@twotrack/core/contract/error";
 import { type Route, type Waypoint, waypointSchema } from "@twotrack/core/contract/route";
 import { between, distanceM, type LatLon } from "@twotrack/core/geo/point";
+import { reversedWaypoints } from "@twotrack/core/gpx/reshape";
 import { courseOf, type PlannedCourse } from "@twotrack/core/routing/course";
 import { type Leg, straightLeg } from "@twotrack/core/routing/leg";
 import { Router } from "@twotrack/core/routing/router";
@@ -106,10 +107,8 @@ export class Planner extends Observable<PlannerState> {
     else this.base.faults.report(new AppError("planner.tooManyWaypoints", { limit: MAX_WAYPOINTS }));
   }
 
-  /** A straight leg is marked at its end, which is now its other one. */
   reverse(): void {
-    const { waypoints } = this.state;
-    this.edit(waypoints.map((waypoint, at) => ({ ...waypoint, straight: waypoints[at + 1]?.straight })).reverse());
+    this.edit(reversedWaypoints(this.state.waypoints));
   }
 
   closeLoop(): void {

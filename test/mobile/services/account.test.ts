@@ -1,4 +1,5 @@
-import { DAY_MS, isOnTrial, LIMITS, premiumDaysLeft } from "@twotrack/core/premium/limits";
+import { DAY_MS } from "@twotrack/core/geo/units";
+import { isOnTrial, LIMITS, premiumDaysLeft } from "@twotrack/core/premium/limits";
 import { expect, test } from "vitest";
 import { callerOf, newEmail, newUser, signIn } from "../../support/accounts";
 import { found } from "../../support/convoys";

@@ -1,9 +1,10 @@
 import type { Convoy } from "@twotrack/core/contract/convoy";
+import { DAY_MS } from "@twotrack/core/geo/units";
 import type { Pool, PoolClient } from "pg";
 import type { Member } from "./members";
 import { ROSTER_CHANGED } from "./shapes";
 
-const KEPT_AFTER_END_MS = 24 * 3_600_000;
+const KEPT_AFTER_END_MS = DAY_MS;
 
 export async function activeConvoyWithCode(pool: Pool, code: string): Promise<Pick<Convoy, "id" | "name"> | undefined> {
   const { rows } = await pool.query<Pick<Convoy, "id" | "name">>(

@@ -1,5 +1,6 @@
 import type { Position } from "@twotrack/core/contract/convoySocket";
 import { keepNewest, packFrame, type Sighting, unpackFrame } from "@twotrack/core/convoy/frame";
+import { DAY_MS } from "@twotrack/core/geo/units";
 import { getOrMake } from "@twotrack/core/work/collections";
 import QuickLRU from "quick-lru";
 import type { Member } from "../../models/convoy/members";
@@ -16,7 +17,7 @@ const STORE_MS = 5000;
 /** Even an empty frame tells the phones the server's time, by which they turn members grey. */
 const EMPTY_FRAME_EVERY = 10;
 const REMEMBERED_CONVOYS = 2000;
-const REMEMBERED_MS = 24 * 3_600_000;
+const REMEMBERED_MS = DAY_MS;
 
 function slotsOf(convoys: ByConvoy, convoyId: string): Map<number, Sighting> {
   return getOrMake(convoys, convoyId, () => new Map());
