@@ -6,7 +6,7 @@ import type { Pace } from "../work/pace";
 import { type Hop, Hops } from "./hops";
 import { LineNoise } from "./lineNoise";
 import { NearbyTrails, type Trail, type TrailPlace } from "./nearbyTrails";
-import { LONGEST_STEP_M, type Sample, sampleWindows } from "./samples";
+import { LONGEST_STEP_M, type Sample, sampleWindows, withBends } from "./samples";
 import { spanLengthM } from "./spans";
 import { type Stretch, stretchLengthM } from "./stretch";
 
@@ -165,16 +165,21 @@ export async function matchLine(
   const noise = new LineNoise();
   const ends: Guess[] = [];
   let guesses: Guess[] = [];
-  let reached = line.points[0];
-  for (const samples of sampleWindows(line, () => noise.isDrawn)) {
-    await nearby.moveTo([reached, ...samples.map(({ place }) => place)]);
+  let last: Sample | undefined;
+  function take(sample: Sample): void {
+    const places = nearby.around(sample.place);
+    noise.note(nearestM(places), sample.isOwn);
+    const next = guessesAt(sample, places, guesses, hops, noise);
+    if (next.length === 0 && guesses.length > 0) ends.push(guesses[0]);
+    guesses = next;
+    last = sample;
+  }
+  for (const samples of sampleWindows(line)) {
+    await nearby.moveTo(samples.concat(last ?? []).map(({ place }) => place));
     for (const sample of samples) {
-      const places = nearby.around(sample.place);
-      noise.note(nearestM(places), sample.isOwn);
-      const next = guessesAt(sample, places, guesses, hops, noise);
-      if (next.length === 0 && guesses.length > 0) ends.push(guesses[0]);
-      guesses = next;
-      reached = sample.place;
+      // Its bends tell which way a drawn line goes round a roundabout.
+      if (last && noise.isDrawn && nearby.hasOneWayNear(last.place)) withBends(line, last, sample).forEach(take);
+      else take(sample);
       await pace();
     }
     onProgress?.(samples[0].atM / (line.lengthM || 1));

@@ -1,11 +1,12 @@
 import type { TrailGraph } from "../cells/graph";
 import type { MapReader } from "../cells/reader";
 import { CELL_ZOOM, cellNumber } from "../cells/sheets";
-import { type Bbox, bboxOf, widened } from "../geo/bbox";
+import { type Bbox, bboxHolds, bboxOf, widened } from "../geo/bbox";
 import type { LineMatch, MeasuredLine } from "../geo/line";
 import { type LatLon, RADIANS } from "../geo/point";
 import { tilesIn } from "../geo/tiles";
 import { getOrMake } from "../work/collections";
+import { isAgainstTraffic } from "./access";
 
 /** An edge of any cell. */
 export interface Trail {
@@ -23,6 +24,7 @@ interface Piece {
   first: number;
   end: number;
   box: Bbox;
+  isOneWay: boolean;
 }
 
 const SEGMENTS_PER_PIECE = 6;
@@ -37,6 +39,7 @@ export class NearbyTrails {
   private graphs = new Map<number, TrailGraph | null>();
   private pieces = new Map<number, Piece[]>();
   private inWindow: Piece[] = [];
+  private oneWays: Piece[] = [];
 
   constructor(
     private readonly reader: MapReader,
@@ -63,6 +66,11 @@ export class NearbyTrails {
         }
       }
     }
+    this.oneWays = this.inWindow.filter(({ isOneWay }) => isOneWay);
+  }
+
+  hasOneWayNear(place: LatLon): boolean {
+    return this.oneWays.length > 0 && this.oneWays.some(({ box }) => bboxHolds(box, place));
   }
 
   /** The nearest place on each trail within reach of a place in the window. */
@@ -93,10 +101,19 @@ export class NearbyTrails {
 
   private piecesOf(trail: Trail): Piece[] {
     const line = trail.graph.line(trail.edge);
+    const way = trail.graph.wayOf(trail.edge);
+    const isOneWay = isAgainstTraffic(way, true) || isAgainstTraffic(way, false);
     const pieces: Piece[] = [];
     for (let first = 0; first < line.points.length - 1; first += SEGMENTS_PER_PIECE) {
       const points = line.points.slice(first, first + SEGMENTS_PER_PIECE + 1);
-      pieces.push({ trail, line, first, end: first + points.length - 1, box: widened(bboxOf(points), this.reachM) });
+      pieces.push({
+        trail,
+        line,
+        first,
+        end: first + points.length - 1,
+        box: widened(bboxOf(points), this.reachM),
+        isOneWay,
+      });
     }
     return pieces;
   }
