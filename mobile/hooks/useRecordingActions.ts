@@ -52,7 +52,7 @@ export function useRecordingActions(): Record<"start" | "mark" | "askStop" | "as
     askBacktrack: () =>
       ask.choice({
         title: t("recording.backtrackQuestion"),
-        body: t("recording.backtrackHint"),
+        body: `${t("recording.backtrackHint")} ${t(recorder.state.status === "paused" ? "recording.staysPaused" : "recording.goesOn")}`,
         choices: [{ label: t("route.navigate"), act: backtrack }],
       }),
   };

@@ -82,6 +82,9 @@ test("a recording takes waypoints, survives a relaunch, warns, and leads back", 
   await app.tap("Open Settings");
   expect(await app.heard()).toContain("opened: Settings");
   await app.shot("recording-paused");
+  await app.tap("Backtrack");
+  await expect(app.text(/The recording stays paused/)).toBeVisible();
+  await app.tap("Cancel");
   await app.tap("Resume");
   await app.tap("Backtrack");
   await app.tap("Navigate");
