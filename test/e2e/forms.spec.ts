@@ -41,6 +41,12 @@ test("forms lead from field to field, and ask before what was typed is lost", as
   await app.tap("Publish");
   await expect(app.text(/Its end time has passed/)).toBeVisible();
   await answer(app, "Close");
+  await app.tab("Categories");
+  await app.tap("Add");
+  await fill(app, "Name", "open ");
+  await app.tap("Save");
+  await expect(app.text("Another category has that name.")).toBeVisible();
+  await app.answerName("Trucks");
   await app.tab("No-go zones");
   await app.tap("Add");
   await page.mouse.click(150, 300);

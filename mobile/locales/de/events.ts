@@ -325,6 +325,7 @@ export const events: typeof en.events = {
     endPassed: "Das Ende liegt in der Vergangenheit. Ändere es mit der Taste links auf der Karte.",
     endsBeforeStart: "Das Event muss nach seinem Beginn enden.",
     noCheckpoints: "Füge zuerst einen Checkpoint hinzu.",
+    categoryTwice: "So heißt schon eine andere Klasse.",
     noCategories: "Füge mindestens eine Klasse hinzu.",
     zoneCrosses: "Der Umriss von „{{zone}}“ kreuzt sich selbst.",
     checkpointInZone: "„{{checkpoint}}“ liegt in „{{zone}}“.",

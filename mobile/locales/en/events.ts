@@ -321,6 +321,7 @@ export const events = {
     endPassed: "Its end time has passed. Change it with the button at the left of the map.",
     endsBeforeStart: "The event must end after it starts.",
     noCheckpoints: "Add a checkpoint first.",
+    categoryTwice: "Another category has that name.",
     noCategories: "Add at least one category.",
     zoneCrosses: "The outline of “{{zone}}” crosses itself.",
     checkpointInZone: "“{{checkpoint}}” lies inside “{{zone}}”.",

@@ -31,5 +31,9 @@ export function PartDialog({ editor: { id, plan, opened, open, draw } }: { edito
   if (kind === "checkpoints") return <CheckpointForm {...dialog} part={part} />;
   if (kind === "stages") return <StageForm {...dialog} part={part} plan={plan} />;
   if (kind === "zones") return <PenaltyForm {...dialog} part={part} reshape={reshape} />;
-  return kind === "categories" ? <CategoryForm {...dialog} part={part} /> : <PenaltyForm {...dialog} part={part} />;
+  return kind === "categories" ? (
+    <CategoryForm {...dialog} all={plan.categories} part={part} />
+  ) : (
+    <PenaltyForm {...dialog} part={part} />
+  );
 }

@@ -1,3 +1,4 @@
+import { AppError } from "@twotrack/core/contract/error";
 import {
   type Category,
   type Checkpoint,
@@ -78,10 +79,15 @@ export function PenaltyForm<Part extends Penalty>({
   );
 }
 
-export function CategoryForm({ part, save, ...dialog }: PartFormProps<Category>): ReactNode {
+export function CategoryForm({ part, all, save, ...dialog }: PartFormProps<Category> & { all: Category[] }): ReactNode {
   const form = useForm({ name: useInputs().name(part.name) });
+  function saveAs(name: string): unknown {
+    if (all.some((other) => other.id !== part.id && other.name.toLowerCase() === name.toLowerCase()))
+      throw new AppError("events.categoryTwice");
+    return save({ ...part, name });
+  }
   return (
-    <FormDialog {...dialog} form={form} act={(typed) => save({ ...part, ...typed })}>
+    <FormDialog {...dialog} form={form} act={({ name }) => saveAs(name)}>
       {form.fields.name}
     </FormDialog>
   );
