@@ -1,13 +1,14 @@
+import { codePartOf } from "../contract/links";
+
 /** Without 0, O, Q, 1, I, L, 2, Z, 5, S, 8, B, U and V, which are mistaken for one another. */
 export const INVITE_ALPHABET = "34679ACDEFGHJKMNPRTWXY";
 export const INVITE_LENGTH = 8;
 
 const CODE = new RegExp(`^[${INVITE_ALPHABET}]{${INVITE_LENGTH}}$`);
-const LINK = /^(?:twotrack:\/\/\/?|https?:\/\/\S+\/)join\/([^/?#]+)/i;
 
 /** The code in an invite link, or null for any other link. */
 export function codeInLink(link: string): string | null {
-  return typedCode(LINK.exec(link.trim())?.[1] ?? "");
+  return typedCode(codePartOf(link, "convoy") ?? "");
 }
 
 export function typedCode(text: string): string | null {

@@ -1,10 +1,9 @@
 import { eventCodeSchema } from "../contract/event";
-
-const LINK = /^(?:twotrack:\/\/\/?|https?:\/\/\S+\/)event\/([^/?#]+)/i;
+import { codePartOf } from "../contract/links";
 
 /** Null for any other link. */
 export function eventCodeIn(link: string): string | null {
-  return eventCodeSchema.safeParse(LINK.exec(link.trim())?.[1]).data ?? null;
+  return eventCodeSchema.safeParse(codePartOf(link, "event")).data ?? null;
 }
 
 export function appEventLink(code: string): string {

@@ -107,3 +107,12 @@ test("a change of convoy that waits for a signal shows, and can be taken back", 
   await answer(app, "Stay with this convoy");
   await expect(app.button("Waiting to switch convoy")).toHaveCount(0);
 });
+
+test("a link that was cut short says so", async ({ app }) => {
+  for (const link of ["twotrack://join/ACDE", "twotrack://event/"]) {
+    await app.page.evaluate((cut) => window.simulator.phone.openLink(cut), link);
+    await expect(app.text(/cut short or damaged/)).toBeInViewport();
+    await app.text(/cut short or damaged/).click();
+    await expect(app.text(/cut short or damaged/)).not.toBeInViewport();
+  }
+});

@@ -1,4 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
+import { AppError } from "@twotrack/core/contract/error";
+import { codePartOf } from "@twotrack/core/contract/links";
 import { codeInLink } from "@twotrack/core/convoy/invite";
 import { useEffect } from "react";
 import { useServices } from "../../contexts/ServicesContext";
@@ -9,8 +11,9 @@ export function InviteLinks(): null {
   const navigation = useNavigation();
   useEffect(() => {
     function open(link: string | null): void {
-      const code = codeInLink(link ?? "");
-      if (!code) return;
+      if (!link || codePartOf(link, "convoy") === undefined) return;
+      const code = codeInLink(link);
+      if (!code) return faults.report(new AppError("common.damagedLink"));
       if (code === convoys.state.ride?.roster.state.convoy.inviteCode)
         navigation.navigate("Tabs", { screen: "Convoy" }, { pop: true });
       else navigation.navigate("JoinConvoy", { code });

@@ -1,4 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
+import { AppError } from "@twotrack/core/contract/error";
+import { codePartOf } from "@twotrack/core/contract/links";
 import { eventCodeIn } from "@twotrack/core/scoring/links";
 import { type ReactNode, useEffect } from "react";
 import { useServices } from "../../contexts/ServicesContext";
@@ -19,8 +21,9 @@ export function EventOpener(): ReactNode {
   const navigation = useNavigation();
   useEffect(() => {
     async function open(link: string | null): Promise<void> {
-      const code = link && eventCodeIn(link);
-      if (!code) return;
+      if (!link || codePartOf(link, "event") === undefined) return;
+      const code = eventCodeIn(link);
+      if (!code) throw new AppError("common.damagedLink");
       const id = await enteredWith(events.shelf, code);
       if (id) navigation.navigate("Event", { id }, { pop: true });
       else navigation.navigate("EventJoin", { code });

@@ -37,6 +37,7 @@ export const common: typeof en.common = {
   errors: {
     unexpected: "Etwas ist schiefgegangen. Bitte versuche es erneut.",
     cancelled: "Abgebrochen.",
+    damagedLink: "Der Code in diesem Link ist abgeschnitten oder beschädigt. Lass dir den Link noch einmal schicken.",
     unreachable: "Der Server ist nicht erreichbar. Versuche es erneut, sobald du Empfang hast.",
     serverTrouble: "Der Server hat gerade Probleme. Versuche es gleich noch einmal.",
     notFound: "Das gibt es auf dem Server nicht.",

@@ -35,6 +35,7 @@ export const common = {
   errors: {
     unexpected: "Something went wrong. Please try again.",
     cancelled: "Cancelled.",
+    damagedLink: "That link's code is cut short or damaged. Ask for the link again.",
     unreachable: "The server can't be reached. Try again when you have a signal.",
     serverTrouble: "The server is having trouble. Try again in a moment.",
     notFound: "That is not on the server.",

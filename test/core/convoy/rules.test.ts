@@ -16,7 +16,11 @@ test("a code has no look-alikes, and matches whatever its case or spacing", () =
 });
 
 test("only an invite link gives a code", () => {
-  for (const link of [appInvite("ACDE3467"), `${webInvite("https://example.org/trail/", "acde3467")}?from=chat`])
+  for (const link of [
+    appInvite("ACDE3467"),
+    `${appInvite("ACDE3467")}).`,
+    `${webInvite("https://example.org/trail/", "acde3467")}?from=chat`,
+  ])
     expect(codeInLink(link)).toBe("ACDE3467");
   for (const link of ["twotrack://event/ACDE34", "file:///join/ACDE3467", "https://example.org/join/ACDE34679"])
     expect(codeInLink(link)).toBeNull();

@@ -1,0 +1,10 @@
+const LINKS = {
+  convoy: /^(?:twotrack:\/\/\/?|https?:\/\/\S+\/)join\/([^/?#]*)/i,
+  event: /^(?:twotrack:\/\/\/?|https?:\/\/\S+\/)event\/([^/?#]*)/i,
+};
+
+/** What stands in the code's place, sound or not. Undefined for any other kind of link. */
+export function codePartOf(link: string, kind: keyof typeof LINKS): string | undefined {
+  // A messenger may take the sentence's last marks into the link.
+  return LINKS[kind].exec(link.trim())?.[1].replace(/[.,!)]{1,3}$/, "");
+}
