@@ -1,14 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ConvoyMember } from "@twotrack/core/contract/convoy";
 import { isGrey } from "@twotrack/core/convoy/presence";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { type RideProps, WithRide } from "../../components/convoy/WithRide";
 import { Card, EmptyState, List, Page, RoundButton, Row } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useMemberActions } from "../../hooks/useMemberActions";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import type { Wording } from "../../services/base/words";
 import { gapBetween, seenText } from "../../services/convoy/phrases";
+import type { Ride } from "../../services/convoy/ride";
 import { isActive } from "../../services/convoy/sos";
 
 const LOOKS = {
@@ -18,56 +20,53 @@ const LOOKS = {
   member: { icon: "car", tone: "success" },
 } as const;
 
-interface MemberRowProps extends RideProps, Record<"memberId" | "title" | "description", string> {
-  look: keyof typeof LOOKS;
+function memberIn({ roster }: Ride, id: string): ConvoyMember | undefined {
+  return roster.state.members.find(({ memberId }) => memberId === id);
 }
 
-const MemberRow = memo(function MemberRow({ ride, memberId, look, ...words }: MemberRowProps): ReactNode {
+/** How far off a member is, and when they were last seen. */
+function whereabouts(wording: Wording, ride: Ride, id: string): string {
+  const member = memberIn(ride, id);
+  if (!member) return "";
+  const gap = gapBetween(ride.lookout.state.alongM, memberIn(ride, ride.seat.memberId), member);
+  const away = gap && wording.t(`convoy.members.${gap.side}`, { distance: wording.format.distance(gap.metres, 10) });
+  return [away, seenText(wording, member, ride.roster.state.now)].filter(Boolean).join(" · ");
+}
+
+/** Watches its own words, so that a position frame renders only the rows that it changes. */
+function MemberRow({
+  ride,
+  member: { memberId: id, nickname, role, vehicleLabel },
+}: RideProps & { member: ConvoyMember }): ReactNode {
+  const wording = useWords();
+  const { t } = wording;
   const openMember = useMemberActions(ride);
+  const calls = useWatch(useServices().sos, ({ alerts }) =>
+    alerts.some((alert) => isActive(alert) && alert.senderId === id),
+  );
+  const grey = useWatch(ride.roster, ({ now }) => isGrey(memberIn(ride, id) ?? { lastSeen: null }, now));
+  const where = useWatch(ride.roster, () => whereabouts(wording, ride, id));
+  useWatch(ride.lookout, () => whereabouts(wording, ride, id));
+  const who = [calls && t("convoy.members.calling"), role === "leader" && t("convoy.members.leader"), vehicleLabel];
+  const isOwn = id === ride.seat.memberId;
   return (
     <Card>
       <Row
-        {...LOOKS[look]}
-        {...words}
-        onPress={memberId === ride.seat.memberId ? undefined : () => openMember(memberId)}
+        {...LOOKS[calls ? "calling" : grey ? "grey" : role]}
+        title={isOwn ? t("convoy.members.you", { name: nickname }) : nickname}
+        description={[who.filter(Boolean).join(" · "), where].filter(Boolean).join("\n")}
+        onPress={isOwn ? undefined : () => openMember(id)}
       />
     </Card>
   );
-});
+}
 
 function Members({ ride }: RideProps): ReactNode {
-  const wording = useWords();
+  const { t } = useWords();
   const navigation = useNavigation();
-  const { members, now } = useWatch(ride.roster);
-  const { alongM } = useWatch(ride.lookout);
-  const callers = useWatch(useServices().sos)
-    .alerts.filter(isActive)
-    .map(({ senderId }) => senderId);
-  const { t, format } = wording;
-  const own = members.find(({ memberId }) => memberId === ride.seat.memberId);
-
-  function show(member: ConvoyMember): ReactNode {
-    const leads = member.role === "leader";
-    const calls = callers.includes(member.memberId);
-    const gap = gapBetween(alongM, own, member);
-    const lines = [
-      [calls && t("convoy.members.calling"), leads && t("convoy.members.leader"), member.vehicleLabel],
-      [
-        gap && t(`convoy.members.${gap.side}`, { distance: format.distance(gap.metres, 10) }),
-        seenText(wording, member, now),
-      ],
-    ];
-    return (
-      <MemberRow
-        ride={ride}
-        memberId={member.memberId}
-        look={calls ? "calling" : isGrey(member, now) ? "grey" : member.role}
-        title={member === own ? t("convoy.members.you", { name: member.nickname }) : member.nickname}
-        description={lines.flatMap((parts) => parts.filter(Boolean).join(" · ") || []).join("\n")}
-      />
-    );
-  }
-
+  // It rises with any change of names, roles or seats.
+  useWatch(ride.roster, ({ revision }) => revision);
+  const { members } = ride.roster.state;
   return (
     <Page
       list
@@ -87,7 +86,7 @@ function Members({ ride }: RideProps): ReactNode {
           (a, b) => Number(b.role === "leader") - Number(a.role === "leader") || a.slot - b.slot,
         )}
         keyOf={({ memberId }) => memberId}
-        show={show}
+        show={(member) => <MemberRow ride={ride} member={member} />}
         empty={<EmptyState icon="people" title={t("convoy.members.waiting")} hint={t("convoy.members.waitingHint")} />}
       />
     </Page>
