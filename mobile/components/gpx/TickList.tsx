@@ -15,10 +15,9 @@ export function TickList({ hint, rows, actions }: TickListProps): ReactNode {
   const [ticked, setTicked] = useState(() => new Set(rows.keys()));
   const all = ticked.size === rows.length;
   function toggle(index: number): void {
-    setTicked((before) => {
-      const next = new Set(before);
-      return next.delete(index) ? next : next.add(index);
-    });
+    const next = new Set(ticked);
+    if (!next.delete(index)) next.add(index);
+    setTicked(next);
   }
   return (
     <List

@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useCallback, useDeferredValue } from "react";
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { FadeIn } from "./FadeIn";
 
@@ -14,23 +14,17 @@ interface ListProps<Item> {
 /** The phones' default. The browser's is twice that. */
 const BEYOND_THE_EDGES = 250;
 
-/** The rows follow in a render that gives way to fixes and typing, so a text field belongs in `above`. */
-export function List<Item>(props: ListProps<Item>): ReactNode {
-  const { above } = props;
-  const { items, keyOf, show, empty } = useDeferredValue(props);
-  const renderItem = useCallback<ListRenderItem<Item>>(
-    ({ item, index }) => (
-      <FadeIn order={index}>
-        <View style={styles.item}>{show(item, index)}</View>
-      </FadeIn>
-    ),
-    [show],
-  );
+/** Keep it out of deferred renders: FlashList drops a row's layout while it renders, and throws if that row then reports. */
+export function List<Item>({ items, keyOf, show, above, empty }: ListProps<Item>): ReactNode {
   return (
     <FlashList
       data={items}
       keyExtractor={keyOf}
-      renderItem={renderItem}
+      renderItem={({ item, index }) => (
+        <FadeIn order={index}>
+          <View style={styles.item}>{show(item, index)}</View>
+        </FadeIn>
+      )}
       drawDistance={BEYOND_THE_EDGES}
       ListHeaderComponent={above ? <View style={styles.item}>{above}</View> : null}
       ListEmptyComponent={empty}
