@@ -45,7 +45,7 @@ test("the exported 3D page renders terrain from file://", async ({ page }) => {
   };
   await page.addInitScript(beWebView, {
     props,
-    names: ["sheet", "read", "photo", "markerPicture", "onReady", "onFail", "onView", "onPan"],
+    names: ["sheet", "read", "photo", "markerPicture", "onReady", "onFail", "onView", "onPan", "onPitch"],
   });
   await page.goto(
     new URL(
