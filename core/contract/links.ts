@@ -1,7 +1,5 @@
-const LINKS = {
-  convoy: /^(?:twotrack:\/\/\/?|https?:\/\/\S+\/)join\/([^/?#]*)/i,
-  event: /^(?:twotrack:\/\/\/?|https?:\/\/\S+\/)event\/([^/?#]*)/i,
-};
+const linkTo = (path: string): RegExp => new RegExp(`^(?:twotrack:///?|https?://\\S+/)${path}/([^/?#]*)`, "i");
+const LINKS = { convoy: linkTo("join"), event: linkTo("event") };
 
 /** What stands in the code's place, sound or not. Undefined for any other kind of link. */
 export function codePartOf(link: string, kind: keyof typeof LINKS): string | undefined {

@@ -13,7 +13,7 @@ export function useMemberActions({ roster, lead }: Ride): (memberId: string) => 
   const routeToThem = useRouteToThem();
   const { t, format } = wording;
   return (memberId) => {
-    const member = roster.state.members.find((one) => one.memberId === memberId);
+    const member = roster.member(memberId);
     if (!member) return;
     const { nickname: name, vehicleLabel } = member;
     const place = placeOf(member.lastLat, member.lastLon);

@@ -20,15 +20,11 @@ const LOOKS = {
   member: { icon: "car", tone: "success" },
 } as const;
 
-function memberIn({ roster }: Ride, id: string): ConvoyMember | undefined {
-  return roster.state.members.find(({ memberId }) => memberId === id);
-}
-
 /** How far off a member is, and when they were last seen. */
 function whereabouts(wording: Wording, ride: Ride, id: string): string {
-  const member = memberIn(ride, id);
+  const member = ride.roster.member(id);
   if (!member) return "";
-  const gap = gapBetween(ride.lookout.state.alongM, memberIn(ride, ride.seat.memberId), member);
+  const gap = gapBetween(ride.lookout.state.alongM, ride.roster.member(ride.seat.memberId), member);
   const away = gap && wording.t(`convoy.members.${gap.side}`, { distance: wording.format.distance(gap.metres, 10) });
   return [away, seenText(wording, member, ride.roster.state.now)].filter(Boolean).join(" · ");
 }
@@ -44,7 +40,7 @@ function MemberRow({
   const calls = useWatch(useServices().sos, ({ alerts }) =>
     alerts.some((alert) => isActive(alert) && alert.senderId === id),
   );
-  const grey = useWatch(ride.roster, ({ now }) => isGrey(memberIn(ride, id) ?? { lastSeen: null }, now));
+  const grey = useWatch(ride.roster, ({ now }) => isGrey(ride.roster.member(id) ?? { lastSeen: null }, now));
   const where = useWatch(ride.roster, () => whereabouts(wording, ride, id));
   useWatch(ride.lookout, () => whereabouts(wording, ride, id));
   const who = [calls && t("convoy.members.calling"), role === "leader" && t("convoy.members.leader"), vehicleLabel];

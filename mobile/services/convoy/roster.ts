@@ -55,6 +55,10 @@ export class Roster extends Observable<RosterState> {
     return this.state.convoy.leaderId === this.memberId;
   }
 
+  member(id: string): ConvoyMember | undefined {
+    return this.state.members.find(({ memberId }) => memberId === id);
+  }
+
   change({ revision, convoy, members, slots }: RosterChange): void {
     if (revision <= this.state.revision) return;
     const bySlot = new Map(this.state.members.map((member) => [member.slot, member]));
