@@ -1,6 +1,9 @@
 import { existsSync } from "node:fs";
 import { userInfo } from "node:os";
+import querystring from "node:querystring";
+import { databaseAddressSchema } from "@twotrack/backend/config/databaseAddress";
 import pg from "pg";
+import { parse } from "pg-connection-string";
 
 /** A fault in the machine's set-up, told in one line with its remedy. */
 export class SetupError extends Error {}
@@ -10,17 +13,22 @@ const ON_MAC = process.platform === "darwin";
 const AS_ADMIN = ON_MAC ? "" : "sudo -u postgres ";
 
 /** The server at `DATABASE_URL`, or else the one that `psql` would use. */
-export function databaseUrl(name?: string): string {
+function serverAddress(): string {
   const { DATABASE_URL, PGHOST, PGPORT = "5432", PGUSER = userInfo().username } = process.env;
   const host = PGHOST ?? SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${PGPORT}`)) ?? "localhost";
   const address = DATABASE_URL || `postgres://${encodeURIComponent(PGUSER)}@${encodeURIComponent(host)}:${PGPORT}`;
-  if (!URL.canParse(address))
-    throw new SetupError(
-      "DATABASE_URL is not an address. Run: export DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/twotrack_dev",
-    );
-  const url = new URL(address);
-  url.pathname = name ?? (url.pathname.slice(1) || "twotrack_dev");
-  return url.href;
+  const { data, error } = databaseAddressSchema.safeParse(address);
+  if (error) throw new SetupError(`DATABASE_URL ${error.issues[0].message}`);
+  return data;
+}
+
+/** All but the database goes in the query, which is the one form that pg, psql and `URL` take for every address. */
+function databaseUrl(name?: string): string {
+  const address = serverAddress();
+  const { host, port, user, password, database } = parse(address);
+  const given = Object.entries({ host, port, user, password }).filter(([, value]) => value);
+  const query = { ...querystring.parse(/\?([^#]*)/.exec(address)?.[1] ?? ""), ...Object.fromEntries(given) };
+  return `postgres:///${encodeURI(name ?? (database || "twotrack_dev"))}?${querystring.stringify(query)}`;
 }
 
 function explained({ code, message }: Error & { code?: string }, { user = "", host, port }: pg.Client): SetupError {
@@ -55,7 +63,7 @@ async function administer(work: (client: pg.Client) => Promise<unknown>): Promis
 /** Returns its address. */
 export async function ensureDatabase(name?: string): Promise<string> {
   const url = databaseUrl(name);
-  const database = decodeURIComponent(new URL(url).pathname.slice(1));
+  const database = decodeURI(new URL(url).pathname.slice(1));
   await administer(async (client) => {
     const { rowCount } = await client.query("SELECT 1 FROM pg_database WHERE datname = $1", [database]);
     if (!rowCount)

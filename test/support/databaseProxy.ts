@@ -27,13 +27,14 @@ export async function databaseProxy(connectionString: string) {
     pipeline(socket, database, socket, () => undefined);
   });
   await once(proxy.listen(0, "127.0.0.1"), "listening");
-  const address = Object.assign(new URL(connectionString), {
-    host: `127.0.0.1:${(proxy.address() as AddressInfo).port}`,
-  });
+  const proxyPort = (proxy.address() as AddressInfo).port;
+  const address = new URL(connectionString);
+  address.searchParams.set("host", "127.0.0.1");
+  address.searchParams.set("port", String(proxyPort));
   address.searchParams.set("application_name", name);
   async function listen(ready: boolean): Promise<void> {
     isReady = ready;
-    if (!proxy.listening) await once(proxy.listen(Number(address.port), "127.0.0.1"), "listening");
+    if (!proxy.listening) await once(proxy.listen(proxyPort, "127.0.0.1"), "listening");
   }
   return {
     url: address.href,

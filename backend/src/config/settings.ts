@@ -1,7 +1,8 @@
 import { z } from "zod";
+import { databaseAddressSchema } from "./databaseAddress";
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.url({ error: "must be PostgreSQL's address" }),
+  DATABASE_URL: databaseAddressSchema,
   MAPS_DIR: z.string({ error: "must be the folder of built maps" }).min(1),
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERTIFICATES: z
