@@ -1,5 +1,7 @@
 import type { Problem } from "../contract/error";
 import type { Checkpoint, EventPlan, TsdStage } from "../contract/event";
+import { bboxOf } from "../geo/bbox";
+import { boxSearch } from "../geo/boxSearch";
 import { findCrossing } from "../geo/crossing";
 import { MeasuredLine } from "../geo/line";
 import { distanceM } from "../geo/point";
@@ -51,6 +53,17 @@ function stageFlaws(stage: TsdStage, checkpoints: Map<string, Checkpoint>): Prob
     .concat(cause ? flaw(cause, { stage: stage.name }) : []);
 }
 
+function zoneFlaws({ zones, checkpoints }: EventPlan): Problem[] {
+  const checkpointsIn = boxSearch(checkpoints.map((checkpoint) => bboxOf([checkpoint])));
+  return zones.flatMap(({ name: zone, polygon }) => [
+    ...(findCrossing(polygon) ? [flaw("zoneCrosses", { zone })] : []),
+    ...checkpointsIn(bboxOf(polygon))
+      .filter((index) => ringsHold([polygon], checkpoints[index]))
+      .sort((a, b) => a - b)
+      .map((index) => flaw("checkpointInZone", { checkpoint: checkpoints[index].name, zone })),
+  ]);
+}
+
 /** All that keeps a plan from being published. The editor lists them, and the server refuses with the first. */
 export function flawsOf(plan: EventPlan): Problem[] {
   const { checkpoints, stages, zones, categories, penalties } = plan;
@@ -60,11 +73,9 @@ export function flawsOf(plan: EventPlan): Problem[] {
   if (plan.endsAt <= plan.startsAt) flaws.push(flaw("endsBeforeStart"));
   if (checkpoints.length === 0) flaws.push(flaw("noCheckpoints"));
   if (categories.length === 0) flaws.push(flaw("noCategories"));
-  for (const { name: zone, polygon } of zones) {
-    if (findCrossing(polygon)) flaws.push(flaw("zoneCrosses", { zone }));
-    for (const checkpoint of checkpoints)
-      if (ringsHold([polygon], checkpoint)) flaws.push(flaw("checkpointInZone", { checkpoint: checkpoint.name, zone }));
-  }
   const circles = byId(checkpoints);
-  return flaws.concat(stages.flatMap((stage) => stageFlaws(stage, circles)));
+  return flaws.concat(
+    zoneFlaws(plan),
+    stages.flatMap((stage) => stageFlaws(stage, circles)),
+  );
 }

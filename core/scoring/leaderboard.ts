@@ -22,7 +22,8 @@ export function tallying(event: Event): (card: Scorecard) => Tally {
   const indexes = new Map(event.targets.map((id, index) => [id, index]));
   const everyStage = Object.fromEntries(event.stages.map(({ id }) => [id, 0]));
   return (card) => {
-    const lines = sheets.linesOf(card, everyStage);
+    // A skipped stage matters here only when it was voided, and the id that would tell takes a hash to make.
+    const lines = sheets.linesOf(card, card.rulings.some(({ kind }) => kind === "void") ? everyStage : {});
     const tally: Tally = { points: totalOf(lines), lastScoreAt: null, visited: [], stageCosts: {} };
     for (const { type, targetId = "", at, points, counts, remarks, voidReason } of lines) {
       if (type === "tsd" && voidReason !== undefined) tally.stageCosts[targetId] = 0;

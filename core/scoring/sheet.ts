@@ -1,7 +1,7 @@
-import type { Event } from "../contract/event";
+import type { Event, TsdStage } from "../contract/event";
 import type { DrivenScore, Leaderboard, Ruling, Scorecard, ScoreEvent } from "../contract/score";
 import { sumOf } from "../work/collections";
-import { CourseParts } from "./courseIndex";
+import { byId, CourseParts } from "./courseIndex";
 import { withIds } from "./merge";
 import { pointsFor, secondsLate } from "./points";
 import { closingTime } from "./timetable";
@@ -65,8 +65,9 @@ export class ScoreSheets {
   /** An entry's log, earliest first. */
   linesOf({ entry, scores, rulings }: Card, skipCosts: Leaderboard["skipCosts"] = {}): ScoreLine[] {
     const voided = voidReasons(rulings);
-    const lines = distinctScores(scores).map((group) =>
-      this.drivenLine(entry.id, group[0], group.map(({ id }) => voided.get(id)).find(Boolean)),
+    const skipped = this.skippedStages(scores, skipCosts);
+    const lines = distinctScores(scores.filter(({ type, targetId }) => type !== "tsd" || !skipped.has(targetId))).map(
+      (group) => this.drivenLine(entry.id, group[0], group.map(({ id }) => voided.get(id)).find(Boolean)),
     );
     function add(line: Omit<ScoreLine, "entryId" | "voidReason" | "counts">): void {
       lines.push({ ...line, entryId: entry.id, voidReason: voided.get(line.id), counts: !voided.has(line.id) });
@@ -76,15 +77,19 @@ export class ScoreSheets {
         add({ id: ruling.id, type: "manual", at: ruling.at, points: ruling.points, name: ruling.reason, remarks: [] });
 
     const at = closingTime(this.event);
-    for (const { id: targetId, name } of this.event.stages) {
-      if (!(targetId in skipCosts)) continue;
-      const driven = lines.findIndex((line) => line.type === "tsd" && line.targetId === targetId);
-      if (driven >= 0 && lines[driven].at <= at) continue;
-      if (driven >= 0) lines.splice(driven, 1);
+    for (const { id: targetId, name } of skipped.values()) {
       const [{ id }] = withIds(entry.id, [{ type: "tsd", targetId, at, courseVersion: this.event.version }]);
       add({ id, type: "tsd", targetId, at, points: 0 - skipCosts[targetId], name, remarks: ["skipped"] });
     }
     return lines.sort(inOrder);
+  }
+
+  /** Those that have a cost, and were not completed in time. */
+  private skippedStages(scores: readonly DrivenScore[], skipCosts: Leaderboard["skipCosts"]): Map<string, TsdStage> {
+    const skipped = byId(this.event.stages.filter(({ id }) => id in skipCosts));
+    for (const { type, targetId, at } of scores)
+      if (type === "tsd" && at <= closingTime(this.event)) skipped.delete(targetId);
+    return skipped;
   }
 
   private drivenLine(entryId: string, score: DrivenScore, voidReason: string | undefined): ScoreLine {

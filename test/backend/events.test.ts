@@ -149,6 +149,19 @@ test("an upload that is overtaken by the finish is scored by that finish", async
   expect(await points()).toBe(first.points);
 });
 
+test("a card gives every kind of score back as it was sent", async () => {
+  const zone = zoneFrom(1400, 1500);
+  const { organiser, event, entry } = await anEvent({ stages: [stage], zones: [zone] });
+  const scores = [
+    passed(first, NOW),
+    { ...passed(stage, NOW + 1), type: "tsd", startedAt: NOW - 5000, creditM: 1.25e-7, broken: false },
+    { ...passed(zone, NOW + 2), type: "nogo", leftAt: NOW + 3 },
+  ];
+  await entry.upload(scores).expect(204);
+  const [card] = (await organiser.http.get(`${event.path}/ledger`)).body.cards;
+  expect(card.scores.sort((a, b) => a.at - b.at)).toStrictEqual(withIds(entry.id, scores));
+});
+
 test("the server's quick ids are the ones that a phone makes", () => {
   const entryId = randomUUID();
   const visits = Array.from({ length: 200 }, (_, at) => ({ ...passed(first, at), type: "nogo" }));

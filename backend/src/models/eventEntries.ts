@@ -56,6 +56,14 @@ export async function fieldOf(db: Database, eventId: string): Promise<{ entry: E
   return (await db.query(`SELECT ${ENTRY}, tally FROM event_entries WHERE event_id = $1`, [eventId])).rows;
 }
 
+export async function enteredCategoryIds(db: Database, eventId: string): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
+    "SELECT DISTINCT category_id AS id FROM event_entries WHERE event_id = $1",
+    [eventId],
+  );
+  return rows.map(({ id }) => id);
+}
+
 export interface EntryChange {
   tally?: Tally;
   rescored?: TimeSpan[];

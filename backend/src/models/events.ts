@@ -5,9 +5,13 @@ import { type Database, prepared } from "../config/database";
 
 type EventRow = Omit<Event, keyof EventPlan | "status"> & { plan: EventPlan; stamp: string };
 
-/** Its stages' lines are most of a course, and only phones need them. So an `Event` on the server has none. */
-const PLAN_WITHOUT_LINES = `plan || jsonb_build_object('stages', ARRAY(
-  SELECT stage || '{"line": [], "manoeuvres": []}' FROM jsonb_array_elements(plan->'stages') stage))`;
+/**
+ * Its stages' lines are most of a course, and only phones need them. So an `Event` on the server has none. They are
+ * taken out first, because `||` rebuilds even what it replaces.
+ */
+const PLAN_WITHOUT_LINES = `(plan - 'stages') || jsonb_build_object('stages', ARRAY(
+  SELECT (stage - ARRAY['line', 'manoeuvres']) || '{"line": [], "manoeuvres": []}'
+  FROM jsonb_array_elements(plan->'stages') stage))`;
 /** Changes whenever the event does, also when it is deleted and made again. */
 export const STAMP = "concat_ws('/', slip_secret, version, finished_at, spectators)";
 const EVENT = `id, organiser_id AS "organiserId", code, free, version, ${PLAN_WITHOUT_LINES} AS plan, targets,
@@ -61,11 +65,14 @@ export function findEventByCode(db: Database, code: string, lock: EventLock = "n
 
 /** The event with its lines, as phones get it. `facts` are its fields other than the course. */
 export async function wholeEventJson(db: Database, facts: Pick<Event, "id">): Promise<string | undefined> {
-  const { rows } = await db.query<{ json: string }>(
-    "SELECT (plan || $2 || jsonb_build_object('version', version, 'targets', targets))::text AS json FROM events WHERE id = $1",
-    [facts.id, facts],
+  const { rows } = await db.query<Pick<Event, "version" | "targets"> & { plan: string }>(
+    "SELECT plan::text, version, targets FROM events WHERE id = $1",
+    [facts.id],
   );
-  return rows[0]?.json;
+  if (rows.length === 0) return undefined;
+  const [{ plan, ...latest }] = rows;
+  // Joined as text, since merging them as jsonb would rebuild every point of every line.
+  return `${JSON.stringify({ ...facts, ...latest }).slice(0, -1)},${plan.slice(1)}`;
 }
 
 /** Undefined when the id or the code is taken. */

@@ -112,11 +112,14 @@ describe("the leaderboard", () => {
     expect(ranking(event, [voided(card, card.scores[1].id)])).toEqual([[1, 1, -25]]);
   });
 
-  test("does not charge a voided stage as skipped", () => {
+  test("does not charge a voided stage as skipped, driven or not", () => {
     const card = cardOf(1, [timed(stage, START_T, 900)]);
-    expect(ranking(finished, [voided(card, card.scores[0].id), cardOf(2)])).toEqual([
+    const excused = cardOf(3);
+    const [{ id: skipId }] = withIds(excused.entry.id, [timed(stage, START_T, 0)]);
+    expect(ranking(finished, [voided(card, card.scores[0].id), cardOf(2), voided(excused, skipId)])).toEqual([
       [1, 1, 0],
-      [2, 2, -100],
+      [3, 1, 0],
+      [2, 3, -100],
     ]);
   });
 
@@ -220,6 +223,13 @@ describe("publishing", () => {
     ],
   ])("checks %s", (_, plan, causes) => {
     expect(flawsOf(planWith(plan)).map(({ code }) => code)).toEqual(causes.map((cause) => `events.${cause}`));
+  });
+
+  test("names the checkpoints in a zone in their order, and none that is only beside it", () => {
+    const many = Array.from({ length: 40 }, (_, index) => ({ ...checkpointAt(4000 - 100 * index), name: `${index}` }));
+    const wedge = { ...zone, polygon: [spot(950, -100), spot(1550, -100), spot(950, 100)] };
+    const flaws = flawsOf(planWith({ checkpoints: many, zones: [wedge] }));
+    expect(flaws.map(({ params }) => params.checkpoint)).toEqual(["28", "29", "30"]);
   });
 });
 

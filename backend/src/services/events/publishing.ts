@@ -4,7 +4,7 @@ import { allowsAnother } from "@twotrack/core/premium/limits";
 import type { Pool } from "pg";
 import { type Database, transaction } from "../../config/database";
 import { Refusal } from "../../middlewares/errors";
-import { fieldOf } from "../../models/eventEntries";
+import { enteredCategoryIds } from "../../models/eventEntries";
 import { countPublishedEvent, findEvent, insertEvent, replacePlan } from "../../models/events";
 import { lockUser } from "../../models/users";
 import { enforceLimit } from "../premium";
@@ -38,8 +38,8 @@ async function create(db: Database, organiser: User, id: string, plan: SoundPlan
 }
 
 async function revise(db: Database, event: Event, plan: SoundPlan): Promise<Event> {
-  const taken = new Set((await fieldOf(db, event.id)).map(({ entry }) => entry.categoryId));
-  const lost = event.categories.find(({ id }) => taken.has(id) && !plan.categoryIds.includes(id));
+  const taken = await enteredCategoryIds(db, event.id);
+  const lost = event.categories.find(({ id }) => taken.includes(id) && !plan.categoryIds.includes(id));
   if (lost) throw new Refusal(409, "events.categoryInUse", { category: lost.name });
   const revised = await replacePlan(db, event.id, plan.json, targetsWith(event.targets, plan));
   if (revised) await retally(db, revised);
