@@ -1,3 +1,4 @@
+import { Agent } from "node:http";
 import { deserialize, serialize } from "node:v8";
 import type { Event } from "@twotrack/core/contract/event";
 import type { Route } from "@twotrack/core/contract/route";
@@ -13,6 +14,7 @@ import { type Deed, type Mishap, SPEED } from "./script";
 import type { Traffic } from "./traffic";
 
 const MOST_SKEW_MS = 3 * 3_600_000;
+const IDLE_CONNECTION_MS = 5000;
 
 export interface World {
   traffic: Traffic;
@@ -31,6 +33,8 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
   readonly alarmed: string[] = [];
   readonly faults = new Set<string>();
   isDiskFull = false;
+  /** Its connections end with the app. One that lived on would keep the dead app in memory. */
+  private readonly agent = new Agent({ keepAlive: true, timeout: IDLE_CONNECTION_MS });
   private isInValley = false;
   private skewMs = 0;
   private stopNoting?: () => void;
@@ -64,7 +68,7 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
     const { traffic, aheadMs } = this.world;
     // As a load balancer would.
     const url = (): string => this.world.nodeUrls[this.number % this.world.nodeUrls.length];
-    const host = { disk, serverUrl: url(), http: traffic.http(url), socket: traffic.socket(url) };
+    const host = { disk, serverUrl: url(), http: traffic.http(url, this.agent), socket: traffic.socket(url) };
     this.app = await launchApp(host, ({ signal, clock, log, notifications }) => {
       signal.set(hasSignal);
       clock.move(aheadMs + this.skewMs);
@@ -181,6 +185,7 @@ export class Driver implements Record<Deed | Mishap, () => unknown> {
     const hasSignal = this.app.phone.signal.current();
     this.stopNoting?.();
     const disk = killApp(this.app.phone);
+    this.agent.destroy();
     if (this.isDiskFull) disk.freeBytes = 0;
     await this.launch(disk, hasSignal);
     this.app.phone.onScreen.set(false);

@@ -1,3 +1,4 @@
+import type { Agent } from "node:http";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { openSocket } from "@twotrack/mobile/device/native/socket";
 import type { OpenSocket } from "@twotrack/mobile/device/types/socket";
@@ -22,9 +23,9 @@ export class Traffic {
     } while (this.underWay.size > 0);
   }
 
-  http(nodeUrl: () => string): AxiosAdapter {
-    return (request) =>
-      getAdapter("http")({ ...request, baseURL: nodeUrl(), maxRedirects: 0, proxy: false }).finally(this.begin());
+  http(nodeUrl: () => string, httpAgent: Agent): AxiosAdapter {
+    const direct = { httpAgent, maxRedirects: 0, proxy: false } as const;
+    return (request) => getAdapter("http")({ ...request, ...direct, baseURL: nodeUrl() }).finally(this.begin());
   }
 
   socket(nodeUrl: () => string): OpenSocket {
