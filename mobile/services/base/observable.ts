@@ -5,7 +5,9 @@ export abstract class Observable<State extends object> {
   readonly store: StoreApi<State>;
 
   protected constructor(first: State) {
-    this.store = createStore(() => first);
+    // A store never lets go of the state that it was made with, which may hold a day's trail.
+    this.store = createStore(() => ({}) as State);
+    this.store.setState(first, true);
   }
 
   get state(): State {
