@@ -5,7 +5,7 @@ import type { FlatMapProps } from "@twotrack/mobile/device/types/flatMap";
 export const SLOP = 6;
 const CLEAR_PIXEL = "data:image/gif;base64,R0lGODlhAQABAIAAAAAAAP///yH5BAEAAAAALAAAAAABAAEAAAIBRAA7";
 /** Those off the screen all wait here, so that a move of the map lays none of them out. */
-const OFF_SCREEN = "left: -999px; top: 0";
+const OFF_SCREEN = { left: "-999px", top: "0" };
 
 interface Hand {
   tap(id: string): void;
@@ -15,8 +15,13 @@ interface Hand {
 
 interface Target {
   image: HTMLImageElement;
-  style?: string;
+  style: Record<string, string | number>;
   draggable?: boolean;
+}
+
+function restyle({ image, style }: Target, changes: Target["style"]): void {
+  for (const [property, value] of Object.entries(changes))
+    if (style[property] !== value) image.style.setProperty(property, String((style[property] = value)));
 }
 
 /** A clear element over each marker that has a label, for fingers and screen readers. */
@@ -37,12 +42,14 @@ export class MarkerTargets {
       const { x, y } = offsetOf(camera, position);
       const [left, top] = [x + (map.width - size.width) / 2, y + (map.height - size.height) / 2].map(Math.round);
       const onScreen = left > -size.width && left < map.width && top > -size.height && top < map.height;
-      const style = `position: absolute; ${onScreen ? `left: ${left}px; top: ${top}px; z-index: ${order}` : OFF_SCREEN};
-        width: ${size.width}px; height: ${size.height}px;
-        pointer-events: ${draggable || (onMarkerTap && id !== "vehicle") ? "auto" : "none"}`;
-      if (target.style !== style) target.image.style.cssText = style;
+      restyle(target, onScreen ? { left: `${left}px`, top: `${top}px`, "z-index": order } : OFF_SCREEN);
+      restyle(target, {
+        // All padding, so that there is nothing to paint.
+        padding: `${size.height / 2}px ${size.width / 2}px`,
+        "pointer-events": draggable || (onMarkerTap && id !== "vehicle") ? "auto" : "none",
+      });
       if (target.image.alt !== label) target.image.alt = label;
-      Object.assign(target, { style, draggable });
+      target.draggable = draggable;
     }
     for (const [id, { image }] of gone) {
       image.remove();
@@ -52,7 +59,8 @@ export class MarkerTargets {
 
   private add(id: string): Target {
     const image = this.element.appendChild(Object.assign(new Image(), { src: CLEAR_PIXEL, draggable: false }));
-    const target: Target = { image };
+    image.style.cssText = "position: absolute; box-sizing: content-box; width: 0; height: 0";
+    const target: Target = { image, style: {} };
     image.onpointerdown = (down) => {
       let dragged = false;
       image.setPointerCapture(down.pointerId);
