@@ -20,10 +20,13 @@ export async function segmentsOf(
   return segments;
 }
 
+export function movedOn(point: RecordedPoint, before?: RecordedPoint): boolean {
+  return point.segment !== before?.segment || point.distanceM !== before.distanceM;
+}
+
 /** The lines that were driven: without the scribble of a parked vehicle, or a stale fix far away. */
 export async function drivenSegments(points: readonly RecordedPoint[], pace: Pace): Promise<RecordedPoint[][]> {
-  const segments = await segmentsOf(points, pace, (point, before) => point.distanceM !== before.distanceM);
-  return segments.filter(({ length }) => length > 1);
+  return (await segmentsOf(points, pace, movedOn)).filter(({ length }) => length > 1);
 }
 
 /** Where one line through all the segments crosses from each to the next. */

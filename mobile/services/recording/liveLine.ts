@@ -1,11 +1,9 @@
 import type { RecordedPoint, TrackPoint } from "@twotrack/core/contract/track";
 import { barePlace, type LatLon } from "@twotrack/core/geo/point";
-import type { TrackLog } from "@twotrack/core/recording/log";
-import { drivenSegments } from "@twotrack/core/recording/shape";
-import { mapPaced } from "@twotrack/core/work/pace";
-import type { Clock } from "../../device/types/system";
+import { movedOn } from "@twotrack/core/recording/shape";
+import { getOrMake } from "@twotrack/core/work/collections";
 import { Observable } from "../base/observable";
-import { paceOn } from "../base/pacing";
+import type { TrackFile } from "./trackFile";
 
 const PIECE_POINTS = 400;
 
@@ -38,12 +36,21 @@ export class LiveLine extends Observable<LiveLineState> {
     super(EMPTY);
   }
 
-  async show({ points, waypoints }: TrackLog, clock: Clock): Promise<void> {
-    const pace = paceOn(clock);
-    const driven = await drivenSegments(points, pace);
-    const settled: LatLon[][] = [];
-    for (const line of driven) settled.push(await mapPaced(line, barePlace, pace));
-    this.set({ settled, segment: driven.at(-1)?.[0].segment ?? null, growing: points.slice(-1), waypoints });
+  /** Takes the places from each piece as it is read, so that a day's points are never all in memory. */
+  async show(file: TrackFile): Promise<void> {
+    const bySegment = new Map<number, LatLon[]>();
+    const waypoints: TrackPoint[] = [];
+    let last: RecordedPoint | undefined;
+    await file.readInPieces((piece) => {
+      waypoints.push(...piece.waypoints);
+      for (const point of piece.points) {
+        if (movedOn(point, last)) getOrMake(bySegment, point.segment, () => []).push(barePlace(point));
+        last = point;
+      }
+    });
+    const driven = [...bySegment].filter(([, places]) => places.length > 1);
+    const settled = driven.map(([, places]) => places);
+    this.set({ settled, segment: driven.at(-1)?.[0] ?? null, growing: last ? [last] : [], waypoints });
   }
 
   clear(): void {

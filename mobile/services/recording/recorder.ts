@@ -98,8 +98,7 @@ export class Recorder extends Observable<RecorderState> {
   /** Fills in what was recorded before this launch. Only a screen needs that, so a launch does not wait for it. */
   completeLine(): Promise<void> {
     return this.inOrder(async () => {
-      if (this.current && !this.lineIsWhole)
-        await this.line.show(await this.current.file.read(), this.base.device.clock);
+      if (this.current && !this.lineIsWhole) await this.line.show(this.current.file);
       this.lineIsWhole = true;
     });
   }

@@ -40,26 +40,28 @@ export class TrackFile {
     }
   }
 
-  async read({ signal, onProgress }: Reading = {}): Promise<TrackLog> {
-    const pace = paceOn(this.base.device.clock, signal);
-    const size = await this.size();
+  async read(reading?: Reading): Promise<TrackLog> {
     const log: TrackLog = { points: [], waypoints: [] };
-    function add(text: string): void {
-      const { points, waypoints } = readLog(text);
+    await this.readInPieces(({ points, waypoints }) => {
       log.points.push(...points);
       log.waypoints.push(...waypoints);
-    }
+    }, reading);
+    return log;
+  }
+
+  async readInPieces(take: (piece: TrackLog) => void, { signal, onProgress }: Reading = {}): Promise<void> {
+    const pace = paceOn(this.base.device.clock, signal);
+    const size = await this.size();
     let rest = "";
     for (let offset = 0; offset < size; offset += PIECE_BYTES) {
       const text = rest + (await this.text(offset, Math.min(offset + PIECE_BYTES, size)));
       const cut = Math.max(text.lastIndexOf("\n"), 0);
-      add(text.slice(0, cut));
+      take(readLog(text.slice(0, cut)));
       rest = text.slice(cut);
       onProgress?.(offset / size);
       await pace();
     }
-    [rest, ...this.unwritten].forEach(add);
-    return log;
+    for (const text of [rest, ...this.unwritten]) take(readLog(text));
   }
 
   /** Reads from the end, so it takes no longer after a day's drive. */

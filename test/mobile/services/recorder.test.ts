@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { distanceM, travel } from "@twotrack/core/geo/point";
-import { segmentsOf } from "@twotrack/core/recording/shape";
+import { barePlace, distanceM, travel } from "@twotrack/core/geo/point";
+import { drivenSegments, segmentsOf } from "@twotrack/core/recording/shape";
 import { flatOut } from "@twotrack/core/work/pace";
 import { expect, test, vi } from "vitest";
 import { Disk } from "../../../dev/standins/disk";
@@ -104,6 +104,32 @@ test("goes on by itself after a kill, in the same segment, reading only the end 
   expect(recorder.state.totals.distanceM).toBeCloseTo(20_510, -2);
   expect(recorder.line.state.settled).toHaveLength(1);
   expect(recorder.line.state.settled[0].length).toBeGreaterThan(2050);
+});
+
+test("after a kill the map has the line as it was driven, with its gaps and waypoints", async () => {
+  const first = await recordingPhone();
+  const { vehicle } = first.phone;
+  await vehicle.pass(900);
+  await first.recorder.mark();
+  vehicle.driving.set(false);
+  await vehicle.pass(60);
+  vehicle.driving.set(true);
+  await first.recorder.pause();
+  await vehicle.pass(30);
+  await first.recorder.start();
+  await vehicle.pass(900);
+
+  const { recorder } = await first.relaunch();
+  await recorder.completeLine();
+  const { points, waypoints } = await recorder.soFar();
+  const driven = await drivenSegments(points, flatOut);
+  expect([driven.length, waypoints.length, driven.flat().length < points.length]).toEqual([2, 1, true]);
+  expect(recorder.line.state).toEqual({
+    settled: driven.map((line) => line.map(barePlace)),
+    segment: points.at(-1).segment,
+    growing: points.slice(-1),
+    waypoints,
+  });
 });
 
 test("what is driven in a pause is not counted, even across kills", async () => {
