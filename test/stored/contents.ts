@@ -48,7 +48,7 @@ async function weatherOf({ radar, weatherAlerts, device }: App) {
 export async function contentsOf(app: App) {
   const { routes, tracks, surveys, convoys, vehicles } = app;
   const { ride } = convoys.state;
-  await app.outbox.loaded;
+  await Promise.all([app.outbox.loaded, ride.trail.load(), ride.radio.load()]);
   await app.reminders.review();
   return {
     account: { email: app.account.state.email, isPremium: app.account.isPremium },

@@ -98,6 +98,7 @@ export class Link {
   private async enter(): Promise<void> {
     const { realtime, device } = this.given;
     const { seat, roster, radio } = this.ride;
+    await radio.load();
     const entry: Entry = {
       key: seat.key,
       rosterRevision: roster.state.revision,

@@ -2,6 +2,7 @@ import { type Seat, type VoiceNote, voiceNoteSchema } from "@twotrack/core/contr
 import { voicePieceSchema } from "@twotrack/core/contract/convoySocket";
 import { LISTED_VOICE_MESSAGES } from "@twotrack/core/convoy/limits";
 import { fromBase64 } from "@twotrack/core/convoy/voicePieces";
+import { loadOnce } from "@twotrack/core/work/loadOnce";
 import { z } from "zod";
 import { isPassing } from "../base/api";
 import { Observable } from "../base/observable";
@@ -18,21 +19,24 @@ export class Radio extends Observable<{ notes: VoiceNote[]; playing: VoiceNote |
   private queue: { note: VoiceNote; askedFor: boolean }[] = [];
   /** Kept across a broken connection, so that a weak signal still gets to the end. */
   private partial = { id: "", pieces: [] as string[], count: Infinity };
+  private readonly once = loadOnce<void>(1);
   private busy = false;
   private hushed = false;
   private cutShort?: () => void;
 
-  private constructor(
+  constructor(
     private readonly given: Given,
     private readonly seat: Seat,
     private readonly roster: Roster,
-    notes: VoiceNote[],
   ) {
-    super({ notes, playing: null });
+    super({ notes: [], playing: null });
+    given.schedule.afterLaunch(() => this.load());
   }
 
-  static async open(given: Given, seat: Seat, roster: Roster): Promise<Radio> {
-    return new Radio(given, seat, roster, (await given.records.get(NOTES, seat.convoy.id)) ?? []);
+  /** Resolves once `notes` and `revision` hold what was stored. The launch does not wait for that. */
+  load(): Promise<void> {
+    const { id } = this.seat.convoy;
+    return this.once(id, async () => this.set({ notes: (await this.given.records.get(NOTES, id)) ?? [] }));
   }
 
   get revision(): number {
@@ -41,6 +45,7 @@ export class Radio extends Observable<{ notes: VoiceNote[]; playing: VoiceNote |
 
   async take(arrived: VoiceNote[]): Promise<void> {
     const { arrears, records, device, faults } = this.given;
+    await this.load();
     const news = arrived.filter(({ revision }) => revision > this.revision);
     if (news.length > 0) {
       const notes = [...this.state.notes, ...news];

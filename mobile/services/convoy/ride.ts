@@ -34,14 +34,14 @@ export async function openRide(given: Given, seat: Seat): Promise<Ride> {
   const send = (method: AxiosRequestConfig["method"], path: string, data?: object): Promise<unknown> =>
     given.api.send({ method, url: `/api/convoys/${seat.convoy.id}/${path}`, data });
   const roster = await Roster.open(given, seat);
-  const trail = await Trail.open(given, seat);
+  const trail = await Trail.open(given, seat, isFollowing(given.guide.state));
   return {
     seat,
     roster,
     trail,
     lookout: new Lookout(given, roster, trail),
     beacon: await Beacon.open(given, roster),
-    radio: await Radio.open(given, seat, roster),
+    radio: new Radio(given, seat, roster),
     route: await SharedRoute.open(given, roster),
     lead: {
       renewInvite: () => send("post", "invite"),

@@ -17,9 +17,12 @@ import {
 } from "@twotrack/core/convoy/trail";
 import type { Fix } from "@twotrack/core/fixes/fix";
 import type { LatLon } from "@twotrack/core/geo/point";
+import { flattened } from "@twotrack/core/work/collections";
+import { POINTS_AT_ONCE } from "@twotrack/core/work/pace";
 import pLimit from "p-limit";
 import { z } from "zod";
 import { Observable } from "../base/observable";
+import { paceOn } from "../base/pacing";
 import type { Given } from "./given";
 
 export const TRAIL = {
@@ -27,6 +30,8 @@ export const TRAIL = {
   /** `laying` is set on the phone that drives it. */
   schema: z.object({ trailId: z.uuid().nullable(), laying: z.boolean() }),
 };
+
+const BYTES_AT_ONCE = POINTS_AT_ONCE * TRAIL_POINT_BYTES;
 
 type TrailState = z.infer<typeof TRAIL.schema> & { points: LatLon[] };
 
@@ -39,28 +44,36 @@ export class Trail extends Observable<TrailState> {
   private readonly writing = pLimit(1);
   private readonly syncing = pLimit(1);
   private sent = 0;
+  private loading?: Promise<void>;
+  /** What the file holds. Null after a write that was cut short or failed: the next one then writes it whole. */
+  private stored: TrailHead | null = null;
 
   private constructor(
     private readonly given: Given,
     private readonly seat: Seat,
     first: TrailState,
-    /** What the file holds. Null after a write that was cut short or failed: the next one then writes it whole. */
-    private stored: TrailHead | null,
   ) {
     super(first);
   }
 
-  static async open(given: Given, seat: Seat): Promise<Trail> {
+  /** The launch waits for the points only when guidance goes on along them. */
+  static async open(given: Given, seat: Seat, isFollowed: boolean): Promise<Trail> {
     const stored = (await given.records.get(TRAIL, seat.convoy.id)) ?? { trailId: null, laying: false };
-    const bytes = await given.device.files.read(fileOf(seat, stored.trailId)).catch(() => null);
-    const points = bytes ? unpackTrail(bytes) : [];
-    const isWhole = bytes?.length === points.length * TRAIL_POINT_BYTES;
-    return new Trail(given, seat, { ...stored, points }, isWhole ? { ...stored, length: points.length } : null);
+    const trail = new Trail(given, seat, { ...stored, points: [] });
+    if (isFollowed) await trail.load();
+    else given.schedule.afterLaunch(() => trail.load());
+    return trail;
+  }
+
+  /** Resolves once `points` holds what was stored. All that reads or adds to them waits for this. */
+  load(): Promise<void> {
+    return (this.loading ??= this.readFile());
   }
 
   /** Needs no signal. */
-  go(): Promise<void> {
-    return this.begin(this.given.device.crypto.uuid(), true);
+  async go(): Promise<void> {
+    await this.load();
+    await this.begin(this.given.device.crypto.uuid(), true);
   }
 
   async stopLaying(): Promise<void> {
@@ -68,6 +81,7 @@ export class Trail extends Observable<TrailState> {
   }
 
   async lay(fix: Fix): Promise<void> {
+    await this.load();
     const { laying, points } = this.state;
     if (laying && points.length < MAX_TRAIL_POINTS && lengthensTrail(points.at(-1), fix))
       await this.append(toSteps([fix]));
@@ -76,6 +90,7 @@ export class Trail extends Observable<TrailState> {
   async upload(): Promise<void> {
     if (this.syncing.pendingCount > 0) return;
     await this.syncing(async () => {
+      await this.load();
       while (this.state.laying && this.sent < this.state.points.length) {
         const { trailId, points } = this.state;
         const piece = {
@@ -94,10 +109,12 @@ export class Trail extends Observable<TrailState> {
   }
 
   /** Brings phone and server level. `piece` saves a request when it is just what was lacking. */
-  catchUp(head: TrailHead, piece?: TrailPiece): Promise<void> {
+  async catchUp(head: TrailHead, piece?: TrailPiece): Promise<void> {
+    await this.load();
     if (this.state.laying) {
-      if (!piece) this.sent = head.trailId === this.state.trailId ? head.length : 0;
-      return piece ? Promise.resolve() : this.upload();
+      if (piece) return;
+      this.sent = head.trailId === this.state.trailId ? head.length : 0;
+      return this.upload();
     }
     return this.syncing(async () => {
       if (this.state.laying) return;
@@ -136,6 +153,22 @@ export class Trail extends Observable<TrailState> {
     const write = (): Promise<void> => records.writing(() => this.writeFile());
     this.set({ points: this.state.points.concat(fromSteps(steps)) });
     await this.writing(() => (this.state.laying ? reserve.cover(write) : write())).catch(() => undefined);
+  }
+
+  private async readFile(): Promise<void> {
+    const { files, clock } = this.given.device;
+    const { trailId } = this.state;
+    const bytes = await files.read(fileOf(this.seat, trailId)).catch(() => null);
+    if (!bytes) return;
+    const pace = paceOn(clock);
+    const pieces: LatLon[][] = [];
+    for (let offset = 0; offset < bytes.length; offset += BYTES_AT_ONCE) {
+      await pace();
+      pieces.push(unpackTrail(bytes.subarray(offset, offset + BYTES_AT_ONCE)));
+    }
+    const points = flattened(pieces);
+    if (bytes.length === points.length * TRAIL_POINT_BYTES) this.stored = { trailId, length: points.length };
+    this.set({ points });
   }
 
   private async writeFile(): Promise<void> {

@@ -58,7 +58,9 @@ test("a message that came while there was no room is no news after a later kill"
   const id = await leader.talk.send(rideOf(leader).seat.key, mumble(1));
   await expect.poll(() => heard(member, "played")).toHaveLength(1);
   vi.restoreAllMocks();
-  expect(rideOf(await makeRoomThenKill(member)).radio.state.notes).toMatchObject([{ id }]);
+  const { radio } = rideOf(await makeRoomThenKill(member));
+  await radio.load();
+  expect(radio.state.notes).toMatchObject([{ id }]);
 });
 
 test("a checkpoint that was passed with no room still counts after a later kill", async () => {

@@ -4,6 +4,7 @@ import { travel } from "@twotrack/core/geo/point";
 import { gapBetween } from "@twotrack/mobile/services/convoy/phrases";
 import { trailCourse } from "@twotrack/mobile/services/convoy/ride";
 import { expect, onTestFinished, test, vi } from "vitest";
+import { mumble } from "../../../../dev/standins/voice";
 import { signIn } from "../../../support/accounts";
 import { A_ROUTE } from "../../../support/convoys";
 import { testPhone } from "../../../support/phone";
@@ -139,6 +140,26 @@ test("following the leader guides along the trail as it grows, with the off-trac
   member.phone.vehicle.stray(80);
   await member.phone.vehicle.pass(14);
   expect(heard(member, "sound: warning")).toHaveLength(1);
+
+  member.phone.signal.set(false);
+  expect((await member.relaunch()).guide.state.guidance.line.lengthM).toBeGreaterThan(1000);
+});
+
+test("a launch waits for neither the trail nor the voice messages, and both follow it with no signal or fix", async () => {
+  const first = await leaderOn(url);
+  await first.talk.send(rideOf(first).seat.key, mumble(1));
+  await eventually(() => expect(rideOf(first).radio.state.notes).toHaveLength(1));
+  first.phone.signal.set(false);
+  await rideOf(first).trail.go();
+  await first.phone.vehicle.drive([CAMP, northOfCamp(5000)], 25);
+  await first.phone.vehicle.pass(10);
+  const heldBy = (app) => [rideOf(app).trail.state.points, rideOf(app).radio.state.notes];
+  expect(heldBy(first)[0].length).toBeGreaterThan(5);
+
+  const leader = await first.relaunch();
+  expect(heldBy(leader)).toEqual([[], []]);
+  leader.phone.clock.move(2000);
+  await eventually(() => expect(heldBy(leader)).toEqual(heldBy(first)));
 });
 
 test("members get the leader's route once, and the leader gets no copy", async () => {
