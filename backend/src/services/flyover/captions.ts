@@ -2,6 +2,7 @@ import { Path2D } from "@napi-rs/canvas";
 import type { FilmedTrip } from "@twotrack/core/contract/video";
 import { ease, HEIGHT, mix, type Shot, WIDTH } from "./lens";
 import { disc, fitted, night, type Pen, setLettering, TRAIL_COLOR, WHITE, write } from "./lettering";
+import type { Overlay } from "./overlay";
 import { type Trail, valueAt } from "./trail";
 import type { VideoWords } from "./words";
 
@@ -14,16 +15,18 @@ const LEAST_RANGE_M = 80;
 
 /** The trip's name, the running figures over its height profile, and the closing totals. */
 export class Captions {
+  private readonly pen: Pen;
   private readonly title: { text: string; size: number; width: number };
   private readonly profileRows: Float64Array;
   private readonly profile = new Path2D();
 
   constructor(
-    private readonly pen: Pen,
+    private readonly overlay: Overlay,
     private readonly trip: FilmedTrip,
     private readonly trail: Trail,
     private readonly words: VideoWords,
   ) {
+    const pen = (this.pen = overlay.pen);
     const size = trip.name.length > 26 ? 31 : 40;
     setLettering(pen, { size });
     const text = fitted(pen, trip.name, RIGHT - LEFT);
@@ -59,6 +62,7 @@ export class Captions {
 
   private plate(left: number, top: number, width: number, height: number): void {
     const { pen } = this;
+    this.overlay.claim(left, top, width, height);
     pen.beginPath();
     pen.roundRect(left, top, width, height, 32);
     pen.fillStyle = night(0.76);

@@ -1,15 +1,16 @@
-import { createCanvas } from "@napi-rs/canvas";
 import type { MapReader } from "@twotrack/core/cells/reader";
 import type { FilmedTrip } from "@twotrack/core/contract/video";
 import type { Tile } from "@twotrack/core/geo/tiles";
 import { Captions } from "./captions";
 import { planFlight } from "./flight";
-import { drawSigns, findLandmarks, type Landmark, signsFor } from "./landmarks";
+import { findLandmarks, type Landmark } from "./landmarks";
 import { type Landscape, layOutLandscape } from "./landscape";
 import { HEIGHT, type Shot, WIDTH } from "./lens";
 import { drawLine } from "./line";
-import { layOver, pictureLength } from "./picture";
-import { TerrainRenderer } from "./terrain";
+import { Overlay } from "./overlay";
+import { pictureLength } from "./picture";
+import { drawSigns, signsFor } from "./signs";
+import { terrainDrawer } from "./terrain";
 import { layTrail, type Trail } from "./trail";
 import { videoWords } from "./words";
 
@@ -31,21 +32,19 @@ export async function planFilm(reader: MapReader, trip: FilmedTrip): Promise<Fil
 
 /** Draws frames of a film whose landscape is filled. Each is a YUV picture, and good until the next is drawn. */
 export function frameDrawer({ trip, trail, shots, landmarks, landscape }: Film): (frame: number) => Uint8Array {
-  const bitmap = createCanvas(WIDTH, HEIGHT);
-  const pen = bitmap.getContext("2d");
+  const overlay = new Overlay();
   const picture = new Uint8Array(pictureLength(WIDTH, HEIGHT));
-  const terrain = new TerrainRenderer();
+  const drawTerrain = terrainDrawer(picture, landscape);
   const words = videoWords(trip);
-  const signs = signsFor(pen, landmarks, words);
-  const captions = new Captions(pen, trip, trail, words);
+  const signs = signsFor(overlay.pen, landmarks, words);
+  const captions = new Captions(overlay, trip, trail, words);
   return (frame) => {
     const shot = shots[frame];
-    const clearance = terrain.draw(picture, landscape, shot);
-    pen.reset();
-    drawLine(pen, trail, shot, clearance);
-    drawSigns(pen, signs, trail, shot, clearance);
+    const clearance = drawTerrain(shot);
+    drawLine(overlay, trail, shot, clearance);
+    drawSigns(overlay, signs, trail, shot, clearance);
     captions.draw(shot);
-    layOver(picture, bitmap.data(), WIDTH);
+    overlay.layOn(picture);
     return picture;
   };
 }

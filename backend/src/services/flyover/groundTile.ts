@@ -109,6 +109,7 @@ export class GroundPainter {
     this.bitmap.getContext("2d").reset();
     if (!(await this.painter.paint(tile, TILE_PIXELS, flatOut))) surfaceOf(this.bitmap).flood(TOPO_DAY.blank);
     lightUp(this.lit, this.bitmap.data(), sunlightOn(ground, scale.worldM / 2 ** tile.z / HEIGHT_STEPS));
-    layOver(colors.subarray(slot * TILE_LENGTH), this.lit, PIXELS_ACROSS);
+    const picture = colors.subarray(slot * TILE_LENGTH, (slot + 1) * TILE_LENGTH);
+    layOver(picture, PIXELS_ACROSS, { data: this.lit, width: PIXELS_ACROSS });
   }
 }

@@ -21,14 +21,16 @@ export interface Level {
   west: number;
   north: number;
   columns: number;
-  /** Row by row, each tile's place in the landscape's arrays. */
-  slots: Int32Array;
+  /** Where its tiles begin in the landscape's `slots`. */
+  firstSlot: number;
 }
 
 /** Just the ground that the flight sees, in memory that all threads share. */
 export interface Landscape {
   /** The finest first. */
   levels: Level[];
+  /** Level by level and row by row, each tile's place in the other two. */
+  slots: Int32Array;
   /** A picture for each tile. */
   colors: Uint8Array;
   heights: Float32Array;
@@ -62,6 +64,7 @@ export function layOutLandscape({ worldM, chaseM }: Trail, shots: Shot[]): { lan
   const finest = clamp(Math.round(Math.log2(reachAt(0) / (1.25 * chaseM))), COARSEST_ZOOM, FINEST_ZOOM);
   const furthestM = Math.max(...shots.map(({ farM }) => farM));
   const levels: Level[] = [];
+  const slots: number[] = [];
   const tiles: Tile[] = [];
   for (let z = finest, fromM = 0; fromM < furthestM; z--) {
     const tileM = worldM / 2 ** z;
@@ -75,13 +78,14 @@ export function layOutLandscape({ worldM, chaseM }: Trail, shots: Shot[]): { lan
     const [xs, ys] = [seen.map(({ x }) => x), seen.map(({ y }) => y)];
     const [west, north] = [Math.min(...xs), Math.min(...ys)];
     const columns = Math.max(...xs) - west + 1;
-    const slots = new Int32Array(columns * (Math.max(...ys) - north + 1));
-    for (const tile of seen) slots[(tile.y - north) * columns + tile.x - west] = tiles.push(tile) - 1;
-    levels.push({ tileM, reachM, west, north, columns, slots });
+    const firstSlot = slots.length;
+    slots.length += columns * (Math.max(...ys) - north + 1);
+    for (const tile of seen) slots[firstSlot + (tile.y - north) * columns + tile.x - west] = tiles.push(tile) - 1;
+    levels.push({ tileM, reachM, west, north, columns, firstSlot });
     fromM = reachM * FADE_FROM;
   }
   const shared = (bytesEach: number): SharedArrayBuffer => new SharedArrayBuffer(tiles.length * bytesEach);
   const colors = new Uint8Array(shared(TILE_LENGTH));
   const heights = new Float32Array(shared(HEIGHTS_ACROSS * HEIGHTS_ACROSS * Float32Array.BYTES_PER_ELEMENT));
-  return { landscape: { levels, colors, heights }, tiles };
+  return { landscape: { levels, slots: Int32Array.from(slots), colors, heights }, tiles };
 }
