@@ -7,7 +7,7 @@ import type { EntryRequest } from "../services/events/access";
 import { withdraw } from "../services/events/registration";
 import { acceptRuling, checkIn, scoreIntake } from "../services/events/scoring";
 import { acceptTracePiece, reviewTrace } from "../services/events/traces";
-import { asked } from "./events";
+import { asked } from "./eventParams";
 
 /** Replies with what `work` gives, or with 204 when that is nothing. */
 function onEntry<Body>(

@@ -8,7 +8,7 @@ import { sendPacked } from "../middlewares/packedJson";
 import { checked, wholeNumberSchema } from "../middlewares/params";
 import { organisedEvent } from "../services/events/access";
 import { packedLedger, packedLedgerIndex, packedLedgerPage } from "../services/events/replies";
-import { asked } from "./events";
+import { asked } from "./eventParams";
 
 const pageSchema = z.object({
   numbers: z

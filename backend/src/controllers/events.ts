@@ -1,35 +1,19 @@
-import { eventCodeSchema, eventInvitationSchema, type Registration } from "@twotrack/core/contract/event";
-import type { Request, RequestHandler, Response } from "express";
-import { z } from "zod";
+import { eventInvitationSchema, type Registration } from "@twotrack/core/contract/event";
+import type { RequestHandler } from "express";
 import type { Context } from "../context";
 import type { BodyHandler } from "../middlewares/body";
-import { Refusal } from "../middlewares/errors";
 import { userOf } from "../middlewares/identity";
 import { sendPacked } from "../middlewares/packedJson";
-import { languageOf } from "../middlewares/params";
-import { deleteEvent, eventsOfUser, hasSpectators, setSpectators } from "../models/events";
-import { type EntryRequest, organisedEvent, visibleEvent } from "../services/events/access";
+import { deleteEvent, eventsOfUser, setSpectators } from "../models/events";
+import { organisedEvent, visibleEvent } from "../services/events/access";
 import type { Boards } from "../services/events/boards";
-import { closedPage, invitationPage, livePage } from "../services/pages";
 import { publish } from "../services/events/publishing";
 import { eventWithCode, register } from "../services/events/registration";
 import { packedEvent } from "../services/events/replies";
 import { finishEvent } from "../services/events/scoring";
 import { rescoreEvent } from "../services/events/traces";
 import { offLoop } from "../work/offLoop";
-
-const pathSchema = z.object({ eventId: z.uuid(), entryId: z.uuid().default("") });
-
-/** Who asks, and about what. */
-export function asked({ params }: Pick<Request, "params">, response: Response): EntryRequest {
-  const ids = pathSchema.safeParse(params).data;
-  if (!ids) throw new Refusal(404, "events.gone");
-  return { ...ids, userId: userOf(response).id };
-}
-
-function codeOf({ params }: Pick<Request, "params">): string {
-  return eventCodeSchema.safeParse(params.code).data ?? "";
-}
+import { asked, codeOf } from "./eventParams";
 
 export function listEvents({ pool }: Context): RequestHandler {
   return async (_request, response) => response.json(await eventsOfUser(pool, userOf(response).id));
@@ -88,19 +72,4 @@ export function showInvitation({ pool }: Context): RequestHandler {
 export function enter({ pool }: Context): BodyHandler<Registration> {
   return async (request, response) =>
     response.json(await register(pool, userOf(response).id, codeOf(request), request.body));
-}
-
-export const showInvitationPage: RequestHandler = (request, response, next) =>
-  codeOf(request)
-    ? response.vary("Accept-Language").send(invitationPage(codeOf(request), languageOf(request)))
-    : next();
-
-export function showLivePage({ pool }: Context, boards: Boards): RequestHandler {
-  return async (request, response) => {
-    const language = languageOf(request);
-    const id = pathSchema.safeParse(request.params).data?.eventId;
-    response.vary("Accept-Language").set("Cache-Control", "no-cache");
-    if (id && (await hasSpectators(pool, id))) response.send(livePage(await boards.current(id), language));
-    else response.status(404).send(closedPage(language));
-  };
 }

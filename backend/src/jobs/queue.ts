@@ -1,5 +1,5 @@
 import PgBoss from "pg-boss";
-import { transaction } from "../config/database";
+import { type Database, transaction } from "../config/database";
 import type { Context } from "../context";
 
 /** All that the jobs take from outside. */
@@ -17,10 +17,14 @@ export const FLYOVER = {
 
 const SET_UP_LOCK = 20_270_105;
 
+/** Has pg-boss work on our pool, or within a transaction of ours. */
+export function bossDbOn(database: Database): PgBoss.Db {
+  return { executeSql: (text, values) => database.query(text, values) };
+}
+
 /** Sets up pg-boss's tables if they are missing. With no options it only sends jobs, and need not be stopped. */
 export async function openQueue({ pool, logger }: JobContext, options?: PgBoss.ConstructorOptions): Promise<PgBoss> {
-  const db: PgBoss.Db = { executeSql: (text, values) => pool.query(text, values) };
-  const boss = new PgBoss({ db, supervise: false, schedule: false, ...options });
+  const boss = new PgBoss({ db: bossDbOn(pool), supervise: false, schedule: false, ...options });
   boss.on("error", ({ message }) => logger.error(`Job queue: ${message}`));
   // Two processes that create queues at once can deadlock.
   await transaction(pool, async (client) => {

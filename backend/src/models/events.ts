@@ -144,10 +144,6 @@ export async function boardStamps(db: Database, ids: string[]): Promise<{ id: st
   return rows;
 }
 
-export async function countPublishedEvent(db: Database, userId: string): Promise<void> {
-  await db.query("UPDATE users SET events_created = events_created + 1 WHERE id = $1", [userId]);
-}
-
 export async function hasSpectators(db: Database, id: string): Promise<boolean> {
   return (await db.query("SELECT 1 FROM events WHERE id = $1 AND spectators", [id])).rowCount === 1;
 }

@@ -74,3 +74,7 @@ export async function deleteAccount(client: Database, id: string, hashOf: (email
       spent.events,
     ]);
 }
+
+export async function countPublishedEvent(database: Database, userId: string): Promise<void> {
+  await database.query("UPDATE users SET events_created = events_created + 1 WHERE id = $1", [userId]);
+}

@@ -2,7 +2,7 @@ import { emergencyNumberSchema, handOverSchema, joinSchema, newConvoySchema } fr
 import { Router } from "express";
 import { LARGE_BODIES } from "../config/bodies";
 import * as convoys from "../controllers/convoys";
-import { invitePage } from "../controllers/invitePage";
+import { showConvoyPage } from "../controllers/pages";
 import { largeBody, validBody } from "../middlewares/body";
 import { identified, signedIn } from "../middlewares/identity";
 import { rateLimited } from "../middlewares/rateLimit";
@@ -14,7 +14,7 @@ export function convoyRoutes(context: LiveContext): Router {
   const joiner = [identified(context), rateLimited(context, "userInvites"), addressMisses, changes];
   const leader = [signedIn(context), changes];
   return Router()
-    .get("/join/:code", addressMisses, invitePage(context))
+    .get("/join/:code", addressMisses, showConvoyPage(context))
     .get("/api/convoys", identified(context), convoys.listSeats(context))
     .post("/api/convoys", leader, validBody(newConvoySchema), convoys.create(context))
     .post("/api/convoys/join", joiner, validBody(joinSchema), convoys.join(context))

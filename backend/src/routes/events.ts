@@ -7,6 +7,7 @@ import type { Context } from "../context";
 import * as entries from "../controllers/eventEntries";
 import * as ledgers from "../controllers/eventLedgers";
 import * as events from "../controllers/events";
+import { showInvitationPage, showLivePage } from "../controllers/pages";
 import { largeBody, validBody } from "../middlewares/body";
 import { identified, signedIn } from "../middlewares/identity";
 import { rateLimited } from "../middlewares/rateLimit";
@@ -49,7 +50,7 @@ export function eventRoutes(context: Context): Router {
     .post(`${ENTRY}/rulings`, organiser, validBody(rulingSchema), entries.takeRuling(context))
     .post(`${ENTRY}/trace`, anyone, validBody(tracePieceSchema, 32_768), entries.takeTracePiece(context))
     .get(`${ENTRY}/trace`, anyone, rateLimited(context, "eventTraces"), entries.showTrace(context))
-    .get("/event/:code", events.showInvitationPage)
+    .get("/event/:code", showInvitationPage)
     .use("/live", express.static(LIVE_FILES))
-    .get("/live/:eventId", events.showLivePage(context, boards));
+    .get("/live/:eventId", showLivePage(context, boards));
 }

@@ -3,7 +3,7 @@ import { MeasuredLine } from "@twotrack/core/geo/line";
 import type { Pool } from "pg";
 import type PgBoss from "pg-boss";
 import { transaction } from "../config/database";
-import { FLYOVER } from "../jobs/queue";
+import { bossDbOn, FLYOVER } from "../jobs/queue";
 import { Refusal } from "../middlewares/errors";
 import { lockUser } from "../models/users";
 import { countVideos, findVideo, insertVideo, type VideoCounts, type VideoKey } from "../models/videos";
@@ -36,7 +36,6 @@ export async function orderVideo(pool: Pool, queue: PgBoss, key: VideoKey, trip:
     await lockUser(client, key.ownerId);
     if (await findVideo(client, key)) return;
     checkCounts(await countVideos(client, key.ownerId));
-    const db: PgBoss.Db = { executeSql: (text, values) => client.query(text, values) };
-    if (await insertVideo(client, key, trip)) await queue.send(FLYOVER.name, { id: key.id }, { db });
+    if (await insertVideo(client, key, trip)) await queue.send(FLYOVER.name, { id: key.id }, { db: bossDbOn(client) });
   });
 }

@@ -1,10 +1,10 @@
 import { execFile } from "node:child_process";
 import { once } from "node:events";
-import { mkdtemp, readFile, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { AppError } from "@twotrack/core/contract/error";
+import { inScratchFolder } from "../scratchFolder";
 import { FPS, HEIGHT, WIDTH } from "./lens";
 
 const SETTINGS = [
@@ -15,11 +15,7 @@ const SETTINGS = [
   "-x264-params cabac=1:deblock=0,0:8x8dct=1:subme=1",
 ].flatMap((line) => line.split(" "));
 
-/** Makes an MP4 of YUV frames. Each frame has left for ffmpeg before the next is asked for. */
-export async function encode(frames: AsyncIterable<Uint8Array>): Promise<Buffer> {
-  // A file, because a video can only start playing early if ffmpeg can go back and put its index first.
-  const folder = await mkdtemp(join(tmpdir(), "twotrack-video-"));
-  const file = join(folder, "video.mp4");
+async function encodeThrough(file: string, frames: AsyncIterable<Uint8Array>): Promise<Buffer> {
   const encoding = promisify(execFile)("ffmpeg", [...SETTINGS, file]);
   const ended = encoding.catch(() => undefined);
   const { child } = encoding;
@@ -36,6 +32,11 @@ export async function encode(frames: AsyncIterable<Uint8Array>): Promise<Buffer>
   } finally {
     child.kill("SIGKILL");
     await ended;
-    await rm(folder, { recursive: true });
   }
+}
+
+/** Makes an MP4 of YUV frames. Each frame has left for ffmpeg before the next is asked for. */
+export function encode(frames: AsyncIterable<Uint8Array>): Promise<Buffer> {
+  // A file, because a video can only start playing early if ffmpeg can go back and put its index first.
+  return inScratchFolder("video", (folder) => encodeThrough(join(folder, "video.mp4"), frames));
 }
