@@ -48,7 +48,7 @@ test.each([
 ])("%s is answered with %i", async (path, status) => expect((await get(path)).status).toBe(status));
 
 test("a source needs its attribution and a whole template", () => {
-  expect(readSatelliteSettings({})).toBeUndefined();
+  for (const SATELLITE_URL of [undefined, " "]) expect(readSatelliteSettings({ SATELLITE_URL })).toBeUndefined();
   expect(() => readSatelliteSettings({ SATELLITE_URL: environment.SATELLITE_URL })).toThrow("SATELLITE_ATTRIBUTION");
   expect(() =>
     readSatelliteSettings({ ...environment, SATELLITE_URL: environment.SATELLITE_URL.replace("{y}", "") }),

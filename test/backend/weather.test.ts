@@ -214,7 +214,10 @@ test("the operator's settings are read, and wrong ones named", () => {
     expect(
       readWeatherSources({ ALERT_FEEDS: `https://a.example/?at=1,2${gap}FR=https://b.example/` }).alertFeeds,
     ).toEqual([{ url: "https://a.example/?at=1,2" }, { country: "FR", url: "https://b.example/" }]);
-  expect(readWeatherSources({ RADAR_WMS: "", WEATHER_REFRESH_S: " " })).toEqual({ alertFeeds: [], refreshS: 60 });
+  expect(readWeatherSources({ RADAR_WMS: "", ALERT_AREAS_FILE: " ", WEATHER_REFRESH_S: " " })).toEqual({
+    alertFeeds: [],
+    refreshS: 60,
+  });
   expect(() => readWeatherSources({ RADAR_WMS: "https://wms.example/" })).toThrow("RADAR_WMS");
   expect(() => readWeatherSources({ ALERT_FEEDS: "QQ=https://a.example/" })).toThrow("ALERT_FEEDS");
 });

@@ -22,7 +22,7 @@ const environmentSchema = z.object({
 
 /** Undefined when no source is set. */
 export function readSatelliteSettings(variables: NodeJS.ProcessEnv): SatelliteSettings | undefined {
-  if (!variables.SATELLITE_URL) return undefined;
+  if (!variables.SATELLITE_URL?.trim()) return undefined;
   const data = readSettings(environmentSchema, variables);
   return {
     url: variables.SATELLITE_URL,

@@ -31,6 +31,7 @@ function feedsIn(list: string): { country?: string; url: string }[] {
 const environmentSchema = z.object({
   RADAR_WMS: addressSchema.regex(/#./, "must end in # and the layer's name, and so needs quotes in .env").optional(),
   ALERT_FEEDS: z.preprocess(feedsIn, z.array(feedSchema)).default([]),
+  ALERT_AREAS_FILE: z.string().optional(),
   WEATHER_REFRESH_S: z.coerce.number().min(10).max(600).default(60),
 });
 
@@ -40,7 +41,7 @@ export function readWeatherSources(variables: NodeJS.ProcessEnv): WeatherSources
   return {
     radar: url ? { url, layer } : undefined,
     alertFeeds: data.ALERT_FEEDS,
-    areaFile: variables.ALERT_AREAS_FILE,
+    areaFile: data.ALERT_AREAS_FILE,
     refreshS: data.WEATHER_REFRESH_S,
   };
 }
