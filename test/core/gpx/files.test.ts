@@ -101,6 +101,8 @@ test("sparing the parser alike points changes nothing that is read or refused", 
   );
   const edits = fc.array(fc.tuple(fc.nat(sound.length), fc.nat(3), scrap), { maxLength: 3 });
   const outcomeOf = (body) => parseGpx(gpxText(body)).catch(({ code, params }) => ({ code, params }));
+  const named = [1, 2, 3, 4].map((n) => ({ lat: 1 + n / 10, lon: -n, ele: n, name: `P ${n}` }));
+  expect((await outcomeOf(sound)).tracks[0].segments).toEqual([[...named, ...Array(3).fill({ lat: 4, lon: 3 })]]);
   const property = fc.asyncProperty(edits, async (changes) => {
     const xml = changes.reduce((text, [at, cut, put]) => text.slice(0, at) + put + text.slice(at + cut), sound);
     // Beside a comment, every point goes through the parser.

@@ -50,7 +50,8 @@ test("a download goes on by itself when the signal returns", async () => {
   app.phone.signal.set(true);
   await becomes(app, id, { status: "ready" });
   const files = filesOf(app.areas.state.sheets);
-  // Only the four that were under way can have been lost.
+  // One was cut off, and only the four that were under way can have been.
+  expect(pieces).toBeGreaterThan(files.length);
   expect(pieces).toBeLessThanOrEqual(files.length + 4);
   const stored = await Promise.all(files.map(({ hash }) => app.device.files.size(`maps/${hash}`)));
   expect(stored.reduce((sum, size) => sum + size)).toBe(app.areas.state.areas[0].sizeBytes);

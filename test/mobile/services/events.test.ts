@@ -237,6 +237,7 @@ test("a ruling that never reaches the server is gone from the card after a refre
   await desk.refresh(id);
   vi.spyOn(organiser.outbox, "add").mockResolvedValueOnce();
   await desk.rule(id, (await card()).entry.id, { kind: "manual", points: -15, reason: "Late start" });
+  expect((await card()).rulings).toMatchObject([{ points: -15 }]);
   await desk.refresh(id);
   expect((await card()).rulings).toEqual([]);
 });
