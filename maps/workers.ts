@@ -1,58 +1,33 @@
 import { availableParallelism } from "node:os";
-import { resolve } from "node:path";
-import { fileURLToPath } from "node:url";
-import { build } from "esbuild";
 import pLimit from "p-limit";
 import { Piscina } from "piscina";
 import { BuildError } from "./buildError";
+import { threadBundle } from "./threadBundle";
 import type { Call, Outcome, Tasks } from "./worker";
 
 const CORES = availableParallelism();
 /** Over half, so that a large machine stays busy when one team has less to do. */
 const THREADS_PER_TEAM = Math.round(0.6 * CORES);
-/** The bundle's CommonJS libraries need it for Node's own modules. */
-const REQUIRE = 'const require = process.getBuiltinModule("module").createRequire(import.meta.url);';
 
 /** The teams take turns at the others. */
 const TEAM_OF_TASK: Partial<Record<keyof Tasks, number>> = { mapOf: 0, overviewTiles: 0, groundOf: 1 };
 
-type Team = Piscina<Call, Outcome>;
-
-function teamOf(filename: string): Team {
-  return new Piscina({
-    filename,
-    name: "perform",
-    // Or each thread would load this one's TypeScript loader.
-    execArgv: [],
-    minThreads: THREADS_PER_TEAM,
-    maxThreads: THREADS_PER_TEAM,
-    // A cell is millions of short-lived points, which a roomy nursery need not copy.
-    resourceLimits: { maxYoungGenerationSizeMb: 96 },
-  });
-}
-
 /** Each thread optimises for itself the code that it runs, at a cost of seconds. In two teams each runs only half. */
 export class Workers {
-  private readonly teams: Team[];
   private turn = 0;
 
-  private constructor(filename: string) {
-    this.teams = [teamOf(filename), teamOf(filename)];
-  }
+  private constructor(private readonly teams: Piscina<Call, Outcome>[]) {}
 
-  /** Their code is compiled once, into `folder`. A TypeScript loader in each thread is far slower to start. */
+  /** Their code is compiled into `folder`. */
   static async start(folder: string): Promise<Workers> {
-    const outfile = resolve(folder, "worker.mjs");
-    const entry = fileURLToPath(new URL("worker.ts", import.meta.url));
-    await build({
-      entryPoints: [entry],
-      bundle: true,
-      platform: "node",
-      format: "esm",
-      banner: { js: REQUIRE },
-      outfile,
-    });
-    return new Workers(outfile);
+    const options = {
+      ...(await threadBundle(new URL("worker.ts", import.meta.url), folder)),
+      minThreads: THREADS_PER_TEAM,
+      maxThreads: THREADS_PER_TEAM,
+      // A cell is millions of short-lived points, which a roomy nursery need not copy.
+      resourceLimits: { maxYoungGenerationSizeMb: 96 },
+    };
+    return new Workers([new Piscina(options), new Piscina(options)]);
   }
 
   async run<Name extends keyof Tasks>(

@@ -1,12 +1,13 @@
+import { Piscina } from "piscina";
 import { Refusal } from "../middlewares/errors";
 import { type Order, type Outcome, perform, type Tasks } from "./tasks";
-import { threadsFor } from "./threads";
 
 /** Less than this takes a few milliseconds, and is not worth a thread. */
 const SMALL_BYTES = 100_000;
 export const THREADS = 2;
 
-const threads = threadsFor<Order, Outcome>(new URL("tasks.ts", import.meta.url), {
+const threads = new Piscina<Order, Outcome>({
+  filename: new URL("thread.mjs", import.meta.url).href,
   minThreads: 0,
   maxThreads: THREADS,
   idleTimeout: Infinity,

@@ -2,4 +2,4 @@
 import { register } from "tsx/esm/api";
 
 register();
-export default (await import(process.argv[2])).perform;
+export default (await import("./tasks.ts")).perform;

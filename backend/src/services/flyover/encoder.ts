@@ -4,7 +4,6 @@ import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { AppError } from "@twotrack/core/contract/error";
-import { inScratchFolder } from "../scratchFolder";
 import { FPS, HEIGHT, WIDTH } from "./lens";
 
 const SETTINGS = [
@@ -15,7 +14,10 @@ const SETTINGS = [
   "-x264-params cabac=1:deblock=0,0:8x8dct=1:subme=1",
 ].flatMap((line) => line.split(" "));
 
-async function encodeThrough(file: string, frames: AsyncIterable<Uint8Array>): Promise<Buffer> {
+/** Makes an MP4 of YUV frames. Each frame has left for ffmpeg before the next is asked for. */
+export async function encode(frames: AsyncIterable<Uint8Array>, scratchFolder: string): Promise<Buffer> {
+  // A file, because a video can only start playing early if ffmpeg can go back and put its index first.
+  const file = join(scratchFolder, "video.mp4");
   const encoding = promisify(execFile)("ffmpeg", [...SETTINGS, file]);
   const ended = encoding.catch(() => undefined);
   const { child } = encoding;
@@ -33,10 +35,4 @@ async function encodeThrough(file: string, frames: AsyncIterable<Uint8Array>): P
     child.kill("SIGKILL");
     await ended;
   }
-}
-
-/** Makes an MP4 of YUV frames. Each frame has left for ffmpeg before the next is asked for. */
-export function encode(frames: AsyncIterable<Uint8Array>): Promise<Buffer> {
-  // A file, because a video can only start playing early if ffmpeg can go back and put its index first.
-  return inScratchFolder("video", (folder) => encodeThrough(join(folder, "video.mp4"), frames));
 }

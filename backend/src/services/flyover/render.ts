@@ -2,8 +2,9 @@ import { availableParallelism } from "node:os";
 import { MapReader } from "@twotrack/core/cells/reader";
 import type { FilmedTrip } from "@twotrack/core/contract/video";
 import { MapStore } from "@twotrack/maps/store";
-import type { Piscina } from "piscina";
-import { threadsFor } from "../../work/threads";
+import { threadBundle } from "@twotrack/maps/threadBundle";
+import { Piscina } from "piscina";
+import { inScratchFolder } from "../scratchFolder";
 import { encode } from "./encoder";
 import { type Film, planFilm } from "./film";
 import { HEIGHT, WIDTH } from "./lens";
@@ -12,6 +13,8 @@ import type { Studio, Task } from "./tasks";
 
 /** With more, a job would need over 1 GB of memory. */
 const MOST_THREADS = 4;
+/** One is native, and the other must be the very copy that runs the thread. */
+const UNBUNDLED = ["@napi-rs/canvas", "piscina"];
 
 /** Told the share that is done. By throwing it ends the work. */
 type OnProgress = (share: number) => Promise<void> | void;
@@ -49,11 +52,16 @@ async function* framesOf(
   }
 }
 
-/** The fly-over of a trip, as an MP4. */
-export async function renderFlyover(trip: FilmedTrip, mapsDir: string, onProgress: OnProgress): Promise<Buffer> {
-  const film = await planFilm(new MapReader(await MapStore.open(mapsDir)), trip);
+async function renderIn(folder: string, trip: FilmedTrip, mapsDir: string, onProgress: OnProgress): Promise<Buffer> {
+  const keptAt = Object.fromEntries(UNBUNDLED.map((name) => [name, import.meta.resolve(name)]));
+  const bundling = threadBundle(new URL("tasks.ts", import.meta.url), folder, keptAt);
+  const planning = MapStore.open(mapsDir).then((store) => planFilm(new MapReader(store), trip));
+  // Both must have ended before the folder can go.
+  await Promise.allSettled([bundling, planning]);
+  const film = await planning;
   const threads = Math.min(availableParallelism(), MOST_THREADS);
-  const pool = threadsFor<Task, void>(new URL("tasks.ts", import.meta.url), {
+  const pool = new Piscina<Task, void>({
+    ...(await bundling),
     workerData: { film, mapsDir } satisfies Studio,
     minThreads: threads,
     maxThreads: threads,
@@ -61,13 +69,17 @@ export async function renderFlyover(trip: FilmedTrip, mapsDir: string, onProgres
     atomics: "disabled",
     // Collecting often keeps spent frames from piling up.
     resourceLimits: { maxYoungGenerationSizeMb: 12 },
-    execArgv: [],
   });
   // A thread's failure also fails its task, which is where it is reported.
   pool.on("error", () => undefined);
   try {
-    return await encode(framesOf(film, pool, onProgress));
+    return await encode(framesOf(film, pool, onProgress), folder);
   } finally {
     await pool.destroy();
   }
+}
+
+/** The fly-over of a trip, as an MP4. */
+export function renderFlyover(trip: FilmedTrip, mapsDir: string, onProgress: OnProgress): Promise<Buffer> {
+  return inScratchFolder("video", (folder) => renderIn(folder, trip, mapsDir, onProgress));
 }
