@@ -1,3 +1,4 @@
+import type { Locator } from "@playwright/test";
 import { travel } from "@twotrack/core/geo/point";
 import { newUser } from "../support/accounts";
 import { found } from "../support/convoys";
@@ -5,7 +6,7 @@ import type { App } from "./support/app";
 import { choose, hold, permit } from "./support/hands";
 import { reserveEdge, trailWith } from "./support/layers";
 import { gpxText, gpxTrack, openWithTwotrack, saveSamples } from "./support/routes";
-import { expect } from "./support/test";
+import { expect, test } from "./support/test";
 import { starting, tour } from "./support/tour";
 
 /** The buttons that lie within a finger's width of the vehicle. */
@@ -17,6 +18,11 @@ function besideVehicle({ map }: App) {
       (x) => document.elementFromPoint(x, middle).closest("[role=button]")?.ariaLabel ?? [],
     );
   });
+}
+
+async function overlap(one: Locator, other: Locator) {
+  const [a, b] = await Promise.all([one.boundingBox(), other.boundingBox()]);
+  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 }
 
 tour("map, offline areas and search", async ({ app, words: { areas, common, map, more }, look }) => {
@@ -193,6 +199,14 @@ tour(
     await app.pass(20);
     await look("guide-crowded");
     await expect.poll(() => besideVehicle(app)).toEqual([]);
+    const toast = app.text(convoy.sos.holdHint).locator("..");
+    const nextStep = page.getByTestId("next-step");
+    await app.tap(convoy.sos.button);
+    await app.shot(`${test.info().tags[0].slice(1)}-guide-toast`);
+    await expect(toast).toBeInViewport({ ratio: 1 });
+    await expect(toast).toHaveCSS("pointer-events", "none");
+    for (const kept of [nextStep, app.button(convoy.sos.button), app.button(convoy.voice.talk)])
+      await expect.poll(() => overlap(toast, kept)).toBe(false);
     await app.tap(guide.more);
     await app.tap(map.title);
     await look("guide-crowded-map");

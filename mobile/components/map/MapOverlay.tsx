@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { MAP_GAP } from "../../constants/theme";
 import type { Viewpoint } from "../../services/maps/viewpoint";
-import { layout, onMeasured } from "../ui";
+import { layout, MapToast, onMeasured } from "../ui";
 import { MapBanners } from "./MapBanners";
 import { MapControls } from "./MapControls";
 import { MapFooter } from "./MapFooter";
@@ -48,6 +48,7 @@ export function MapOverlay(props: MapOverlayProps): ReactNode {
         >
           {notices}
           <MapBanners viewpoint={viewpoint} />
+          <MapToast underPanel={!withFooter} />
         </View>
         {withButtons && (
           <>
