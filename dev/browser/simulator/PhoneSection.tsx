@@ -1,8 +1,9 @@
+import { DAY_MS } from "@twotrack/core/geo/units";
 import type { ReactNode } from "react";
 import { Section, Toggle, useSwitch } from "./controls";
 import type { Simulator } from "./simulator";
 
-const CLOCK_STEPS = { "−1 h": -3_600_000, "+2 min": 120_000, "+1 h": 3_600_000, "+1 day": 86_400_000 };
+const CLOCK_STEPS = { "−1 h": -3_600_000, "+2 min": 120_000, "+1 h": 3_600_000, "+1 day": DAY_MS };
 
 export function PhoneSection({ phone, number }: Simulator): ReactNode {
   const { clock } = phone;

@@ -1,6 +1,7 @@
 import type { RawFix } from "@twotrack/core/fixes/fix";
 import { MeasuredLine } from "@twotrack/core/geo/line";
 import { bearing, turnAngle } from "@twotrack/core/geo/point";
+import { DAY_MS } from "@twotrack/core/geo/units";
 import { pointEntry } from "@twotrack/core/recording/log";
 import { TrackFile } from "@twotrack/mobile/services/recording/trackFile";
 import { recorded } from "../../probe/record";
@@ -23,7 +24,7 @@ export async function addSampleTrack({ services }: Simulator): Promise<void> {
   const { routes, tracks, device } = services;
   const [route] = await routes.list();
   if (!route) return;
-  const startedAt = device.clock.now() - 86_400_000;
+  const startedAt = device.clock.now() - DAY_MS;
   const { points, ...totals } = recorded(drive(new MeasuredLine((await routes.get(route.id)).geometry), startedAt));
   const id = device.crypto.uuid();
   await new TrackFile(services, id).append(points.map(pointEntry).join(""));

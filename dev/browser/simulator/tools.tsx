@@ -1,10 +1,9 @@
 import { travel } from "@twotrack/core/geo/point";
+import { DAY_MS } from "@twotrack/core/geo/units";
 import { boundaryOf } from "@twotrack/core/survey/area";
 import { ADAPTER } from "../../standins/bluetooth";
 import { Landscape } from "../device/Landscape";
 import { remember, type Simulator } from "./simulator";
-
-const DAY_MS = 86_400_000;
 
 export function steerWeather({ phone }: Pick<Simulator, "phone">, path: string): Promise<unknown> {
   return fetch(`${phone.device.serverUrl}/dev/weather/${path}`, { method: "PUT" });
