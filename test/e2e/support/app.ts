@@ -17,7 +17,9 @@ export class App {
     return this;
   }
 
+  /** A reload drops the writes that IndexedDB has queued. They land in order, so this waits for one more. */
   async relaunch() {
+    await this.page.evaluate(() => window.simulator.phone.disk.secrets.remove("nothing"));
     await this.page.reload();
     await this.started();
   }
