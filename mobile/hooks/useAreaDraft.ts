@@ -9,6 +9,7 @@ import { useCallback, useEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { useServices } from "../contexts/ServicesContext";
 import type { Viewpoint } from "../services/maps/viewpoint";
+import { useAskBeforeLeaving } from "./useAskBeforeLeaving";
 import type { Outline } from "./useOfferedSheets";
 import { useWatch } from "./useWatch";
 import { useWords } from "./useWords";
@@ -46,6 +47,7 @@ export function useAreaDraft(viewpoint: Viewpoint): AreaDraft {
     ),
   );
   const [bbox, setBbox] = useState(first);
+  useAskBeforeLeaving(bbox !== first);
   useEffect(() => viewpoint.fit(first), [viewpoint, first]);
   const outline = useCallback((zoom: number) => tilesIn(bbox, zoom), [bbox]);
 

@@ -4,14 +4,23 @@ import { useWords } from "./useWords";
 
 const GOING_BACK = ["GO_BACK", "POP"];
 
-/** Asks before Back loses what was entered on a screen. A form that has been sent moves on by other actions. */
-export function useAskBeforeLeaving(unsaved: boolean): void {
+/**
+ * Asks before Back loses what was entered on a screen. A form that has been sent moves on by other actions. The function
+ * that it returns puts the same question before any other way out.
+ */
+export function useAskBeforeLeaving(unsaved: boolean): (discard: () => void) => void {
   const navigation = useNavigation();
   const ask = useAsk();
   const { t } = useWords();
-  usePreventRemove(unsaved, ({ data: { action } }) => {
-    const act = (): void => navigation.dispatch(action);
-    if (!GOING_BACK.includes(action.type)) return act();
+
+  function askBefore(act: () => void): void {
+    if (!unsaved) return act();
     ask.choice({ title: t("common.discardQuestion"), choices: [{ label: t("common.discard"), danger: true, act }] });
+  }
+
+  usePreventRemove(unsaved, ({ data: { action } }) => {
+    if (GOING_BACK.includes(action.type)) askBefore(() => navigation.dispatch(action));
+    else navigation.dispatch(action);
   });
+  return askBefore;
 }

@@ -3,7 +3,9 @@ import { clamp, type LatLon } from "@twotrack/core/geo/point";
 import { RouteLine } from "@twotrack/core/guidance/routeLine";
 import { leastBy } from "@twotrack/core/work/collections";
 import { useMemo, useState } from "react";
+import { shallow } from "zustand/shallow";
 import type { NudgeStep } from "../components/gpx/Nudge";
+import { useAskBeforeLeaving } from "./useAskBeforeLeaving";
 import { useWords } from "./useWords";
 
 /** Places along a route that the driver can move, but not past each other. */
@@ -21,7 +23,9 @@ const STEPS = 100;
 export function useCuts({ geometry }: Route, shares: number[], inside: boolean = false): Cuts {
   const { t } = useWords();
   const line = useMemo(() => new RouteLine(geometry), [geometry]);
-  const [atM, set] = useState(() => shares.map((share) => share * line.lengthM));
+  const firstM = shares.map((share) => share * line.lengthM);
+  const [atM, set] = useState(firstM);
+  useAskBeforeLeaving(!shallow(atM, firstM));
   const stepM = line.lengthM / STEPS;
   const apartM = Math.min(stepM, 100);
 

@@ -19,12 +19,12 @@ export interface Form<Values> {
   changed: boolean;
   /** Null when a field is wrong: the first such takes the focus, and from then on each shows its error. */
   values: () => Values | null;
-  /** Forgets what was typed. */
-  reset: () => void;
+  /** Forgets what was typed in a field. */
+  reset: (key: keyof Values) => void;
 }
 
 export function useForm<Values extends object>(inputs: { [Key in keyof Values]: Input<Values[Key]> }): Form<Values> {
-  const [typed, setTyped] = useState<Record<string, string>>({});
+  const [typed, setTyped] = useState<Partial<Record<string, string>>>({});
   const [submitted, setSubmitted] = useState(false);
   const [boxes] = useState(() => new Map<string, TextInput | null>());
   const type = (key: string, text: string): void => setTyped((all) => ({ ...all, [key]: text }));
@@ -53,7 +53,7 @@ export function useForm<Values extends object>(inputs: { [Key in keyof Values]: 
   return {
     fields: Object.fromEntries(entries.map(({ key, field }) => [key, field])) as Form<Values>["fields"],
     changed: entries.some(({ changed }) => changed),
-    reset: () => setTyped({}),
+    reset: (key) => setTyped((all) => ({ ...all, [key]: undefined })),
     values() {
       setSubmitted(true);
       const wrong = entries.find(({ value }) => value === undefined);

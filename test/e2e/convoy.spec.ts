@@ -3,7 +3,7 @@ import { newUser } from "../support/accounts";
 import { A_ROUTE, found } from "../support/convoys";
 import { answerSignIn } from "./support/accounts";
 import { App } from "./support/app";
-import { fill, hold } from "./support/hands";
+import { answer, fill, hold } from "./support/hands";
 import { qrOnScreen } from "./support/qr";
 import { expect, test } from "./support/test";
 
@@ -100,6 +100,12 @@ test("the sample convoy drives, talks and calls for help", async ({ page, server
   await app.tap("Voice messages");
   await expect(app.button(/^Marmot/)).toBeVisible();
   await expect(app.button(/^Phone 1 \(you\)/)).toBeVisible();
+  await app.signal(false);
+  await hold(app, "Hold to talk", () => expect(app.text(/^1\d\ss$/)).toBeVisible());
+  await app.tap("Delete");
+  await answer(app, "Delete");
+  await expect(app.text("Not sent yet")).toHaveCount(0);
+  await app.signal(true);
   await app.tap("Back");
 
   await page.waitForFunction(() => window.simulator.services.convoys.state.ride.trail.state.points.length > 1);

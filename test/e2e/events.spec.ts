@@ -87,6 +87,9 @@ test("acceptance 10: a free organiser runs one event, to results with no signal,
   await app.tab("TSD stages");
   await app.tap("Add");
   await app.tap("Route along the trails");
+  await expect(app.text(/The line is/)).toBeVisible();
+  await app.tap(/^End checkpoint/);
+  await app.tap("Checkpoint 2");
   await expect(app.text(/The line is [\d.]+\skm long/)).toBeVisible();
   await answer(app, "Save");
   await app.tab("No-go zones");
@@ -144,9 +147,12 @@ test("acceptance 10: a free organiser runs one event, to results with no signal,
   await expect(app.text("Current course")).toBeVisible();
   await app.tap(/^Sweep/);
   await app.tap("Add a penalty or bonus");
+  await fill(app, "Points", "9");
+  await fill(app, "Reason", "The gate at the ford");
   await app.tap("Named penalty");
   await app.tap("Gate left open");
   await answer(app, "Save");
+  await expect(app.button(/^The gate at the ford/)).toContainText("−4");
   await expect(app.text("6 points")).toBeVisible();
   await app.tap("Back");
   await app.tap("Back");

@@ -1,4 +1,5 @@
 import { readFile } from "node:fs/promises";
+import { nearlyLeave } from "./support/hands";
 import { gpxText, gpxTrack, openWithTwotrack } from "./support/routes";
 import { expect, test } from "./support/test";
 
@@ -47,6 +48,7 @@ test("the tracks of a converted file are joined, and the route is trimmed and sp
   await app.tap("Details");
   await app.tap("Move First up");
   await app.tap("Reverse Second");
+  await nearlyLeave(app);
   await expect(app.text(/^Gap of 556\sm/)).toBeVisible();
   await app.shot("gpx-join");
   await app.tap("Save joined route");
@@ -55,12 +57,14 @@ test("the tracks of a converted file are joined, and the route is trimmed and sp
   await routeAction(app, "Trim");
   await app.dragMarker("Finish", { lat: 44.6, lon: -24.68 });
   await app.tap("Start: later");
+  await nearlyLeave(app);
   await app.shot("gpx-trim");
   await app.tap(/^Save 5\.[456]\skm as a copy/);
   await app.answerName("Short");
 
   await routeAction(app, "Split into days");
   await app.tap("More days");
+  await nearlyLeave(app);
   await app.shot("gpx-split");
   await app.tap("Save 3 routes");
   await app.answerName("Tour");

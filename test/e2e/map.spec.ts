@@ -1,5 +1,6 @@
 import sharp from "sharp";
 import { App } from "./support/app";
+import { nearlyLeave } from "./support/hands";
 import { expect, test } from "./support/test";
 
 const WOODED_HILLS = { lat: 44.625, lon: -24.64 };
@@ -37,6 +38,7 @@ test("an area's size follows its corners, and its download waits, pauses, resume
   await app.tap("Draw an area");
   const size = await app.text(/Download size/).textContent();
   await app.dragMarker("Corner 3", { lat: 44.65, lon: -24.66 });
+  await nearlyLeave(app);
   await expect(app.text(/Download size/)).not.toHaveText(size);
 
   await app.tap("Download");

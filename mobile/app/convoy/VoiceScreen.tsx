@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ConvoyBar, ConvoyNews } from "../../components/convoy/ConvoyBar";
 import { type RideProps, WithRide } from "../../components/convoy/WithRide";
 import { Card, EmptyState, List, Page, RoundButton, Row } from "../../components/ui";
+import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { ModestText } from "../../contexts/TextGrowthContext";
 import { useWatch } from "../../hooks/useWatch";
@@ -16,7 +17,10 @@ const AGES_EVERY_MS = 5000;
 function Unsent(): ReactNode {
   const { outbox, talk } = useServices();
   const { t, explain, format } = useWords();
+  const ask = useAsk();
   const unsent = useWatch(outbox).items.filter(({ kind }) => kind === VOICE_KIND);
+  const askDelete = (id: string): void =>
+    ask.deletion({ title: t("convoy.voice.deleteQuestion"), act: () => talk.discard(id) });
   return unsent.map(({ id, refused, addedAt }) => (
     <Card key={id}>
       <Row
@@ -25,7 +29,7 @@ function Unsent(): ReactNode {
         title={t(refused ? "convoy.voice.refused" : "convoy.sos.unsent")}
         description={refused ? explain(refused) : format.time(addedAt)}
       >
-        <RoundButton kind="inset" icon="trash-outline" label={t("common.delete")} onPress={() => talk.discard(id)} />
+        <RoundButton kind="inset" icon="trash-outline" label={t("common.delete")} onPress={() => askDelete(id)} />
       </Row>
     </Card>
   ));

@@ -17,7 +17,6 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useCourseViewpoint } from "../../hooks/events/useCourseViewpoint";
 import { useDocument } from "../../hooks/events/useDocument";
 import { useEventEditor } from "../../hooks/events/useEventEditor";
-import { useAskBeforeLeaving } from "../../hooks/useAskBeforeLeaving";
 import { useShortWindow } from "../../hooks/useLowWindow";
 import { useWords } from "../../hooks/useWords";
 
@@ -54,8 +53,6 @@ function Editor({ id, plan, unpublished }: { id: string; plan: EventPlan; unpubl
     () => (drawing ? drawingScene(plan, drawing, t) : courseScene(plan, { draggable: onCheckpoints })),
     [plan, drawing, onCheckpoints, t],
   );
-
-  useAskBeforeLeaving(Boolean(drawing?.polygon.length));
 
   const deletion = {
     title: t("events.editor.discardQuestion"),

@@ -12,6 +12,7 @@ import { PanelButton } from "../../components/map/Panel";
 import { Button, layout, Stats } from "../../components/ui";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
+import { useAskBeforeLeaving } from "../../hooks/useAskBeforeLeaving";
 import { useShowSavedRoutes } from "../../hooks/useShowSavedRoutes";
 import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWords } from "../../hooks/useWords";
@@ -24,6 +25,7 @@ function Joining({ contents, picked }: { contents: GpxContents; picked: number[]
   const showSaved = useShowSavedRoutes();
   const viewpoint = useViewpoint();
   const [parts, setParts] = useState(() => picked.map((index) => ({ index, reversed: false })));
+  useAskBeforeLeaving(parts.some(({ index, reversed }, place) => reversed || index !== picked[place]));
   const chain = useMemo(() => chainOf(contents, parts), [contents, parts]);
   useEffect(
     () => viewpoint.fit(bboxOf(picked.flatMap((index) => contents.lines[index].geometry))),

@@ -26,12 +26,13 @@ export function ManualScoreDialog({ penalties, rule, onClose }: RulingProps & { 
   });
   function pick(penalty: Penalty): void {
     setNamed(penalty);
-    form.reset();
+    form.reset("points");
   }
   return (
     <FormDialog
       title={t("events.rulings.add")}
       form={form}
+      picked={Boolean(named)}
       onClose={onClose}
       act={({ points, reason }) => rule({ kind: "manual", points: sign === "bonus" ? points : 0 - points, reason })}
     >

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
@@ -8,7 +9,10 @@ export function OutboxCard(): ReactNode {
   const { outbox } = useServices();
   const { t, format, explain } = useWords();
   const { items } = useWatch(outbox);
+  const ask = useAsk();
   const count = items.filter(({ refused }) => !refused).length;
+  const askDelete = (id: string): void =>
+    ask.deletion({ title: t("settings.outbox.deleteQuestion"), act: () => outbox.remove(id) });
   return (
     <Card>
       <Row
@@ -27,7 +31,7 @@ export function OutboxCard(): ReactNode {
               text={explain(refused)}
             >
               <Button kind="quiet" label={t("common.retry")} onPress={() => outbox.retry(id)} />
-              <Button kind="quiet" label={t("settings.outbox.discard")} onPress={() => outbox.remove(id)} />
+              <Button kind="quiet" label={t("common.delete")} onPress={() => askDelete(id)} />
             </Notice>
           ),
       )}

@@ -3,6 +3,7 @@ import { EVENT_LIMITS, type EventPlan, type NoGoZone } from "@twotrack/core/cont
 import type { LatLon } from "@twotrack/core/geo/point";
 import { inCourseOrder } from "@twotrack/core/scoring/next";
 import { useState } from "react";
+import { shallow } from "zustand/shallow";
 import { toast } from "../../components/ui";
 import { useAsk } from "../../contexts/AskContext";
 import { useServices } from "../../contexts/ServicesContext";
@@ -10,6 +11,7 @@ import type { MapGestures } from "../../device/types/flatMap";
 import { courseBbox } from "../../services/events/courseMap";
 import type { Part, PartKind } from "../../services/events/drafts";
 import type { Viewpoint } from "../../services/maps/viewpoint";
+import { useAskBeforeLeaving } from "../useAskBeforeLeaving";
 import { usePickGpx } from "../usePickGpx";
 import { useWords } from "../useWords";
 
@@ -26,6 +28,8 @@ export interface EventEditor {
   /** The zone whose corners are being set. */
   drawing: NoGoZone | null;
   draw: (zone: NoGoZone | null) => void;
+  /** Asks first, if anything would be lost. */
+  cancelDrawing: () => void;
   /** Begins a new part of the kind that the tab shows. */
   add: () => void;
   gestures: MapGestures;
@@ -43,6 +47,9 @@ export function useEventEditor(id: string, plan: EventPlan, viewpoint: Viewpoint
   const [tab, setTab] = useState<PartKind>("checkpoints");
   const [opened, open] = useState<OpenPart | null>(null);
   const [drawing, draw] = useState<NoGoZone | null>(null);
+  const askBefore = useAskBeforeLeaving(
+    Boolean(drawing?.polygon.length) && !plan.zones.some((saved) => shallow(saved, drawing)),
+  );
 
   const addCheckpoints = (places: LatLon[]): Promise<void> =>
     drafts.put(id, "checkpoints", drafts.newCheckpoints(id, plan, places));
@@ -132,6 +139,7 @@ export function useEventEditor(id: string, plan: EventPlan, viewpoint: Viewpoint
     open,
     drawing,
     draw,
+    cancelDrawing: () => askBefore(() => draw(null)),
     add: adders[tab],
     gestures: drawing ? zoneGestures(drawing) : checkpointGestures,
   };

@@ -110,6 +110,7 @@ export const convoy = {
     waiting_one: "{{count}} Sprachnachricht noch nicht gesendet",
     waiting_other: "{{count}} Sprachnachrichten noch nicht gesendet",
     refused: "Eine Sprachnachricht wurde nicht gesendet",
+    deleteQuestion: "Diese Sprachnachricht löschen?",
     details: "{{count}} s · {{age}}",
     empty: "Noch keine Sprachnachrichten",
     emptyHint: "Halte die Sprechtaste, um bis zu 20 Sekunden zu allen zu sprechen.",

@@ -32,7 +32,7 @@ export const settings: typeof en.settings = {
     waiting_one: "Ein Eintrag wartet auf den Versand",
     waiting_other: "{{count}} Einträge warten auf den Versand",
     refused: "Nicht zugestellt: {{date}}, {{time}}",
-    discard: "Verwerfen",
+    deleteQuestion: "Ungesendet löschen?",
   },
   about: {
     title: "Über die App",

@@ -109,6 +109,7 @@ export const convoy = {
     waiting_one: "{{count}} voice message not sent yet",
     waiting_other: "{{count}} voice messages not sent yet",
     refused: "A voice message was not sent",
+    deleteQuestion: "Delete this voice message?",
     details: "{{count}} s · {{age}}",
     empty: "No voice messages yet",
     emptyHint: "Hold the talk button to speak to everyone, for up to 20 seconds.",

@@ -30,7 +30,7 @@ export const settings = {
     waiting_one: "One item is waiting to be sent",
     waiting_other: "{{count}} items are waiting to be sent",
     refused: "Not delivered: {{date}}, {{time}}",
-    discard: "Discard",
+    deleteQuestion: "Delete it without sending it?",
   },
   about: {
     title: "About",

@@ -25,6 +25,13 @@ export async function answer({ page }: App, button: string) {
   await expect(page.getByRole("dialog")).toHaveCount(0);
 }
 
+/** Goes back, is asked about what that would lose, and stays. */
+export async function nearlyLeave(app: App) {
+  await app.tap("Back");
+  await expect(app.page.getByRole("dialog")).toContainText("Discard what you entered?");
+  await answer(app, "Cancel");
+}
+
 type Ability = "foreground" | "background" | "camera" | "microphone" | "notifications";
 
 export function permit({ page }: App, state: "granted" | "refused", ...abilities: Ability[]) {

@@ -64,14 +64,15 @@ export function EditorPanel({ editor, listFolded }: { editor: EventEditor; listF
   );
 }
 
-export function ZonePanel({ zone, editor: { draw, open } }: { zone: NoGoZone; editor: EventEditor }): ReactNode {
+export function ZonePanel({ zone, editor }: { zone: NoGoZone; editor: EventEditor }): ReactNode {
+  const { draw, cancelDrawing, open } = editor;
   const { t } = useWords();
   const { polygon } = zone;
   return (
     <>
       <Label>{t("events.editor.zones.drawHint")}</Label>
       <View style={layout.row}>
-        <RoundButton kind="inset" icon="close" label={t("common.cancel")} onPress={() => draw(null)} />
+        <RoundButton kind="inset" icon="close" label={t("common.cancel")} onPress={cancelDrawing} />
         <RoundButton
           kind="inset"
           icon="arrow-undo"

@@ -68,8 +68,11 @@ export function StageForm({ part, plan, save, ...dialog }: PartFormProps<TsdStag
   const [start, end] = [stage.startCheckpointId, stage.endCheckpointId].map((wanted) =>
     checkpoints.find(({ id }) => id === wanted),
   );
-  const moveEnd = (change: Partial<TsdStage>): void =>
-    setStage({ ...stage, ...change, line: [], manoeuvres: [], distanceM: 0 });
+
+  function moveEnd(which: "startCheckpointId" | "endCheckpointId", id: string): void {
+    if (stage[which] !== id) setStage({ ...stage, [which]: id, line: [], manoeuvres: [], distanceM: 0 });
+  }
+
   return (
     <FormDialog {...dialog} form={form} picked={stage !== part} act={(typed) => save({ ...stage, ...typed })}>
       {form.fields.name}
@@ -78,14 +81,14 @@ export function StageForm({ part, plan, save, ...dialog }: PartFormProps<TsdStag
         title={t("events.form.start")}
         value={start?.name}
         items={checkpoints}
-        onPick={({ id }) => moveEnd({ startCheckpointId: id })}
+        onPick={({ id }) => moveEnd("startCheckpointId", id)}
       />
       <UnfoldingList
         icon="flag"
         title={t("events.form.end")}
         value={end?.name}
         items={checkpoints}
-        onPick={({ id }) => moveEnd({ endCheckpointId: id })}
+        onPick={({ id }) => moveEnd("endCheckpointId", id)}
       />
       <Label kind="strong" tone={stage.line.length > 0 ? "success" : "warning"} role="status">
         {stage.line.length > 0
