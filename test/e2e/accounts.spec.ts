@@ -111,8 +111,13 @@ test("accounts: the Premium sheet waits for a purchase, though the phone had not
   await app.tap(/^Create a convoy /);
   await fill(app, "Convoy name", "Second");
   await app.tap("Create convoy");
+  const led = () =>
+    app.page.evaluate(async () => (await window.simulator.services.convoys.seats()).map(({ convoy }) => convoy.name));
+  await expect(app.text("The free plan lets you lead one convoy at a time.")).toBeVisible();
+  expect(await led()).toEqual(["First"]);
   await app.tap("Start 14-day free trial");
   await expect(app.page.getByTestId("invite-code")).toBeVisible();
+  expect((await led()).sort()).toEqual(["First", "Second"]);
 });
 
 test("accounts: a 401 waits for navigation to end, and the account can be deleted", async ({ app }) => {

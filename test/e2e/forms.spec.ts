@@ -22,12 +22,13 @@ test("forms lead from field to field, and ask before what was typed is lost", as
   await expect(app.text("Type a name.")).toBeInViewport();
   await fill(app, "Name", "Autumn run");
   await page.keyboard.press("Enter");
-  await expect(page.locator(":focus")).toHaveAttribute("inputmode", "decimal");
+  await expect(field("Start time")).toBeFocused();
   await app.tap("Cancel");
   await app.tap("Keep editing");
   await expect(field("Name")).toHaveValue("Autumn run");
   await page.keyboard.press("Escape");
   await answer(app, "Discard");
+  await expect(app.text("No events yet")).toBeVisible();
 
   await app.tap(/^Organise/);
   await app.answerName("Autumn run");
@@ -47,6 +48,7 @@ test("forms lead from field to field, and ask before what was typed is lost", as
   await app.tap("Save");
   await expect(app.text("Another category has that name.")).toBeVisible();
   await app.answerName("Trucks");
+  await expect(page.getByRole("button", { name: /^(Open|Trucks)$/i })).toHaveCount(2);
   await app.tab("No-go zones");
   for (const wayOut of ["Cancel", "Back"]) {
     await app.tap("Add");
@@ -55,6 +57,7 @@ test("forms lead from field to field, and ask before what was typed is lost", as
     await app.tap(wayOut);
     await answer(app, "Discard");
   }
+  await expect(app.button(/^Winter run/)).toContainText("Draft");
 
   await app.tab("Convoy");
   await app.tap(/^Type/);
@@ -97,10 +100,10 @@ test("a vehicle keeps its size through a refused number and a change of kind", a
 });
 
 test("a change of convoy that waits for a signal shows, and can be taken back", async ({ app, server }) => {
-  const invite = async () => (await found(await newUser(server.url))).convoy.inviteCode;
-  for (const signal of [true, false]) {
-    await app.signal(signal);
-    await app.page.evaluate((code) => window.simulator.phone.openLink(`twotrack://join/${code}`), await invite());
+  for (const name of ["Morning run", "Evening run"]) {
+    const { inviteCode } = (await found(await newUser(server.url), name)).convoy;
+    await app.signal(name === "Morning run");
+    await app.page.evaluate((code) => window.simulator.phone.openLink(`twotrack://join/${code}`), inviteCode);
     await fill(app, "Nickname", "Sweep");
     await app.tap("Join convoy");
     await expect(app.button("Convoy options")).toBeVisible();
@@ -108,6 +111,11 @@ test("a change of convoy that waits for a signal shows, and can be taken back", 
   await app.tap("Waiting to switch convoy");
   await answer(app, "Stay with this convoy");
   await expect(app.button("Waiting to switch convoy")).toHaveCount(0);
+  await app.signal(true);
+  await app.page.waitForFunction(() => window.simulator.services.realtime.state.connected);
+  const seats = await app.page.evaluate(() => window.simulator.services.convoys.seats());
+  expect(seats).toMatchObject([{ convoy: { name: "Morning run" } }]);
+  await expect(app.text("Morning run")).toBeVisible();
 });
 
 test("a link that was cut short says so", async ({ app }) => {

@@ -52,6 +52,7 @@ test("3D shows the terrain, a track, a convoy and a route with no signal, and gi
   await expect(app.button("Save route")).toBeVisible();
   // The summary has grown over the place, which slides to the middle of what is left.
   await expect.poll(async () => (await terrain.getByAltText("Waypoint 2").boundingBox()).y).toBeLessThan(320);
+  await expect(terrain.getByAltText("Waypoint 2")).toBeInViewport();
   await expect.poll(() => count(app, 0x7c3aed, 20), { timeout: 120_000 }).toBeGreaterThan(60);
   await app.shot("terrain");
 

@@ -113,11 +113,15 @@ test("a frame renders only the rows of members who have moved", async () => {
   expect(renders.filter(({ name }) => name === "MemberRow")).toHaveLength(MOVING);
 });
 
-test("time passing renders no screen that lies under another", async () => {
+test("time passing renders a screen in front, and none that lies under another", async () => {
+  async function eventsRendersAfter(ms: number) {
+    const now = jest.spyOn(app.device.clock, "now").mockReturnValue(Date.now() + ms);
+    const renders = await rendersDuring(() => act(async () => app.schedule.runDue()));
+    now.mockRestore();
+    return renders.filter((render) => render.screen === "Events");
+  }
   await open({ name: "Tabs", params: { screen: "Events" } });
+  expect(await eventsRendersAfter(6000)).toContainEqual({ name: "EventsScreen", screen: "Events" });
   await open({ name: "About" }, { onTop: true });
-  const now = jest.spyOn(app.device.clock, "now").mockReturnValue(Date.now() + 6000);
-  const renders = await rendersDuring(() => act(async () => app.schedule.runDue()));
-  now.mockRestore();
-  expect(renders.filter((render) => render.screen === "Events")).toEqual([]);
+  expect(await eventsRendersAfter(12_000)).toEqual([]);
 });
