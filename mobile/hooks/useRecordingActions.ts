@@ -46,7 +46,7 @@ export function useRecordingActions(): Record<"start" | "mark" | "askStop" | "as
         title: t("recording.stopQuestion"),
         choices: [
           { label: t("recording.save"), act: save },
-          { label: t("recording.discard"), danger: true, act: askDiscard },
+          { label: t("common.discard"), danger: true, act: askDiscard },
         ],
       }),
     askBacktrack: () =>

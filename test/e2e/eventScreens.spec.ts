@@ -76,7 +76,7 @@ tour("laying out an event", async ({ app, server, words: { events, common, gpx }
   if (await page.getByRole("button", { name: editor.list, expanded: false }).count()) await app.tap(editor.list);
   await app.tap(editor.firstCategory);
   await app.tap(common.delete);
-  await expect(app.text(editor.deleteQuestion.replace("{{name}}", editor.firstCategory))).toBeVisible();
+  await expect(app.text(common.deleteQuestion.replace("{{name}}", editor.firstCategory))).toBeVisible();
   await answer(app, common.delete);
   await expect(app.button(editor.firstCategory)).toHaveCount(0);
   await app.tap(editor.publish);

@@ -28,7 +28,7 @@ export function TrackScreen({ route }: StaticScreenProps<{ id: string }>): React
         .remove(id)
         .then(() => videos.remove(id))
         .then(navigation.goBack);
-    ask.deletion({ title: t("tracks.deleteQuestion", { name }), body: t("tracks.deleteHint"), act });
+    ask.deletion({ title: t("common.deleteQuestion", { name }), body: t("tracks.deleteHint"), act });
   }
 
   const known = summary && (
@@ -45,7 +45,7 @@ export function TrackScreen({ route }: StaticScreenProps<{ id: string }>): React
       viewpoint={viewpoint}
       top={
         <MapTitle title={name}>
-          {summary && <RoundButton icon="create-outline" label={t("tracks.rename")} onPress={askName} />}
+          {summary && <RoundButton icon="create-outline" label={t("common.rename")} onPress={askName} />}
           {problem && <RoundButton icon="trash-outline" tone="danger" label={t("common.delete")} onPress={askDelete} />}
         </MapTitle>
       }

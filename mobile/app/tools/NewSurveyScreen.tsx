@@ -83,7 +83,7 @@ export function NewSurveyScreen(): ReactNode {
   }, [surveyor, locator, viewpoint]);
 
   function askClear(): void {
-    const choices = [{ label: t("survey.clear"), danger: true, act: () => surveyor.clear() }];
+    const choices = [{ label: t("common.discard"), danger: true, act: () => surveyor.clear() }];
     ask.choice({ title: t("survey.clearQuestion"), choices });
   }
 
@@ -98,7 +98,7 @@ export function NewSurveyScreen(): ReactNode {
           <RoundButton
             icon="trash-outline"
             tone="danger"
-            label={t("survey.clear")}
+            label={t("common.discard")}
             disabled={isEmpty}
             onPress={askClear}
           />

@@ -22,10 +22,10 @@ function SurveyPanel({ survey }: { survey: ListedSurvey }): ReactNode {
   const ask = useAsk();
   const { id, name } = survey;
   const askName = (): void =>
-    ask.name({ title: t("survey.rename"), initial: name, act: (next) => surveys.rename(id, next) });
+    ask.name({ title: t("common.rename"), initial: name, act: (next) => surveys.rename(id, next) });
   function askDelete(): void {
     ask.deletion({
-      title: t("survey.deleteQuestion", { name }),
+      title: t("common.deleteQuestion", { name }),
       act: () => surveys.remove(id).then(navigation.goBack),
     });
   }
@@ -41,7 +41,7 @@ function SurveyPanel({ survey }: { survey: ListedSurvey }): ReactNode {
           label={t("common.delete")}
           onPress={askDelete}
         />
-        <RoundButton large kind="inset" icon="create-outline" label={t("survey.rename")} onPress={askName} />
+        <RoundButton large kind="inset" icon="create-outline" label={t("common.rename")} onPress={askName} />
         <Button
           large
           icon="share-outline"

@@ -47,7 +47,7 @@ export function AreaCard({ area }: { area: StoredArea }): ReactNode {
 
   function askDelete(): void {
     ask.deletion({
-      title: t("areas.deleteQuestion", { name }),
+      title: t("common.deleteQuestion", { name }),
       body: t("areas.deleteHint"),
       act: () => areas.remove(id),
     });

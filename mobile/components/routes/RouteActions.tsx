@@ -26,14 +26,13 @@ export function RouteActions({ route, onDone, onDeleted }: RouteActionsProps): R
   const shown = useWatch(shownRoutes, ({ ids }) => ids.includes(id));
 
   function askName(): void {
-    ask.name({ title: t("route.rename"), initial: name, act: (typed) => routes.change(id, { name: typed }) });
+    ask.name({ title: t("common.rename"), initial: name, act: (typed) => routes.change(id, { name: typed }) });
   }
   function askDelete(): void {
-    const choices = [{ label: t("common.delete"), danger: true, act: () => routes.remove(id).then(onDeleted) }];
-    ask.choice({
-      title: t("route.deleteQuestion", { name }),
+    ask.deletion({
+      title: t("common.deleteQuestion", { name }),
       body: t(cloud ? "cloud.deleteHint" : "route.deleteHint"),
-      choices,
+      act: () => routes.remove(id).then(onDeleted),
     });
   }
   const actions: RowProps[] = [
@@ -43,7 +42,7 @@ export function RouteActions({ route, onDone, onDeleted }: RouteActionsProps): R
       title: t("areas.alongRoute"),
       onPress: async () => downloadCorridor(name, (await routes.get(id)).geometry),
     },
-    { icon: "text", tone: "muted", title: t("route.rename"), onPress: askName },
+    { icon: "text", tone: "muted", title: t("common.rename"), onPress: askName },
     { icon: "trash", tone: "danger", title: t("common.delete"), onPress: askDelete },
   ];
 

@@ -19,7 +19,7 @@ export function VehicleDetails({ vehicle }: { vehicle: Vehicle }): ReactNode {
   function askDelete(): void {
     const act = (): Promise<void> => garage.remove(id).then(navigation.goBack);
     ask.deletion({
-      title: t("vehicles.deleteQuestion", { name }),
+      title: t("common.deleteQuestion", { name }),
       body: t("vehicles.deleteHint"),
       act,
     });

@@ -20,7 +20,6 @@ export const areas: typeof en.areas = {
   pause: "Pausieren",
   resume: "Fortsetzen",
   deleteNamed: "{{name}} löschen",
-  deleteQuestion: "{{name}} löschen?",
   deleteHint: "Du brauchst dann Empfang, um diese Karte zu sehen.",
   progress: "{{done, bytes}} von {{size, bytes}}",
   waitingFor: { signal: "Wartet auf Empfang", wifi: "Wartet auf WLAN" },

@@ -5,6 +5,8 @@ export const common: typeof en.common = {
   cancel: "Abbrechen",
   close: "Schließen",
   delete: "Löschen",
+  deleteQuestion: "„{{name}}“ löschen?",
+  rename: "Umbenennen",
   save: "Speichern",
   edit: "Bearbeiten",
   done: "Fertig",

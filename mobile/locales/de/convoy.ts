@@ -1,4 +1,6 @@
-export const convoy = {
+import type * as en from "../en";
+
+export const convoy: typeof en.convoy = {
   title: "Konvoi",
   subtitle: "Einander sehen, sprechen, Hilfe rufen",
   create: "Konvoi gründen",

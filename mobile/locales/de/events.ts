@@ -97,7 +97,6 @@ export const events: typeof en.events = {
     publish: "Veröffentlichen",
     flawed: "Noch nicht bereit",
     changesPublished: "Veröffentlicht. Jedes Handy erhält die Änderung beim nächsten Abgleich.",
-    deleteQuestion: "„{{name}}“ löschen?",
     discard: "Entwurf löschen",
     discardQuestion: "Entwurf löschen?",
     discardHint: "Alles, was du nicht veröffentlicht hast, geht verloren.",

@@ -12,13 +12,11 @@ export const route: typeof en.route = {
   start: "Start",
   finish: "Ziel",
   navigate: "Navigieren",
-  deleteQuestion: "{{name}} löschen?",
   deleteHint: "Das lässt sich nicht rückgängig machen.",
   search: "Routen suchen",
   noMatch: "Keine Route heißt so",
   noMatchHint: "Versuch es mit weniger Wörtern oder leere die Suche.",
   actions: "Aktionen für {{name}}",
-  rename: "Umbenennen",
   showOnMap: "Auf der Karte zeigen",
   onMap: "Auf der Karte",
   errors: {

@@ -18,13 +18,10 @@ export const survey: typeof en.survey = {
   perimeter: "Umfang",
   corner: "Ecke {{number}}",
   crossing: "Hier kreuzen sich die Kanten",
-  clear: "Verwerfen",
   clearQuestion: "Diese Grenze verwerfen?",
   nameIt: "Messung benennen",
   firstName: "Messung vom {{date}}",
-  rename: "Umbenennen",
   export: "Export",
-  deleteQuestion: "„{{name}}“ löschen?",
   stopsWhenLocked: "Der Standort im Hintergrund ist aus. Lass beim Gehen den Bildschirm an.",
   errors: {
     tooFew: "Eine Messung braucht mindestens 3 Punkte.",

@@ -18,7 +18,6 @@ export const vehicles: typeof en.vehicles = {
   isActive: "Routen werden für dieses Fahrzeug geplant und geprüft.",
   use: "Für Routen verwenden",
   delete: "Fahrzeug löschen",
-  deleteQuestion: "{{name}} löschen?",
   deleteHint: "Seine Erinnerungen werden mit gelöscht. Deine Routen bleiben.",
   gone: "Dieses Fahrzeug wurde gelöscht",
   goneHint: "Geh zurück, um deine anderen Fahrzeuge zu sehen.",

@@ -18,7 +18,6 @@ export const areas = {
   pause: "Pause",
   resume: "Resume",
   deleteNamed: "Delete {{name}}",
-  deleteQuestion: "Delete {{name}}?",
   deleteHint: "You will need a signal to see this map again.",
   progress: "{{done, bytes}} of {{size, bytes}}",
   waitingFor: { signal: "Waiting for a signal", wifi: "Waiting for Wi-Fi" },

@@ -3,6 +3,8 @@ export const common = {
   cancel: "Cancel",
   close: "Close",
   delete: "Delete",
+  deleteQuestion: "Delete “{{name}}”?",
+  rename: "Rename",
   save: "Save",
   edit: "Edit",
   done: "Done",

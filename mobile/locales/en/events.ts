@@ -95,7 +95,6 @@ export const events = {
     publish: "Publish",
     flawed: "Not ready to publish",
     changesPublished: "Published. Each phone gets the change at its next sync.",
-    deleteQuestion: "Delete “{{name}}”?",
     discard: "Delete the draft",
     discardQuestion: "Delete the draft?",
     discardHint: "All that you have not published is lost.",

@@ -10,13 +10,11 @@ export const route = {
   start: "Start",
   finish: "Finish",
   navigate: "Navigate",
-  deleteQuestion: "Delete {{name}}?",
   deleteHint: "This can't be undone.",
   search: "Search routes",
   noMatch: "No route has that name",
   noMatchHint: "Try fewer words, or clear the search.",
   actions: "Actions for {{name}}",
-  rename: "Rename",
   showOnMap: "Show on the map",
   onMap: "On the map",
   errors: {

@@ -16,13 +16,10 @@ export const survey = {
   perimeter: "Perimeter",
   corner: "Corner {{number}}",
   crossing: "The edges cross here",
-  clear: "Discard",
   clearQuestion: "Discard this boundary?",
   nameIt: "Name the survey",
   firstName: "Survey of {{date}}",
-  rename: "Rename",
   export: "Export",
-  deleteQuestion: "Delete “{{name}}”?",
   stopsWhenLocked: "Background location is off, so keep the screen on while you walk.",
   errors: {
     tooFew: "A survey needs at least 3 points.",

@@ -16,7 +16,6 @@ export const vehicles = {
   isActive: "Routes are planned and checked for this vehicle.",
   use: "Use for routes",
   delete: "Delete vehicle",
-  deleteQuestion: "Delete {{name}}?",
   deleteHint: "Its reminders go with it. Your routes stay.",
   gone: "This vehicle has been deleted",
   goneHint: "Go back to see your other vehicles.",

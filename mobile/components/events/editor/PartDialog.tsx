@@ -14,7 +14,7 @@ export function PartDialog({ editor: { id, plan, opened, open, draw } }: { edito
   const { kind, part } = opened;
   const onClose = (): void => open(null);
   const deletion = {
-    title: t("events.editor.deleteQuestion", { name: part.name }),
+    title: t("common.deleteQuestion", { name: part.name }),
     label: t("common.delete"),
     act: () => drafts.remove(id, kind, part.id),
   };
