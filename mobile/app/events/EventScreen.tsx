@@ -11,7 +11,7 @@ import { Button, Card, Notice, Page, Row } from "../../components/ui";
 import { useServices } from "../../contexts/ServicesContext";
 import { useDocument } from "../../hooks/events/useDocument";
 import { useFreshEvent } from "../../hooks/events/useFreshEvent";
-import { useLeaveWhen } from "../../hooks/events/useLeaveWhen";
+import { useLeaveWhen } from "../../hooks/useLeaveWhen";
 import { useNow } from "../../hooks/useNow";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";

@@ -1,6 +1,5 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import { DIFFICULTIES, type Difficulty } from "@twotrack/core/routing/difficulty";
-import { parseISO } from "date-fns/parseISO";
 import { type ReactNode, useState } from "react";
 import { Card, Dialog, Page, Row, Segmented, ToggleRow } from "../../components/ui";
 import { Calendar } from "../../components/ui/Calendar";
@@ -9,6 +8,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useProfile } from "../../hooks/useProfile";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import { dayText } from "../../services/base/day";
 
 const STEPS = Object.fromEntries(DIFFICULTIES.map((step) => [step, String(step)]));
 
@@ -24,7 +24,7 @@ function WhoAndWhen(): ReactNode {
       <Row
         icon="calendar"
         tone="secondary"
-        title={format.date(parseISO(date).getTime())}
+        title={dayText(date, format)}
         description={t("planner.dateHint")}
         onPress={() => setPicking(true)}
       />

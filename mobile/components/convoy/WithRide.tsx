@@ -1,5 +1,5 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { type ComponentType, type ReactNode, useEffect } from "react";
+import type { ComponentType, ReactNode } from "react";
+import { useLeaveWhen } from "../../hooks/useLeaveWhen";
 import { useRide } from "../../hooks/useRide";
 import type { Ride } from "../../services/convoy/ride";
 
@@ -10,10 +10,6 @@ export interface RideProps {
 /** For a screen about the current convoy. It closes when there no longer is one. */
 export function WithRide({ Content }: { Content: ComponentType<RideProps> }): ReactNode {
   const ride = useRide();
-  const navigation = useNavigation();
-  const focused = useIsFocused();
-  useEffect(() => {
-    if (!ride && focused && navigation.isFocused()) navigation.goBack();
-  }, [ride, focused, navigation]);
+  useLeaveWhen(!ride);
   return ride && <Content key={ride.seat.key} ride={ride} />;
 }

@@ -12,13 +12,13 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SOLID } from "../../constants/theme";
 import { ModestText } from "../../contexts/TextGrowthContext";
 import { useWords } from "../../hooks/useWords";
+import { dayOf } from "../../services/base/day";
 import { Label } from "./Label";
 import { layout } from "./layout";
 import { RoundButton } from "./RoundButton";
 import { Touchable } from "./Touchable";
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-const DAY = "yyyy-MM-dd";
 
 /** Days are `YYYY-MM-DD`. */
 interface CalendarProps {
@@ -40,14 +40,14 @@ export function Calendar({ value, earliest = "", onChange }: CalendarProps): Rea
         kind="inset"
         icon={step < 0 ? "chevron-back" : "chevron-forward"}
         label={text(other, "LLLL y")}
-        disabled={text(endOfMonth(other), DAY) < earliest}
+        disabled={dayOf(endOfMonth(other)) < earliest}
         repeats
         onPress={() => setMonth(other)}
       />
     );
   }
   function dayButton(date: Date): ReactNode {
-    const day = text(date, DAY);
+    const day = dayOf(date);
     if (date.getMonth() !== month.getMonth()) return <View key={day} style={styles.day} />;
     return (
       <Touchable

@@ -1,16 +1,16 @@
 import { addYears } from "date-fns/addYears";
-import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useWords } from "../../hooks/useWords";
+import { dayOf, dayText } from "../../services/base/day";
 import { Button, Label } from "../ui";
 import { Calendar } from "../ui/Calendar";
 
 export function DueDateField({ day, onChange }: { day: string; onChange: (day: string) => void }): ReactNode {
   const { t, format } = useWords();
   const [open, setOpen] = useState(false);
-  const shown = format.date(parseISO(day).getTime());
+  const shown = dayText(day, format);
   function choose(chosen: string): void {
     onChange(chosen);
     setOpen(false);
@@ -34,7 +34,7 @@ export function DueDateField({ day, onChange }: { day: string; onChange: (day: s
           kind="quiet"
           label={t("reminders.yearLater")}
           repeats
-          onPress={() => choose(lightFormat(addYears(parseISO(day), 1), "yyyy-MM-dd"))}
+          onPress={() => choose(dayOf(addYears(parseISO(day), 1)))}
         />
       </View>
       {open && <Calendar value={day} onChange={choose} />}

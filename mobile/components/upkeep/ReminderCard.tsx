@@ -1,6 +1,5 @@
 import type { Reminder } from "@twotrack/core/contract/reminder";
 import { standingOf } from "@twotrack/core/upkeep/due";
-import { parseISO } from "date-fns/parseISO";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useAsk } from "../../contexts/AskContext";
@@ -8,6 +7,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useNow } from "../../hooks/useNow";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import { dayText } from "../../services/base/day";
 import { mileageText } from "../../services/upkeep/mileage";
 import { Card, layout, RoundButton, Row, type Stat, Stats } from "../ui";
 
@@ -25,7 +25,7 @@ export function ReminderCard({ reminder, onEdit }: { reminder: Reminder; onEdit:
   const stats: Stat[] = [
     {
       icon: "calendar",
-      value: format.date(parseISO(reminder.dueDate).getTime()),
+      value: dayText(reminder.dueDate, format),
       label: t(daysLeft < 0 ? "reminders.daysAgo" : "reminders.inDays", { count: Math.abs(daysLeft) }),
     },
   ];

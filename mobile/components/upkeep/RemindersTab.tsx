@@ -1,11 +1,11 @@
 import type { Vehicle } from "@twotrack/core/contract/vehicle";
 import { addMonths } from "date-fns/addMonths";
-import { lightFormat } from "date-fns/lightFormat";
 import { type ReactNode, useState } from "react";
 import { useServices } from "../../contexts/ServicesContext";
 import { usePermission } from "../../hooks/usePermission";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import { dayOf } from "../../services/base/day";
 import type { ReminderDraft } from "../../services/upkeep/reminders";
 import { Button, EmptyState, FadeIn, Loading, Notice, SettingsButton } from "../ui";
 import { OdometerCard } from "./OdometerCard";
@@ -30,7 +30,7 @@ export function RemindersTab({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const [draft, setDraft] = useState<ReminderDraft | null>(null);
 
   function add(): void {
-    const dueDate = lightFormat(addMonths(device.clock.now(), 1), "yyyy-MM-dd");
+    const dueDate = dayOf(addMonths(device.clock.now(), 1));
     setDraft({ vehicleId: vehicle.id, type: "service", dueDate, dueKm: null, notifyDaysBefore: 14 });
   }
 

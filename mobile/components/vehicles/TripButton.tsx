@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { parseISO } from "date-fns/parseISO";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { RADIUS } from "../../constants/theme";
@@ -8,6 +7,7 @@ import { useColors } from "../../contexts/ThemeContext";
 import { useProfile } from "../../hooks/useProfile";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import { dayText } from "../../services/base/day";
 import { Icon, Label, layout, Touchable } from "../ui";
 import { VEHICLE_ICONS } from "./VehicleRow";
 
@@ -18,7 +18,7 @@ export function TripButton({ planning = false }: { planning?: boolean }): ReactN
   const navigation = useNavigation();
   const { name, kind } = useWatch(vehicles, () => vehicles.active);
   const { date, prefer } = useProfile();
-  const day = date === trip.today() ? t("planner.today") : format.date(parseISO(date).getTime());
+  const day = date === trip.today() ? t("planner.today") : dayText(date, format);
   const text = [name, day, ...(planning ? [t(`planner.preferences.${prefer}`)] : [])].join(" · ");
   return (
     <Touchable

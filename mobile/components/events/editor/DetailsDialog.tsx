@@ -1,22 +1,20 @@
 import { AppError } from "@twotrack/core/contract/error";
 import { type EventDetails, eventDetailsSchema } from "@twotrack/core/contract/event";
-import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { type ReactNode, useState } from "react";
 import { useInputs } from "../../../hooks/useInputs";
 import { useForm } from "../../../hooks/useForm";
 import { useWords } from "../../../hooks/useWords";
+import { dayOf, dayText } from "../../../services/base/day";
 import { type DialogProps, Label, Segmented } from "../../ui";
 import { Calendar } from "../../ui/Calendar";
 import { FormDialog } from "../../forms/FormDialog";
 import { SideBySide } from "../../forms/SideBySide";
 import { Unfolding } from "../Unfolding";
 
-const DAY = "yyyy-MM-dd";
-
 function DayRow({ title, day, onChange }: { title: string; day: string; onChange: (day: string) => void }): ReactNode {
   return (
-    <Unfolding icon="calendar" title={title} value={useWords().format.date(parseISO(day).getTime())}>
+    <Unfolding icon="calendar" title={title} value={dayText(day, useWords().format)}>
       {(fold) => (
         <Calendar
           value={day}
@@ -39,7 +37,7 @@ export function DetailsDialog({ details, act, ...dialog }: DetailsDialogProps): 
   const { t } = useWords();
   const inputs = useInputs();
   const [mode, setMode] = useState(details.mode);
-  const [firstBefore, lastBefore] = [details.startsAt, details.endsAt].map((at) => lightFormat(at, DAY));
+  const [firstBefore, lastBefore] = [details.startsAt, details.endsAt].map((at) => dayOf(at));
   const [firstDay, setFirstDay] = useState(firstBefore);
   const [lastDay, setLastDay] = useState(lastBefore);
 

@@ -6,6 +6,7 @@ export function useLeaveWhen(gone: boolean): void {
   const navigation = useNavigation();
   const leaving = useIsFocused() && gone;
   useEffect(() => {
-    if (leaving) navigation.goBack();
+    // What removed the subject may have moved on to another screen already.
+    if (leaving && navigation.isFocused()) navigation.goBack();
   }, [leaving, navigation]);
 }
