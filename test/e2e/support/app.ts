@@ -2,6 +2,12 @@ import { expect, type Page } from "@playwright/test";
 
 type Place = { lat: number; lon: number };
 
+/** Runs in the page. To reach a control that is still sliding in, Playwright also scrolls views that no finger can. */
+function scrollBack(click: Event) {
+  for (const view of click.composedPath())
+    if (view instanceof Element && getComputedStyle(view).overflowY === "hidden") view.scrollTop = 0;
+}
+
 /** The app in a browser, handled as a driver would. `window.simulator` in the page is the world round it. */
 export class App {
   readonly errors: string[] = [];
@@ -12,6 +18,7 @@ export class App {
 
   /** A fresh install. `demo` adds the samples and the simulator's panel. */
   async open(serverUrl: string, { demo = false } = {}) {
+    await this.page.addInitScript(`addEventListener("click", ${scrollBack}, true)`);
     await this.page.goto(`${process.env.APP_URL}/?server=${serverUrl}${demo ? "" : "&bare"}`, { timeout: 180_000 });
     await this.started();
     return this;
