@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { TouchableProps } from "../components/ui";
 import { TOUCH } from "../constants/theme";
 import { useServices } from "../contexts/ServicesContext";
@@ -7,8 +7,14 @@ import { useServices } from "../contexts/ServicesContext";
 export function useHold(ms: number, onHeld: () => void, onTooShort?: () => void): [holding: boolean, TouchableProps] {
   const { clock } = useServices().device;
   const [holding, setHolding] = useState(false);
+  // A quick tap can be over before the next render.
+  const pressed = useRef(false);
+  function press(down: boolean): void {
+    pressed.current = down;
+    setHolding(down);
+  }
   const held = useEffectEvent(() => {
-    setHolding(false);
+    press(false);
     onHeld();
   });
   useEffect(() => (holding ? clock.after(ms, () => held()) : undefined), [holding, ms, clock]);
@@ -18,10 +24,10 @@ export function useHold(ms: number, onHeld: () => void, onTooShort?: () => void)
       pressRetentionOffset: TOUCH.slide,
       accessibilityActions: [{ name: "activate" }],
       onAccessibilityAction: onHeld,
-      onPressIn: () => setHolding(true),
+      onPressIn: () => press(true),
       onPressOut() {
-        if (holding) onTooShort?.();
-        setHolding(false);
+        if (pressed.current) onTooShort?.();
+        press(false);
       },
     },
   ];
