@@ -6,7 +6,7 @@ import type { App } from "./support/app";
 import { choose, hold, permit } from "./support/hands";
 import { reserveEdge, trailWith } from "./support/layers";
 import { gpxText, gpxTrack, openWithTwotrack, saveSamples } from "./support/routes";
-import { expect, test } from "./support/test";
+import { expect } from "./support/test";
 import { starting, tour } from "./support/tour";
 
 /** The buttons that lie within a finger's width of the vehicle. */
@@ -163,7 +163,7 @@ tour(
 
 tour(
   "navigation, alone and with everything at once",
-  async ({ app, server, words: { convoy, guide, map, route }, look }) => {
+  async ({ app, server, words: { common, convoy, guide, map, recording, route }, look }) => {
     const { page } = app;
     await saveSamples(app);
     await app.tab(route.title);
@@ -202,7 +202,6 @@ tour(
     const toast = app.text(convoy.sos.holdHint).locator("..");
     const nextStep = page.getByTestId("next-step");
     await app.tap(convoy.sos.button);
-    await app.shot(`${test.info().tags[0].slice(1)}-guide-toast`);
     await expect(toast).toBeInViewport({ ratio: 1 });
     await expect(toast).toHaveCSS("pointer-events", "none");
     for (const kept of [nextStep, app.button(convoy.sos.button), app.button(convoy.voice.talk)])
@@ -211,9 +210,16 @@ tour(
     await app.tap(map.title);
     await look("guide-crowded-map");
     await expect.poll(() => besideVehicle(app)).toEqual([]);
+    await app.tap(recording.record);
+    await app.tap(recording.start);
+    for (const name of [recording.backtrack, convoy.sos.button, convoy.voice.talk, starting(convoy.sos.mine)])
+      await expect(app.button(name)).toBeInViewport({ ratio: 1 });
+    await look("guide-crowded-recording");
+    await app.tap(common.back);
     await app.tap(guide.resume);
     await permit(app, "refused", "foreground");
     await look("guide-refused");
+    await expect(toast).toBeHidden();
   },
   ["small", "wide", "large"],
 );
