@@ -20,9 +20,11 @@ export function useRouteToThem(): (name: string, place: LatLon) => Promise<void>
     const { course, leavesTrailAt } = await planRescue(reader, trip.profileNow(), here, place, paceOn(device.clock));
     await startGuidance({ ...course, name });
 
-    const metres = distanceM(leavesTrailAt ?? here, place);
-    const degrees = Math.round(bearing(leavesTrailAt ?? here, place));
+    // With no trail at all, the next step says the same.
+    if (!leavesTrailAt) return;
+    const metres = distanceM(leavesTrailAt, place);
+    const degrees = Math.round(bearing(leavesTrailAt, place));
     const rest = { distance: wording.format.distance(metres, 10), direction: compassPoint(wording, degrees), degrees };
-    if (metres > BESIDE_TRAIL_M) toast(wording.t(leavesTrailAt ? "convoy.lastStretch" : "convoy.straightThere", rest));
+    if (metres > BESIDE_TRAIL_M) toast(wording.t("convoy.lastStretch", rest), "info");
   };
 }

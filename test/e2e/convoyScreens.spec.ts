@@ -124,6 +124,12 @@ tour("riding in a convoy", async ({ app, server, words: { convoy, common }, look
   await expect(app.button(convoy.routeTo)).toBeInViewport();
   await look("convoy-sos-incoming");
   await app.tap(convoy.sos.putAside);
+  await app.tap(convoy.members.title);
+  const rowTop = async (words: string) => (await app.text(starting(words)).boundingBox()).y;
+  await expect
+    .poll(async () => (await rowTop(convoy.members.leader)) - (await rowTop(convoy.members.calling)))
+    .toBeGreaterThan(0);
+  await app.tap(common.back);
 
   await app.signal(false);
   await hold(app, convoy.sos.button, () => expect(app.text(convoy.sos.confirm)).toBeVisible());

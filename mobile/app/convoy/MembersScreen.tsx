@@ -33,13 +33,11 @@ function whereabouts(wording: Wording, ride: Ride, id: string): string {
 function MemberRow({
   ride,
   member: { memberId: id, nickname, role, vehicleLabel },
-}: RideProps & { member: ConvoyMember }): ReactNode {
+  calls,
+}: RideProps & { member: ConvoyMember; calls: boolean }): ReactNode {
   const wording = useWords();
   const { t } = wording;
   const openMember = useMemberActions(ride);
-  const calls = useWatch(useServices().sos, ({ alerts }) =>
-    alerts.some((alert) => isActive(alert) && alert.senderId === id),
-  );
   const grey = useWatch(ride.roster, ({ now }) => isGrey(ride.roster.member(id) ?? { lastSeen: null }, now));
   const where = useWatch(ride.roster, () => whereabouts(wording, ride, id));
   useWatch(ride.lookout, () => whereabouts(wording, ride, id));
@@ -63,6 +61,9 @@ function Members({ ride }: RideProps): ReactNode {
   // It rises with any change of names, roles or seats.
   useWatch(ride.roster, ({ revision }) => revision);
   const { members } = ride.roster.state;
+  const alerts = useWatch(useServices().sos, (state) => state.alerts).filter(isActive);
+  const calls = ({ memberId }: ConvoyMember): boolean => alerts.some(({ senderId }) => senderId === memberId);
+  const rank = (member: ConvoyMember): number => (calls(member) ? 0 : member.role === "leader" ? 1 : 2);
   return (
     <Page
       list
@@ -78,11 +79,9 @@ function Members({ ride }: RideProps): ReactNode {
       }
     >
       <List
-        items={[...members].sort(
-          (a, b) => Number(b.role === "leader") - Number(a.role === "leader") || a.slot - b.slot,
-        )}
+        items={[...members].sort((a, b) => rank(a) - rank(b) || a.slot - b.slot)}
         keyOf={({ memberId }) => memberId}
-        show={(member) => <MemberRow ride={ride} member={member} />}
+        show={(member) => <MemberRow ride={ride} member={member} calls={calls(member)} />}
         empty={<EmptyState icon="people" title={t("convoy.members.waiting")} hint={t("convoy.members.waitingHint")} />}
       />
     </Page>

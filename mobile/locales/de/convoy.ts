@@ -48,7 +48,6 @@ export const convoy: typeof en.convoy = {
   notificationsRefused: "Mitteilungen sind aus. Ein SOS erscheint daher nicht auf dem Sperrbildschirm.",
   routeTo: "Route dorthin",
   lastStretch: "Ab dem Weg: {{distance}} Richtung {{direction}} ({{degrees}}°)",
-  straightThere: "Kein Weg gefunden. Luftlinie: {{distance}} Richtung {{direction}} ({{degrees}}°)",
   worry: {
     grey_one: "Kontakt zu {{name}} verloren",
     grey_other: "Kontakt zu {{count}} Fahrzeugen verloren",
@@ -67,7 +66,7 @@ export const convoy: typeof en.convoy = {
     title: "Mitglieder",
     you: "{{name}} (du)",
     leader: "Leitung",
-    seen: "Zuletzt {{age}}",
+    seen: "Stand {{age}}",
     calling: "Ruft um Hilfe",
     neverSeen: "Noch keine Position",
     ahead: "{{distance}} voraus",

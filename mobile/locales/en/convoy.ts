@@ -46,7 +46,6 @@ export const convoy = {
   notificationsRefused: "Notifications are off, so an SOS won't show on a locked screen.",
   routeTo: "Route to them",
   lastStretch: "From the trail: {{distance}} {{direction}} ({{degrees}}°)",
-  straightThere: "No trail found. Straight line: {{distance}} {{direction}} ({{degrees}}°)",
   worry: {
     grey_one: "Lost contact with {{name}}",
     grey_other: "Lost contact with {{count}} vehicles",
