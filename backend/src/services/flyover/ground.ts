@@ -71,6 +71,10 @@ export function groundIn(picture: Uint8Array, landscape: Landscape, runs: Runs, 
     return ((upper << 8) + Math.imul((both >>> 16) - upper, y & 255) + 0x8000) >> 16;
   }
 
+  function mixIn(at: number, added: number, keptShare: number): void {
+    picture[at | 0] = (keptShare === 0 ? added : added + Math.imul(picture[at | 0], keptShare)) >> 8;
+  }
+
   /** Heights are too coarse to need every column looked up. */
   function findRows({ rays, firstSlot, columns }: View, atM: number, { z, horizon }: Pose): void {
     const scale = FOCAL_LENGTH / atM;
@@ -109,7 +113,7 @@ export function groundIn(picture: Uint8Array, landscape: Landscape, runs: Runs, 
         const tile = Math.imul(slotAt(x, y, firstSlot, columns), tileLength);
         const above = (tile + ((Math.imul((y >> 8) & lastPixel, stride) + ((x >> 8) & lastPixel)) | 0)) | 0;
         const own = Math.imul(valueAt(above, above + stride, x, y), mapShare);
-        picture[at] = (own + hazy + Math.imul(picture[at], keptShare)) >> 8;
+        mixIn(at, own + hazy, keptShare);
         x = (x + stepX) | 0;
         y = (y + stepY) | 0;
       }
@@ -141,8 +145,8 @@ export function groundIn(picture: Uint8Array, landscape: Landscape, runs: Runs, 
         const below = (above + colorStride) | 0;
         const ownBlue = Math.imul(valueAt(above + tileBlue, below + tileBlue, x, y), mapShare);
         const ownRed = Math.imul(valueAt(above + tileRed, below + tileRed, x, y), mapShare);
-        picture[(blue + at) | 0] = (ownBlue + hazyBlue) >> 8;
-        picture[(red + at) | 0] = (ownRed + hazyRed) >> 8;
+        mixIn(blue + at, ownBlue + hazyBlue, 0);
+        mixIn(red + at, ownRed + hazyRed, 0);
         x = (x + stepX) | 0;
         y = (y + stepY) | 0;
       }

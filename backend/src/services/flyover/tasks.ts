@@ -11,13 +11,19 @@ export interface Studio {
 }
 
 const { film, mapsDir } = workerData as Studio;
-const ground = new GroundPainter(new MapReader(await MapStore.open(mapsDir)));
+const store = await MapStore.open(mapsDir);
 const drawn = frameDrawer(film);
+let ground: GroundPainter | undefined;
 
 /** A tile to paint, or a frame to draw. */
 export type Task = { slot: number } | { frame: number; into: Uint8Array };
 
 export async function perform(task: Task): Promise<void> {
-  if ("slot" in task) await ground.fill(film.landscape, task.slot, film.tiles[task.slot], film.trail);
-  else task.into.set(drawn(task.frame));
+  if ("slot" in task) {
+    ground ??= new GroundPainter(new MapReader(store));
+    return ground.fill(film.landscape, task.slot, film.tiles[task.slot], film.trail);
+  }
+  // Frames come last, and each of their collections would otherwise go through all the map that was decoded.
+  ground = undefined;
+  task.into.set(drawn(task.frame));
 }
