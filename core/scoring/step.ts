@@ -121,7 +121,8 @@ export function scoringStep(course: CourseIndex, before: ScoringState, point: Tr
     }
   }
   beginStages(course, step, point);
-  for (const touch of touches.sort((a, b) => a.at - b.at)) passCheckpoint(course, step, touch);
+  if (touches.length > 1) touches.sort((a, b) => a.at - b.at);
+  for (const touch of touches) passCheckpoint(course, step, touch);
   return step;
 }
 
@@ -130,10 +131,12 @@ export function doneIn(passages: readonly Passage[]): ScoringState["done"] {
 }
 
 export function replay(course: CourseIndex, points: readonly TracePoint[]): Passage[] {
+  const passages: Passage[] = [];
   let state = FRESH_SCORING;
-  return points.flatMap((point) => {
+  for (const point of points) {
     const step = scoringStep(course, state, point);
     state = step.state;
-    return step.passages;
-  });
+    for (const passage of step.passages) passages.push(passage);
+  }
+  return passages;
 }

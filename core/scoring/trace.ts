@@ -27,15 +27,15 @@ export function packTrace(points: readonly TracePoint[]): Uint8Array {
 /** A last point that a kill cut short is left out. */
 export function unpackTrace(bytes: Uint8Array): TracePoint[] {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  return Array.from({ length: Math.floor(bytes.length / POINT_BYTES) }, (_, index) => {
-    const offset = index * POINT_BYTES;
-    return {
+  const points: TracePoint[] = [];
+  for (let offset = 0; offset + POINT_BYTES <= bytes.length; offset += POINT_BYTES)
+    points.push({
       t: view.getFloat64(offset),
       lat: view.getInt32(offset + 8) / STEPS_PER_DEGREE,
       lon: view.getInt32(offset + 12) / STEPS_PER_DEGREE,
       afterBreak: view.getUint8(offset + 16) !== 0,
-    };
-  });
+    });
+  return points;
 }
 
 /** Joins pieces, which may have come in any order, into the stretches from which none is missing. */
