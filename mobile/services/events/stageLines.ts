@@ -6,8 +6,8 @@ import { checkRoute } from "@twotrack/core/routing/check";
 import type { Profile } from "@twotrack/core/routing/profile";
 import { Router } from "@twotrack/core/routing/router";
 import { centreToCentre } from "@twotrack/core/scoring/stageLine";
-import { lightFormat } from "date-fns/lightFormat";
 import type { EventBase } from ".";
+import { dayOf } from "../base/day";
 import { paceOn } from "../base/pacing";
 
 export type StageLine = Pick<TsdStage, "line" | "manoeuvres" | "distanceM">;
@@ -43,6 +43,6 @@ export class StageLines {
   }
 
   private profileFor({ startsAt }: StageEnds): Profile {
-    return { ...this.given.trip.profile(), date: lightFormat(startsAt, "yyyy-MM-dd") };
+    return { ...this.given.trip.profile(), date: dayOf(startsAt) };
   }
 }

@@ -1,10 +1,10 @@
 import { type Reminder, reminderSchema } from "@twotrack/core/contract/reminder";
 import { NOTICE_KM, noticeTime } from "@twotrack/core/upkeep/due";
-import { parseISO } from "date-fns/parseISO";
 import pLimit from "p-limit";
 import { z } from "zod";
 import type { LocalNotification } from "../../device/types/notifications";
 import type { BaseServices } from "../base";
+import { dayText } from "../base/day";
 import { Observable } from "../base/observable";
 import type { VehicleServices } from "../vehicles";
 import { mileageText } from "./mileage";
@@ -88,7 +88,7 @@ export class Reminders extends Observable<{ reminders: Kept[] | null }> {
     const { t, format } = this.given.words.state;
     const [now, at] = [clock.now(), noticeTime(kept)];
     if (kept.noticeAt !== null && kept.noticeAt <= now) return kept.noticeAt;
-    const body = t("reminders.dueOn", { date: format.date(parseISO(kept.dueDate).getTime()) });
+    const body = t("reminders.dueOn", { date: dayText(kept.dueDate, format) });
     const notification: LocalNotification = { id: `${kept.id}-date`, channel: "notice", title, body };
     if (at > now && hasRoom) await notifications.schedule(notification, at);
     else await notifications.cancel(notification.id);

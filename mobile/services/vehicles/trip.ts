@@ -1,8 +1,8 @@
 import { DIFFICULTIES } from "@twotrack/core/routing/difficulty";
 import { PREFERENCES, type Profile } from "@twotrack/core/routing/profile";
-import { lightFormat } from "date-fns/lightFormat";
 import { z } from "zod";
 import type { BaseServices } from "../base";
+import { dayOf } from "../base/day";
 import { Observable } from "../base/observable";
 import type { Garage } from "./garage";
 
@@ -35,7 +35,7 @@ export class TripChoices extends Observable<Choices> {
   }
 
   today(): string {
-    return lightFormat(this.base.device.clock.now(), "yyyy-MM-dd");
+    return dayOf(this.base.device.clock.now());
   }
 
   /** For the active vehicle on the chosen date. A date that has passed gives way to today. */
