@@ -23,8 +23,12 @@ test("forms lead from field to field, and ask before what was typed is lost", as
   await fill(app, "Name", "Autumn run");
   await page.keyboard.press("Enter");
   await expect(field("Start time")).toBeFocused();
+  const suggested = await field("Start time").inputValue();
+  await page.evaluate(() => window.simulator.phone.clock.move(3_600_000));
+  await app.pass(1);
   await app.tap("Cancel");
   await app.tap("Keep editing");
+  await expect(field("Start time")).toHaveValue(suggested);
   await expect(field("Name")).toHaveValue("Autumn run");
   await page.keyboard.press("Escape");
   await answer(app, "Discard");

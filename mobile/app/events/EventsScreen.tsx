@@ -46,10 +46,10 @@ export function EventsScreen(): ReactNode {
     useWatch(useServices().account, ({ user, isPremium }) => !isPremium && !user?.eventsCreated) &&
     !events?.some(({ organises, published }) => organises && published);
   const whenSignedIn = useSignInGate();
-  const [creating, setCreating] = useState(false);
+  // Of the event being created. It must not move on with the clock while its form is open.
+  const [startsAt, setStartsAt] = useState<number | null>(null);
   useFreshEvent();
 
-  const startsAt = startOfHour(now).getTime();
   const actions = (
     <>
       <ResumeEvent />
@@ -65,7 +65,7 @@ export function EventsScreen(): ReactNode {
           tone="secondary"
           title={t("events.create")}
           description={t(firstIsAhead ? "events.createHint" : "events.createAnother")}
-          onPress={() => whenSignedIn(() => setCreating(true))}
+          onPress={() => whenSignedIn(() => setStartsAt(startOfHour(now).getTime()))}
         />
       </Card>
     </>
@@ -85,12 +85,12 @@ export function EventsScreen(): ReactNode {
           )
         }
       />
-      {creating && (
+      {startsAt !== null && (
         <DetailsDialog
           title={t("events.create")}
           details={{ name: "", mode: "club", startsAt, endsAt: addHours(startsAt, 8).getTime(), startIntervalS: 60 }}
           act={async (details) => navigation.navigate("EventEditor", { id: await drafts.create(details) })}
-          onClose={() => setCreating(false)}
+          onClose={() => setStartsAt(null)}
         />
       )}
     </Page>
