@@ -66,6 +66,11 @@ tour(
     await app.tap(starting(survey.title));
     await app.tap(survey.new);
     await look("survey-new");
+    await permit(app, "refused", "foreground");
+    await app.tap(survey.walk);
+    await answer(app, common.openSettings);
+    expect(await app.heard()).toContain("opened: Settings");
+    await permit(app, "granted", "foreground");
     const corners = [0, 120, 240].map((heading) => travel(server.samples.start, heading, 900));
     for (const corner of corners)
       await page.evaluate((corner) => window.simulator.services.surveyor.add(corner), corner);

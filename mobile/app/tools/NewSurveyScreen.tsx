@@ -31,6 +31,13 @@ function SurveyorPanel({ onWalk }: { onWalk: () => void }): ReactNode {
     await surveyor.clear();
     navigation.dispatch(StackActions.replace("Survey", { id }));
   }
+  async function walk(): Promise<void> {
+    if ((await locator.ask("foreground")) !== "granted")
+      return ask.forSettings({ title: t("map.locationRefused"), body: t("survey.errors.noLocation") });
+    await surveyor.walk();
+    onWalk();
+  }
+
   async function askName(): Promise<void> {
     await surveyor.pause();
     ask.name({
@@ -58,7 +65,7 @@ function SurveyorPanel({ onWalk }: { onWalk: () => void }): ReactNode {
           icon={walking ? "pause" : "walk"}
           label={t(walking ? "survey.pause" : "survey.walk")}
           style={layout.fill}
-          onPress={() => (walking ? surveyor.pause() : surveyor.walk().then(onWalk))}
+          onPress={() => (walking ? surveyor.pause() : walk())}
         />
         <Button large label={t("common.save")} disabled={flaw !== null} style={layout.fill} onPress={askName} />
       </View>
