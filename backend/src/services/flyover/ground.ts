@@ -44,7 +44,8 @@ export interface Ground {
 
 /**
  * The loops that take most of a video's time. They are closures, made once in a thread, because V8 then compiles their
- * sizes in as constants, which it does not do for fields or imports. `sky` has each plane's value by row.
+ * sizes in as constants, which it does not do for fields or for a bundle's top level.
+ * `sky` has each plane's value by row.
  */
 export function groundIn(picture: Uint8Array, landscape: Landscape, runs: Runs, sky: Uint8Array[]): Ground {
   const { heights, slots } = landscape;
@@ -57,9 +58,10 @@ export function groundIn(picture: Uint8Array, landscape: Landscape, runs: Runs, 
     PIXELS_ACROSS,
   );
   const [tileLength, lastPixel, lastStep, across] = [TILE_LENGTH, TILE_PIXELS - 1, HEIGHT_STEPS - 1, HEIGHTS_ACROSS];
+  const [tileShift, stepShift] = [TILE_SHIFT, STEP_SHIFT];
 
   function slotAt(x: number, y: number, firstSlot: number, columns: number): number {
-    return slots[(firstSlot + Math.imul(y >> TILE_SHIFT, columns) + (x >> TILE_SHIFT)) | 0];
+    return slots[(firstSlot + Math.imul(y >> tileShift, columns) + (x >> tileShift)) | 0];
   }
 
   /** Mixes the four values round a place. Both rows go from left to right in one multiplication. */
@@ -78,14 +80,14 @@ export function groundIn(picture: Uint8Array, landscape: Landscape, runs: Runs, 
   /** Heights are too coarse to need every column looked up. */
   function findRows({ rays, firstSlot, columns }: View, atM: number, { z, horizon }: Pose): void {
     const scale = FOCAL_LENGTH / atM;
-    const step = 1 << STEP_SHIFT;
+    const step = 1 << stepShift;
     const fromX = rays[0];
     const fromY = rays[1];
     for (let even = 0; even <= width; even += 2) {
       const x = (fromX + rays[2 + 2 * even] * atM) | 0;
       const y = (fromY + rays[3 + 2 * even] * atM) | 0;
-      const row = Math.imul(slotAt(x, y, firstSlot, columns), across) + ((y >> STEP_SHIFT) & lastStep);
-      const at = Math.imul(row, across) + ((x >> STEP_SHIFT) & lastStep);
+      const row = Math.imul(slotAt(x, y, firstSlot, columns), across) + ((y >> stepShift) & lastStep);
+      const at = Math.imul(row, across) + ((x >> stepShift) & lastStep);
       const right = (x & (step - 1)) / step;
       const upper = heights[at] + (heights[at + 1] - heights[at]) * right;
       const lower = heights[at + across] + (heights[at + across + 1] - heights[at + across]) * right;
@@ -109,8 +111,12 @@ export function groundIn(picture: Uint8Array, landscape: Landscape, runs: Runs, 
       const end = Math.imul(highest[i], width);
       let x = (fromX + east * depthM[i]) | 0;
       let y = (fromY + south * depthM[i]) | 0;
+      // Nearly every run stays on one tile, which is then looked up once.
+      const steps = lowest[i] - highest[i];
+      const leavesTile = ((x ^ (x + Math.imul(stepX, steps))) | (y ^ (y + Math.imul(stepY, steps)))) >> tileShift;
+      let tile = Math.imul(slotAt(x, y, firstSlot, columns), tileLength);
       for (let at = (Math.imul(lowest[i], width) + column[i]) | 0; at >= end; at = (at - width) | 0) {
-        const tile = Math.imul(slotAt(x, y, firstSlot, columns), tileLength);
+        if (leavesTile !== 0) tile = Math.imul(slotAt(x, y, firstSlot, columns), tileLength);
         const above = (tile + ((Math.imul((y >> 8) & lastPixel, stride) + ((x >> 8) & lastPixel)) | 0)) | 0;
         const own = Math.imul(valueAt(above, above + stride, x, y), mapShare);
         mixIn(at, own + hazy, keptShare);
