@@ -3,6 +3,7 @@ import type { Problem } from "@twotrack/core/contract/error";
 import { type Language, languageSchema, type Settings } from "@twotrack/core/contract/settings";
 import { getOrMake } from "@twotrack/core/work/collections";
 import { createInstance, type TFunction } from "i18next";
+import QuickLRU from "quick-lru";
 import type { System } from "../../device/types/system";
 import * as de from "../../locales/de";
 import * as en from "../../locales/en";
@@ -15,6 +16,8 @@ declare module "i18next" {
     resources: { translation: typeof en };
   }
 }
+
+const RECENT_TEXTS = 300;
 
 export interface Wording {
   language: Language;
@@ -36,10 +39,10 @@ export function wordingFor(language: Language, units: Settings["units"]): Wordin
     initAsync: false,
   });
   const translate = translator.getFixedT(language) as (key: string, options?: object) => string;
-  // A look-up costs i18next more than React takes to render the label, and most texts have nothing to fill in.
-  const plain = new Map<string, string>();
+  // A look-up costs i18next more than React takes to render the label, and most texts are asked for again and again.
+  const recent = new QuickLRU<string, string>({ maxSize: RECENT_TEXTS });
   const t = ((key: string, options?: object) =>
-    options ? translate(key, options) : getOrMake(plain, key, () => translate(key))) as TFunction;
+    getOrMake(recent, options ? key + JSON.stringify(options) : key, () => translate(key, options))) as TFunction;
   const format = new Format(language, units);
   translator.services.formatter?.add("bytes", (count: number) => format.bytes(count));
   translator.services.formatter?.add("distance", (metres: number) => format.distance(metres));
