@@ -1,3 +1,5 @@
+import { BaseNavigationContainer } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
 import { rendersDuring } from "./support/renders";
 import { act, cleanup, fireEvent, screen } from "@testing-library/react-native/pure";
 import { packFrame } from "@twotrack/core/convoy/frame";
@@ -104,6 +106,17 @@ test("on Navigation, neither a taller card nor the same weather renders the pane
   const names = renders.map(({ name }) => name);
   expect(names).toContain("MapOverlay");
   expect(names.filter((name) => /Screen$|Sheet$|Details$/.test(name))).toEqual([]);
+});
+
+test("a screen opens a frame after the navigator, and its list is given its first rows two at a time", async () => {
+  const due = [];
+  const frames = jest.spyOn(globalThis, "requestAnimationFrame").mockImplementation((task) => due.push(task));
+  const rows = [];
+  await act(async () => screen.UNSAFE_getByType(BaseNavigationContainer).props.ref.current.navigate("ConvoyMembers"));
+  while (rows.push(screen.UNSAFE_queryByType(FlashList.type)?.props.data.length) < 8)
+    await act(async () => due.splice(0).forEach((task) => task(0)));
+  frames.mockRestore();
+  expect(rows).toEqual([undefined, 0, 2, 4, 6, 8, 10, OTHERS + 1]);
 });
 
 test("a frame renders only the rows of members who have moved", async () => {

@@ -6,9 +6,10 @@ import { PAGE_WIDTH, RADIUS, TOUCH, WHITE } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { ModestText } from "../../contexts/TextGrowthContext";
 import { useSideways } from "../../hooks/useSideways";
+import { useSteps } from "../../hooks/useSteps";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
-import { isActive } from "../../services/convoy/sos";
+import { type Alert, isActive } from "../../services/convoy/sos";
 import { BounceShield, Gradient, Label, layout, RoundButton, Touchable } from "../ui";
 import { SosCard } from "./SosCard";
 
@@ -20,6 +21,18 @@ function OverEverything({ onClose, children }: { onClose: () => void; children: 
     <Modal statusBarTranslucent aria-label={t("convoy.sos.button")} onRequestClose={onClose}>
       {children}
     </Modal>
+  );
+}
+
+/** The latest first. They follow the red ground by a frame, since both at once would be one long task. */
+function Cards({ alerts }: { alerts: Alert[] }): ReactNode {
+  const shown = useSteps(1) ? alerts.filter(isActive).reverse() : [];
+  return (
+    <ScrollView contentContainerStyle={styles.cards}>
+      {shown.map((alert) => (
+        <SosCard key={alert.id} alert={alert} />
+      ))}
+    </ScrollView>
   );
 }
 
@@ -48,14 +61,7 @@ export function SosAlarm(): ReactNode {
             { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
           ]}
         >
-          <ScrollView contentContainerStyle={styles.cards}>
-            {alerts
-              .filter(isActive)
-              .reverse()
-              .map((alert) => (
-                <SosCard key={alert.id} alert={alert} />
-              ))}
-          </ScrollView>
+          <Cards alerts={alerts} />
           {sideways ? (
             <RoundButton
               large

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
+import { useSteps } from "../../hooks/useSteps";
 import { useWords } from "../../hooks/useWords";
 import { Button, EmptyState } from "../ui";
 
@@ -24,12 +25,12 @@ function WayBack({ resetErrorBoundary }: FallbackProps): ReactNode {
 function ScreenGuard({ children }: { children: ReactNode }): ReactNode {
   return (
     <ErrorBoundary FallbackComponent={WayBack} onError={useServices().reportCrash}>
-      {children}
+      {useSteps(1) ? children : <View aria-busy />}
     </ErrorBoundary>
   );
 }
 
-/** A navigator's `screenLayout`: a screen that throws takes down only itself. */
+/** A navigator's `screenLayout`: a screen opens in a task of its own, and takes down only itself if it throws. */
 export function guarded({ children }: { children: ReactNode }): ReactElement {
   return <ScreenGuard>{children}</ScreenGuard>;
 }

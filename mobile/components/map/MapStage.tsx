@@ -127,7 +127,7 @@ function Stage({
   }
 
   return (
-    <View style={styles.stage} onLayout={onMeasured(setSize)}>
+    <View style={styles.stage} aria-busy={!size} onLayout={onMeasured(setSize)}>
       {size && <SceneView {...scene} size={size} onTap={onTap && tap} />}
       {size && (
         <MapOverlay

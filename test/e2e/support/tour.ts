@@ -34,6 +34,7 @@ export async function inspect(app: App, name: string, largeText = false) {
   const { page } = app;
   // Cards fade and slide in, so a fault counts only if it stays.
   await page.waitForTimeout(500);
+  await expect(page.locator('[aria-busy="true"]:not([role]):visible')).toHaveCount(0);
   await expect
     .configure({ soft: true })
     .poll(() => page.evaluate(layoutFaults, largeText ? 16 : 30), { message: `${name}: layout`, timeout: 3000 })

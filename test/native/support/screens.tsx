@@ -31,7 +31,7 @@ export async function open(route: { name: string; params?: object }, { onTop = f
   );
   await settle();
   await eventually(() => {
-    expect(nativeViews(/./).filter((view) => !greeted.has(view)).length).toBe(0);
+    expect(nativeViews(/./).filter((view) => !greeted.has(view) || view.props["aria-busy"]).length).toBe(0);
     expect(nativeViews(/ActivityIndicator/).length).toBe(0);
   }, settle);
   expect(nativeViews(/^Text$/).length).toBeGreaterThan(1);
