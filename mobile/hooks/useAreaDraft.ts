@@ -35,17 +35,19 @@ function diagonalM(bbox: Bbox): number {
 }
 
 /** The rectangle starts as what the home map showed. */
-export function useAreaDraft(viewpoint: Viewpoint): AreaDraft {
-  const { reader } = useServices();
+export function useAreaDraft(viewpoint: Viewpoint, { roundDriver = false } = {}): AreaDraft {
+  const { reader, locator } = useServices();
   const { t } = useWords();
   const { width, height } = useWindowDimensions();
-  const [first] = useState(() =>
-    bboxOf(
+  const [first] = useState(() => {
+    const { view } = viewpoint.state;
+    const center = (roundDriver && locator.state.fix) || view.center;
+    return bboxOf(
       [-FIRST_SHARE / 2, FIRST_SHARE / 2].map((share) =>
-        placeAtOffset(viewpoint.state.view, { x: share * width, y: share * height }),
+        placeAtOffset({ ...view, center }, { x: share * width, y: share * height }),
       ),
-    ),
-  );
+    );
+  });
   const [bbox, setBbox] = useState(first);
   useAskBeforeLeaving(bbox !== first);
   useEffect(() => viewpoint.fit(first), [viewpoint, first]);

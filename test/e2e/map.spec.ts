@@ -56,6 +56,16 @@ test("an area's size follows its corners, and its download waits, pauses, resume
   await expect(app.text("No offline areas yet")).toBeVisible();
 });
 
+test("“Download this map” lies round a driver whom the panel has pushed up the screen", async ({ app, server }) => {
+  await app.tap("Layers");
+  await expect.poll(async () => (await app.pixelOf(server.samples.start))[1]).toBeLessThan(250);
+  await app.tap("Download this map");
+  await app.tap("Download");
+  await app.answerName("Here", "Download");
+  const [north, south] = await app.page.evaluate(() => window.simulator.services.areas.state.areas[0].bbox);
+  expect((north + south) / 2).toBeCloseTo(server.samples.start.lat, 3);
+});
+
 test("the map zooms and turns, and works without the dot when location is refused", async ({ app }) => {
   const scale = app.page.getByRole("img", { name: /^Scale/ });
   await expect(app.map.getByAltText("Your position")).toBeVisible();

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import type { Sheets } from "@twotrack/core/contract/catalogue";
 import type { PhotoCover } from "@twotrack/core/contract/offlineArea";
 import type { ReactNode } from "react";
@@ -16,14 +16,15 @@ import { useOfferedSheets } from "../../hooks/useOfferedSheets";
 import { useViewpoint } from "../../hooks/useViewpoint";
 import { useWords } from "../../hooks/useWords";
 
-export function DrawAreaScreen(): ReactNode {
+/** `roundDriver` is for a map that follows the driver, and that a panel has pushed aside. */
+export function DrawAreaScreen({ route }: StaticScreenProps<{ roundDriver: boolean } | undefined>): ReactNode {
   const { areas } = useServices();
   const { t } = useWords();
   const navigation = useNavigation();
   const ask = useAsk();
   const withinLimit = useAreaLimit();
   const viewpoint = useViewpoint();
-  const { bbox, illFitting, outline, moveCorner, fitToView, suggestName } = useAreaDraft(viewpoint);
+  const { bbox, illFitting, outline, moveCorner, fitToView, suggestName } = useAreaDraft(viewpoint, route.params);
   const offered = useOfferedSheets(outline);
 
   const download = (sheets: Sheets, photos?: PhotoCover): Promise<void> =>

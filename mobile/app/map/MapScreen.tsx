@@ -41,7 +41,7 @@ export function MapScreen(): ReactNode {
   }
 
   const panel = choosingLayers ? (
-    <LayersPanel onClose={() => setChoosingLayers(false)} />
+    <LayersPanel viewpoint={viewpoint} onClose={() => setChoosingLayers(false)} />
   ) : (
     finding && <FindingPanel {...finding} />
   );

@@ -7,6 +7,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useColors } from "../../contexts/ThemeContext";
 import { useWatch } from "../../hooks/useWatch";
 import { useWords } from "../../hooks/useWords";
+import type { Viewpoint } from "../../services/maps/viewpoint";
 import { PanelHeader } from "../map/Panel";
 import { Button, Icon, type IconName, Label, Touchable } from "../ui";
 import { BaseChoice } from "./BaseChoice";
@@ -48,7 +49,7 @@ function Toggle({
   );
 }
 
-export function LayersPanel({ onClose }: { onClose: () => void }): ReactNode {
+export function LayersPanel({ viewpoint, onClose }: { viewpoint: Viewpoint; onClose: () => void }): ReactNode {
   const { mapChoices } = useServices();
   const { t } = useWords();
   const navigation = useNavigation();
@@ -87,7 +88,7 @@ export function LayersPanel({ onClose }: { onClose: () => void }): ReactNode {
         kind="quiet"
         icon="cloud-download"
         label={t("map.layers.download")}
-        onPress={() => navigation.navigate("DrawArea")}
+        onPress={() => navigation.navigate("DrawArea", { roundDriver: viewpoint.state.following })}
       />
     </>
   );
