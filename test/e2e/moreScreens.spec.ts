@@ -98,6 +98,7 @@ tour("the account and settings", async ({ app, server, words, largeText, look })
   await app.tab(more.title);
   await look("more");
   await app.tap(starting(account.title));
+  await expect(app.text(premium.freeHint)).toBeVisible();
   await look("account-guest");
   await app.tap(account.signIn);
   await look("sign-in");
@@ -139,9 +140,20 @@ tour("the account and settings", async ({ app, server, words, largeText, look })
 
   await app.tap(starting(settings.title));
   await look("settings");
+  const refusals = () =>
+    app.page.evaluate(() => window.simulator.services.outbox.state.items.map((item) => item.refused?.code));
+  await app.page.evaluate(() => {
+    const { outbox, api } = window.simulator.services;
+    outbox.register("stray", { priority: 9, send: () => api.send({ url: "/api/nowhere" }) });
+    return outbox.add("stray", {});
+  });
+  await expect.poll(refusals).toEqual(["common.notFound"]);
   await app.signal(false);
   await app.tap(starting(settings.storage.title));
   await look("storage");
+  await app.tap(common.delete);
+  await answer(app, common.delete);
+  expect(await refusals()).toEqual([]);
   await app.tap(common.back);
   await app.tap(starting(settings.about.title));
   await look("about");

@@ -206,7 +206,12 @@ tour(
     await expect(toast).toHaveCSS("pointer-events", "none");
     for (const kept of [nextStep, app.button(convoy.sos.button), app.button(convoy.voice.talk)])
       await expect.poll(() => overlap(toast, kept)).toBe(false);
+    await app.tap(convoy.sos.button);
     await app.tap(guide.more);
+    await app.button(map.title).click({ trial: true });
+    await expect(toast).toBeInViewport({ ratio: 1 });
+    await expect.poll(() => overlap(toast, nextStep)).toBe(false);
+    await app.shot("guide-toast");
     await app.tap(map.title);
     await look("guide-crowded-map");
     await expect.poll(() => besideVehicle(app)).toEqual([]);

@@ -19,7 +19,7 @@ export function PremiumCard(): ReactNode {
           icon="sparkles"
           tone="muted"
           title={t("premium.free")}
-          description={date ? t("premium.ended", { date }) : t("premium.subtitle")}
+          description={date ? t("premium.ended", { date }) : t("premium.freeHint")}
         />
         <Button kind="quiet" label={t("premium.see")} onPress={() => open({ needs: "premium" })} />
       </Card>

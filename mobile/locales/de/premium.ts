@@ -4,6 +4,7 @@ export const premium: typeof en.premium = {
   title: "Twotrack Premium",
   subtitle: "Mehr Karten, mehr Konvois und deine Routen auf jedem Handy.",
   free: "Gratis-Tarif",
+  freeHint: "Ein Offline-Gebiet, ein eigener Konvoi und dein erstes Event.",
   trial: "Premium-Test",
   active: "Premium ist aktiv.",
   daysLeft_one: "Noch 1 Tag",

@@ -63,7 +63,7 @@ export const video: typeof en.video = {
   pitchHint: "Ein kurzer Flug entlang deines Tracks über 3D-Gelände, im Hochformat und fertig zum Posten.",
   hideEnds: "Start und Ziel verbergen",
   hideEndsHint: "Lässt die ersten und letzten {{distance}} weg, damit das Video dein Zuhause nicht verrät.",
-  privacy: "Die Spur wird zum Filmen an den Server gesendet und dort nach {{days}} Tagen mit dem Video gelöscht.",
+  privacy: "Die Spur geht an den Server und wird dort nach dem Filmen gelöscht, das Video nach {{days}} Tagen.",
   make: "Video erstellen",
   unsent: "Track wird gesendet",
   queued: "In der Warteschlange",

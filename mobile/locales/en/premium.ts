@@ -2,6 +2,7 @@ export const premium = {
   title: "Twotrack Premium",
   subtitle: "More maps, more convoys, and your routes on every phone.",
   free: "Free plan",
+  freeHint: "One offline area, one convoy that you lead, and your first event.",
   trial: "Premium trial",
   active: "Premium is active.",
   daysLeft_one: "1 day left",
