@@ -57,8 +57,7 @@ function rescoreEntry(pool: Pool, asked: EntryRequest): Promise<"same" | "change
 /** Entry by entry, so that uploads and other requests go on meanwhile. */
 export async function rescoreEvent(pool: Pool, asked: EventRequest): Promise<Rescore> {
   const { id } = await organisedEvent(pool, asked);
-  // So that a thread replays one trace while the next is read, or the last one's scores are stored.
-  const fewAtOnce = pLimit(2 * THREADS);
+  const fewAtOnce = pLimit(THREADS);
   const outcomes = await Promise.all(
     (await tracedEntryIds(pool, id)).map((entryId) =>
       fewAtOnce(rescoreEntry, pool, { ...asked, entryId }).catch((error: unknown) => {
