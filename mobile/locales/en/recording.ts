@@ -61,7 +61,7 @@ export const video = {
   pitchHint: "A short flight along your track over 3D terrain, upright and ready to post.",
   hideEnds: "Hide start and finish",
   hideEndsHint: "Leaves out the first and last {{distance}}, so that the video doesn't give away your home.",
-  privacy: "The line is sent to the server, and erased there once it is filmed. The video follows after {{days}} days.",
+  privacy: "The line is sent to the server, which erases it once it is filmed and keeps the video for {{days}} days.",
   make: "Make video",
   unsent: "Sending the track",
   queued: "Waiting for its turn",
