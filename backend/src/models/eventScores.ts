@@ -6,17 +6,12 @@ import { type Database, prepared } from "../config/database";
 
 export type Card = Ledger["cards"][number];
 
-/**
- * A row of `event_scores` as a `DrivenScore`, where a null drops its field. An event has up to two million, and
- * `json_agg` with `json_strip_nulls` takes over twice as long to write the same text.
- */
-const SCORE = `concat('{"id":"', id, '","type":', to_json(type), ',"targetId":"', target_id, '","at":', at,
-  ',"courseVersion":', course_version, ',"startedAt":' || started_at, ',"creditM":' || credit_m,
-  ',"broken":' || broken, ',"leftAt":' || left_at, '}')`;
-
 /** A row of `event_entries` as a `Card`. */
 const CARD = `${ENTRY}, rescored,
-  (SELECT concat('[', string_agg(${SCORE}, ','), ']')::json FROM event_scores WHERE entry_id = event_entries.id) AS scores,
+  (SELECT json_strip_nulls(coalesce(json_agg(score), '[]')) FROM (
+     SELECT id, type, target_id AS "targetId", at, course_version AS "courseVersion", started_at AS "startedAt",
+       credit_m AS "creditM", broken, left_at AS "leftAt"
+     FROM event_scores WHERE entry_id = event_entries.id) score) AS scores,
   (SELECT json_strip_nulls(coalesce(json_agg(ruling), '[]')) FROM (
      SELECT id, kind, points, score_id AS "scoreId", reason, at
      FROM event_rulings WHERE entry_id = event_entries.id) ruling) AS rulings`;
