@@ -5,8 +5,8 @@ import { useWords } from "./useWords";
 const GOING_BACK = ["GO_BACK", "POP"];
 
 /**
- * Asks before Back loses what was entered on a screen. A form that has been sent moves on by other actions. The function
- * that it returns puts the same question before any other way out.
+ * Asks before Back, or a link or file from another app, loses what was entered on a screen. A form that has been sent
+ * moves on by other actions. The function that it returns puts the same question before any other way out.
  */
 export function useAskBeforeLeaving(unsaved: boolean): (discard: () => void) => void {
   const navigation = useNavigation();
@@ -19,7 +19,8 @@ export function useAskBeforeLeaving(unsaved: boolean): (discard: () => void) => 
   }
 
   usePreventRemove(unsaved, ({ data: { action } }) => {
-    if (GOING_BACK.includes(action.type)) askBefore(() => navigation.dispatch(action));
+    const isFromAScreen = action.source !== undefined;
+    if (GOING_BACK.includes(action.type) || !isFromAScreen) askBefore(() => navigation.dispatch(action));
     else navigation.dispatch(action);
   });
   return askBefore;

@@ -54,6 +54,19 @@ test("acceptance 7: a guest scans the leader's QR code, and both dots appear", a
   await expect(app.text("1 vehicle")).toBeVisible();
 });
 
+test("a link from another app asks before it closes a form", async ({ app }) => {
+  const link = await lead(app);
+  const tapLink = () => app.page.evaluate((link) => window.simulator.phone.openLink(link), link);
+  await app.tap("Convoy options");
+  await app.page.getByRole("textbox").fill("+49 30");
+  await tapLink();
+  await answer(app, "Cancel");
+  await expect(app.page.getByRole("textbox")).toHaveValue("+49 30");
+  await tapLink();
+  await answer(app, "Discard");
+  await expect(app.button("SOS")).toBeVisible();
+});
+
 test("acceptance 8: an SOS reaches the leader with its coordinates, and stays until resolved", async ({
   app,
   anotherPhone,
