@@ -82,7 +82,7 @@ module.exports = function appConfig() {
   return {
     name: "Twotrack",
     slug: "twotrack",
-    version: "1.3.0",
+    version: "1.4.0",
     scheme: "twotrack",
     platforms: ["ios", "android"],
     orientation: "default",
